@@ -1,0 +1,96 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const SOURCE = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'];
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+/** Top to bottom. A folder imports from its own line and from the lines below. */
+const LAYERS = [
+  ['navigation', 'screens'],
+  ['components'],
+  ['hooks'],
+  ['state'],
+  ['services'],
+  ['storage'],
+  ['theme'],
+  ['domain'],
+];
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: layer.map((folder) => `./src/${folder}`),
+    from: LAYERS.slice(0, index + 1).flatMap((above) => above.map((folder) => `./src/${folder}`)),
+  })),
+  { target: './src/screens', from: './src/navigation', except: ['./routes.ts'] },
+];
+
+const NO_NETWORK = 'The diary sends nothing anywhere.';
+const NETWORK_GLOBALS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'WebTransport',
+  'EventSource',
+  'RTCPeerConnection',
+  'Worker',
+];
+const NETWORK_MEMBERS = [
+  ...NETWORK_GLOBALS,
+  'sendBeacon',
+  'serviceWorker',
+  'openURL',
+  'upload',
+  'downloadFileAsync',
+  'createUploadTask',
+  'createDownloadTask',
+];
+const NETWORK_IMPORTS = {
+  paths: [
+    { name: 'react-native', importNames: ['Linking', 'Networking', 'Image', 'ImageBackground'], message: NO_NETWORK },
+    ...['expo/fetch', 'expo-file-system/legacy', 'axios', 'http', 'https', 'net'].map((name) => ({
+      name,
+      message: NO_NETWORK,
+    })),
+  ],
+};
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
+  { settings: { 'import/ignore': ['node_modules'] } },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-console': 'error',
+      'no-restricted-globals': ['error', ...NETWORK_GLOBALS.map((name) => ({ name, message: NO_NETWORK }))],
+      'no-restricted-properties': ['error', ...NETWORK_MEMBERS.map((property) => ({ property, message: NO_NETWORK }))],
+      'no-restricted-imports': ['error', NETWORK_IMPORTS],
+    },
+  },
+  {
+    files: ['src/domain/**', 'src/storage/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(?!\\.|moment|yup$|papaparse$)', message: 'This layer runs anywhere: no React, no device.' },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['phone-tests/**'], languageOptions: { globals: { jest: 'readonly' } } },
+]);

@@ -1,0 +1,25 @@
+const colors = require('./src/theme/colors.json');
+
+// Only type is in rem. Larger text then grows in a browser as it does on a phone, and spacing stays.
+const rem = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+const steps = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24];
+
+module.exports = {
+  content: ['./App.tsx', './src/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: { ...colors, transparent: 'transparent' },
+    spacing: { px: '1px', ...Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])) },
+    borderRadius: { field: '12px', entry: '16px', card: '24px', full: '9999px' },
+    fontSize: { 11: rem(11, 14), 12: rem(12, 16), 14: rem(14, 20), 16: rem(16, 22), 18: rem(18, 24), 24: rem(24, 30) },
+    extend: {
+      fontFamily: {
+        regular: 'Onest_400Regular',
+        mid: 'Onest_500Medium',
+        strong: 'Onest_600SemiBold',
+        heavy: 'Onest_700Bold',
+      },
+      maxWidth: { form: '720px', reading: '840px' },
+    },
+  },
+};
