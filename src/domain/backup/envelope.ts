@@ -1,0 +1,59 @@
+import { array, number, object } from 'yup';
+
+import { BOUNDS } from '../bounds';
+import { isTimestamp } from '../dates';
+import { SCHEMA_VERSION } from '../migrations';
+import { isObject } from '../objects';
+import { EXPORTED_COLLECTIONS, type ExportedCollection, type Timestamp } from '../records';
+import { refuse } from '../refusal';
+import { COLLECTION_NAMES } from '../words';
+
+export interface Envelope {
+  version: number;
+  exportedAt?: Timestamp;
+  lists: Record<ExportedCollection, unknown[]>;
+}
+
+const NOT_A_BACKUP = 'Это не резервная копия дневника';
+
+export function checkFileSize(bytes: number): void {
+  if (bytes > BOUNDS.fileBytes) refuse(`Файл больше ${BOUNDS.fileBytes / 2 ** 20} МБ`);
+}
+
+function parsed(text: string): unknown {
+  if (!/\S/.test(text)) refuse('Файл пуст');
+  try {
+    return JSON.parse(text);
+  } catch {
+    return refuse(
+      /^\s*\{/.test(text)
+        ? 'Файл обрезан или повреждён: он не читается как JSON'
+        : `${NOT_A_BACKUP}: файл не в формате JSON`,
+    );
+  }
+}
+
+const version = number().strict().integer().min(1).required();
+const list = array().strict().required();
+const settings = object().strict().required();
+
+/** Checks a file's outer shape and version, leaving its records unread. */
+export function openEnvelope(text: string): Envelope {
+  const file = parsed(text);
+  if (!isObject(file) || !version.isValidSync(file.schemaVersion))
+    refuse(`${NOT_A_BACKUP}: в файле нет версии формата`);
+  if (file.schemaVersion > SCHEMA_VERSION) refuse('Файл создан в более новой версии');
+
+  const lists = EXPORTED_COLLECTIONS.map((collection) => {
+    const single = collection === 'settings';
+    if (!(single ? settings : list).isValidSync(file[collection])) {
+      refuse(`${NOT_A_BACKUP}: в файле нет части «${COLLECTION_NAMES[collection]}»`);
+    }
+    return [collection, single ? [file[collection]] : file[collection]];
+  });
+  return {
+    version: file.schemaVersion,
+    exportedAt: isTimestamp(file.exportedAt) ? file.exportedAt : undefined,
+    lists: Object.fromEntries(lists) as Envelope['lists'],
+  };
+}

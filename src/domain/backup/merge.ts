@@ -1,0 +1,141 @@
+import { BOUNDS } from '../bounds';
+import type { Moment } from '../commands/command';
+import { historyRow } from '../commands/limits';
+import { nutrientIdentity } from '../commands/nutrients';
+import { DEFAULTS } from '../defaults';
+import { applyPatch, buildContents, contentsOf, keyOf, type Diary, type Patch } from '../diary';
+import { currentLimits, historyInOrder, overridesOf, limitsOfType, usualDayType, isSet } from '../limits';
+import { measuresOf } from '../measures';
+import { foldName } from '../names';
+import { withNutrientIds } from '../nutrientIds';
+import { nextOrder, own, sameData } from '../objects';
+import {
+  DAY_TYPES,
+  WEEKDAYS,
+  type Contents,
+  type DiaryDay,
+  type ExportedCollection,
+  type LimitSet,
+  ById,
+  Limit,
+  Records,
+  Stamped,
+} from '../records';
+import { refuse } from '../refusal';
+import { readRecord } from '../shapes';
+import { byKey, replacePatch } from './replace';
+import { withUniqueNames } from './uniqueNames';
+
+/** Untouched defaults lose to everything, and a record with no stamp to any that has one. */
+function age<C extends ExportedCollection>(collection: C, record: Records[C]): number {
+  const { updatedAt } = record as Stamped;
+  if (updatedAt) return Date.parse(updatedAt);
+  return DEFAULTS[collection].some((preset) => sameData(preset, record)) ? -Infinity : -Number.MAX_VALUE;
+}
+
+/** Both sides' records, the newer of each pair. On a tie the local one stays. */
+function newest<C extends ExportedCollection>(
+  collection: C,
+  local: readonly Records[C][],
+  incoming: readonly Records[C][],
+): Records[C][] {
+  const merged = byKey(collection, local);
+  for (const record of incoming) {
+    const key = keyOf(collection, record);
+    const rival = merged.get(key);
+    if (!rival || age(collection, record) > age(collection, rival)) merged.set(key, record);
+  }
+  return [...merged.values()];
+}
+
+/** Merges nutrients or sections. A new one that has a known one's identity becomes that one. */
+function mergeAlike<C extends 'nutrients' | 'sections'>(
+  collection: C,
+  local: readonly Records[C][],
+  incoming: readonly Records[C][],
+  identity: (record: Records[C]) => string,
+) {
+  const localIds = new Set(local.map(({ id }) => id));
+  const shared = incoming.filter(({ id }) => localIds.has(id));
+  const records = withUniqueNames(newest(collection, local, shared), local, identity);
+  const aliases = new Map<string, string>();
+  for (const record of incoming.filter(({ id }) => !localIds.has(id))) {
+    const twin = records.find((known) => identity(known) === identity(record));
+    const crowded = records.some(({ order }) => order === record.order);
+    if (twin) aliases.set(record.id, twin.id);
+    else records.push(crowded ? { ...record, order: nextOrder(records) } : record);
+  }
+  return { records, rename: (id: string) => aliases.get(id) ?? id };
+}
+
+/** The file's records, speaking of this diary's nutrients and sections. */
+function translated(incoming: Contents, nutrient: (id: string) => string, section: (id: string) => string): Contents {
+  const placed = <R extends { sectionId: string }>(row: R): R => ({ ...row, sectionId: section(row.sectionId) });
+  const limits = (set: LimitSet): LimitSet => ({
+    dayTypeLimits: set.dayTypeLimits.map((row) => withNutrientIds('dayTypeLimits', row, nutrient)),
+    weekdayRules: set.weekdayRules.map((rule) => withNutrientIds('weekdayRules', rule, nutrient)),
+  });
+  return {
+    ...incoming,
+    ...limits(incoming),
+    foods: incoming.foods.map((food) => withNutrientIds('foods', food, nutrient)),
+    entries: incoming.entries.map((entry) => placed(withNutrientIds('entries', entry, nutrient))),
+    planEntries: incoming.planEntries.map(placed),
+    limitHistory: incoming.limitHistory.map((row) => ({
+      ...row,
+      ...limits(row),
+      ...(row.nutrients && { nutrients: row.nutrients.map((label) => ({ ...label, id: nutrient(label.id) })) }),
+    })),
+  };
+}
+
+/** A day that either phone filled or emptied is not auto-filled again, whichever record wins. */
+function withFillMarks(days: readonly DiaryDay[], both: readonly DiaryDay[]): DiaryDay[] {
+  const filled = new Set(both.filter((day) => day.filledFromPlan).map((day) => day.date));
+  const emptied = new Set(both.filter((day) => day.emptied).map((day) => day.date));
+  return days.map((day) => ({
+    ...day,
+    filledFromPlan: filled.has(day.date),
+    ...(emptied.has(day.date) && { emptied: true }),
+  }));
+}
+
+/** What a set of limits says of the measures that exist, in a form that can be compared. */
+function meaning(diary: Diary, set: LimitSet) {
+  const pairs = (limits: ById<Limit>) => measuresOf(diary.nutrients).map(({ id }) => [own(limits, id)].filter(isSet));
+  return [
+    DAY_TYPES.map((dayType) => pairs(limitsOfType(set, dayType))),
+    WEEKDAYS.map((weekday) => [usualDayType(set, weekday), pairs(overridesOf(set, weekday))]),
+  ];
+}
+
+function historyPatch(merged: Diary, moment: Moment): Patch {
+  const limits = currentLimits(merged);
+  const latest = historyInOrder(merged.limitHistory).at(-1) ?? DEFAULTS;
+  if (sameData(meaning(merged, limits), meaning(merged, latest))) return [];
+  return [{ collection: 'limitHistory', after: readRecord('limitHistory', historyRow(merged, limits, moment)) }];
+}
+
+export function mergePatch(diary: Diary, file: Contents, moment: Moment): Patch {
+  const local = contentsOf(diary);
+  const byName = (record: { name: string }) => foldName(record.name);
+  const nutrients = mergeAlike('nutrients', local.nutrients, file.nutrients, nutrientIdentity);
+  const sections = mergeAlike('sections', local.sections, file.sections, byName);
+  if (nutrients.records.length > BOUNDS.nutrients) refuse(`Вместе получится больше ${BOUNDS.nutrients} нутриентов`);
+  if (sections.records.length > BOUNDS.sections) refuse(`Вместе получится больше ${BOUNDS.sections} разделов`);
+
+  const incoming = translated(file, nutrients.rename, sections.rename);
+  const merged = buildContents((collection) =>
+    newest(collection, local[collection] as never, incoming[collection] as never),
+  );
+  const patch = replacePatch(diary, {
+    ...merged,
+    nutrients: nutrients.records,
+    sections: sections.records,
+    foods: withUniqueNames(merged.foods, local.foods, byName),
+    templates: withUniqueNames(merged.templates, local.templates, byName),
+    days: withFillMarks(merged.days, [...local.days, ...incoming.days]),
+  });
+  const ofLimits = patch.filter(({ collection }) => collection !== 'entries' && collection !== 'foods');
+  return patch.concat(historyPatch(applyPatch(diary, ofLimits), moment));
+}

@@ -1,0 +1,47 @@
+import { isObject, own } from '../objects';
+import type { Collection } from '../records';
+import { COLLECTION_NAMES } from '../words';
+
+const FIELD_NAMES = {
+  id: 'идентификатор',
+  name: 'название',
+  unit: 'единица',
+  date: 'дата',
+  effectiveFrom: 'дата начала',
+  savedAt: 'время сохранения',
+  createdAt: 'время создания',
+  updatedAt: 'время изменения',
+  sectionId: 'раздел',
+  foodId: 'продукт',
+  templateId: 'блюдо',
+  grams: 'вес',
+  defaultGrams: 'обычная порция',
+  cookedGrams: 'вес готового блюда',
+  servings: 'число порций',
+  items: 'состав',
+  per100: 'значения на 100 г',
+  nutrients: 'нутриенты',
+  price: 'цена',
+  pricePer100: 'цена',
+  order: 'порядок',
+  dayType: 'тип дня',
+  weekday: 'день недели',
+  limits: 'лимиты',
+  override: 'особые лимиты',
+};
+
+const short = (text: string) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);
+
+/** Names the record and the field, in words and by the key that a text editor would find. */
+export function misfitText(
+  collection: Collection,
+  index: number,
+  raw: unknown,
+  path: readonly string[],
+  cause: string,
+) {
+  const name = isObject(raw) && typeof raw.name === 'string' && raw.name ? ` («${short(raw.name)}»)` : '';
+  const fieldName = own<string>(FIELD_NAMES, path[0] ?? '');
+  const field = path.length > 0 ? `, поле ${fieldName ? `«${fieldName}» ` : ''}(${path.map(short).join('.')})` : '';
+  return `Ошибка в файле. ${COLLECTION_NAMES[collection]}, № ${index + 1}${name}${field}: ${cause}`;
+}

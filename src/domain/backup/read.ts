@@ -1,0 +1,99 @@
+import { BOUNDS } from '../bounds';
+import { isTimestamp, localDateOf } from '../dates';
+import { DEFAULTS } from '../defaults';
+import { absentDefaults, keyOf } from '../diary';
+import { migrate } from '../migrations';
+import { foldName } from '../names';
+import { isObject } from '../objects';
+import { Misfit } from '../readers';
+import {
+  EXPORTED_COLLECTIONS,
+  type AnyRecord,
+  type Contents,
+  type ExportedCollection,
+  type Timestamp,
+} from '../records';
+import { refuse } from '../refusal';
+import { readRecord } from '../shapes';
+import { BATCH, type Work } from '../slices';
+import { openEnvelope } from './envelope';
+import { misfitText } from './misfitText';
+import { withUniqueNames } from './uniqueNames';
+
+export interface Backup {
+  exportedAt?: Timestamp;
+  contents: Contents;
+}
+
+/** Fills in the fields that a file may leave out but a record must have. The same file gives the same ids. */
+function completed(collection: ExportedCollection, records: unknown[]): unknown[] {
+  if (collection !== 'limitHistory' && collection !== 'planEntries') return records;
+  const repeats = new Map<string, number>();
+  return records.map((raw, index) => {
+    if (!isObject(raw)) return raw;
+    if (collection === 'limitHistory') {
+      return isTimestamp(raw.savedAt) ? { ...raw, effectiveFrom: raw.effectiveFrom ?? localDateOf(raw.savedAt) } : raw;
+    }
+    const stem = [raw.weekday, raw.sectionId, raw.foodId ?? raw.templateId].map((part) => JSON.stringify(part)).join();
+    repeats.set(stem, (repeats.get(stem) ?? 0) + 1);
+    return { ...raw, id: raw.id ?? `${stem.replace(/"/g, '')},${repeats.get(stem)}`, order: raw.order ?? index };
+  });
+}
+
+/** Reads one collection's records in turn, refusing a wrong field, a repeated key or an unknown section. */
+function recordReader(collection: ExportedCollection, sectionIds: ReadonlySet<string>) {
+  const keys = new Set<string>();
+  return (raw: unknown, index: number): AnyRecord => {
+    const fail = (path: readonly string[], cause: string) => refuse(misfitText(collection, index, raw, path, cause));
+    let record: AnyRecord;
+    try {
+      record = readRecord(collection, raw);
+    } catch (error) {
+      if (error instanceof Misfit) fail(error.path, error.message);
+      throw error;
+    }
+    const key = keyOf(collection, record);
+    if (keys.has(key)) fail([], `идентификатор «${key}» повторяется`);
+    keys.add(key);
+    if ('sectionId' in record && !sectionIds.has(record.sectionId)) fail(['sectionId'], 'такого раздела нет в файле');
+    return record;
+  };
+}
+
+/** What the app takes for granted: unique names, and "built in" meaning the nine known nutrients. */
+function normalized(contents: Contents): Contents {
+  if (contents.nutrients.length > BOUNDS.nutrients) refuse(`В файле больше ${BOUNDS.nutrients} нутриентов`);
+  if (contents.sections.length > BOUNDS.sections) refuse(`В файле больше ${BOUNDS.sections} разделов`);
+  const byName = (record: { name: string }) => foldName(record.name);
+  return {
+    ...contents,
+    nutrients: contents.nutrients.map((nutrient) => {
+      const preset = DEFAULTS.nutrients.find(({ id }) => id === nutrient.id);
+      if (preset && preset.unit !== nutrient.unit) refuse(`В файле у нутриента «${preset.name}» другая единица`);
+      return { ...nutrient, builtin: !!preset };
+    }),
+    foods: withUniqueNames(contents.foods, [], byName),
+    templates: withUniqueNames(contents.templates, [], byName),
+  };
+}
+
+/** Reads a backup file's text, or throws a `Refusal` that names the cause. */
+export function* readBackup(text: string): Work<Backup> {
+  const { version, exportedAt, lists } = openEnvelope(text);
+  const total = EXPORTED_COLLECTIONS.reduce((sum, collection) => sum + lists[collection].length, 0);
+  const contents: Partial<Record<ExportedCollection, AnyRecord[]>> = {};
+  let done = 0;
+  for (const collection of EXPORTED_COLLECTIONS) {
+    const read = recordReader(
+      collection,
+      new Set(contents.sections?.map((section) => keyOf('sections', section as never))),
+    );
+    const records: AnyRecord[] = [];
+    for (const raw of completed(collection, migrate(collection, lists[collection], version))) {
+      if (done++ % BATCH === 0) yield done / total;
+      records.push(read(raw, records.length));
+    }
+    contents[collection] = records.concat(absentDefaults(collection, records as never));
+  }
+  return { exportedAt, contents: normalized(contents as Contents) };
+}

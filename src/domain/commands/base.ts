@@ -1,0 +1,52 @@
+import { recordsOf } from '../diary';
+import { FOODS } from '../parts';
+import type { Food, MealTemplate } from '../records';
+import { refuse } from '../refusal';
+import { isNameTaken } from '../search';
+import type { Command } from './command';
+
+export const FOOD_NAME_TAKEN = 'Продукт с таким названием уже есть. Выберите другое';
+export const MEAL_NAME_TAKEN = 'Блюдо с таким названием уже есть. Выберите другое';
+
+export const saveFood = (food: Food): Command => ({
+  needs: [FOODS],
+  run(edit) {
+    if (isNameTaken(edit.diary, { foodId: food.id }, food.name)) refuse(FOOD_NAME_TAKEN);
+    const stored = edit.diary.foods.get(food.id);
+    edit.put('foods', { ...food, createdAt: stored ? stored.createdAt : edit.moment.now });
+    return `Сохранено: ${food.name}`;
+  },
+});
+
+export const deleteFood = (id: string): Command => ({
+  needs: [FOODS],
+  run(edit) {
+    const food = edit.diary.foods.get(id) ?? refuse('Этого продукта уже нет в базе');
+    const meals = recordsOf(edit.diary, 'templates')
+      .filter((meal) => meal.items.some((item) => item.foodId === id))
+      .map((meal) => `«${meal.name}»`);
+    if (meals.length > 0) {
+      refuse(`Нельзя удалить: продукт входит в ${meals.length > 1 ? 'блюда' : 'блюдо'} ${meals.join(', ')}`);
+    }
+    edit.remove('foods', food);
+    return `Удалено из базы: ${food.name}`;
+  },
+});
+
+export const saveMeal = (meal: MealTemplate): Command => ({
+  needs: [FOODS],
+  run(edit) {
+    if (isNameTaken(edit.diary, { templateId: meal.id }, meal.name)) refuse(MEAL_NAME_TAKEN);
+    edit.put('templates', meal);
+    return `Сохранено: ${meal.name}`;
+  },
+});
+
+export const deleteMeal = (id: string): Command => ({
+  needs: [],
+  run(edit) {
+    const meal = edit.diary.templates.get(id) ?? refuse('Этого блюда уже нет в базе');
+    edit.remove('templates', meal);
+    return `Удалено из базы: ${meal.name}`;
+  },
+});

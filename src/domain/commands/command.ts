@@ -1,0 +1,70 @@
+import { stampAfter } from '../dates';
+import { counterpart, inverse, type Change, type Diary, type Patch } from '../diary';
+import { sameData } from '../objects';
+import type { Needs } from '../parts';
+import { Misfit } from '../readers';
+import type { Collection, IsoDate, Records, Stamped, Timestamp } from '../records';
+import { refuse } from '../refusal';
+import { readRecord } from '../shapes';
+
+export interface Moment {
+  now: Timestamp;
+  today: IsoDate;
+  newId(): string;
+}
+
+/**
+ * Every change to data is a command: a pure description of what to change in a given diary. It may run
+ * again on another diary, when an earlier write fails.
+ */
+export interface Command {
+  needs: Needs;
+  /** Not the user's own change, so an import can still be undone after it. */
+  automatic?: boolean;
+  /** Returns what to tell the user, or throws a `Refusal`. */
+  run(edit: Edit): string | void;
+}
+
+/** Collects one command's changes. `diary` stays as it was before the command. */
+export class Edit {
+  patch: Change[] = [];
+  private lasting = new Set<Change>();
+
+  constructor(
+    readonly diary: Diary,
+    readonly moment: Moment,
+  ) {}
+
+  /** Adds or replaces a record, checked and stamped. A `lasting` change is not taken back by undo. */
+  put<C extends Collection>(collection: C, record: Records[C], { lasting = false } = {}): void {
+    const before = counterpart(this.diary, collection, record);
+    if (sameData(before, { ...record, updatedAt: (before as Stamped | undefined)?.updatedAt })) return;
+    const updatedAt = stampAfter(this.moment.now, ((before ?? record) as Stamped).updatedAt);
+    const change = { collection, before, after: checked(collection, { ...record, updatedAt }) };
+    this.patch.push(change);
+    if (lasting) this.lasting.add(change);
+  }
+
+  remove<C extends Collection>(collection: C, record: Records[C]): void {
+    this.patch.push({ collection, before: record });
+  }
+
+  /** Takes changes as they are, for records that were checked already and must keep their stamps. */
+  include(patch: Patch): void {
+    this.patch = this.patch.concat(patch);
+  }
+
+  undoPatch(): Patch {
+    return inverse(this.patch.filter((change) => !this.lasting.has(change)));
+  }
+}
+
+/** Nothing is stored that a backup file could not bring back. */
+function checked<C extends Collection>(collection: C, record: unknown): Records[C] {
+  try {
+    return readRecord(collection, record);
+  } catch (error) {
+    if (error instanceof Misfit) refuse(`Не сохранено: ${error.message}`);
+    throw error;
+  }
+}

@@ -1,0 +1,16 @@
+import { monthOf } from '../dates';
+import type { DayType, DiaryDay, IsoDate } from '../records';
+import { DAY_TYPE_NAMES } from '../words';
+import type { Command, Edit } from './command';
+
+export const dayOf = (edit: Edit, date: IsoDate): DiaryDay =>
+  edit.diary.days.get(date) ?? { date, filledFromPlan: false };
+
+/** With no type, the date follows the weekday mapping again. */
+export const setDayType = (date: IsoDate, dayType: DayType | undefined): Command => ({
+  needs: [monthOf(date)],
+  run(edit) {
+    edit.put('days', { ...dayOf(edit, date), dayType });
+    return dayType ? `Тип дня: ${DAY_TYPE_NAMES[dayType]}` : 'Тип дня — по расписанию недели';
+  },
+});

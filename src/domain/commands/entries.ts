@@ -1,0 +1,98 @@
+import { formatDate, monthOf } from '../dates';
+import { counterpart, entriesOn } from '../diary';
+import { KCAL } from '../measures';
+import { formatFigure } from '../numbers';
+import { nextOrder } from '../objects';
+import { FOODS } from '../parts';
+import type { Entry, IsoDate, Portion } from '../records';
+import { refuse } from '../refusal';
+import { inSection } from '../sections';
+import { freshPortion, portionAgain } from '../snapshots';
+import { portionText } from '../totals';
+import { counted, NOUNS } from '../words';
+import type { Command, Edit } from './command';
+import { dayOf } from './days';
+import { sectionNamed } from './sections';
+
+export interface Place {
+  date: IsoDate;
+  sectionId: string;
+}
+
+/** Puts portions at the end of a section. One that brings no id gets a new one. */
+export function append(edit: Edit, place: Place, portions: readonly (Portion & { id?: string })[]): void {
+  const first = nextOrder(inSection(entriesOn(edit.diary, place.date), place.sectionId));
+  portions.forEach((portion, index) => {
+    edit.put('entries', { ...portion, ...place, id: portion.id ?? edit.moment.newId(), order: first + index });
+  });
+}
+
+function placeText(edit: Edit, { date, sectionId }: Place): string {
+  const section = sectionNamed(edit, sectionId);
+  return date === edit.moment.today ? section : `${section}, ${formatDate(date)}`;
+}
+
+const current = (edit: Edit, entry: Entry): Entry =>
+  counterpart(edit.diary, 'entries', entry) ?? refuse('Этой записи уже нет в дневнике');
+
+function takeOut(edit: Edit, entry: Entry): void {
+  edit.remove('entries', entry);
+  if (entriesOn(edit.diary, entry.date).length === 1) edit.put('days', { ...dayOf(edit, entry.date), emptied: true });
+}
+
+/** Logs picked foods or earlier entries, each with a snapshot of the base as it is now. */
+export const logPortions = (place: Place, portions: readonly Portion[]): Command => ({
+  needs: [FOODS, monthOf(place.date)],
+  run(edit) {
+    const fresh = portions.map((portion) => portionAgain(edit.diary, portion));
+    append(edit, place, fresh);
+    const what = fresh.length === 1 && fresh[0] ? portionText(fresh[0]) : counted(fresh.length, NOUNS.entry);
+    return `${placeText(edit, place)}: ${what}`;
+  },
+});
+
+/** Sets an entry's grams or, where it has no weight, its calories. */
+export const setEntryAmount = (entry: Entry, amount: number): Command => ({
+  needs: [monthOf(entry.date)],
+  run(edit) {
+    const stored = current(edit, entry);
+    if (!stored.weightUnknown) {
+      edit.put('entries', { ...stored, grams: amount });
+      return `Изменено: ${portionText({ ...stored, grams: amount })}`;
+    }
+    const per100 = amount * (100 / stored.grams);
+    const nutrients = Object.fromEntries([...Object.entries(stored.nutrients), [KCAL, per100]]);
+    edit.put('entries', { ...stored, nutrients });
+    return `Изменено: ${stored.name}, ${formatFigure(amount)} ккал`;
+  },
+});
+
+export const deleteEntry = (entry: Entry): Command => ({
+  needs: [monthOf(entry.date)],
+  run(edit) {
+    takeOut(edit, current(edit, entry));
+    return `Удалено: ${entry.name}`;
+  },
+});
+
+export const moveEntry = (entry: Entry, place: Place): Command => ({
+  needs: [monthOf(entry.date), monthOf(place.date)],
+  run(edit) {
+    const stored = current(edit, entry);
+    if (stored.date !== place.date) takeOut(edit, stored);
+    else if (stored.sectionId === place.sectionId) return;
+    append(edit, place, [stored]);
+    return `Перенесено: ${placeText(edit, place)}`;
+  },
+});
+
+export const updateFromBase = (entry: Entry): Command => ({
+  needs: [FOODS, monthOf(entry.date)],
+  run(edit) {
+    const stored = current(edit, entry);
+    const fresh = freshPortion(edit.diary, stored, stored.grams) ?? refuse('В базе этого больше нет');
+    const { id, date, sectionId, order } = stored;
+    edit.put('entries', { ...fresh, id, date, sectionId, order });
+    return `Обновлено из базы: ${fresh.name}`;
+  },
+});

@@ -1,0 +1,28 @@
+import { stampAfter } from '../dates';
+import type { Diary } from '../diary';
+import { historyInOrder } from '../limits';
+import { orderedNutrients } from '../measures';
+import type { LimitHistoryRow, LimitSet } from '../records';
+import type { Command, Moment } from './command';
+
+/** The row that records a set of limits as the latest. */
+export function historyRow(diary: Diary, set: LimitSet, moment: Moment): LimitHistoryRow {
+  return {
+    id: moment.newId(),
+    savedAt: stampAfter(moment.now, historyInOrder(diary.limitHistory).at(-1)?.savedAt),
+    effectiveFrom: moment.today,
+    dayTypeLimits: set.dayTypeLimits.map(({ dayType, limits }) => ({ dayType, limits })),
+    weekdayRules: set.weekdayRules.map(({ weekday, dayType, override }) => ({ weekday, dayType, override })),
+    nutrients: orderedNutrients(diary.nutrients).map(({ id, name, unit }) => ({ id, name, unit })),
+  };
+}
+
+export const saveLimits = (set: LimitSet): Command => ({
+  needs: [],
+  run(edit) {
+    for (const row of set.dayTypeLimits) edit.put('dayTypeLimits', row);
+    for (const rule of set.weekdayRules) edit.put('weekdayRules', rule);
+    edit.put('limitHistory', historyRow(edit.diary, set, edit.moment));
+    return 'Лимиты сохранены';
+  },
+});

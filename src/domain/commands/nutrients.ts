@@ -1,0 +1,64 @@
+import { BOUNDS } from '../bounds';
+import { recordsOf, type Change, type Diary } from '../diary';
+import { orderedNutrients } from '../measures';
+import { foldName } from '../names';
+import { NUTRIENT_HOLDERS, withNutrientIds } from '../nutrientIds';
+import { nextOrder } from '../objects';
+import type { Nutrient, Unit } from '../records';
+import { refuse } from '../refusal';
+import type { Command, Edit } from './command';
+
+export const NUTRIENT_TAKEN = 'Нутриент с таким названием и единицей уже есть';
+
+/** Two nutrients with the same identity are one nutrient. */
+export const nutrientIdentity = ({ name, unit }: { name: string; unit: Unit }): string => `${unit} ${foldName(name)}`;
+
+export const isNutrientTaken = (nutrients: readonly Nutrient[], name: string, unit: Unit): boolean =>
+  nutrients.some((nutrient) => nutrientIdentity(nutrient) === nutrientIdentity({ name, unit }));
+
+const stored = (edit: Edit, id: string): Nutrient =>
+  edit.diary.nutrients.get(id) ?? refuse('Этого нутриента больше нет');
+
+export const addNutrient = (name: string, unit: Unit): Command => ({
+  needs: [],
+  run(edit) {
+    const nutrients = orderedNutrients(edit.diary.nutrients);
+    if (isNutrientTaken(nutrients, name, unit)) refuse(NUTRIENT_TAKEN);
+    if (nutrients.length >= BOUNDS.nutrients) refuse(`Нутриентов может быть не больше ${BOUNDS.nutrients}`);
+    const order = nextOrder(nutrients);
+    edit.put('nutrients', { id: edit.moment.newId(), name, unit, builtin: false, visible: true, order });
+    return `Добавлено: ${name}`;
+  },
+});
+
+export const showNutrient = (id: string, visible: boolean): Command => ({
+  needs: [],
+  run: (edit) => edit.put('nutrients', { ...stored(edit, id), visible }),
+});
+
+/** Stamps stay as they are: merged into a phone that still has the nutrient, these must not erase its values. */
+function valueRemovals(diary: Diary, id: string): Change[] {
+  return NUTRIENT_HOLDERS.flatMap((collection) =>
+    recordsOf(diary, collection).flatMap((before) => {
+      const after = withNutrientIds(collection, before, (held) => (held === id ? undefined : held));
+      return after === before ? [] : [{ collection, before, after }];
+    }),
+  );
+}
+
+export function nutrientUse(diary: Diary, id: string): { foods: number; entries: number } {
+  const changes = valueRemovals(diary, id);
+  const count = (collection: string) => changes.filter((change) => change.collection === collection).length;
+  return { foods: count('foods'), entries: count('entries') };
+}
+
+export const deleteNutrient = (id: string): Command => ({
+  needs: 'everything',
+  run(edit) {
+    const nutrient = stored(edit, id);
+    if (nutrient.builtin) refuse('Встроенный нутриент можно только скрыть');
+    edit.include(valueRemovals(edit.diary, id));
+    edit.remove('nutrients', nutrient);
+    return `Удалено: ${nutrient.name}`;
+  },
+});

@@ -1,0 +1,70 @@
+import { BOUNDS } from '../bounds';
+import { entriesOn, orderedSections, recordsOf, type Diary } from '../diary';
+import { groupBy, nextOrder } from '../objects';
+import { planOf } from '../plan';
+import type { Placed, Section } from '../records';
+import { refuse } from '../refusal';
+import { inSection, isSectionNameTaken } from '../sections';
+import type { Command, Edit } from './command';
+
+export const SECTION_NAME_TAKEN = 'Раздел с таким названием уже есть';
+
+const stored = (edit: Edit, id: string): Section => edit.diary.sections.get(id) ?? refuse('Этого раздела больше нет');
+
+export const sectionNamed = (edit: Edit, id: string): string => stored(edit, id).name;
+
+/** Renames a section or, with no id, adds one at the end. */
+export const saveSection = (name: string, id?: string): Command => ({
+  needs: [],
+  run(edit) {
+    const sections = orderedSections(edit.diary.sections);
+    if (isSectionNameTaken(sections, name, id)) refuse(SECTION_NAME_TAKEN);
+    if (id !== undefined) return edit.put('sections', { ...stored(edit, id), name });
+    if (sections.length >= BOUNDS.sections) refuse(`Разделов может быть не больше ${BOUNDS.sections}`);
+    edit.put('sections', { id: edit.moment.newId(), name, order: nextOrder(sections) });
+  },
+});
+
+export const shiftSection = (id: string, step: -1 | 1): Command => ({
+  needs: [],
+  run(edit) {
+    const sections = [...orderedSections(edit.diary.sections)];
+    const from = sections.indexOf(stored(edit, id));
+    if (!sections[from + step]) return;
+    sections.splice(from + step, 0, ...sections.splice(from, 1));
+    sections.forEach((section, order) => edit.put('sections', { ...section, order }));
+  },
+});
+
+export const sectionUse = (diary: Diary, id: string) => ({
+  entries: inSection(recordsOf(diary, 'entries'), id),
+  planEntries: inSection(recordsOf(diary, 'planEntries'), id),
+});
+
+function movedAfter<R extends Placed>(rows: readonly R[], sameDay: readonly R[], sectionId: string): R[] {
+  const first = nextOrder(inSection(sameDay, sectionId));
+  return rows.map((row, index) => ({ ...row, sectionId, order: first + index }));
+}
+
+/** A section that holds anything is deleted only by moving that to `heirId`. */
+export const deleteSection = (id: string, heirId?: string): Command => ({
+  needs: 'everything',
+  run(edit) {
+    const section = stored(edit, id);
+    if (edit.diary.sections.size === 1) refuse('Последний раздел удалить нельзя');
+    const { entries, planEntries } = sectionUse(edit.diary, id);
+    if (entries.length + planEntries.length > 0) {
+      if (heirId === undefined || heirId === id) refuse('В разделе есть записи. Выберите, куда их перенести');
+      const heir = stored(edit, heirId);
+      for (const [date, rows] of groupBy(entries, (entry) => entry.date)) {
+        for (const row of movedAfter(rows, entriesOn(edit.diary, date), heir.id)) edit.put('entries', row);
+      }
+      for (const weekday of new Set(planEntries.map((entry) => entry.weekday))) {
+        const day = planOf(edit.diary, weekday);
+        for (const row of movedAfter(inSection(day, id), day, heir.id)) edit.put('planEntries', row);
+      }
+    }
+    edit.remove('sections', section);
+    return `Раздел «${section.name}» удалён`;
+  },
+});

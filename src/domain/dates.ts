@@ -1,0 +1,78 @@
+import moment from 'moment';
+import 'moment/locale/ru';
+
+import { BOUNDS, within } from './bounds';
+import type { IsoDate, IsoMonth, Timestamp, Weekday } from './records';
+import { capitalized } from './words';
+
+const ISO = 'YYYY-MM-DD';
+const SHOWN = 'DD.MM.YYYY';
+
+/** Calendar arithmetic runs in UTC, where no day is skipped, doubled or shifted. */
+const calendar = (date: IsoDate | IsoMonth) => moment.utc(new Date(date)).locale('ru');
+
+/** Checked for every stored record at launch, which is too often for moment. */
+export function isDate(value: unknown): value is IsoDate {
+  if (typeof value !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(value)) return false;
+  return within(Number(value.slice(0, 4)), BOUNDS.years) && new Date(value).getUTCDate() === Number(value.slice(8));
+}
+
+export const isTimestamp = (value: unknown): value is Timestamp =>
+  typeof value === 'string' &&
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)?$/.test(value) &&
+  isDate(value.slice(0, 10)) &&
+  !Number.isNaN(Date.parse(value));
+
+/** `now`, or just after `previous` if the clock is behind it, so that a later change always sorts later. */
+export function stampAfter(now: Timestamp, previous: Timestamp | undefined): Timestamp {
+  if (!previous || Date.parse(now) > Date.parse(previous)) return now;
+  const next = new Date(Date.parse(previous) + 1).toISOString();
+  return isTimestamp(next) ? next : previous;
+}
+
+export const localDateOf = (instant: Date | Timestamp): IsoDate => moment(instant).format(ISO);
+export const localNoonOf = (date: IsoDate): Date => moment(date, ISO).hour(12).toDate();
+export const msUntilMidnight = (now: Date): number => moment(now).endOf('day').diff(now) + 1;
+
+export const monthOf = (date: IsoDate): IsoMonth => date.slice(0, 7);
+export const weekdayOf = (date: IsoDate): Weekday => calendar(date).isoWeekday() as Weekday;
+export const addDays = (date: IsoDate, days: number): IsoDate => calendar(date).add(days, 'days').format(ISO);
+export const daysBetween = (from: IsoDate, to: IsoDate): number => calendar(to).diff(calendar(from), 'days');
+export const addMonths = (month: IsoMonth, months: number): IsoMonth =>
+  calendar(month).add(months, 'months').format('YYYY-MM');
+
+export function datesFrom(first: IsoDate, count: number): IsoDate[] {
+  const start = Date.parse(first);
+  return Array.from({ length: count }, (_, day) => new Date(start + day * 86_400_000).toISOString().slice(0, 10));
+}
+
+export const weekOf = (date: IsoDate): IsoDate[] => datesFrom(addDays(date, 1 - weekdayOf(date)), 7);
+
+/** Monday-first weeks, with `null` for the cells outside the month. */
+export function monthGrid(month: IsoMonth): (IsoDate | null)[][] {
+  const first = `${month}-01`;
+  const dates = datesFrom(first, calendar(first).daysInMonth());
+  const offset = weekdayOf(first) - 1;
+  return Array.from({ length: Math.ceil((offset + dates.length) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, day) => dates[week * 7 + day - offset] ?? null),
+  );
+}
+
+export const formatDate = (date: IsoDate): string => calendar(date).format(SHOWN);
+export const formatInstant = (instant: Timestamp): string => moment(instant).format(`${SHOWN} HH:mm:ss`);
+export const monthName = (month: IsoMonth): string => capitalized(calendar(month).format('MMMM'));
+export const formatMonth = (month: IsoMonth): string => `${monthName(month)} ${month.slice(0, 4)}`;
+export const weekdayName = (weekday: Weekday): string =>
+  capitalized(moment.localeData('ru').weekdays()[weekday % 7] ?? '');
+export const weekdayShortName = (weekday: Weekday): string =>
+  capitalized(moment.localeData('ru').weekdaysMin()[weekday % 7] ?? '');
+
+/** «Сегодня», «Вчера», «Завтра», or nothing for a date further away. */
+export const nearName = (date: IsoDate, today: IsoDate): string | undefined =>
+  ['Вчера', 'Сегодня', 'Завтра'][daysBetween(today, date) + 1];
+
+export function parseShownDate(text: string): IsoDate | undefined {
+  const tidy = text.trim().replace(/[,/-]/g, '.');
+  const date = moment.utc(tidy, [SHOWN, 'D.M.YYYY', 'D.MM.YYYY', 'DD.M.YYYY'], true).format(ISO);
+  return isDate(date) ? date : undefined;
+}

@@ -1,0 +1,11 @@
+import { daysBetween, formatDate, localDateOf } from './dates';
+import type { Device, IsoDate } from './records';
+import { counted, NOUNS } from './words';
+
+export function lastExportText({ lastExportAt }: Device, today: IsoDate): string {
+  if (!lastExportAt) return 'Экспорта ещё не было';
+  const date = localDateOf(lastExportAt);
+  const days = daysBetween(date, today);
+  const age = days <= 0 ? 'сегодня' : days === 1 ? 'вчера' : `${counted(days, NOUNS.day)} назад`;
+  return `Последний экспорт: ${formatDate(date)}, ${age}`;
+}

@@ -1,0 +1,100 @@
+import { number, string, ValidationError, type Schema } from 'yup';
+
+import { BOUNDS, type Range } from '../bounds';
+import { cleanName, fitsName } from '../names';
+import { parseNumber } from '../numbers';
+import { rangeText } from '../readers';
+
+/** A field's text read into a value, or the message to show beside it. */
+export type Checked<T> = { value: T; error?: undefined } | { value?: undefined; error: string };
+export type FieldRule<T> = (text: string) => Checked<T>;
+
+function rule<T>(schema: Schema<T>): FieldRule<T> {
+  return (text) => {
+    try {
+      return { value: schema.validateSync(text, { disableStackTrace: true }) };
+    } catch (error) {
+      if (ValidationError.isError(error)) return { error: error.message };
+      throw error;
+    }
+  };
+}
+
+function numeric(range: Range, { unit = '', sums = false } = {}) {
+  const outside = `Нужно число ${rangeText(range)}${unit}`;
+  return number()
+    .transform((_, text: string) => (text.trim() === '' ? undefined : parseNumber(text, { sums })))
+    .typeError(sums ? 'Введите число, например 150 или 420-180' : 'Введите число, например 12,5')
+    .min(range.min, range.min === 0 ? 'Значение не может быть отрицательным' : outside)
+    .max(range.max, outside);
+}
+
+const grams = numeric(BOUNDS.grams, { unit: ' г', sums: true });
+const servings = numeric({ min: 0.001, max: BOUNDS.servings.max }, { sums: true });
+const text = string()
+  .transform(cleanName)
+  .test('length', `Не длиннее ${BOUNDS.nameLength} знаков`, (name) => fitsName(name ?? ''));
+
+export const FIELDS = {
+  name: rule(text.required('Введите название')),
+  optionalName: rule(text.defined()),
+  grams: rule(grams.required('Введите вес в граммах')),
+  optionalGrams: rule(grams),
+  servingsEaten: rule(servings.required('Введите число порций')),
+  servingsMade: rule(numeric(BOUNDS.servings)),
+  cookedGrams: rule(numeric(BOUNDS.cookedGrams, { unit: ' г', sums: true })),
+  kcal: rule(numeric(BOUNDS.value, { sums: true }).required('Введите калории')),
+  /** A nutrient value, price or limit. Blank is unknown, not zero. */
+  value: rule(numeric(BOUNDS.value)),
+};
+
+/** A name that must also be free. */
+export function uniqueName(isTaken: (name: string) => boolean, message: string): FieldRule<string> {
+  return (typed) => {
+    const checked = FIELDS.name(typed);
+    return checked.value !== undefined && isTaken(checked.value) ? { error: message } : checked;
+  };
+}
+
+/** A form's texts, or its messages, by field key. */
+export type Texts = ReadonlyMap<string, string>;
+
+/** Reads a form's fields one by one, gathering every message. */
+export class FormReader {
+  readonly errors = new Map<string, string>();
+
+  constructor(private readonly texts: Texts) {}
+
+  read<T>(key: string, fieldRule: FieldRule<T>): T | undefined {
+    const { value, error } = fieldRule(this.texts.get(key) ?? '');
+    if (error) this.errors.set(key, error);
+    return value;
+  }
+
+  /** The value, unless some field was wrong. */
+  result<T>(value: T): FormResult<T> {
+    return { value: this.errors.size === 0 ? value : undefined, errors: this.errors };
+  }
+}
+
+export interface FormResult<T> {
+  value?: T;
+  errors: Texts;
+}
+
+export const NAME = 'name';
+export const valueKey = (nutrientId: string): string => `value:${nutrientId}`;
+
+/** The nutrient values that were filled in. */
+export function readValues(form: FormReader, nutrientIds: readonly string[]): [string, number][] {
+  return nutrientIds.flatMap((id): [string, number][] => {
+    const value = form.read(valueKey(id), FIELDS.value);
+    return value === undefined ? [] : [[id, value]];
+  });
+}
+
+/** A form that is one name. */
+export function readName(texts: Texts, isTaken: (name: string) => boolean, message: string): FormResult<string> {
+  const form = new FormReader(texts);
+  return form.result(form.read(NAME, uniqueName(isTaken, message)) ?? '');
+}

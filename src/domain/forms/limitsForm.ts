@@ -1,0 +1,58 @@
+import { isSet, limitsOfType, overridesOf, usualDayType } from '../limits';
+import type { Measure } from '../measures';
+import { toFieldText } from '../numbers';
+import { DAY_TYPES, WEEKDAYS, type ById, type DayType, type Limit, type LimitSet, type Weekday } from '../records';
+import { isOrdered, MIN_ABOVE_MAX } from '../shapes';
+import { capitalized } from '../words';
+import { FIELDS, FormReader, type FormResult, type Texts } from './fields';
+
+/** Whose limits a field edits: a day type's, or a weekday's overrides. */
+export type Scope = DayType | Weekday;
+
+export const SIDES = ['min', 'max'] as const;
+export const limitKey = (scope: Scope, measureId: string, side: keyof Limit): string => `${scope}:${side}:${measureId}`;
+export const typeKey = (weekday: Weekday): string => `type:${weekday}`;
+
+export const scopeOfKey = (key: string): Scope | undefined =>
+  [...DAY_TYPES, ...WEEKDAYS].find((scope) => key.startsWith(`${scope}:`));
+
+const pairTexts = (scope: Scope, limits: ById<Limit>) =>
+  Object.entries(limits).flatMap(([id, limit]) =>
+    SIDES.map((side) => [limitKey(scope, id, side), toFieldText(limit[side])] as const),
+  );
+
+export const limitTexts = (set: LimitSet): Texts =>
+  new Map([
+    ...DAY_TYPES.flatMap((dayType) => pairTexts(dayType, limitsOfType(set, dayType))),
+    ...WEEKDAYS.flatMap((weekday) => pairTexts(weekday, overridesOf(set, weekday))),
+    ...WEEKDAYS.map((weekday) => [typeKey(weekday), usualDayType(set, weekday)] as const),
+  ]);
+
+/** The texts that make one type's limits the same as another's. */
+export const copiedTexts = (texts: Texts, measures: readonly Measure[], from: DayType, to: DayType) =>
+  measures.flatMap(({ id }) =>
+    SIDES.map((side) => [limitKey(to, id, side), texts.get(limitKey(from, id, side)) ?? ''] as const),
+  );
+
+function readScope(form: FormReader, scope: Scope, measures: readonly Measure[]): ById<Limit> {
+  const pairs = measures.map(({ id }) => {
+    const [min, max] = SIDES.map((side) => form.read(limitKey(scope, id, side), FIELDS.value));
+    if (!isOrdered({ min, max })) form.errors.set(limitKey(scope, id, 'min'), capitalized(MIN_ABOVE_MAX));
+    return [id, { min, max }] as const;
+  });
+  return Object.fromEntries(pairs.filter(([, limit]) => isSet(limit)));
+}
+
+/** `soFar` leaves out the wrong fields, for showing the week while it is being typed. */
+export function readLimits(texts: Texts, measures: readonly Measure[]): FormResult<LimitSet> & { soFar: LimitSet } {
+  const form = new FormReader(texts);
+  const soFar = {
+    dayTypeLimits: DAY_TYPES.map((dayType) => ({ dayType, limits: readScope(form, dayType, measures) })),
+    weekdayRules: WEEKDAYS.map((weekday) => {
+      const override = readScope(form, weekday, measures);
+      const dayType = texts.get(typeKey(weekday)) as DayType;
+      return { weekday, dayType, override: Object.keys(override).length > 0 ? override : undefined };
+    }),
+  };
+  return { ...form.result(soFar), soFar };
+}

@@ -1,0 +1,74 @@
+import type { Diary } from './diary';
+import { cached, compareText, own, sameData } from './objects';
+import type { ById, DayType, IsoDate, Limit, LimitHistoryRow, LimitSet, Weekday } from './records';
+
+export type LimitTables = Pick<Diary, 'dayTypeLimits' | 'weekdayRules' | 'limitHistory'>;
+
+export interface AppliedLimit extends Limit {
+  from: 'dayType' | 'weekday';
+}
+
+export const historyInOrder = cached((history: Diary['limitHistory']): readonly LimitHistoryRow[] =>
+  [...history.values()].sort((a, b) => Date.parse(a.savedAt) - Date.parse(b.savedAt) || compareText(a.id, b.id)),
+);
+
+const firstEffectiveDate = cached(
+  (history: Diary['limitHistory']) => [...history.values()].map((row) => row.effectiveFrom).sort()[0],
+);
+
+export const currentLimits = (tables: Pick<Diary, 'dayTypeLimits' | 'weekdayRules'>): LimitSet => ({
+  dayTypeLimits: [...tables.dayTypeLimits.values()],
+  weekdayRules: [...tables.weekdayRules.values()],
+});
+
+/** The rows that had taken effect by a date, oldest first. The first limits also cover the days before them. */
+function rowsUpTo(history: Diary['limitHistory'], date: IsoDate): LimitHistoryRow[] {
+  const first = firstEffectiveDate(history);
+  return historyInOrder(history).filter((row) => row.effectiveFrom <= date || row.effectiveFrom === first);
+}
+
+export function limitSetOn(tables: LimitTables, date: IsoDate, today: IsoDate): LimitSet {
+  return (date < today ? rowsUpTo(tables.limitHistory, date).pop() : undefined) ?? currentLimits(tables);
+}
+
+/** True until the day after the first save: only then does a save reach days already past. */
+export function saveReachesPast(history: Diary['limitHistory'], today: IsoDate): boolean {
+  return (firstEffectiveDate(history) ?? today) >= today;
+}
+
+const ruleOf = (set: LimitSet, weekday: Weekday) => set.weekdayRules.find((rule) => rule.weekday === weekday);
+
+export const usualDayType = (set: LimitSet, weekday: Weekday): DayType => ruleOf(set, weekday)?.dayType ?? 'regular';
+export const overridesOf = (set: LimitSet, weekday: Weekday): ById<Limit> => ruleOf(set, weekday)?.override ?? {};
+export const limitsOfType = (set: LimitSet, dayType: DayType): ById<Limit> =>
+  set.dayTypeLimits.find((row) => row.dayType === dayType)?.limits ?? {};
+
+export const isSet = (limit: Limit | undefined): limit is Limit => limit?.min !== undefined || limit?.max !== undefined;
+
+/** A weekday's override replaces the type's whole pair for that measure. */
+export function resolveLimit(
+  set: LimitSet,
+  weekday: Weekday,
+  dayType: DayType,
+  measureId: string,
+): AppliedLimit | undefined {
+  const override = own(overridesOf(set, weekday), measureId);
+  if (isSet(override)) return { ...override, from: 'weekday' };
+  const limit = own(limitsOfType(set, dayType), measureId);
+  return isSet(limit) ? { ...limit, from: 'dayType' } : undefined;
+}
+
+/** The date since which a limit has stood unchanged, if the history shows it. */
+export function inForceSince(
+  history: Diary['limitHistory'],
+  day: { date: IsoDate; weekday: Weekday; dayType: DayType },
+  measureId: string,
+  limit: AppliedLimit,
+): IsoDate | undefined {
+  let since: IsoDate | undefined;
+  for (const row of rowsUpTo(history, day.date).reverse()) {
+    if (!sameData(resolveLimit(row, day.weekday, day.dayType, measureId), limit)) break;
+    since = row.effectiveFrom;
+  }
+  return since;
+}

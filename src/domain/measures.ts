@@ -1,0 +1,51 @@
+import type { Diary } from './diary';
+import { formatFigure } from './numbers';
+import { byOrder, cached } from './objects';
+import type { Nutrient, NutrientLabel } from './records';
+import { UNIT_NAMES } from './words';
+
+export const KCAL = 'kcal';
+export const WEIGHT = 'weight';
+export const COST = 'cost';
+
+export const MACROS = [
+  { id: 'protein', letter: 'Б', name: 'Белки', kcalPerGram: 4 },
+  { id: 'fat', letter: 'Ж', name: 'Жиры', kcalPerGram: 9 },
+  { id: 'carbs', letter: 'У', name: 'Углеводы', kcalPerGram: 4 },
+] as const;
+export type MacroId = (typeof MACROS)[number]['id'];
+
+export const isMacro = (id: string): id is MacroId => MACROS.some((macro) => macro.id === id);
+/** Calories and the three macros, which every row and form shows. */
+export const isBasic = (id: string): boolean => id === KCAL || isMacro(id);
+
+/** Anything that has a daily total and can carry a limit: a nutrient, weight or cost. */
+export interface Measure {
+  id: string;
+  name: string;
+  /** As shown, in Russian. */
+  unit: string;
+  visible: boolean;
+}
+
+const WEIGHT_AND_COST: readonly Measure[] = [
+  { id: WEIGHT, name: 'Вес', unit: 'г', visible: true },
+  { id: COST, name: 'Стоимость', unit: '₽', visible: true },
+];
+
+export const measuresFrom = (nutrients: readonly (NutrientLabel & { visible?: boolean })[]): Measure[] => [
+  ...nutrients.map(({ id, name, unit, visible = true }) => ({ id, name, unit: UNIT_NAMES[unit], visible })),
+  ...WEIGHT_AND_COST,
+];
+
+export const orderedNutrients = cached((nutrients: Diary['nutrients']): readonly Nutrient[] =>
+  [...nutrients.values()].sort(byOrder),
+);
+
+export const measuresOf = cached((nutrients: Diary['nutrients']): readonly Measure[] =>
+  measuresFrom(orderedNutrients(nutrients)),
+);
+
+export const isNutrient = (measure: Measure): boolean => !WEIGHT_AND_COST.includes(measure);
+export const titleOf = (measure: Measure): string => `${measure.name}, ${measure.unit}`;
+export const withUnit = (value: number, measure: Measure): string => `${formatFigure(value)} ${measure.unit}`;

@@ -1,0 +1,24 @@
+import { addMonths, monthOf } from './dates';
+import type { AnyRecord, Collection, IsoDate, IsoMonth } from './records';
+
+/**
+ * The diary loads in parts, so that today's screen waits for neither the food base nor old months.
+ * A part is the small collections, the foods, or one month of entries and days.
+ */
+export type Part = typeof CORE | typeof FOODS | IsoMonth;
+export const CORE = 'core';
+export const FOODS = 'foods';
+
+/** What something must have in memory before it may run. The core is always implied. */
+export type Needs = readonly Part[] | 'everything';
+
+export const isDated = (collection: Collection): boolean => collection === 'entries' || collection === 'days';
+
+export const monthOfRecord = (collection: Collection, record: AnyRecord): IsoMonth | undefined =>
+  isDated(collection) ? monthOf((record as { date: IsoDate }).date) : undefined;
+
+export const partOf = (collection: Collection, month?: IsoMonth): Part =>
+  month ?? (collection === 'foods' ? FOODS : CORE);
+
+/** The months that a day's screen reads: its own, and the one before it for suggestions. */
+export const monthsAround = (date: IsoDate): IsoMonth[] => [monthOf(date), addMonths(monthOf(date), -1)];

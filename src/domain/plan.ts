@@ -1,0 +1,35 @@
+import { addDays, weekdayOf } from './dates';
+import { entriesOn, settingsOf, type Diary } from './diary';
+import { byOrder } from './objects';
+import type { IsoDate, PlanEntry, Portion, Weekday } from './records';
+import { freshPortion, GONE_FOOD, type Base } from './snapshots';
+
+const AUTO_FILL_DAYS_BACK = 7;
+
+export const planOf = (diary: Pick<Diary, 'planEntries'>, weekday: Weekday): PlanEntry[] =>
+  [...diary.planEntries.values()].filter((entry) => entry.weekday === weekday).sort(byOrder);
+
+/** A plan entry with its food's values as they are now. A plan holds no snapshots. */
+export interface PlannedPortion extends PlanEntry, Portion {
+  gone: boolean;
+}
+
+export function plannedPortions(diary: Base & Pick<Diary, 'planEntries'>, weekday: Weekday): PlannedPortion[] {
+  return planOf(diary, weekday).map((entry) => {
+    const fresh = freshPortion(diary, entry, entry.grams);
+    const name = entry.foodId === undefined ? 'Удалённое блюдо' : GONE_FOOD;
+    return { ...entry, ...(fresh ?? { name, nutrients: {} }), gone: !fresh };
+  });
+}
+
+export function isDueForAutoFill(diary: Diary, date: IsoDate, today: IsoDate): boolean {
+  const day = diary.days.get(date);
+  return (
+    settingsOf(diary).autoFill &&
+    entriesOn(diary, date).length === 0 &&
+    !day?.filledFromPlan &&
+    !day?.emptied &&
+    date >= addDays(today, -AUTO_FILL_DAYS_BACK) &&
+    planOf(diary, weekdayOf(date)).length > 0
+  );
+}

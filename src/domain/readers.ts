@@ -1,0 +1,89 @@
+import { within, type Range } from './bounds';
+import { formatExact } from './numbers';
+import { isObject } from './objects';
+import type { ById } from './records';
+
+/**
+ * Checks a raw value and returns its clean form, or throws `Misfit`. These run on every record at launch
+ * and on import, where yup is too slow on Hermes.
+ */
+export type Reader<T> = (raw: unknown) => T;
+
+export class Misfit extends Error {
+  /** From the record down to the wrong field. */
+  readonly path: string[] = [];
+}
+
+export function check<T>(fits: (raw: unknown) => boolean, expected: string): Reader<T> {
+  return (raw) => {
+    if (fits(raw)) return raw as T;
+    throw new Misfit(raw === undefined || raw === null ? 'нет значения' : expected);
+  };
+}
+
+function at<T>(step: string | number, read: Reader<T>, raw: unknown): T {
+  try {
+    return read(raw);
+  } catch (error) {
+    if (error instanceof Misfit) error.path.unshift(String(step));
+    throw error;
+  }
+}
+
+export const rangeText = ({ min, max }: Range): string => `от ${formatExact(min)} до ${formatExact(max)}`;
+
+export const flag = check<boolean>((raw) => typeof raw === 'boolean', 'нужно «да» или «нет»');
+
+export const numberIn = (range: Range) =>
+  check<number>((raw) => typeof raw === 'number' && within(raw, range), `нужно число ${rangeText(range)}`);
+
+export const oneOf = <T>(values: readonly T[]) => check<T>((raw) => values.includes(raw as T), 'недопустимое значение');
+
+export const optional =
+  <T>(read: Reader<T>): Reader<T | undefined> =>
+  (raw) =>
+    raw === undefined || raw === null ? undefined : read(raw);
+
+export const orElse =
+  <T>(read: Reader<T>, fallback: T): Reader<T> =>
+  (raw) =>
+    read(raw ?? fallback);
+
+const anObject = check<Record<string, unknown>>(isObject, 'нужен набор полей');
+
+export function listOf<T>(read: Reader<T>, most: number): Reader<T[]> {
+  const aList = check<unknown[]>((raw) => Array.isArray(raw) && raw.length <= most, `нужен список не длиннее ${most}`);
+  return (raw) => aList(raw).map((item, index) => at(index + 1, read, item));
+}
+
+/** A map by id. A `null` value is the same as an absent one. */
+export function mapOf<T>(readId: Reader<string>, read: Reader<T>, most: number): Reader<ById<T>> {
+  return (raw) => {
+    const map = anObject(raw);
+    const ids = Object.keys(map).filter((id) => map[id] !== null && map[id] !== undefined);
+    if (ids.length > most) throw new Misfit(`значений больше ${most}`);
+    return Object.fromEntries(ids.map((id) => [readId(id), at(id, read, map[id])]));
+  };
+}
+
+/** An object with exactly these fields: unknown keys and empty optional ones are dropped. */
+export function shape<T>(fields: { [K in keyof T]-?: Reader<T[K]> }): Reader<T> {
+  const readers = Object.entries<Reader<unknown>>(fields);
+  return (raw) => {
+    const source = anObject(raw);
+    const clean: Record<string, unknown> = {};
+    for (const [key, read] of readers) {
+      const value = at(key, read, source[key]);
+      if (value !== undefined) clean[key] = value;
+    }
+    return clean as T;
+  };
+}
+
+export function where<T>(read: Reader<T>, holds: (value: T) => boolean, message: string): Reader<T> {
+  return (raw) => {
+    const value = read(raw);
+    if (!holds(value)) throw new Misfit(message);
+    return value;
+  };
+}

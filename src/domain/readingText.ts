@@ -1,0 +1,68 @@
+import { NOISE } from './bounds';
+import { resolveLimit } from './limits';
+import type { Measure } from './measures';
+import { formatExact, formatFigure } from './numbers';
+import type { DayType, Limit, LimitSet, Weekday } from './records';
+import type { Reading } from './report';
+import { remainingOf, targetOf, VERDICT_WORDS } from './verdict';
+import { counted, NOUNS } from './words';
+
+/** «до 500», «от 120» or «1500–2000» */
+export function limitText({ min, max }: Limit): string {
+  if (min === undefined) return `до ${formatExact(max ?? 0)}`;
+  return max === undefined ? `от ${formatExact(min)}` : `${formatExact(min)}–${formatExact(max)}`;
+}
+
+/** Every limit that a day of this type would have on this weekday, in one line. */
+export function limitsSummary(measures: readonly Measure[], set: LimitSet, weekday: Weekday, dayType: DayType): string {
+  const parts = measures.flatMap((measure) => {
+    const limit = resolveLimit(set, weekday, dayType, measure.id);
+    if (!limit) return [];
+    return `${measure.name} ${limitText(limit)} ${measure.unit}${limit.from === 'weekday' ? ' (особый)' : ''}`;
+  });
+  return parts.join(' · ') || 'Без лимитов';
+}
+
+/** The remaining figure and the word that goes with it. */
+export function remainder({ total, limit }: Reading): { figure: string; word: string } | undefined {
+  const remaining = remainingOf(total, limit);
+  if (remaining === undefined) return undefined;
+  return { figure: formatFigure(remaining), word: limit?.max === undefined ? 'нужно ещё' : 'осталось' };
+}
+
+export function remainderText(reading: Reading): string | undefined {
+  const left = remainder(reading);
+  if (reading.limit?.max === undefined && reading.verdict === 'good') return 'минимум набран';
+  return left && `${left.word} ${left.figure}`;
+}
+
+/** With both bounds set, the remainder speaks of the maximum; this speaks of the minimum while it is not met. */
+export function shortfallText({ total, limit }: Reading): string | undefined {
+  if (limit?.min === undefined || limit.max === undefined || total >= limit.min - NOISE) return undefined;
+  return `до минимума ${formatFigure(limit.min - total)}`;
+}
+
+export const lackingText = ({ lacking }: Reading): string | undefined =>
+  lacking > 0 ? `нет данных у ${counted(lacking, NOUNS.ofEntry)}` : undefined;
+
+/** «Калории: 514,5 из 500 ккал» */
+export function standingText({ measure, total, limit }: Reading): string {
+  const target = targetOf(limit);
+  const against = target === undefined ? '' : ` из ${formatExact(target)}`;
+  return `${measure.name}: ${formatFigure(total)}${against} ${measure.unit}`;
+}
+
+/** What a screen reader says of a total. It ends with the verdict's word, if there is one. */
+export function spokenReading(reading: Reading): string {
+  return [
+    standingText(reading),
+    remainderText(reading),
+    shortfallText(reading),
+    lackingText(reading),
+    VERDICT_WORDS[reading.verdict],
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export const verdictText = (reading: Reading): string => `${standingText(reading)}, ${VERDICT_WORDS[reading.verdict]}`;

@@ -1,0 +1,192 @@
+/** A local calendar day, `YYYY-MM-DD`. */
+export type IsoDate = string;
+/** A calendar month, `YYYY-MM`. */
+export type IsoMonth = string;
+/** An instant in ISO 8601. */
+export type Timestamp = string;
+
+export const UNITS = ['g', 'mg', 'µg', 'kcal'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const DAY_TYPES = ['regular', 'training', 'postTraining', 'activeRest'] as const;
+export type DayType = (typeof DAY_TYPES)[number];
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+/** 1 is Monday. */
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** Keyed by nutrient or measure id. Ids are opaque, so read it with `own`, never by index. */
+export type ById<T> = Readonly<Record<string, T>>;
+
+/** Untouched defaults carry no `updatedAt`. */
+export interface Stamped {
+  updatedAt?: Timestamp;
+}
+
+export interface NutrientLabel {
+  id: string;
+  name: string;
+  unit: Unit;
+}
+
+export interface Nutrient extends NutrientLabel, Stamped {
+  builtin: boolean;
+  visible: boolean;
+  order: number;
+}
+
+export interface Food extends Stamped {
+  id: string;
+  name: string;
+  per100: ById<number>;
+  pricePer100?: number;
+  defaultGrams: number;
+  createdAt?: Timestamp;
+}
+
+export interface Ingredient {
+  foodId: string;
+  grams: number;
+}
+
+export interface MealTemplate extends Stamped {
+  id: string;
+  name: string;
+  items: readonly Ingredient[];
+  servings?: number;
+  cookedGrams?: number;
+}
+
+export interface Section extends Stamped {
+  id: string;
+  name: string;
+  order: number;
+}
+
+export interface DiaryDay extends Stamped {
+  date: IsoDate;
+  /** Absent means "follow the weekday mapping". */
+  dayType?: DayType;
+  filledFromPlan: boolean;
+  /** Set when the day's last entry leaves it, so that auto-fill leaves it alone. */
+  emptied?: boolean;
+}
+
+/** The food or meal that something was made from. Neither is set for a calories-only entry. */
+export interface Source {
+  foodId?: string;
+  templateId?: string;
+}
+
+/** What an entry remembers of its source, per 100 g. */
+export interface Snapshot {
+  name: string;
+  nutrients: ById<number>;
+  price?: number;
+  /** Measures that only some of a meal's ingredients had. */
+  partial?: readonly string[];
+  weightUnknown?: boolean;
+}
+
+export interface Portion extends Source, Snapshot {
+  grams: number;
+}
+
+/** A position among a day's rows. */
+export interface Placed {
+  id: string;
+  sectionId: string;
+  order: number;
+}
+
+export interface Entry extends Portion, Placed, Stamped {
+  date: IsoDate;
+}
+
+export interface PlanEntry extends Source, Placed, Stamped {
+  weekday: Weekday;
+  grams: number;
+}
+
+export interface Limit {
+  min?: number;
+  max?: number;
+}
+
+export interface DayTypeLimits extends Stamped {
+  dayType: DayType;
+  limits: ById<Limit>;
+}
+
+export interface WeekdayRule extends Stamped {
+  weekday: Weekday;
+  dayType: DayType;
+  override?: ById<Limit>;
+}
+
+export interface LimitSet {
+  dayTypeLimits: readonly DayTypeLimits[];
+  weekdayRules: readonly WeekdayRule[];
+}
+
+export interface LimitHistoryRow extends LimitSet {
+  id: string;
+  savedAt: Timestamp;
+  effectiveFrom: IsoDate;
+  nutrients?: readonly NutrientLabel[];
+}
+
+export interface Settings extends Stamped {
+  autoFill: boolean;
+  schemaVersion: number;
+}
+
+/** Where storage keeps the diary as it was before the last import. */
+export interface RestorePoint {
+  slot: 0 | 1;
+  pages: number;
+}
+
+/** Facts about this installation. Stored like a collection, never exported. */
+export interface Device {
+  lastExportAt?: Timestamp;
+  beforeImport?: RestorePoint;
+}
+
+export interface Records {
+  nutrients: Nutrient;
+  foods: Food;
+  templates: MealTemplate;
+  sections: Section;
+  days: DiaryDay;
+  entries: Entry;
+  dayTypeLimits: DayTypeLimits;
+  weekdayRules: WeekdayRule;
+  limitHistory: LimitHistoryRow;
+  planEntries: PlanEntry;
+  settings: Settings;
+  device: Device;
+}
+
+export type Collection = keyof Records;
+export type AnyRecord = Records[Collection];
+
+export const EXPORTED_COLLECTIONS = [
+  'nutrients',
+  'foods',
+  'templates',
+  'sections',
+  'days',
+  'entries',
+  'dayTypeLimits',
+  'weekdayRules',
+  'limitHistory',
+  'planEntries',
+  'settings',
+] as const;
+export type ExportedCollection = (typeof EXPORTED_COLLECTIONS)[number];
+
+export const COLLECTIONS: readonly Collection[] = [...EXPORTED_COLLECTIONS, 'device'];
+
+/** A whole diary as plain lists: what a backup file holds. */
+export type Contents = { [C in ExportedCollection]: readonly Records[C][] };

@@ -1,0 +1,136 @@
+import { BOUNDS } from './bounds';
+import { isDate, isTimestamp } from './dates';
+import { DEFAULT_GRAMS } from './defaults';
+import { COST, WEIGHT } from './measures';
+import { SCHEMA_VERSION } from './migrations';
+import { fitsName } from './names';
+import { check, flag, listOf, mapOf, numberIn, oneOf, optional, orElse, shape, where, type Reader } from './readers';
+import type * as R from './records';
+import { DAY_TYPES, UNITS, WEEKDAYS } from './records';
+
+const idUpTo = (most: number) =>
+  check<string>(
+    (raw) => typeof raw === 'string' && raw.length > 0 && raw.length <= most,
+    `нужен текст длиной от 1 до ${most} знаков`,
+  );
+
+const id = idUpTo(BOUNDS.idLength);
+// A plan entry's id may be derived from two ids, and an auto-filled entry's from that.
+const planEntryId = idUpTo(BOUNDS.idLength * 2.5);
+const entryId = idUpTo(BOUNDS.idLength * 3);
+
+const name = check<string>(
+  (raw) => typeof raw === 'string' && raw.trim() !== '' && fitsName(raw),
+  `нужно название длиной от 1 до ${BOUNDS.nameLength} знаков`,
+);
+const date = check<R.IsoDate>(isDate, 'такой даты нет');
+const instant = check<R.Timestamp>(isTimestamp, 'нужны дата и время');
+const updatedAt = optional(instant);
+const order = orElse(check<number>(Number.isFinite, 'нужно число'), 0);
+const grams = numberIn(BOUNDS.grams);
+const value = numberIn(BOUNDS.value);
+const unit = oneOf(UNITS);
+const dayType = oneOf(DAY_TYPES);
+const weekday = oneOf(WEEKDAYS);
+
+const MEASURES = BOUNDS.nutrients + 2;
+const values = mapOf(id, value, MEASURES);
+
+export const isOrdered = ({ min, max }: R.Limit): boolean => min === undefined || max === undefined || min <= max;
+export const MIN_ABOVE_MAX = 'минимум больше максимума';
+
+const limit = where(shape<R.Limit>({ min: optional(value), max: optional(value) }), isOrdered, MIN_ABOVE_MAX);
+const limits = mapOf(id, limit, MEASURES);
+const dayTypeLimits = shape<R.DayTypeLimits>({ dayType, limits, updatedAt });
+const weekdayRules = shape<R.WeekdayRule>({ weekday, dayType, override: optional(limits), updatedAt });
+
+const SHAPES: { [C in R.Collection]: Reader<R.Records[C]> } = {
+  nutrients: shape<R.Nutrient>({
+    id: where(id, (taken) => taken !== WEIGHT && taken !== COST, 'этот идентификатор занят'),
+    name,
+    unit,
+    builtin: orElse(flag, false),
+    visible: orElse(flag, true),
+    order,
+    updatedAt,
+  }),
+  foods: shape<R.Food>({
+    id,
+    name,
+    per100: values,
+    pricePer100: optional(value),
+    defaultGrams: orElse(grams, DEFAULT_GRAMS),
+    createdAt: optional(instant),
+    updatedAt,
+  }),
+  templates: shape<R.MealTemplate>({
+    id,
+    name,
+    items: where(
+      listOf(shape<R.Ingredient>({ foodId: id, grams }), BOUNDS.ingredients),
+      (items) => items.length > 0,
+      'в блюде нет продуктов',
+    ),
+    servings: optional(numberIn(BOUNDS.servings)),
+    cookedGrams: optional(numberIn(BOUNDS.cookedGrams)),
+    updatedAt,
+  }),
+  sections: shape<R.Section>({ id, name, order, updatedAt }),
+  days: shape<R.DiaryDay>({
+    date,
+    dayType: optional(dayType),
+    filledFromPlan: orElse(flag, false),
+    emptied: optional(flag),
+    updatedAt,
+  }),
+  entries: shape<R.Entry>({
+    id: entryId,
+    date,
+    sectionId: id,
+    foodId: optional(id),
+    templateId: optional(id),
+    name,
+    grams,
+    nutrients: values,
+    price: optional(value),
+    partial: optional(listOf(id, MEASURES)),
+    weightUnknown: optional(flag),
+    order,
+    updatedAt,
+  }),
+  dayTypeLimits,
+  weekdayRules,
+  limitHistory: shape<R.LimitHistoryRow>({
+    id,
+    savedAt: instant,
+    effectiveFrom: date,
+    dayTypeLimits: listOf(dayTypeLimits, DAY_TYPES.length),
+    weekdayRules: listOf(weekdayRules, WEEKDAYS.length),
+    nutrients: optional(listOf(shape<R.NutrientLabel>({ id, name, unit }), BOUNDS.nutrients)),
+  }),
+  planEntries: where(
+    shape<R.PlanEntry>({
+      id: planEntryId,
+      weekday,
+      sectionId: id,
+      foodId: optional(id),
+      templateId: optional(id),
+      grams,
+      order,
+      updatedAt,
+    }),
+    (entry) => (entry.foodId === undefined) !== (entry.templateId === undefined),
+    'нужен либо продукт, либо блюдо',
+  ),
+  settings: shape<R.Settings>({ autoFill: orElse(flag, false), schemaVersion: () => SCHEMA_VERSION, updatedAt }),
+  device: shape<R.Device>({
+    lastExportAt: optional(instant),
+    beforeImport: optional(
+      shape<R.RestorePoint>({ slot: oneOf([0, 1] as const), pages: numberIn({ min: 0, max: 100_000 }) }),
+    ),
+  }),
+};
+
+/** The one test of a record, whether it comes from a command, from storage or from a file. */
+export const readRecord = <C extends R.Collection>(collection: C, raw: unknown): R.Records[C] =>
+  SHAPES[collection](raw);

@@ -1,0 +1,29 @@
+/** Long work that can be paused: it yields how far it has come, from 0 to 1. */
+export type Work<T> = Generator<number, T, void>;
+
+const SLICE_MS = 8;
+
+/** Returns a function to await inside long loops. It lets input and painting through every few milliseconds. */
+export function createPacer(): () => Promise<void> {
+  let since = performance.now();
+  return async () => {
+    if (performance.now() - since < SLICE_MS) return;
+    await new Promise((resume) => setTimeout(resume, 0));
+    since = performance.now();
+  };
+}
+
+export type OnProgress = (fraction: number) => void;
+
+export async function inSlices<T>(work: Work<T>, onProgress?: OnProgress): Promise<T> {
+  const pace = createPacer();
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+    onProgress?.(step.value);
+    await pace();
+  }
+}
+
+/** How many records to handle between two chances to pause. */
+export const BATCH = 200;

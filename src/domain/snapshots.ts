@@ -1,0 +1,84 @@
+import { BOUNDS, NOISE } from './bounds';
+import type { Diary } from './diary';
+import { COST, WEIGHT, type Measure } from './measures';
+import { dropNoise } from './numbers';
+import type { Food, Ingredient, MealTemplate, Portion, Snapshot, Source } from './records';
+import { amountIn, isPartial, totalOf } from './totals';
+
+export type Base = Pick<Diary, 'foods' | 'templates'>;
+type Recipe = Omit<MealTemplate, 'id'>;
+
+/** Tells a food from a meal with the same id. Empty for a calories-only entry. */
+export const sourceKey = ({ foodId, templateId }: Source): string =>
+  foodId !== undefined ? `food:${foodId}` : templateId !== undefined ? `meal:${templateId}` : '';
+
+export const sourceOf = ({ foodId, templateId }: Source): Source => ({ foodId, templateId });
+
+export const foodSnapshot = (food: Food): Snapshot => ({
+  name: food.name,
+  nutrients: food.per100,
+  price: food.pricePer100,
+});
+
+export const rawGrams = (meal: Pick<Recipe, 'items'>): number =>
+  dropNoise(meal.items.reduce((sum, item) => sum + item.grams, 0));
+export const mealGrams = (meal: Recipe): number => meal.cookedGrams ?? rawGrams(meal);
+export const servingGrams = (meal: Recipe): number => mealGrams(meal) / (meal.servings ?? 1);
+export const clampGrams = (grams: number): number =>
+  Math.min(BOUNDS.grams.max, Math.max(BOUNDS.grams.min, dropNoise(grams)));
+
+export const GONE_FOOD = 'Удалённый продукт';
+
+export function ingredientPortion({ foodId, grams }: Ingredient, foods: Diary['foods']): Portion {
+  const food = foods.get(foodId);
+  return { ...(food ? foodSnapshot(food) : { name: GONE_FOOD, nutrients: {} }), grams };
+}
+
+export function mealSnapshot(meal: Recipe, foods: Diary['foods']): Snapshot {
+  const portions = meal.items.map((item) => ingredientPortion(item, foods));
+  const weight = mealGrams(meal);
+  const per100 = (id: string) => (totalOf(portions, id).total * 100) / weight;
+  const ids = [...new Set(portions.flatMap((portion) => Object.keys(portion.nutrients)))];
+  const priced = portions.some((portion) => portion.price !== undefined);
+  const partial = [...ids, ...(priced ? [COST] : [])].filter((id) => totalOf(portions, id).lacking > 0);
+  return {
+    name: meal.name,
+    nutrients: Object.fromEntries(ids.map((id) => [id, per100(id)])),
+    price: priced ? per100(COST) : undefined,
+    partial: partial.length > 0 ? partial : undefined,
+  };
+}
+
+export const mealOf = (base: Base, { templateId }: Source): MealTemplate | undefined =>
+  templateId === undefined ? undefined : base.templates.get(templateId);
+
+/** A portion made from the base as it is now, or `undefined` if its food or meal is gone. */
+export function freshPortion(base: Base, source: Source, grams: number): Portion | undefined {
+  const food = source.foodId === undefined ? undefined : base.foods.get(source.foodId);
+  const meal = mealOf(base, source);
+  const snapshot = food ? foodSnapshot(food) : meal && mealSnapshot(meal, base.foods);
+  return snapshot && { ...sourceOf(source), ...snapshot, grams };
+}
+
+/** Logging again takes a fresh snapshot; where the food is gone, the old one. */
+export function portionAgain(base: Base, earlier: Portion): Portion {
+  const { name, nutrients, price, partial, weightUnknown, grams } = earlier;
+  const kept = { ...sourceOf(earlier), name, nutrients, price, partial, weightUnknown, grams };
+  return freshPortion(base, earlier, grams) ?? kept;
+}
+
+/** The measures in which two portions of the same weight differ. */
+export function changedMeasures(measures: readonly Measure[], old: Portion, fresh: Portion): Measure[] {
+  return measures.filter(({ id }) => {
+    if (id === WEIGHT) return false;
+    const [was, now] = [amountIn(old, id), amountIn(fresh, id)];
+    if (was === undefined || now === undefined) return was !== now;
+    return Math.abs(was - now) > NOISE || isPartial(old, id) !== isPartial(fresh, id);
+  });
+}
+
+/** The entry's food is still in the base, and has changed since it was logged. */
+export function isOutdated(base: Base, measures: readonly Measure[], entry: Portion): boolean {
+  const fresh = freshPortion(base, entry, entry.grams);
+  return !!fresh && (fresh.name !== entry.name || changedMeasures(measures, entry, fresh).length > 0);
+}

@@ -1,0 +1,50 @@
+import { formatFigure } from './numbers';
+import type { Collection, DayType, Unit } from './records';
+
+export const DAY_TYPE_NAMES: Record<DayType, string> = {
+  regular: 'Обычный',
+  training: 'Тренировка',
+  postTraining: 'После тренировки',
+  activeRest: 'Активный отдых',
+};
+
+export const UNIT_NAMES: Record<Unit, string> = { g: 'г', mg: 'мг', µg: 'мкг', kcal: 'ккал' };
+
+export const COLLECTION_NAMES: Record<Collection, string> = {
+  nutrients: 'Нутриенты',
+  foods: 'Продукты',
+  templates: 'Блюда',
+  sections: 'Разделы',
+  days: 'Отметки дней',
+  entries: 'Записи',
+  dayTypeLimits: 'Лимиты',
+  weekdayRules: 'Дни недели',
+  limitHistory: 'История лимитов',
+  planEntries: 'План',
+  settings: 'Настройки',
+  device: 'Сведения об экспорте',
+};
+
+/** The forms for 1, 2 and 5. */
+type Forms = readonly [string, string, string];
+
+export const NOUNS = {
+  entry: ['запись', 'записи', 'записей'],
+  ofEntry: ['записи', 'записей', 'записей'],
+  food: ['продукт', 'продукта', 'продуктов'],
+  ofFood: ['продукта', 'продуктов', 'продуктов'],
+  meal: ['блюдо', 'блюда', 'блюд'],
+  day: ['день', 'дня', 'дней'],
+  serving: ['порция', 'порции', 'порций'],
+  save: ['сохранение', 'сохранения', 'сохранений'],
+} as const satisfies Record<string, Forms>;
+
+/** `counted(21, NOUNS.entry)` is «21 запись». Hermes has no `Intl.PluralRules`. */
+export function counted(count: number, [one, few, many]: Forms): string {
+  const last = count % 10;
+  const teen = count % 100 >= 11 && count % 100 <= 14;
+  const form = !Number.isInteger(count) ? few : teen || last === 0 || last > 4 ? many : last === 1 ? one : few;
+  return `${formatFigure(count)} ${form}`;
+}
+
+export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
