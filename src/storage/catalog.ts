@@ -1,0 +1,83 @@
+import { collectionOf, monthOfShelf, pageKey, shelfName, type Shelf } from './shelves';
+import { parseJson } from './store';
+import { isDate } from '../domain/dates';
+import { isVersion, SCHEMA_VERSION } from '../domain/migrations';
+import { isObject } from '../domain/objects';
+import { isDated } from '../domain/parts';
+import { COLLECTIONS } from '../domain/records';
+
+/** Which pages exist, so that a missing page is a loss and not an empty month. */
+export interface Catalog {
+  pageCounts: ReadonlyMap<Shelf, number>;
+  /** Keys that hold, or may still hold, damaged data. Nothing is ever written over them. */
+  aside: readonly string[];
+}
+
+export const CATALOG_KEY = 'catalog';
+export const SPARE_CATALOG_KEY = 'catalog.spare';
+export const VERSION_KEY = 'schemaVersion';
+
+export const EMPTY_CATALOG: Catalog = { pageCounts: new Map(), aside: [] };
+
+export const pageKeysOf = (catalog: Catalog, shelf: Shelf): string[] =>
+  Array.from({ length: catalog.pageCounts.get(shelf) ?? 0 }, (_, index) => pageKey(shelf, index)).filter(
+    (key) => !catalog.aside.includes(key),
+  );
+
+/** A dated collection is twelve counts a year, which keeps ten years under a kilobyte. */
+export function encodeCatalog({ pageCounts, aside }: Catalog): string {
+  const pages: Record<string, number | number[]> = {};
+  for (const shelf of [...pageCounts.keys()].sort()) {
+    const count = pageCounts.get(shelf) ?? 0;
+    const [year, month] = monthOfShelf(shelf)?.split('-') ?? [];
+    if (year === undefined) pages[shelf] = count;
+    else ((pages[`${collectionOf(shelf)}/${year}`] ??= Array(12).fill(0)) as number[])[Number(month) - 1] = count;
+  }
+  return JSON.stringify({ version: SCHEMA_VERSION, pages, aside });
+}
+
+const MOST_PAGES = 10_000;
+const isCount = (value: unknown): value is number =>
+  Number.isInteger(value) && (value as number) >= 0 && (value as number) <= MOST_PAGES;
+
+function shelfCounts(name: string, counts: unknown): [Shelf, unknown][] | undefined {
+  const collection = COLLECTIONS.find((known) => known === collectionOf(name));
+  const year = monthOfShelf(name);
+  if (!collection) return undefined;
+  if (!isDated(collection)) return year === undefined ? [[collection, counts]] : undefined;
+  if (!isDate(`${year}-01-01`) || !Array.isArray(counts) || counts.length !== 12) return undefined;
+  return counts.map((count, index) => [shelfName(collection, `${year}-${String(index + 1).padStart(2, '0')}`), count]);
+}
+
+export function decodeCatalog(text: string): Catalog | undefined {
+  const raw = parseJson(text);
+  if (!isObject(raw) || !isObject(raw.pages)) return undefined;
+  if (!Array.isArray(raw.aside) || !raw.aside.every((key) => typeof key === 'string')) return undefined;
+  const pageCounts = new Map<Shelf, number>();
+  for (const [name, counts] of Object.entries(raw.pages)) {
+    const shelves = shelfCounts(name, counts);
+    if (!shelves) return undefined;
+    for (const [shelf, count] of shelves) {
+      if (!isCount(count)) return undefined;
+      if (count > 0) pageCounts.set(shelf, count);
+    }
+  }
+  return pageCounts.size > 0 ? { pageCounts, aside: raw.aside } : undefined;
+}
+
+/** The schema version that the version key or a catalog states. */
+export function versionIn(text: string | null | undefined): number | undefined {
+  const raw = parseJson(text ?? '');
+  const version = isObject(raw) ? raw.version : raw;
+  return isVersion(version) ? version : undefined;
+}
+
+/** The keys that describe the stored diary, with the text that each should hold. */
+export function serviceTexts(catalog: Catalog): [key: string, text: string][] {
+  const text = encodeCatalog(catalog);
+  return [
+    [VERSION_KEY, String(SCHEMA_VERSION)],
+    [CATALOG_KEY, text],
+    [SPARE_CATALOG_KEY, text],
+  ];
+}

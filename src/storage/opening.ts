@@ -1,0 +1,48 @@
+import { CATALOG_KEY, decodeCatalog, EMPTY_CATALOG, SPARE_CATALOG_KEY, VERSION_KEY, versionIn } from './catalog';
+import type { Catalog } from './catalog';
+import { JOURNAL_KEY, type Journal } from './journal';
+import type { SecondCopy } from './secondCopy';
+import { tryGet, type Store } from './store';
+import { troubleWith, type Trouble } from './troubles';
+import { SCHEMA_VERSION } from '../domain/migrations';
+
+export interface Opened {
+  catalog: Catalog;
+  /** What the version key and the catalogs hold now. */
+  texts: Map<string, string | null>;
+  troubles: Trouble[];
+}
+
+const SERVICE_KEYS = [VERSION_KEY, CATALOG_KEY, SPARE_CATALOG_KEY];
+const isNewer = (text: string | null | undefined) => (versionIn(text) ?? 0) > SCHEMA_VERSION;
+
+/** Finds out what is stored, rolling back an unfinished commit first. Rejects if that cannot be known. */
+export async function openStore(store: Store, journal: Journal, copy: SecondCopy): Promise<Opened | 'newer'> {
+  const [unfinished, ...texts] = await Promise.all([
+    store.get(JOURNAL_KEY),
+    ...SERVICE_KEYS.map((key) => tryGet(store, key)),
+  ]);
+  if (texts.some(isNewer)) return 'newer';
+  if (unfinished !== null && (await journal.recover(unfinished))) return openStore(store, journal, copy);
+
+  const [version, ...catalogs] = texts.map((text, index) =>
+    index === 0 ? versionIn(text) : decodeCatalog(text ?? ''),
+  );
+  const troubles = SERVICE_KEYS.flatMap((key, index) =>
+    [version, ...catalogs][index] ? [] : troubleWith(key, texts[index]),
+  );
+  if (unfinished !== null) troubles.push(troubleWith(JOURNAL_KEY, unfinished));
+  const known = new Map(SERVICE_KEYS.map((key, index) => [key, texts[index] ?? null]));
+
+  let catalog = catalogs.find(Boolean) as Catalog | undefined;
+  if (!catalog) {
+    // After a wipe only the second copy knows what there was, and every page then turns out to be missing.
+    const copied = await copy.get(CATALOG_KEY);
+    if (isNewer(copied)) return 'newer';
+    if (copied === null && texts.every((text) => text === null))
+      return { catalog: EMPTY_CATALOG, texts: known, troubles: [] };
+    catalog = decodeCatalog(copied ?? '');
+  }
+  if (!catalog) throw new Error('No catalog can be read');
+  return { catalog, texts: known, troubles };
+}

@@ -1,0 +1,96 @@
+import { parseJson } from './store';
+import { keyOf, keyOfChange, type Patch } from '../domain/diary';
+import { isVersion, migrate, SCHEMA_VERSION } from '../domain/migrations';
+import { isObject } from '../domain/objects';
+import { Misfit } from '../domain/readers';
+import { COLLECTIONS, type AnyRecord, type Collection } from '../domain/records';
+import { readRecord } from '../domain/shapes';
+
+export interface Page {
+  key: string;
+  records: readonly AnyRecord[];
+}
+
+/**
+ * A character takes at most three UTF-8 bytes, so a page stays under 200 kB. A longer record gets a page of
+ * its own; the bounds on records keep that under 1 MB.
+ */
+const PAGE_CHARACTERS = 64_000;
+
+export const encodePage = (collection: Collection, records: readonly AnyRecord[]): string =>
+  JSON.stringify({ version: SCHEMA_VERSION, collection, records });
+
+export interface DecodedPage {
+  collection: Collection;
+  records: AnyRecord[];
+  /** How many records were not valid. One bad record costs that record. */
+  dropped: number;
+}
+
+export function decodePage(text: string): DecodedPage | undefined {
+  const raw = parseJson(text);
+  if (!isObject(raw) || !Array.isArray(raw.records)) return undefined;
+  const collection = COLLECTIONS.find((known) => known === raw.collection);
+  if (!collection || !isVersion(raw.version) || raw.version > SCHEMA_VERSION) return undefined;
+  const migrated = migrate(collection, raw.records, raw.version);
+  const records: AnyRecord[] = [];
+  for (const record of migrated) {
+    try {
+      records.push(readRecord(collection, record));
+    } catch (error) {
+      if (!(error instanceof Misfit)) throw error;
+    }
+  }
+  return { collection, records, dropped: migrated.length - records.length };
+}
+
+/** Where a page that starts at `start` must end. It holds at least one record. */
+export function pageEnd(records: readonly AnyRecord[], start: number): number {
+  let size = 0;
+  for (let end = start; end < records.length; end++) {
+    size += JSON.stringify(records[end]).length + 1;
+    if (size > PAGE_CHARACTERS && end > start) return end;
+  }
+  return records.length;
+}
+
+const sameRecords = (a: readonly AnyRecord[], b: readonly AnyRecord[]) =>
+  a.length === b.length && a.every((record, index) => record === b[index]);
+
+/**
+ * A shelf's pages after a patch, one at a time. A page that the patch leaves alone keeps its identity. New
+ * records, and those that no longer fit, go to pages that are rewritten anyway, to the last page or to new ones.
+ */
+export function* repack(
+  collection: Collection,
+  pages: readonly Page[],
+  patch: Patch,
+  newKey: () => string,
+): Generator<Page> {
+  const changes = new Map(patch.map((change) => [keyOfChange(change), change.after]));
+  const unplaced = new Map(changes);
+  const kept = pages.map(({ records }) => {
+    if (!records.some((record) => changes.has(keyOf(collection, record)))) return records;
+    return records.flatMap((record) => {
+      const key = keyOf(collection, record);
+      unplaced.delete(key);
+      return changes.has(key) ? (changes.get(key) ?? []) : record;
+    });
+  });
+
+  let loose = [...unplaced.values()].filter((record) => record !== undefined);
+  const take = (own: readonly AnyRecord[]) => {
+    const candidates = own.concat(loose);
+    const end = pageEnd(candidates, 0);
+    loose = candidates.slice(end);
+    return candidates.slice(0, end);
+  };
+  for (const [index, page] of pages.entries()) {
+    const own = kept[index] ?? [];
+    const hasRoom = loose.length > 0 && (own.length === 0 || index === pages.length - 1);
+    const records = own !== page.records || hasRoom ? take(own) : own;
+    yield records === page.records || sameRecords(records, page.records) ? page : { key: page.key, records };
+  }
+  if (pages.length === 0) yield { key: newKey(), records: take([]) };
+  while (loose.length > 0) yield { key: newKey(), records: take([]) };
+}

@@ -1,0 +1,50 @@
+import { decodePage, encodePage, pageEnd, type DecodedPage } from './pages';
+import { sweep, tryGet, type Store } from './store';
+import { buildContents, deviceOf, recordsOf, type Diary } from '../domain/diary';
+import { EXPORTED_COLLECTIONS, type Contents, type RestorePoint } from '../domain/records';
+import { refuse } from '../domain/refusal';
+import { createPacer, type OnProgress } from '../domain/slices';
+
+// There are two slots, so that an import which fails leaves the previous one's restore point whole.
+const SLOTS = [0, 1] as const;
+const prefixOf = (slot: RestorePoint['slot']) => `beforeImport/${slot}`;
+
+/** Saves the whole diary aside. It counts only once a commit records the returned point. */
+export async function writeRestorePoint(store: Store, diary: Diary, onProgress?: OnProgress): Promise<RestorePoint> {
+  const slot = deviceOf(diary).beforeImport?.slot === 0 ? 1 : 0;
+  const lists = EXPORTED_COLLECTIONS.map((collection) => ({ collection, records: recordsOf(diary, collection) }));
+  const total = lists.reduce((sum, { records }) => sum + records.length, 0);
+  const pace = createPacer();
+  let pages = 0;
+  let done = 0;
+  for (const { collection, records } of lists) {
+    for (let start = 0; start < records.length;) {
+      const page = records.slice(start, pageEnd(records, start));
+      await store.set(`${prefixOf(slot)}/${pages++}`, encodePage(collection, page));
+      start += page.length;
+      onProgress?.((done += page.length) / total);
+      await pace();
+    }
+  }
+  return { slot, pages };
+}
+
+export async function readRestorePoint(store: Store, point: RestorePoint, onProgress?: OnProgress): Promise<Contents> {
+  const pace = createPacer();
+  const pages: DecodedPage[] = [];
+  while (pages.length < point.pages) {
+    const page = decodePage((await tryGet(store, `${prefixOf(point.slot)}/${pages.length}`)) ?? '');
+    if (!page || page.dropped > 0) refuse('Импорт не отменён: не удалось прочитать прежние данные');
+    onProgress?.(pages.push(page) / point.pages);
+    await pace();
+  }
+  return buildContents(
+    (collection) => pages.flatMap((page) => (page.collection === collection ? page.records : [])) as never,
+  );
+}
+
+export async function sweepRestorePoints(store: Store, keep: RestorePoint | undefined): Promise<void> {
+  for (const slot of SLOTS) {
+    if (slot !== keep?.slot) await sweep(store, prefixOf(slot));
+  }
+}
