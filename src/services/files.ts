@@ -1,0 +1,43 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { mimeTypeOf, readText, type FileGateway } from './fileGateway';
+
+const outgoing = () => new Directory(Paths.cache, 'exports');
+/** Where expo-document-picker puts its copy of a picked file. */
+const picked = () => new Directory(Paths.cache, 'DocumentPicker');
+
+function clear(directory: Directory): void {
+  try {
+    if (directory.exists) directory.delete();
+  } catch {
+    // Tried again at the next launch.
+  }
+}
+
+/** The receiving app may read a shared file after the sheet closes, so it stays until the next export or launch. */
+export function clearFileCache(): void {
+  clear(outgoing());
+  clear(picked());
+}
+
+export const files: FileGateway = {
+  async writeAndShare(name, text) {
+    clear(outgoing());
+    outgoing().create({ idempotent: true });
+    const file = new File(outgoing(), name);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: mimeTypeOf(name), dialogTitle: 'Сохранить или отправить файл' });
+  },
+
+  async pickAndRead() {
+    try {
+      // A .json file can arrive as application/octet-stream, so no type is ruled out.
+      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      return assets?.[0] && (await readText(new File(assets[0].uri)));
+    } finally {
+      clear(picked());
+    }
+  },
+};

@@ -1,0 +1,24 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { mimeTypeOf, readText, type FileGateway } from './fileGateway';
+
+let download: string | undefined;
+
+export function clearFileCache(): void {
+  if (download) URL.revokeObjectURL(download);
+}
+
+export const files: FileGateway = {
+  async writeAndShare(name, text) {
+    clearFileCache();
+    download = URL.createObjectURL(new Blob([text], { type: mimeTypeOf(name) }));
+    Object.assign(document.createElement('a'), { href: download, download: name }).click();
+  },
+
+  async pickAndRead() {
+    const asset = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0];
+    if (!asset?.file) return undefined;
+    URL.revokeObjectURL(asset.uri);
+    return readText(asset.file);
+  },
+};

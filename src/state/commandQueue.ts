@@ -1,0 +1,111 @@
+import { closeImportUndo, replay } from '../domain/commands/backups';
+import { Edit, type Command, type Moment } from '../domain/commands/command';
+import { applyPatch, type Diary, type Patch } from '../domain/diary';
+import { messageOf } from '../domain/refusal';
+import type { OnProgress } from '../domain/slices';
+
+export type Outcome =
+  { ok: true; changed: boolean; notice?: string; undo?: () => Promise<Outcome> } | { ok: false; problem: string };
+
+export const NOT_SAVED = 'Не удалось сохранить, изменение отменено. Проверьте, есть ли свободное место';
+
+interface Job {
+  command: Command;
+  moment: Moment;
+  onProgress?: OnProgress;
+  finish(outcome: Outcome): void;
+}
+
+interface Prepared extends Job {
+  edit: Edit;
+  notice?: string;
+}
+
+/**
+ * The one path of every change: apply it to the shown diary at once, write changes in order, and when a write
+ * fails, drop that change and run the later ones again without it.
+ */
+export class CommandQueue {
+  private queue: Prepared[] = [];
+  private shown: Diary;
+  private latest?: Edit;
+  private turn: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private stored: Diary,
+    private readonly write: (patch: Patch, onProgress?: OnProgress) => Promise<void>,
+    private readonly show: (diary: Diary) => void,
+  ) {
+    this.shown = stored;
+  }
+
+  get storedDiary(): Diary {
+    return this.stored;
+  }
+
+  /** Takes in records that were just read from storage. No pending change can touch them. */
+  addLoaded(patch: Patch): Diary {
+    const inStep = this.shown === this.stored;
+    this.stored = applyPatch(this.stored, patch);
+    this.shown = inStep ? this.stored : applyPatch(this.shown, patch);
+    return this.shown;
+  }
+
+  run(command: Command, moment: Moment, onProgress?: OnProgress): Promise<Outcome> {
+    return new Promise((finish) => {
+      this.prepare({ command, moment, onProgress, finish });
+      this.show(this.shown);
+      void this.inTurn(() => this.writeNext());
+    });
+  }
+
+  /** Runs storage work between commits. */
+  inTurn<T>(task: () => Promise<T>): Promise<T> {
+    const result = this.turn.then(task);
+    this.turn = result.catch(() => undefined);
+    return result;
+  }
+
+  private prepare(job: Job): void {
+    const edit = new Edit(this.shown, job.moment);
+    try {
+      const notice = job.command.run(edit) ?? undefined;
+      if (!job.command.automatic) closeImportUndo(edit);
+      // Even a change of nothing waits its turn: it may be nothing only thanks to a write that then fails.
+      this.queue.push({ ...job, edit, notice });
+      if (edit.patch.length === 0) return;
+      this.shown = applyPatch(this.shown, edit.patch);
+      this.latest = edit;
+    } catch (error) {
+      job.finish({ ok: false, problem: messageOf(error, 'Не удалось выполнить действие. Данные не изменились') });
+    }
+  }
+
+  private async writeNext(): Promise<void> {
+    const job = this.queue[0];
+    if (!job) return;
+    const { edit, notice } = job;
+    const changed = edit.patch.length > 0;
+    try {
+      if (changed) await this.write(edit.patch, job.onProgress);
+    } catch {
+      const later = this.queue.slice(1);
+      this.queue = [];
+      this.shown = this.stored;
+      this.latest = undefined;
+      job.finish({ ok: false, problem: NOT_SAVED });
+      for (const waiting of later) this.prepare(waiting);
+      return this.show(this.shown);
+    }
+    this.queue.shift();
+    this.stored = this.queue.length === 0 ? this.shown : applyPatch(this.stored, edit.patch);
+    const undo = edit.undoPatch().length > 0 ? () => this.undo(job) : undefined;
+    job.finish({ ok: true, changed, notice, undo });
+  }
+
+  /** Only the latest change can be undone, so that undo restores exactly the state before it. */
+  private undo({ edit, moment }: Prepared): Promise<Outcome> {
+    if (this.latest !== edit) return Promise.resolve({ ok: false, problem: 'Это действие уже нельзя отменить' });
+    return this.run(replay(edit.undoPatch()), moment);
+  }
+}
