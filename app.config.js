@@ -1,0 +1,45 @@
+const { version } = require('./package.json');
+const colors = require('./src/theme/colors.json');
+
+const id = 'app.offlinecaloriediary';
+
+module.exports = {
+  name: 'Дневник питания',
+  slug: 'offline-calorie-diary',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'dark',
+  backgroundColor: colors.canvas,
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: id,
+    supportsTablet: true,
+    infoPlist: { CFBundleDevelopmentRegion: 'ru', RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: id,
+    allowBackup: false,
+    // The bottom sheet avoids the keyboard only in this mode.
+    softwareKeyboardLayoutMode: 'pan',
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: colors.canvas,
+    },
+    blockedPermissions: [
+      'INTERNET',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { favicon: './assets/favicon.png', lang: 'ru', output: 'single' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: colors.canvas }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    './plugins/withPrivateData',
+    './plugins/withLargeStorage',
+    './plugins/withReleaseSigning',
+  ],
+};
