@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+type Plain = Omit<TapProps, 'children'>;
+
+interface ButtonProps extends Plain {
+  icon?: IconName;
+  /** The screen's one main action is a white pill. */
+  main?: boolean;
+}
+
+export function Button({ label, icon, main, className = '', ...rest }: ButtonProps) {
+  const tone = main ? 'onAction' : 'ink';
+  return (
+    <Tap
+      label={label}
+      className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${main ? 'bg-action' : 'bg-field'} ${className}`}
+      {...rest}
+    >
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <Words kind="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Words>
+    </Tap>
+  );
+}
+
+export function IconButton({ icon, disc, ...rest }: Plain & { icon: IconName; disc?: boolean }) {
+  return (
+    <Tap className="w-12 items-center justify-center" {...rest}>
+      {disc ? (
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
+          <Icon name={icon} tone="ink" />
+        </View>
+      ) : (
+        <Icon name={icon} />
+      )}
+    </Tap>
+  );
+}
+
+interface ChipProps extends Omit<Plain, 'label'> {
+  text: string;
+  /** A quieter ending that is never cut short, such as an amount. */
+  detail?: string;
+  label?: string;
+  icon?: IconName;
+  lines?: number;
+}
+
+/** A small pill inside a full-size target. */
+export function Chip({ text, detail, label, icon, lines, className = '', ...rest }: ChipProps) {
+  return (
+    <Tap
+      label={label ?? [text, detail].filter(Boolean).join(', ')}
+      className={`min-w-12 max-w-full shrink justify-center py-1 ${className}`}
+      {...rest}
+    >
+      <View className="flex-row items-center gap-1.5 rounded-card border border-line px-3 py-2">
+        {icon && <Icon name={icon} size={16} />}
+        <Words kind="label" numberOfLines={lines} className="shrink">
+          {text}
+        </Words>
+        {detail !== undefined && (
+          <Words kind="note" tone="soft">
+            {detail}
+          </Words>
+        )}
+      </View>
+    </Tap>
+  );
+}

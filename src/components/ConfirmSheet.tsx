@@ -1,0 +1,27 @@
+import { Button } from './Buttons';
+import { Sheet } from './Sheet';
+import { closeSheet, closingSheet } from './SheetHost';
+import { Words } from './Words';
+import { useOnce } from '../hooks/useOnce';
+
+interface Props {
+  title: string;
+  text: string;
+  yes: string;
+  no?: string;
+  onYes(): Promise<boolean>;
+}
+
+/** A question before something that loses data. The safe answer is the main button. */
+export function ConfirmSheet({ title, text, yes, no = 'Отмена', onYes }: Props) {
+  const confirm = useOnce(() => closingSheet(onYes()));
+  return (
+    <Sheet title={title}>
+      <Words tone="soft" className="px-1 pb-2">
+        {text}
+      </Words>
+      <Button label={yes} onPress={confirm} />
+      <Button main label={no} onPress={closeSheet} />
+    </Sheet>
+  );
+}

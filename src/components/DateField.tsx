@@ -1,0 +1,39 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Row } from './Rows';
+import { formatDate, localDateOf, localNoonOf } from '../domain/dates';
+import type { IsoDate } from '../domain/records';
+
+export interface DateFieldProps {
+  label: string;
+  /** `undefined` while what is typed in a browser is no date. */
+  value: IsoDate | undefined;
+  onChange(date: IsoDate | undefined): void;
+}
+
+export function DateField({ label, value, onChange }: DateFieldProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <View className="rounded-entry bg-card">
+      <Row icon="event" title={label} detail={value && formatDate(value)} onPress={() => setOpen(!open)} />
+      {open && (
+        <DateTimePicker
+          value={value ? localNoonOf(value) : new Date()}
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          locale="ru-RU"
+          themeVariant="dark"
+          firstDayOfWeek={1}
+          positiveButton={{ label: 'Выбрать' }}
+          negativeButton={{ label: 'Отмена' }}
+          onDismiss={() => setOpen(false)}
+          onValueChange={(_, picked) => {
+            setOpen(false);
+            onChange(localDateOf(picked));
+          }}
+        />
+      )}
+    </View>
+  );
+}

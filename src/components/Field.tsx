@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+
+import { IconButton } from './Buttons';
+import { Icon } from './Icon';
+import { Input, type InputProps } from './Input';
+import { Problem } from './Surfaces';
+import { Words } from './Words';
+import { useTextScale } from '../hooks/useTextScale';
+
+interface Props extends InputProps {
+  error?: string;
+  /** Marks the field as wrong where its message is shown elsewhere. */
+  invalid?: boolean;
+  /** Shown above the field, where the label is too long for that. */
+  caption?: string;
+  /** Shown inside the field, at its end. */
+  unit?: string;
+  /** Shares a line with its neighbours while each can be this wide at normal text size. */
+  share?: number;
+}
+
+/** An input with its label above it and its message beneath. */
+export function Field({
+  error,
+  invalid = !!error,
+  caption,
+  unit,
+  share,
+  className = 'font-regular text-16',
+  ...input
+}: Props) {
+  const scale = useTextScale();
+  return (
+    <View className="gap-1" style={share ? { flexBasis: share * scale, flexGrow: 1, flexShrink: 1 } : undefined}>
+      {caption !== '' && (
+        <Words aria-hidden kind="label" tone="soft" className="px-1">
+          {caption ?? input.label}
+        </Words>
+      )}
+      <Input
+        aria-invalid={invalid}
+        className={`min-h-12 w-full rounded-field border bg-field px-3 py-2 ${invalid ? 'border-caution' : 'border-line'} ${className}`}
+        {...input}
+      />
+      {unit !== undefined && (
+        <View aria-hidden pointerEvents="none" className="absolute inset-y-0 right-3 justify-center">
+          <Words tone="soft">{unit}</Words>
+        </View>
+      )}
+      <Problem>{error}</Problem>
+    </View>
+  );
+}
+
+/** Fields side by side. */
+export function FieldGrid({ children }: { children: React.ReactNode }) {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}
+
+type SearchProps = Pick<InputProps, 'autoFocus' | 'onSubmitEditing'> & {
+  value: string;
+  onChangeText(text: string): void;
+};
+
+export function SearchField(props: SearchProps) {
+  return (
+    <View className="min-h-12 flex-row items-center gap-2 rounded-card bg-field pl-4">
+      <Icon name="search" size={20} />
+      <Input
+        testID="search"
+        label="Поиск"
+        placeholder="Продукт или блюдо"
+        returnKeyType="search"
+        autoCorrect={false}
+        className="min-h-12 w-0 flex-1 font-regular text-16 outline-none"
+        {...props}
+      />
+      {props.value !== '' && (
+        <IconButton icon="close" label="Очистить поиск" keepsKeyboard onPress={() => props.onChangeText('')} />
+      )}
+    </View>
+  );
+}

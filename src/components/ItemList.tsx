@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './Buttons';
+import { KCAL } from '../domain/measures';
+import type { Item } from '../domain/search';
+import { figureOf, gramsText } from '../domain/totals';
+import { MacroLine } from './diary/Macros';
+import { useBottomRoom } from './Screen';
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+interface RowProps {
+  item: Item;
+  /** Shows values for 100 g, not for the item's own amount. */
+  per100?: boolean;
+  onPick(item: Item): void;
+  onPlus?(item: Item): void;
+}
+
+const ItemRow = memo(function ItemRow({ item, per100, onPick, onPlus }: RowProps) {
+  const { name } = item.snapshot;
+  const portions = [{ ...item.snapshot, grams: per100 ? 100 : item.grams }];
+  const amount = per100 ? 'на 100 г' : gramsText(item.grams);
+  const kcal = `${figureOf(portions, KCAL)} ккал`;
+  const kind = item.source.templateId === undefined ? undefined : 'Блюдо';
+  return (
+    <View className="flex-row items-center border-b border-hair">
+      <Tap
+        testID="pick"
+        label={[name, kind, amount, kcal].filter(Boolean).join(', ')}
+        onPress={() => onPick(item)}
+        className="min-h-16 flex-1 flex-row items-center gap-3 px-1 py-2"
+      >
+        <View className="flex-1 gap-0.5">
+          <Words kind="strong">{name}</Words>
+          <MacroLine portions={portions} lead={kind} />
+        </View>
+        <View className="items-end gap-0.5">
+          <Words kind="label">{kcal}</Words>
+          <Words kind="note" tone="soft">
+            {amount}
+          </Words>
+        </View>
+      </Tap>
+      {onPlus && (
+        <IconButton
+          icon="add-circle-outline"
+          label={`Добавить: ${name}, ${amount}`}
+          keepsKeyboard
+          onPress={() => onPlus(item)}
+        />
+      )}
+    </View>
+  );
+});
+
+interface Props extends Omit<RowProps, 'item'> {
+  items: readonly Item[];
+  /** The list returns to its top when this changes. */
+  query: string;
+  empty: ReactElement;
+  footer?: ReactElement;
+}
+
+/** Foods and meals. Only the rows on screen exist, however long the base is. */
+export function ItemList({ items, query, empty, footer, ...row }: Props) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  return (
+    <View className="w-full max-w-reading flex-1 self-center">
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={(item) => item.key}
+        renderItem={({ item }) => <ItemRow item={item} {...row} />}
+        drawDistance={120}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: useBottomRoom() }}
+        ListEmptyComponent={empty}
+        ListFooterComponent={items.length > 0 ? footer : undefined}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import type { Progress } from '../hooks/useProgress';
+import { colors, type Color } from '../theme';
+import { Words } from './Words';
+
+interface MeterProps {
+  /** From 0 to 1. */
+  share: number;
+  tone: Color;
+}
+
+type ArcProps = MeterProps & { size: number; stroke: number };
+
+const Arc = memo(function Arc({ share, tone, size, stroke }: ArcProps) {
+  const circle = { cx: size / 2, cy: size / 2, r: (size - stroke) / 2, strokeWidth: stroke, fill: 'none' };
+  const length = 2 * Math.PI * circle.r;
+  return (
+    <Svg aria-hidden width={size} height={size} style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
+      <Circle {...circle} stroke={colors.raised} />
+      {share > 0 && (
+        <Circle {...circle} stroke={colors[tone]} strokeLinecap="round" strokeDasharray={[share * length, length]} />
+      )}
+    </Svg>
+  );
+});
+
+export function Ring({ children, ...arc }: ArcProps & { children: ReactNode }) {
+  return (
+    <View className="items-center justify-center" style={{ width: arc.size, height: arc.size }}>
+      <Arc {...arc} />
+      {children}
+    </View>
+  );
+}
+
+export function Bar({ share, tone }: MeterProps) {
+  return (
+    <View className="h-1.5 w-full overflow-hidden rounded-full bg-raised">
+      <View className="h-1.5 rounded-full" style={{ width: `${share * 100}%`, backgroundColor: colors[tone] }} />
+    </View>
+  );
+}
+
+export function ProgressBar({ title, percent }: Progress) {
+  return (
+    <View role="progressbar" aria-label={title} aria-valuenow={percent} className="gap-2 p-1">
+      <Words kind="strong">{`${title}: ${percent}%`}</Words>
+      <Bar share={percent / 100} tone="action" />
+    </View>
+  );
+}

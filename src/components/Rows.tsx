@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+interface RowProps extends Omit<TapProps, 'label' | 'children'> {
+  icon?: IconName;
+  title: string;
+  detail?: string;
+  /** Takes the chevron's place. */
+  end?: ReactNode;
+}
+
+/** A row of a group: an icon disc, a title over its current value, and a chevron. */
+export function Row({ icon, title, detail, end, className = '', ...rest }: RowProps) {
+  return (
+    <Tap
+      label={detail ? `${title}. ${detail}` : title}
+      className={`min-h-16 flex-row items-center gap-3 px-4 py-2 ${className}`}
+      {...rest}
+    >
+      {icon && (
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
+          <Icon name={icon} size={20} />
+        </View>
+      )}
+      <View className="flex-1 gap-0.5">
+        <Words kind="strong">{title}</Words>
+        {detail !== undefined && (
+          <Words kind="note" tone="soft">
+            {detail}
+          </Words>
+        )}
+      </View>
+      {end ?? <Icon name="chevron-right" size={20} />}
+    </Tap>
+  );
+}
+
+type ToggleProps = Omit<RowProps, 'onPress' | 'end'> & { on: boolean; onChange(on: boolean): void };
+
+/** The whole row is the switch. */
+export function SwitchRow({ on, onChange, ...rest }: ToggleProps) {
+  const track = (
+    <View className={`h-6 w-10 justify-center rounded-full px-1 ${on ? 'items-end bg-action' : 'items-start bg-line'}`}>
+      <View className={`h-4 w-4 rounded-full ${on ? 'bg-onAction' : 'bg-soft'}`} />
+    </View>
+  );
+  return <Row role="switch" aria-checked={on} onPress={() => onChange(!on)} end={track} {...rest} />;
+}
+
+export function ChoiceRow({ chosen, ...rest }: Omit<RowProps, 'end'> & { chosen: boolean }) {
+  const mark = (
+    <Icon name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'} tone={chosen ? 'ink' : 'hint'} />
+  );
+  return <Row role="radio" aria-checked={chosen} end={mark} {...rest} />;
+}
+
+/** A name on the left and a figure on the right. */
+export function Fact({ name, children }: { name: string; children: string }) {
+  return (
+    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+      <Words tone="soft" className="max-w-full">
+        {name}
+      </Words>
+      <Words kind="strong" className="ml-auto max-w-full">
+        {children}
+      </Words>
+    </View>
+  );
+}

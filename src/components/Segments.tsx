@@ -1,0 +1,57 @@
+import { View, type DimensionValue } from 'react-native';
+
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+interface Props<T> {
+  label: string;
+  options: readonly { value: T; text: string; label?: string }[];
+  value: T;
+  onChange(value: NoInfer<T>): void;
+  /** How many stand in a line. Without it, as many as fit. */
+  columns?: number;
+  /** The options show different content, rather than set a value. */
+  tabs?: boolean;
+  keepsKeyboard?: boolean;
+}
+
+/** A segmented control that wraps rather than cuts a label short. */
+export function Segments<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  columns,
+  tabs,
+  keepsKeyboard,
+}: Props<T>) {
+  const width = columns ? { flexBasis: `${Math.floor(100 / columns)}%` as DimensionValue } : undefined;
+  return (
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      className="flex-row flex-wrap rounded-card bg-field"
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            label={option.label ?? option.text}
+            {...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
+            keepsKeyboard={keepsKeyboard}
+            onPress={() => onChange(option.value)}
+            className="max-w-full grow p-1"
+            style={width}
+          >
+            <View className={`grow justify-center rounded-card px-2 py-1 ${chosen ? 'bg-action' : 'bg-transparent'}`}>
+              <Words kind="label" tone={chosen ? 'onAction' : 'soft'} className="text-center">
+                {option.text}
+              </Words>
+            </View>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View, type ViewProps } from 'react-native';
+
+import { colors, type Color } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+export function Card({ className = '', ...rest }: ViewProps) {
+  return <View className={`overflow-hidden rounded-card border border-hair bg-card ${className}`} {...rest} />;
+}
+
+export function Heading({ children }: { children: string }) {
+  return (
+    <Words role="heading" aria-level={2} kind="strong" tone="soft" className="mt-2 px-1">
+      {children}
+    </Words>
+  );
+}
+
+/** Things side by side that move to the next line when they do not fit. */
+export function Wrap({ className = '', ...rest }: ViewProps) {
+  return <View className={`flex-row flex-wrap gap-x-2 ${className}`} {...rest} />;
+}
+
+interface NoteProps extends Pick<ViewProps, 'testID' | 'role'> {
+  icon?: IconName;
+  tone?: Color;
+  children: string;
+}
+
+/** One line of explanation or warning. */
+export function Note({ icon = 'info-outline', tone = 'soft', children, ...rest }: NoteProps) {
+  return (
+    <View className="flex-row gap-2" {...rest}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Words kind="note" tone={tone} className="flex-1">
+        {children}
+      </Words>
+    </View>
+  );
+}
+
+export function Problem({ children, testID }: { children?: string; testID?: string }) {
+  if (!children) return null;
+  return (
+    <Note role="alert" icon="error-outline" tone="caution" testID={testID}>
+      {children}
+    </Note>
+  );
+}
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  text: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, text, children }: EmptyProps) {
+  return (
+    <View className="items-center gap-3 px-4 py-8">
+      <View className="h-14 w-14 items-center justify-center rounded-full bg-field">
+        <Icon name={icon} size={26} />
+      </View>
+      <Words kind="title" className="max-w-full text-center">
+        {title}
+      </Words>
+      <Words tone="soft" className="max-w-full text-center">
+        {text}
+      </Words>
+      {children}
+    </View>
+  );
+}
+
+export function Loading() {
+  return <ActivityIndicator aria-label="Загрузка" color={colors.soft} className="py-10" />;
+}

@@ -1,0 +1,78 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { RootSiblingPortal } from 'react-native-root-siblings';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { IconButton } from './Buttons';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Words } from './Words';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { speak } from '../services/speech';
+import { hideToast, toastStore, type Toast } from '../state/toasts';
+
+const SHOWN_MS = 7000;
+
+function useTimeout(toast: Toast | undefined): void {
+  useEffect(() => {
+    if (!toast) return;
+    speak(toast.text);
+    let timer = setTimeout(hideToast, SHOWN_MS);
+    // Android has a setting for people who need longer to act.
+    if (Platform.OS === 'android') {
+      void Promise.resolve(AccessibilityInfo.getRecommendedTimeoutMillis(SHOWN_MS)).then((ms) => {
+        if (!(ms > SHOWN_MS) || toastStore.getState().toast !== toast) return;
+        clearTimeout(timer);
+        timer = setTimeout(hideToast, ms);
+      });
+    }
+    return () => clearTimeout(timer);
+  }, [toast]);
+}
+
+/** Shows the toast above every screen and sheet. An error stands at the top, clear of the button that caused it. */
+export function ToastHost() {
+  const { toast } = useStore(toastStore);
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  useTimeout(toast);
+  if (!toast) return null;
+
+  const { text, isError, undo } = toast;
+  return (
+    <RootSiblingPortal>
+      <View
+        role="region"
+        aria-label="Уведомление"
+        pointerEvents="box-none"
+        className="absolute inset-x-3 items-center"
+        style={isError ? { top: top + 60 } : { bottom: bottom + keyboard + 12 }}
+      >
+        <View
+          testID="toast"
+          className="w-full max-w-form flex-row flex-wrap items-center justify-end rounded-entry border border-line bg-raised pl-3"
+        >
+          <Icon name={isError ? 'error-outline' : 'check'} size={18} tone={isError ? 'caution' : 'ink'} />
+          <Words className="min-w-[8rem] flex-1 p-2">{text}</Words>
+          {undo && (
+            <Tap
+              label="Отменить"
+              keepsKeyboard
+              className="justify-center px-2"
+              onPress={() => {
+                hideToast();
+                undo();
+              }}
+            >
+              <Words kind="strong" tone="action">
+                Отменить
+              </Words>
+            </Tap>
+          )}
+          <IconButton icon="close" label="Скрыть уведомление" keepsKeyboard onPress={hideToast} />
+        </View>
+      </View>
+    </RootSiblingPortal>
+  );
+}

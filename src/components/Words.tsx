@@ -1,0 +1,30 @@
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { colors, type Color } from '../theme';
+
+const KINDS = {
+  headline: 'font-heavy text-24',
+  figure: 'font-heavy text-18',
+  title: 'font-strong text-16',
+  strong: 'font-strong text-14',
+  body: 'font-regular text-14',
+  label: 'font-strong text-12',
+  note: 'font-regular text-12',
+  tiny: 'font-mid text-11',
+};
+
+const TONES = Object.fromEntries(
+  Object.entries(colors).map(([tone, color]) => [tone, { color, fontVariant: ['tabular-nums'] }]),
+) as Record<Color, TextStyle>;
+
+export const toneStyle = (tone: Color): TextStyle => TONES[tone];
+
+interface Props extends Omit<TextProps, 'style'> {
+  kind?: keyof typeof KINDS;
+  tone?: Color;
+}
+
+/** All text. Figures are tabular, so they do not shift as they change. */
+export function Words({ kind = 'body', tone = 'ink', className = '', ...rest }: Props) {
+  return <Text className={`${KINDS[kind]} ${className}`} style={TONES[tone]} {...rest} />;
+}

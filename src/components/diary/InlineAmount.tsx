@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import type { FieldRule } from '../../domain/forms/fields';
+import { toFieldText } from '../../domain/numbers';
+import { useHeldToday } from '../../hooks/useToday';
+import { Input } from '../Input';
+import { Problem } from '../Surfaces';
+
+interface Props {
+  label: string;
+  initial: number;
+  rule: FieldRule<number>;
+  /** Resolves to whether it was stored. */
+  onSave(amount: number): Promise<boolean>;
+  onClose(): void;
+}
+
+/** An amount edited in place. Done saves it, and so does tapping or going anywhere else. */
+export function InlineAmount({ label, initial, rule, onSave, onClose }: Props) {
+  const [text, setText] = useState(() => toFieldText(initial));
+  const [error, setError] = useState<string>();
+  const saving = useRef(false);
+  useHeldToday();
+
+  async function finish() {
+    if (saving.current) return;
+    const checked = rule(text);
+    setError(checked.error);
+    if (checked.error !== undefined) return;
+    saving.current = true;
+    if (checked.value === initial || (await onSave(checked.value))) onClose();
+    else saving.current = false;
+  }
+  const onLeaving = useEffectEvent(finish);
+  useEffect(() => () => void onLeaving(), []);
+
+  return (
+    <>
+      <Input
+        numeric
+        autoFocus
+        testID="inline-amount"
+        label={label}
+        value={text}
+        onChangeText={setText}
+        returnKeyType="done"
+        onSubmitEditing={finish}
+        onBlur={finish}
+        className="min-h-12 w-24 rounded-field border border-line bg-field px-2 text-center font-strong text-16"
+      />
+      {error && (
+        <View className="w-full py-2 pl-3">
+          <Problem>{error}</Problem>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { KCAL } from '../../domain/measures';
+import type { Portion, Section } from '../../domain/records';
+import { figureOf } from '../../domain/totals';
+import { IconButton } from '../Buttons';
+import { Words } from '../Words';
+import { MacroPills } from './Macros';
+
+interface Props {
+  section: Section;
+  portions: readonly Portion[];
+  /** The add button's testID is this, a dash and the section's id. */
+  handle: string;
+  onAdd(): void;
+  onMore?(): void;
+}
+
+export function SectionHeader({ section, portions, handle, onAdd, onMore }: Props) {
+  const filled = portions.length > 0;
+  return (
+    <View className="-mr-1 flex-row items-center">
+      <View className="flex-1 gap-0.5 pl-1">
+        <Words role="heading" aria-level={2} kind="title">
+          {section.name}
+        </Words>
+        {filled && (
+          <View accessible className="flex-row flex-wrap items-center gap-1">
+            <Words kind="label" tone="soft" className="pr-1">{`${figureOf(portions, KCAL)} ккал`}</Words>
+            <MacroPills portions={portions} />
+          </View>
+        )}
+      </View>
+      {filled && onMore && (
+        <IconButton icon="more-horiz" label={`Действия с разделом: ${section.name}`} onPress={onMore} />
+      )}
+      <IconButton
+        disc
+        icon="add"
+        testID={`${handle}-${section.id}`}
+        label={`Добавить в раздел: ${section.name}`}
+        onPress={onAdd}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,151 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import type { MacroId } from '../../domain/measures';
+import { formatExact } from '../../domain/numbers';
+import {
+  lackingText,
+  limitText,
+  remainder,
+  remainderText,
+  shortfallText,
+  spokenReading,
+} from '../../domain/readingText';
+import type { Reading } from '../../domain/report';
+import { totalText } from '../../domain/totals';
+import { targetOf } from '../../domain/verdict';
+import { useTextScale } from '../../hooks/useTextScale';
+import { Icon } from '../Icon';
+import { Bar, Ring } from '../Meters';
+import { Tap } from '../Tap';
+import { toneStyle, Words } from '../Words';
+import { shareOf, toneOf, VERDICT_LOOKS } from './verdictLook';
+
+interface Props {
+  reading: Reading;
+  handle: string;
+  onExplain(reading: Reading): void;
+}
+
+function TotalTap({ reading, handle, onExplain, ...rest }: Props & { className: string; children: ReactNode }) {
+  const { id } = reading.measure;
+  return <Tap testID={`${handle}-${id}`} label={spokenReading(reading)} onPress={() => onExplain(reading)} {...rest} />;
+}
+
+function VerdictIcon({ reading, size }: { reading: Reading; size: number }) {
+  const look = VERDICT_LOOKS[reading.verdict];
+  return look && <Icon name={look.icon} tone={look.tone} size={size} />;
+}
+
+/** «19,5 / 120 г», with the verdict's icon. */
+function Standing({ reading }: { reading: Reading }) {
+  const target = targetOf(reading.limit);
+  const against = target === undefined ? '' : ` /\u00a0${formatExact(target)}`;
+  return (
+    <View className="max-w-full flex-row items-center gap-0.5">
+      <VerdictIcon reading={reading} size={14} />
+      <Words kind="label" tone={toneOf(reading)} className="shrink">
+        {totalText(reading)}
+        <Text style={toneStyle('soft')}>{`${against}\u00a0${reading.measure.unit}`}</Text>
+      </Words>
+    </View>
+  );
+}
+
+/** What remains, and what is missing from the total. Always a line high, so that logging moves nothing. */
+function Remarks({ reading, className }: { reading: Reading; className?: string }) {
+  const rest = shortfallText(reading) ?? remainderText(reading);
+  const lacking = lackingText(reading);
+  return (
+    <Words kind="tiny" tone={toneOf(reading, 'hint')} className={className}>
+      {rest ?? (lacking ? '' : '\u00a0')}
+      {lacking && <Text style={toneStyle(reading.limit ? 'caution' : 'hint')}>{rest ? `\n${lacking}` : lacking}</Text>}
+    </Words>
+  );
+}
+
+const RING_SIZE = 108;
+/** The longest figure that fits the ring in the large type. */
+const RING_CHARACTERS = 5;
+
+function Beside({ caption, stacked, children }: { caption: string; stacked: boolean; children: ReactNode }) {
+  return (
+    <View className={`items-center ${stacked ? '' : 'flex-1'}`}>
+      <View className="max-w-full flex-row flex-wrap items-center justify-center">{children}</View>
+      <Words kind="note" tone="soft">
+        {caption}
+      </Words>
+    </View>
+  );
+}
+
+/** The ring holds what remains, between the total and the limit. With no limit it holds the total. */
+export function CalorieTotal(props: Props) {
+  const { reading } = props;
+  const { limit } = reading;
+  const centre = remainder(reading) ?? { figure: totalText(reading), word: 'ккал' };
+  const remarks = [shortfallText(reading), lackingText(reading)].filter(Boolean).join(' · ');
+  const scale = useTextScale();
+  const stacked = scale > 1.3;
+  return (
+    <TotalTap {...props} className="items-center gap-1 p-1">
+      <View className={`w-full items-center justify-center gap-1 ${stacked ? '' : 'flex-row'}`}>
+        {limit && (
+          <Beside caption="всего, ккал" stacked={stacked}>
+            <VerdictIcon reading={reading} size={18} />
+            <Words kind="title" tone={toneOf(reading)}>
+              {totalText(reading)}
+            </Words>
+          </Beside>
+        )}
+        <Ring size={RING_SIZE * scale} stroke={7} share={shareOf(reading)} tone={toneOf(reading, 'kcal')}>
+          <Words kind={centre.figure.length > RING_CHARACTERS ? 'figure' : 'headline'} tone={toneOf(reading)}>
+            {centre.figure}
+          </Words>
+          <Words kind="tiny" tone="soft">
+            {centre.word}
+          </Words>
+        </Ring>
+        {limit && (
+          <Beside caption="лимит" stacked={stacked}>
+            <Words kind="title" className="max-w-full text-center">
+              {limitText(limit).replace(/^до /, '')}
+            </Words>
+          </Beside>
+        )}
+      </View>
+      {remarks !== '' && (
+        <Words kind="tiny" tone={reading.lacking > 0 ? 'caution' : toneOf(reading, 'hint')}>
+          {remarks}
+        </Words>
+      )}
+    </TotalTap>
+  );
+}
+
+export function MacroTotal({ macro, wide, ...props }: Props & { macro: MacroId; wide: boolean }) {
+  const { reading } = props;
+  return (
+    <TotalTap {...props} className={`items-center gap-0.5 px-1.5 py-1 ${wide ? 'flex-1' : ''}`}>
+      <Words kind="label" tone={macro}>
+        {reading.measure.name}
+      </Words>
+      <Bar share={shareOf(reading)} tone={toneOf(reading, macro)} />
+      <Standing reading={reading} />
+      <Remarks reading={reading} className="text-center" />
+    </TotalTap>
+  );
+}
+
+export function PlainTotal({ wide, ...props }: Props & { wide: boolean }) {
+  const { reading } = props;
+  return (
+    <TotalTap {...props} className={`px-1.5 py-0.5 ${wide ? 'w-1/2 sm:w-1/4' : 'w-full'}`}>
+      <Words kind="tiny" tone="soft">
+        {reading.measure.name}
+      </Words>
+      <Standing reading={reading} />
+      <Remarks reading={reading} />
+    </TotalTap>
+  );
+}

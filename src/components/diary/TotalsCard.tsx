@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { isBasic, isMacro, KCAL } from '../../domain/measures';
+import { verdictText } from '../../domain/readingText';
+import { redReadings, type Reading, type Report } from '../../domain/report';
+import { useRoom } from '../../hooks/useTextScale';
+import { Card, Note } from '../Surfaces';
+import { Tap } from '../Tap';
+import { CalorieTotal, MacroTotal, PlainTotal } from './Totals';
+
+interface Props {
+  report: Report;
+  /** Each total's testID is this, a dash and the measure's id. */
+  handle: string;
+  onExplain(reading: Reading): void;
+}
+
+/** Every displayed measure against its limit. A hidden one is named only when it is red. */
+export function TotalsCard({ report, handle, onExplain }: Props) {
+  const wide = useRoom() >= 300;
+  const shown = report.readings.filter(({ measure }) => measure.visible);
+  const shared = { handle, onExplain };
+  return (
+    <Card className="p-2">
+      {shown.map((reading) => reading.measure.id === KCAL && <CalorieTotal key={KCAL} reading={reading} {...shared} />)}
+      <View className={wide ? 'flex-row' : ''}>
+        {shown.map((reading) => {
+          const { id } = reading.measure;
+          return isMacro(id) && <MacroTotal key={id} macro={id} reading={reading} wide={wide} {...shared} />;
+        })}
+      </View>
+      <View className="mt-1 flex-row flex-wrap border-t border-hair pt-1">
+        {shown.map((reading) => {
+          const { id } = reading.measure;
+          return !isBasic(id) && <PlainTotal key={id} reading={reading} wide={wide} {...shared} />;
+        })}
+      </View>
+      {redReadings(report).map((reading) => {
+        const { id, visible } = reading.measure;
+        const text = `Скрытый показатель. ${verdictText(reading)}`;
+        return (
+          !visible && (
+            <Tap key={id} label={text} onPress={() => onExplain(reading)} className="justify-center px-2">
+              <Note icon="visibility-off" tone="red">
+                {text}
+              </Note>
+            </Tap>
+          )
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Reading } from '../../domain/report';
+import { targetOf, type Verdict } from '../../domain/verdict';
+import type { Color } from '../../theme';
+import type { IconName } from '../Icon';
+
+/** Colour is never the only sign: red and green each come with an icon. */
+export const VERDICT_LOOKS: Record<Verdict, { tone: Color; icon: IconName } | undefined> = {
+  over: { tone: 'red', icon: 'arrow-upward' },
+  under: { tone: 'red', icon: 'arrow-downward' },
+  good: { tone: 'green', icon: 'check' },
+  neutral: undefined,
+};
+
+export const toneOf = (reading: Reading, neutral: Color = 'ink'): Color =>
+  VERDICT_LOOKS[reading.verdict]?.tone ?? neutral;
+
+/** How full a ring or bar is. With no limit there is nothing to fill. */
+export function shareOf({ total, limit }: Reading): number {
+  const target = targetOf(limit);
+  return target === undefined || total === 0 ? 0 : Math.min(1, total / target);
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { orderedSections, type Diary } from '../domain/diary';
+import { measuresOf } from '../domain/measures';
+import type { Needs } from '../domain/parts';
+import type { Base } from '../domain/snapshots';
+import { session } from '../state/app';
+import { isLoaded, type DiaryState } from '../state/status';
+
+export const useSession = <T>(select: (state: DiaryState) => T): T => useStore(session.state, select);
+
+export const useDiary = <T>(select: (diary: Diary) => T): T => useSession((state) => select(state.diary));
+
+/** For a selector that builds a small array or object: it counts as changed only when a member does. */
+export const useDiarySlices = <T>(select: (diary: Diary) => T): T =>
+  useSession(useShallow((state: DiaryState) => select(state.diary)));
+
+export const useMeasures = () => useDiary((diary) => measuresOf(diary.nutrients));
+export const useSections = () => useDiary((diary) => orderedSections(diary.sections));
+export const useBase = (): Base => useDiarySlices(({ foods, templates }) => ({ foods, templates }));
+
+/** Whether these parts are in memory. Those that are not are read ahead of the rest. */
+export function useLoaded(needs: Needs): boolean {
+  const loaded = useSession((state) => isLoaded(state, needs));
+  useEffect(() => {
+    if (!loaded) void session.load(needs);
+  });
+  return loaded;
+}

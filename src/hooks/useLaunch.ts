@@ -1,0 +1,55 @@
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { allItems } from '../domain/search';
+import { clearFileCache } from '../services/files';
+import { launch, session } from '../state/app';
+import type { Phase } from '../state/status';
+import { followClock } from '../state/today';
+import { FONTS } from '../theme';
+import { useSession } from './useDiary';
+
+void preventAutoHideAsync();
+
+/** Long enough for the first screen, or the latest change, to be painted first. */
+const AFTER_PAINT_MS = 100;
+
+function afterPaint(task: () => unknown): () => void {
+  const timer = setTimeout(task, AFTER_PAINT_MS);
+  return () => clearTimeout(timer);
+}
+
+/** Sorts and folds the base ahead of time, so that opening the search does not have to. */
+function keepSearchReady(): () => void {
+  let cancel: (() => void) | undefined;
+  const unsubscribe = session.state.subscribe(({ diary }, earlier) => {
+    if (diary.foods === earlier.diary.foods && diary.templates === earlier.diary.templates) return;
+    cancel?.();
+    cancel = afterPaint(() => allItems(diary));
+  });
+  return () => {
+    cancel?.();
+    unsubscribe();
+  };
+}
+
+/** Opens the diary and loads the fonts behind the splash, then reads the rest in the background. */
+export function useLaunch(): Phase {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const opened = useSession((state) => state.phase);
+  const phase = fontsLoaded || fontError ? opened : 'opening';
+
+  useEffect(() => void launch(), []);
+  useEffect(followClock, []);
+  useEffect(keepSearchReady, []);
+  useEffect(() => {
+    if (phase !== 'opening') hide();
+    if (phase !== 'ready') return;
+    return afterPaint(() => {
+      clearFileCache();
+      void session.loadTheRest();
+    });
+  }, [phase]);
+  return phase;
+}

@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import { useDiarySlices } from './useDiary';
+import { useToday } from './useToday';
+import { plannedPortions } from '../domain/plan';
+import type { IsoDate, Weekday } from '../domain/records';
+import { dayReport, weekdayReport } from '../domain/report';
+
+const only = <T>(date: IsoDate, value: T | undefined) => new Map(value === undefined ? [] : [[date, value]]);
+
+/** Recomputed only when this date or the limits change, not when another month loads. */
+export function useDayReport(date: IsoDate) {
+  const today = useToday();
+  const slices = useDiarySlices(({ nutrients, dayTypeLimits, weekdayRules, limitHistory, days, entries }) => ({
+    nutrients,
+    dayTypeLimits,
+    weekdayRules,
+    limitHistory,
+    day: days.get(date),
+    ofDay: entries.get(date),
+  }));
+  return useMemo(
+    () => dayReport({ ...slices, days: only(date, slices.day), entries: only(date, slices.ofDay) }, date, today),
+    [slices, date, today],
+  );
+}
+
+export function usePlanReport(weekday: Weekday) {
+  const tables = useDiarySlices(({ nutrients, dayTypeLimits, weekdayRules, foods, templates, planEntries }) => ({
+    nutrients,
+    dayTypeLimits,
+    weekdayRules,
+    foods,
+    templates,
+    planEntries,
+  }));
+  return useMemo(() => weekdayReport(tables, weekday, plannedPortions(tables, weekday)), [tables, weekday]);
+}

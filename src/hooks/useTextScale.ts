@@ -1,0 +1,10 @@
+import { Platform, useWindowDimensions } from 'react-native';
+
+// A browser states the user's text size as the root font size, not as a scale.
+const browserScale = Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
+
+/** How much larger than normal the user's text is. */
+export const useTextScale = (): number => useWindowDimensions().fontScale * browserScale;
+
+/** The window's width in units that shrink as text grows: what decides how many columns fit. */
+export const useRoom = (): number => useWindowDimensions().width / useTextScale();

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { holdToday, todayStore } from '../state/today';
+
+export const useToday = () => useStore(todayStore);
+
+/** Keeps midnight from changing the day under an amount that is being entered. */
+export const useHeldToday = () => useEffect(holdToday, []);

@@ -1,0 +1,37 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { Routes } from './routes';
+import { isDate } from '../domain/dates';
+
+const PATHS: Partial<Record<keyof Routes, string>> = {
+  Foods: '/foods',
+  Nutrients: '/nutrients',
+  Limits: '/limits',
+  Plan: '/plan',
+  Calendar: '/calendar',
+  Data: '/data',
+};
+
+/**
+ * The browser's addresses. Each opens on top of the Day view. The picker and the editors have none of their
+ * own, so nothing that the user typed reaches the address bar or the browser's history.
+ */
+export const addresses: LinkingOptions<Routes> = {
+  prefixes: [],
+
+  getStateFromPath(address) {
+    const path = address.replace(/[?#].*/, '').replace(/\/$/, '');
+    const date = path.replace('/day/', '');
+    const day = { name: 'Day', params: isDate(date) ? { date } : undefined };
+    const screen = Object.entries(PATHS).find(([, known]) => known === path)?.[0];
+    return { routes: screen ? [day, { name: screen }] : [day] };
+  },
+
+  getPathFromState({ routes }) {
+    const paths = routes.map(({ name, params }) => {
+      const date = name === 'Day' ? (params as Routes['Day'])?.date : undefined;
+      return date ? `/day/${date}` : PATHS[name as keyof Routes];
+    });
+    return paths.filter(Boolean).at(-1) ?? '/';
+  },
+};

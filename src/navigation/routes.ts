@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { MealDraft } from '../domain/forms/mealForm';
+import type { Ingredient, IsoDate, IsoMonth, Weekday } from '../domain/records';
+
+/** Where a picked food goes. A diary target with no date follows today. */
+export type Target =
+  | { kind: 'diary'; date?: IsoDate; sectionId: string }
+  | { kind: 'plan'; weekday: Weekday; sectionId: string }
+  | { kind: 'meal' };
+
+export type Routes = {
+  /** With no date, the Day view follows today. */
+  Day: { date?: IsoDate } | undefined;
+  Picker: { target: Target; createdFoodId?: string };
+  Food: { id?: string; name?: string; forPicker?: Target };
+  Foods: undefined;
+  Meal: { id?: string; draft?: MealDraft; picked?: Ingredient };
+  Nutrients: undefined;
+  Limits: undefined;
+  Plan: undefined;
+  Calendar: { month?: IsoMonth } | undefined;
+  Data: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Stack = NativeStackNavigationProp<Routes>;
+
+export const useStack = () => useNavigation<Stack>();

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { MonthGrid } from './MonthGrid';
+import { MonthSheet } from './MonthSheet';
+import { Chip, IconButton } from '../../components/Buttons';
+import { Body, Header, Screen } from '../../components/Screen';
+import { openSheet } from '../../components/SheetHost';
+import { Card, Loading, Note } from '../../components/Surfaces';
+import { addMonths, formatMonth, isDate, monthOf } from '../../domain/dates';
+import { useLoaded, useSession } from '../../hooks/useDiary';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { isTroubled } from '../../state/status';
+
+export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
+  const today = useToday();
+  const [month, setMonth] = useState(route.params?.month ?? monthOf(today));
+  const loaded = useLoaded([month]);
+  const troubled = useSession((state) => isTroubled(state, [month]));
+  const step = (months: number) => {
+    const next = addMonths(month, months);
+    return { disabled: !isDate(`${next}-01`), onPress: () => setMonth(next) };
+  };
+
+  return (
+    <Screen header={<Header title="Календарь" />}>
+      <Body>
+        <View className="flex-row items-center justify-between">
+          <IconButton icon="chevron-left" testID="month-previous" label="Предыдущий месяц" {...step(-1)} />
+          <Chip
+            icon="expand-more"
+            text={formatMonth(month)}
+            label={`${formatMonth(month)}. Выбрать месяц и год`}
+            onPress={() => openSheet(<MonthSheet month={month} onChoose={setMonth} />)}
+          />
+          <IconButton icon="chevron-right" testID="month-next" label="Следующий месяц" {...step(1)} />
+        </View>
+        <Card className="-mx-2 py-2">
+          {loaded ? <MonthGrid month={month} onOpen={(date) => navigation.popTo('Day', { date })} /> : <Loading />}
+        </Card>
+        {troubled && (
+          <Note icon="error-outline" tone="caution">
+            Часть записей за этот месяц не прочитана.
+          </Note>
+        )}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+import { Tap } from '../../components/Tap';
+import { Words } from '../../components/Words';
+import { formatDate, monthGrid, monthOf, weekdayShortName } from '../../domain/dates';
+import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/records';
+import { dayReport, markOf, type DayMark } from '../../domain/report';
+import { useDiary } from '../../hooks/useDiary';
+import { useToday } from '../../hooks/useToday';
+
+const MARK_NAMES = { red: 'лимиты нарушены', green: 'лимиты соблюдены' };
+const DOTS = { red: 'rotate-45 bg-red', green: 'rounded-full bg-green' };
+
+/** A red diamond or a green circle, so that the two differ without colour. */
+const Dot = ({ mark }: { mark: DayMark }) => <View key={mark} className={`h-2 w-2 ${mark ? DOTS[mark] : ''}`} />;
+
+interface CellProps {
+  date: IsoDate;
+  onOpen(date: IsoDate): void;
+}
+
+function Cell({ date, onOpen }: CellProps) {
+  const today = useToday();
+  const mark = useDiary((diary) => (diary.entries.has(date) ? markOf(dayReport(diary, date, today)) : undefined));
+  return (
+    <Tap
+      testID={`calendar-${date}`}
+      label={[formatDate(date), date === today && 'сегодня', mark && MARK_NAMES[mark]].filter(Boolean).join(', ')}
+      onPress={() => onOpen(date)}
+      className={`min-h-14 flex-1 items-center justify-center gap-1 rounded-entry ${date === today ? 'bg-field' : 'bg-transparent'}`}
+    >
+      <Words kind="strong" tone={date === today ? 'kcal' : 'ink'}>
+        {Number(date.slice(8))}
+      </Words>
+      <Dot mark={mark} />
+    </Tap>
+  );
+}
+
+export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProps, 'onOpen'>) {
+  const logged = useDiary((diary) => [...diary.entries.keys()].some((date) => monthOf(date) === month));
+  return (
+    <>
+      <View aria-hidden className="flex-row py-2">
+        {WEEKDAYS.map((weekday) => (
+          <Words key={weekday} kind="label" tone="soft" className="flex-1 text-center">
+            {weekdayShortName(weekday)}
+          </Words>
+        ))}
+      </View>
+      {monthGrid(month).map((week, row) => (
+        <View key={row} className="flex-row">
+          {week.map((date, column) =>
+            date ? <Cell key={column} date={date} onOpen={onOpen} /> : <View key={column} className="flex-1" />,
+          )}
+        </View>
+      ))}
+      <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 p-3">
+        {logged ? (
+          (['green', 'red'] as const).map((mark) => (
+            <View key={mark} className="max-w-full flex-row items-center gap-2">
+              <Dot mark={mark} />
+              <Words kind="note" tone="soft" className="shrink">
+                {MARK_NAMES[mark]}
+              </Words>
+            </View>
+          ))
+        ) : (
+          <Words kind="note" tone="soft">
+            В этом месяце нет записей
+          </Words>
+        )}
+      </View>
+    </>
+  );
+}

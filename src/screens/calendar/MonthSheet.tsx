@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../../components/Buttons';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { closeSheet } from '../../components/SheetHost';
+import { Words } from '../../components/Words';
+import { BOUNDS, within } from '../../domain/bounds';
+import { addMonths, monthName } from '../../domain/dates';
+import type { IsoMonth } from '../../domain/records';
+import { useRoom } from '../../hooks/useTextScale';
+
+const YEARS_SHOWN = 12;
+
+/** A year, then a month: any month of twelve years in two taps. */
+export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(month: IsoMonth): void }) {
+  const [year, setYear] = useState(Number(month.slice(0, 4)));
+  const [first, setFirst] = useState(year - YEARS_SHOWN + 2);
+  const columns = useRoom() >= 300 ? 3 : 2;
+  const last = first + YEARS_SHOWN - 1;
+  const years = Array.from({ length: YEARS_SHOWN }, (_, index) => first + index).filter((value) =>
+    within(value, BOUNDS.years),
+  );
+  const months = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
+  return (
+    <Sheet title="Месяц и год">
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          icon="chevron-left"
+          label="Более ранние годы"
+          disabled={first <= BOUNDS.years.min}
+          onPress={() => setFirst(first - YEARS_SHOWN)}
+        />
+        <Words kind="strong">{`${first}–${last}`}</Words>
+        <IconButton
+          icon="chevron-right"
+          label="Более поздние годы"
+          disabled={last >= BOUNDS.years.max}
+          onPress={() => setFirst(first + YEARS_SHOWN)}
+        />
+      </View>
+      <Segments
+        label="Год"
+        columns={columns + 1}
+        options={years.map((value) => ({ value, text: String(value) }))}
+        value={year}
+        onChange={setYear}
+      />
+      <Segments
+        label="Месяц"
+        columns={columns}
+        options={months.map((value) => ({ value, text: monthName(value) }))}
+        value={month}
+        onChange={(chosen) => {
+          closeSheet();
+          onChoose(chosen);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import { ImportPreview } from './ImportPreview';
+import { useImport } from './useImport';
+import { ProgressBar } from '../../components/Meters';
+import { Row } from '../../components/Rows';
+import { Body, Header, Screen } from '../../components/Screen';
+import { Card, Heading, Note, Problem } from '../../components/Surfaces';
+import { Words } from '../../components/Words';
+import { deviceOf } from '../../domain/diary';
+import { lastExportText } from '../../domain/exportAge';
+import { counted, NOUNS } from '../../domain/words';
+import { useDiary, useSession } from '../../hooks/useDiary';
+import { useProgress } from '../../hooks/useProgress';
+import { useToday } from '../../hooks/useToday';
+import { exportBackup, exportDamagedData, exportLimitHistory } from '../../state/fileActions';
+
+export function DataScreen() {
+  const today = useToday();
+  const device = useDiary(deviceOf);
+  const saves = useDiary((diary) => diary.limitHistory.size);
+  const hasDamaged = useSession((state) => state.hasAside || state.troubles.length > 0);
+  const copyBehind = useSession((state) => state.copyBehind);
+  const { progress, track } = useProgress();
+  const { backup, outcome, pick, cancel, apply, undo } = useImport(track);
+
+  if (backup) {
+    return (
+      <Screen header={<Header title="Импорт" onBack={cancel} />}>
+        <Body>{progress ? <ProgressBar {...progress} /> : <ImportPreview backup={backup} onApply={apply} />}</Body>
+      </Screen>
+    );
+  }
+
+  const disabled = !!progress;
+  return (
+    <Screen header={<Header title="Данные" />}>
+      <Body>
+        <Words tone="soft" className="px-1">
+          Дневник хранится только на этом устройстве и не попадает в облачные копии. Если оно потеряется, вернуть записи
+          можно будет только из файла экспорта.
+        </Words>
+        {progress && <ProgressBar {...progress} />}
+        {outcome && (
+          <Card className="p-4">
+            {outcome.ok ? (
+              <Note testID="import-done" role="alert" icon="check" tone="ink">
+                {outcome.notice ?? 'Готово'}
+              </Note>
+            ) : (
+              <Problem testID="import-error">{`${outcome.problem}. Дневник не изменился.`}</Problem>
+            )}
+          </Card>
+        )}
+        <Heading>Экспорт</Heading>
+        <Card>
+          <Row
+            icon="file-upload"
+            testID="export-json"
+            title="Резервная копия"
+            detail={lastExportText(device, today)}
+            disabled={disabled}
+            onPress={() => void track('Экспорт', exportBackup)}
+          />
+          <Row
+            icon="table-chart"
+            testID="export-limits"
+            title="История лимитов"
+            detail={saves > 0 ? `Таблица для Excel, ${counted(saves, NOUNS.save)}` : 'Лимиты ещё не сохранялись'}
+            disabled={disabled}
+            onPress={() => void exportLimitHistory()}
+          />
+          {hasDamaged && (
+            <Row
+              icon="healing"
+              title="Повреждённые данные"
+              detail="То, что не удалось прочитать"
+              disabled={disabled}
+              onPress={() => void exportDamagedData()}
+            />
+          )}
+        </Card>
+        <Heading>Импорт</Heading>
+        <Card>
+          <Row
+            icon="file-download"
+            testID="import"
+            title="Загрузить из файла"
+            detail="Сначала покажем, что в нём"
+            disabled={disabled}
+            onPress={pick}
+          />
+          {device.beforeImport && (
+            <Row
+              icon="undo"
+              testID="import-undo"
+              title="Отменить импорт"
+              detail="Можно, пока дневник не изменён"
+              disabled={disabled}
+              onPress={undo}
+            />
+          )}
+        </Card>
+        <Problem>
+          {copyBehind
+            ? 'Не удалось обновить запасную копию на устройстве. Освободите место и сделайте экспорт.'
+            : undefined}
+        </Problem>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+
+import { Button } from '../../components/Buttons';
+import { Fact } from '../../components/Rows';
+import { Card, Heading, Note } from '../../components/Surfaces';
+import { Words } from '../../components/Words';
+import { importPreview } from '../../domain/backup/preview';
+import type { Backup } from '../../domain/backup/read';
+import type { ImportMode } from '../../domain/commands/backups';
+import { formatInstant } from '../../domain/dates';
+import { formatFigure } from '../../domain/numbers';
+import { session } from '../../state/app';
+
+/** What the file holds and what each choice would do. This is the confirmation, so the buttons act at once. */
+export function ImportPreview({ backup, onApply }: { backup: Backup; onApply(mode: ImportMode): void }) {
+  const rows = useMemo(() => importPreview(session.state.getState().diary, backup.contents), [backup]);
+  const removed = rows
+    .filter((row) => row.removed > 0)
+    .map((row) => `${row.name.toLowerCase()} — ${formatFigure(row.removed)}`);
+  return (
+    <>
+      <Heading>{backup.exportedAt ? `В файле от ${formatInstant(backup.exportedAt)}` : 'В файле'}</Heading>
+      <Card className="gap-2 p-4">
+        {rows.map(({ name, inFile, here }) => (
+          <Fact key={name} name={name}>{`${formatFigure(inFile)} (сейчас ${formatFigure(here)})`}</Fact>
+        ))}
+      </Card>
+      <Card className="gap-3 p-4">
+        <Words tone="soft">
+          При объединении ничего не удаляется, поэтому вернётся и то, что вы удалили после создания файла. Из двух
+          версий одной записи остаётся более новая.
+        </Words>
+        <Button main testID="import-merge" label="Объединить" onPress={() => onApply('merge')} />
+      </Card>
+      <Card className="gap-3 p-4">
+        <Words tone="soft">При замене дневник, лимиты и настройки станут точно такими, как в файле.</Words>
+        {removed.length > 0 ? (
+          <Note
+            icon="error-outline"
+            tone="caution"
+          >{`Будет удалено то, чего в файле нет: ${removed.join(', ')}.`}</Note>
+        ) : (
+          <Note icon="check">Всё, что есть в дневнике, есть и в файле.</Note>
+        )}
+        <Button testID="import-replace" label="Заменить" onPress={() => onApply('replace')} />
+      </Card>
+      <Note>Импорт можно отменить, пока вы ничего не изменили в дневнике.</Note>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import type { Backup } from '../../domain/backup/read';
+import type { ImportMode } from '../../domain/commands/backups';
+import { messageOf } from '../../domain/refusal';
+import type { useProgress } from '../../hooks/useProgress';
+import { session } from '../../state/app';
+import type { Outcome } from '../../state/commandQueue';
+import { pickBackup } from '../../state/fileActions';
+import { hideNotice } from '../../state/toasts';
+import { importBackup, revertImport } from '../../state/transfer';
+
+/** The steps of an import: pick, preview, apply, and undo. */
+export function useImport(track: ReturnType<typeof useProgress>['track']) {
+  const [backup, setBackup] = useState<Backup>();
+  const [outcome, setOutcome] = useState<Outcome>();
+
+  function finish(result: Outcome | undefined) {
+    if (!result) return;
+    hideNotice();
+    setOutcome(result);
+    setBackup(undefined);
+  }
+
+  async function pick() {
+    setOutcome(undefined);
+    try {
+      setBackup(await track('Чтение файла', pickBackup));
+    } catch (error) {
+      setOutcome({ ok: false, problem: messageOf(error, 'Не удалось прочитать файл') });
+    }
+  }
+
+  return {
+    backup,
+    outcome,
+    pick: () => void pick(),
+    cancel: () => setBackup(undefined),
+    apply: (mode: ImportMode) =>
+      backup &&
+      void track('Импорт', (onProgress) => importBackup(session, backup.contents, mode, onProgress)).then(finish),
+    undo: () => void track('Отмена импорта', (onProgress) => revertImport(session, onProgress)).then(finish),
+  };
+}

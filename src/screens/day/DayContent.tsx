@@ -1,0 +1,81 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import type { DayProps } from './DayHeader';
+import { DaySection } from './DaySection';
+import { DayTools } from './DayTools';
+import { FirstSteps } from './FirstSteps';
+import { useHabits } from './useHabits';
+import { Chip } from '../../components/Buttons';
+import { BreakdownSheet } from '../../components/diary/BreakdownSheet';
+import { TotalsCard } from '../../components/diary/TotalsCard';
+import { openSheet } from '../../components/SheetHost';
+import { Wrap } from '../../components/Surfaces';
+import { Words } from '../../components/Words';
+import { sectionAtHour } from '../../domain/habits';
+import { inForceSince } from '../../domain/limits';
+import { verdictText } from '../../domain/readingText';
+import { readingOf, redReadings, type DayReport, type Reading } from '../../domain/report';
+import { inSection, withLostSections } from '../../domain/sections';
+import { counted, NOUNS } from '../../domain/words';
+import { useDiary, useSections } from '../../hooks/useDiary';
+import { useDayReport } from '../../hooks/useReports';
+import { useToday } from '../../hooks/useToday';
+import { useStack } from '../../navigation/routes';
+import { speak } from '../../services/speech';
+
+/** Tells a screen reader when a change turns a value red. */
+function useRedAnnouncements(report: DayReport): void {
+  const earlier = useRef(report);
+  useEffect(() => {
+    const was = earlier.current;
+    earlier.current = report;
+    if (was.date !== report.date) return;
+    const turned = redReadings(report).filter((now) => readingOf(was, now.measure.id)?.verdict !== now.verdict);
+    if (turned.length > 0) speak(turned.map(verdictText).join('. '));
+  }, [report]);
+}
+
+export function DayContent({ date, onGo }: DayProps) {
+  const stack = useStack();
+  const today = useToday();
+  const report = useDayReport(date);
+  const sections = withLostSections(useSections(), report.portions);
+  const history = useDiary((diary) => diary.limitHistory);
+  const habits = useHabits(date);
+  useRedAnnouncements(report);
+
+  const add = (sectionId: string | undefined) =>
+    sectionId &&
+    stack.navigate('Picker', { target: { kind: 'diary', date: date === today ? undefined : date, sectionId } });
+
+  function explain(reading: Reading) {
+    const since = reading.limit && inForceSince(history, report, reading.measure.id, reading.limit);
+    openSheet(
+      <BreakdownSheet report={report} reading={reading} since={since} onEditLimits={() => stack.navigate('Limits')} />,
+    );
+  }
+
+  const count = report.portions.length;
+  return (
+    <View>
+      <DayTools report={report} onGo={onGo} />
+      <TotalsCard report={report} handle="total" onExplain={explain} />
+      <FirstSteps />
+      <Wrap className="items-center justify-between pl-1">
+        <Words tone="soft">{count === 0 ? 'Нет записей' : counted(count, NOUNS.entry)}</Words>
+        <Chip icon="add" text="Добавить" onPress={() => add(sectionAtHour(sections, new Date().getHours()))} />
+      </Wrap>
+      {sections.map((section) => (
+        <DaySection
+          key={section.id}
+          date={date}
+          section={section}
+          entries={inSection(report.portions, section.id)}
+          habits={habits.get(section.id)}
+          onAdd={() => add(section.id)}
+        />
+      ))}
+    </View>
+  );
+}

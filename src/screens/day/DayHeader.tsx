@@ -1,0 +1,58 @@
+import { MenuSheet } from './MenuSheet';
+import { IconButton } from '../../components/Buttons';
+import { openSheet } from '../../components/SheetHost';
+import { Tap } from '../../components/Tap';
+import { Words } from '../../components/Words';
+import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/dates';
+import type { IsoDate } from '../../domain/records';
+import { useToday } from '../../hooks/useToday';
+import { useStack } from '../../navigation/routes';
+
+export interface DayProps {
+  date: IsoDate;
+  onGo(date: IsoDate): void;
+}
+
+export function DayHeader({ date, onGo }: DayProps) {
+  const stack = useStack();
+  const near = nearName(date, useToday());
+  const weekday = weekdayName(weekdayOf(date));
+  const name = near ? `${near}, ${weekday.toLowerCase()}` : weekday;
+  const [previous, next] = [addDays(date, -1), addDays(date, 1)];
+  return (
+    <>
+      <Tap
+        label={`${name}, ${formatDate(date)}. Открыть календарь`}
+        onPress={() => stack.navigate('Calendar', { month: monthOf(date) })}
+        className="grow justify-center pl-4"
+      >
+        <Words kind="note" tone="soft">
+          {name}
+        </Words>
+        <Words role="heading" kind="headline">
+          {formatDate(date)}
+        </Words>
+      </Tap>
+      <IconButton
+        icon="chevron-left"
+        testID="day-previous"
+        label="Предыдущий день"
+        disabled={!isDate(previous)}
+        onPress={() => onGo(previous)}
+      />
+      <IconButton
+        icon="chevron-right"
+        testID="day-next"
+        label="Следующий день"
+        disabled={!isDate(next)}
+        onPress={() => onGo(next)}
+      />
+      <IconButton
+        icon="menu"
+        testID="menu"
+        label="Меню"
+        onPress={() => openSheet(<MenuSheet stack={stack} month={monthOf(date)} />)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useCallback, useEffect } from 'react';
+
+import { DayContent } from './DayContent';
+import { DayHeader } from './DayHeader';
+import { TroubleCard } from './TroubleCard';
+import { useAutoFill } from './useAutoFill';
+import { WeekStrip } from './WeekStrip';
+import { Body, Screen } from '../../components/Screen';
+import { EmptyState, Loading } from '../../components/Surfaces';
+import { monthOf } from '../../domain/dates';
+import { entriesOn } from '../../domain/diary';
+import type { IsoDate } from '../../domain/records';
+import { useLoaded, useSession } from '../../hooks/useDiary';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { isTroubled } from '../../state/status';
+
+export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
+  const today = useToday();
+  const pinned = route.params?.date;
+  const date = pinned ?? today;
+  const goTo = useCallback(
+    (next: IsoDate) => navigation.setParams({ date: next === today ? undefined : next }),
+    [navigation, today],
+  );
+
+  // A view that is showing today follows it past midnight, however it got there.
+  useEffect(() => {
+    if (pinned === today) navigation.setParams({ date: undefined });
+  }, [navigation, pinned, today]);
+
+  const loaded = useLoaded([monthOf(date)]);
+  const unknown = useSession(
+    (state) => isTroubled(state, [monthOf(date)]) && entriesOn(state.diary, date).length === 0,
+  );
+  useAutoFill(date);
+
+  return (
+    <Screen header={<DayHeader date={date} onGo={goTo} />}>
+      <Body width="reading">
+        <TroubleCard />
+        <WeekStrip date={date} onGo={goTo} />
+        {!loaded ? (
+          <Loading />
+        ) : unknown ? (
+          <EmptyState icon="help-outline" title="День не прочитан" text="Возможно, за этот день есть записи." />
+        ) : (
+          <DayContent date={date} onGo={goTo} />
+        )}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import type { DayProps } from './DayHeader';
+import { DayTypeSheet } from './DayTypeSheet';
+import { Chip, IconButton } from '../../components/Buttons';
+import { openSheet } from '../../components/SheetHost';
+import { Wrap } from '../../components/Surfaces';
+import { applyPlan } from '../../domain/commands/plan';
+import { dayText } from '../../domain/dayText';
+import { planOf } from '../../domain/plan';
+import type { DayReport } from '../../domain/report';
+import { DAY_TYPE_NAMES } from '../../domain/words';
+import { useDiary, useSections } from '../../hooks/useDiary';
+import { useToday } from '../../hooks/useToday';
+import { copyText } from '../../services/clipboard';
+import { perform } from '../../state/perform';
+import { showError, showToast } from '../../state/toasts';
+
+/** The day-type chip, and what can be done with the day as a whole. */
+export function DayTools({ report, onGo }: Pick<DayProps, 'onGo'> & { report: DayReport }) {
+  const today = useToday();
+  const sections = useSections();
+  const planned = useDiary((diary) => planOf(diary, report.weekday).length > 0);
+  const type = DAY_TYPE_NAMES[report.dayType];
+
+  async function copy() {
+    if (await copyText(dayText(report, sections)).catch(() => false)) showToast({ text: 'День скопирован' });
+    else showError('Не удалось скопировать день');
+  }
+
+  return (
+    <Wrap className="items-center py-1">
+      <Chip
+        testID="day-type"
+        icon="expand-more"
+        text={type}
+        label={`Тип дня: ${type}`}
+        onPress={() => openSheet(<DayTypeSheet report={report} />)}
+      />
+      <View className="-mr-2 ml-auto flex-row">
+        {report.date !== today && (
+          <IconButton icon="today" label="Перейти к сегодняшнему дню" onPress={() => onGo(today)} />
+        )}
+        {planned && (
+          <IconButton icon="playlist-add" label="Применить план" onPress={() => void perform(applyPlan(report.date))} />
+        )}
+        <IconButton icon="content-copy" testID="copy-day" label="Скопировать день" onPress={() => void copy()} />
+      </View>
+    </Wrap>
+  );
+}

@@ -1,0 +1,50 @@
+import { Button } from '../../components/Buttons';
+import { ChoiceRow } from '../../components/Rows';
+import { Sheet } from '../../components/Sheet';
+import { closeSheet } from '../../components/SheetHost';
+import { Card, Note } from '../../components/Surfaces';
+import { setDayType } from '../../domain/commands/days';
+import { formatDate } from '../../domain/dates';
+import { usualDayType } from '../../domain/limits';
+import { limitsSummary } from '../../domain/readingText';
+import { DAY_TYPES, type DayType } from '../../domain/records';
+import type { DayReport } from '../../domain/report';
+import { DAY_TYPE_NAMES } from '../../domain/words';
+import { useMeasures } from '../../hooks/useDiary';
+import { perform } from '../../state/perform';
+
+export function DayTypeSheet({ report }: { report: DayReport }) {
+  const { date, weekday, limitSet } = report;
+  const measures = useMeasures();
+
+  function choose(dayType: DayType | undefined) {
+    closeSheet();
+    void perform(setDayType(date, dayType));
+  }
+
+  return (
+    <Sheet title="Тип дня" detail={`Только для ${formatDate(date)}`}>
+      <Card role="radiogroup" aria-label="Тип дня">
+        {DAY_TYPES.map((dayType) => (
+          <ChoiceRow
+            key={dayType}
+            title={DAY_TYPE_NAMES[dayType]}
+            detail={limitsSummary(measures, limitSet, weekday, dayType)}
+            chosen={dayType === report.dayType}
+            onPress={() => choose(dayType)}
+          />
+        ))}
+      </Card>
+      {report.readings.some(({ limit }) => limit?.from === 'weekday') && (
+        <Note>Особые лимиты заданы для этого дня недели и действуют при любом типе дня.</Note>
+      )}
+      {report.typeChosen && (
+        <Button
+          icon="undo"
+          label={`Вернуть по расписанию: ${DAY_TYPE_NAMES[usualDayType(limitSet, weekday)]}`}
+          onPress={() => choose(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}

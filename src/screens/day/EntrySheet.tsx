@@ -1,0 +1,74 @@
+import { PlaceSheet } from './PlaceSheet';
+import { Button } from '../../components/Buttons';
+import { MacroTiles } from '../../components/diary/Macros';
+import { Fact, Row } from '../../components/Rows';
+import { Sheet } from '../../components/Sheet';
+import { closingSheet, openSheet } from '../../components/SheetHost';
+import { Card, Loading, Note } from '../../components/Surfaces';
+import { Words } from '../../components/Words';
+import { deleteEntry, moveEntry, updateFromBase } from '../../domain/commands/entries';
+import { titleOf } from '../../domain/measures';
+import { FOODS } from '../../domain/parts';
+import type { Entry } from '../../domain/records';
+import { changedMeasures, freshPortion, isOutdated } from '../../domain/snapshots';
+import { gramsText, valueText } from '../../domain/totals';
+import { useBase, useLoaded, useMeasures } from '../../hooks/useDiary';
+import { useOnce } from '../../hooks/useOnce';
+import { perform } from '../../state/perform';
+
+/** Before and after for "Update from base", or why there is nothing to update. */
+function BaseUpdate({ entry }: { entry: Entry }) {
+  const base = useBase();
+  const measures = useMeasures();
+  const update = useOnce(() => closingSheet(perform(updateFromBase(entry))));
+  const fresh = freshPortion(base, entry, entry.grams);
+
+  if (!useLoaded([FOODS])) return <Loading />;
+  if (!fresh) {
+    const gone = entry.templateId === undefined ? 'продукт удалён' : 'блюдо удалено';
+    const unlinked = entry.foodId === undefined && entry.templateId === undefined;
+    return (
+      <Note>
+        {unlinked
+          ? 'Запись не связана с продуктом из базы.'
+          : `Обновить из базы нельзя: ${gone}. Запись хранит прежние значения.`}
+      </Note>
+    );
+  }
+  if (!isOutdated(base, measures, entry)) return <Note icon="check">Значения совпадают с базой.</Note>;
+  return (
+    <Card className="gap-2 p-4">
+      <Words kind="strong">Сейчас в записи → станет</Words>
+      {fresh.name !== entry.name && <Fact name="Название">{`${entry.name} → ${fresh.name}`}</Fact>}
+      {changedMeasures(measures, entry, fresh).map((measure) => (
+        <Fact key={measure.id} name={titleOf(measure)}>
+          {`${valueText(entry, measure.id)} → ${valueText(fresh, measure.id)}`}
+        </Fact>
+      ))}
+      <Button main icon="sync" label="Обновить из базы" onPress={update} />
+    </Card>
+  );
+}
+
+export function EntrySheet({ entry }: { entry: Entry }) {
+  const remove = useOnce(() => closingSheet(perform(deleteEntry(entry))));
+  const move = () =>
+    openSheet(
+      <PlaceSheet
+        title="Перенести"
+        detail={entry.name}
+        from={entry}
+        onConfirm={(place) => perform(moveEntry(entry, place))}
+      />,
+    );
+  return (
+    <Sheet title={entry.name} detail={entry.weightUnknown ? 'Без веса' : gramsText(entry.grams)}>
+      <MacroTiles portions={[entry]} />
+      <BaseUpdate entry={entry} />
+      <Card>
+        <Row icon="drive-file-move-outline" title="Перенести" detail="В другой раздел или день" onPress={move} />
+        <Row icon="delete-outline" title="Удалить" end={false} onPress={remove} />
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { Chip } from '../../components/Buttons';
+import { Card, Wrap } from '../../components/Surfaces';
+import { Words } from '../../components/Words';
+import { FOODS } from '../../domain/parts';
+import { useSession } from '../../hooks/useDiary';
+import { useStack } from '../../navigation/routes';
+import { isLoaded } from '../../state/status';
+
+/** Whoever has logged this many days without limits does not want to be reminded of them. */
+const SETTLED_IN_DAYS = 3;
+
+export function FirstSteps() {
+  const stack = useStack();
+  const isNew = useSession((state) => state.troubles.length === 0 && state.diary.entries.size < SETTLED_IN_DAYS);
+  const noFoods = useSession((state) => isLoaded(state, [FOODS]) && state.diary.foods.size === 0);
+  const noLimits = useSession((state) => state.diary.limitHistory.size === 0);
+  if (!isNew || !(noFoods || noLimits)) return null;
+  return (
+    <Card className="mt-2 px-4 pb-1 pt-3">
+      <Words kind="strong">С чего начать</Words>
+      <Wrap>
+        {noFoods && <Chip icon="restaurant" text="Создать продукт" onPress={() => stack.navigate('Food', {})} />}
+        {noLimits && <Chip icon="tune" text="Задать лимиты" onPress={() => stack.navigate('Limits')} />}
+      </Wrap>
+    </Card>
+  );
+}

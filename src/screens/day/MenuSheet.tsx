@@ -1,0 +1,55 @@
+import { SectionsSheet } from './SectionsSheet';
+import { Row } from '../../components/Rows';
+import { Sheet } from '../../components/Sheet';
+import { openSheet } from '../../components/SheetHost';
+import { Card } from '../../components/Surfaces';
+import { deviceOf, settingsOf } from '../../domain/diary';
+import { lastExportText } from '../../domain/exportAge';
+import { FOODS } from '../../domain/parts';
+import type { IsoMonth } from '../../domain/records';
+import { counted, NOUNS } from '../../domain/words';
+import { useBase, useDiary, useLoaded } from '../../hooks/useDiary';
+import { useToday } from '../../hooks/useToday';
+import type { Stack } from '../../navigation/routes';
+
+export function MenuSheet({ stack, month }: { stack: Stack; month: IsoMonth }) {
+  const { foods, templates } = useBase();
+  const autoFill = useDiary((diary) => settingsOf(diary).autoFill);
+  const lastExport = lastExportText(useDiary(deviceOf), useToday());
+  const base = useLoaded([FOODS]) ? `${counted(foods.size, NOUNS.food)}, ${counted(templates.size, NOUNS.meal)}` : '…';
+  return (
+    <Sheet title="Меню">
+      <Card>
+        <Row icon="restaurant" title="Продукты и блюда" detail={base} onPress={() => stack.navigate('Foods')} />
+        <Row icon="tune" title="Лимиты" detail="По типам дней и дням недели" onPress={() => stack.navigate('Limits')} />
+        <Row
+          icon="date-range"
+          title="План на неделю"
+          detail={`Автозаполнение ${autoFill ? 'включено' : 'выключено'}`}
+          onPress={() => stack.navigate('Plan')}
+        />
+        <Row
+          icon="calendar-month"
+          title="Календарь"
+          detail="История по дням"
+          onPress={() => stack.navigate('Calendar', { month })}
+        />
+      </Card>
+      <Card>
+        <Row
+          icon="science"
+          title="Нутриенты"
+          detail="Что считать и показывать"
+          onPress={() => stack.navigate('Nutrients')}
+        />
+        <Row
+          icon="view-agenda"
+          title="Разделы"
+          detail="Приёмы пищи и их порядок"
+          onPress={() => openSheet(<SectionsSheet />)}
+        />
+        <Row icon="import-export" title="Данные" detail={lastExport} onPress={() => stack.navigate('Data')} />
+      </Card>
+    </Sheet>
+  );
+}

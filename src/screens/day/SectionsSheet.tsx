@@ -1,0 +1,130 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '../../components/Buttons';
+import { Field } from '../../components/Field';
+import { Row } from '../../components/Rows';
+import { Sheet } from '../../components/Sheet';
+import { Card, Loading, Note } from '../../components/Surfaces';
+import { Tap } from '../../components/Tap';
+import { Words } from '../../components/Words';
+import type { Command } from '../../domain/commands/command';
+import {
+  deleteSection,
+  saveSection,
+  SECTION_NAME_TAKEN,
+  sectionUse,
+  shiftSection,
+} from '../../domain/commands/sections';
+import { NAME, readName } from '../../domain/forms/fields';
+import type { Section } from '../../domain/records';
+import { isSectionNameTaken } from '../../domain/sections';
+import { useDiary, useLoaded, useSections } from '../../hooks/useDiary';
+import { useForm } from '../../hooks/useForm';
+import { useOnce } from '../../hooks/useOnce';
+import { perform } from '../../state/perform';
+
+type Step = { kind: 'name'; section?: Section } | { kind: 'delete'; section: Section };
+
+interface StepProps<S> {
+  section: S;
+  run(command: Command): Promise<boolean>;
+}
+
+function Naming({ section, run }: StepProps<Section | undefined>) {
+  const sections = useSections();
+  const form = useForm(() => new Map([[NAME, section?.name ?? '']]));
+  const save = useOnce(async () => {
+    const isTaken = (typed: string) => isSectionNameTaken(sections, typed, section?.id);
+    const name = form.check(readName(form.texts, isTaken, SECTION_NAME_TAKEN));
+    return name !== undefined && run(saveSection(name, section?.id));
+  });
+  return (
+    <>
+      <Field autoFocus label="Название раздела" {...form.fields([NAME], save)(NAME)} />
+      <Button main label="Сохранить" onPress={save} />
+    </>
+  );
+}
+
+function Deleting({ section, run }: StepProps<Section>) {
+  const others = useSections().filter(({ id }) => id !== section.id);
+  const loaded = useLoaded('everything');
+  const diary = useDiary((whole) => whole);
+  const use = useMemo(() => (loaded ? sectionUse(diary, section.id) : undefined), [diary, loaded, section.id]);
+  const remove = useOnce((heirId?: string) => run(deleteSection(section.id, heirId)));
+
+  if (!use) return <Loading />;
+  if (use.entries.length + use.planEntries.length === 0) {
+    return <Button main label={`Удалить раздел «${section.name}»`} onPress={() => remove()} />;
+  }
+  return (
+    <>
+      <Note>{`В разделе «${section.name}» записей в дневнике: ${use.entries.length}, в плане: ${use.planEntries.length}. Чтобы удалить раздел, выберите, куда их перенести.`}</Note>
+      <Card>
+        {others.map(({ id, name }) => (
+          <Row key={id} title={`Перенести в «${name}»`} onPress={() => remove(id)} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+/** Adds, renames, reorders and deletes sections. */
+export function SectionsSheet() {
+  const sections = useSections();
+  const [step, setStep] = useState<Step>();
+  const run = async (command: Command) => {
+    const done = await perform(command);
+    if (done) setStep(undefined);
+    return done;
+  };
+
+  return (
+    <Sheet title="Разделы" detail={step ? undefined : 'Нажмите на название, чтобы изменить его'} holdOpen={!!step}>
+      {step?.kind === 'name' && <Naming section={step.section} run={run} />}
+      {step?.kind === 'delete' && <Deleting section={step.section} run={run} />}
+      {step ? (
+        <Button label="Отмена" onPress={() => setStep(undefined)} />
+      ) : (
+        <>
+          <Card>
+            {sections.map((section, index) => {
+              const { id, name } = section;
+              return (
+                <View key={id} className="flex-row flex-wrap items-center justify-end pr-1">
+                  <Tap
+                    label={`Переименовать: ${name}`}
+                    onPress={() => setStep({ kind: 'name', section })}
+                    className="min-h-14 min-w-[7rem] flex-1 justify-center py-1 pl-4"
+                  >
+                    <Words kind="strong">{name}</Words>
+                  </Tap>
+                  <IconButton
+                    icon="arrow-upward"
+                    label={`Выше: ${name}`}
+                    disabled={index === 0}
+                    onPress={() => void run(shiftSection(id, -1))}
+                  />
+                  <IconButton
+                    icon="arrow-downward"
+                    label={`Ниже: ${name}`}
+                    disabled={index === sections.length - 1}
+                    onPress={() => void run(shiftSection(id, 1))}
+                  />
+                  <IconButton
+                    icon="delete-outline"
+                    label={`Удалить: ${name}`}
+                    disabled={sections.length === 1}
+                    onPress={() => setStep({ kind: 'delete', section })}
+                  />
+                </View>
+              );
+            })}
+          </Card>
+          <Button icon="add" label="Добавить раздел" onPress={() => setStep({ kind: 'name' })} />
+        </>
+      )}
+    </Sheet>
+  );
+}

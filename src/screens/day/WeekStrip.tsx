@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { DayProps } from './DayHeader';
+import { shareOf, toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
+import { Icon } from '../../components/Icon';
+import { Ring } from '../../components/Meters';
+import { Tap } from '../../components/Tap';
+import { Words } from '../../components/Words';
+import { formatDate, isDate, monthOf, weekdayName, weekdayShortName, weekOf } from '../../domain/dates';
+import { KCAL } from '../../domain/measures';
+import { spokenReading } from '../../domain/readingText';
+import { readingOf } from '../../domain/report';
+import { useLoaded } from '../../hooks/useDiary';
+import { useDayReport } from '../../hooks/useReports';
+import { useToday } from '../../hooks/useToday';
+
+/** Seven days share the width, so their text grows only this much. */
+const MOST_SCALE = 1.4;
+
+const StripDay = memo(function StripDay({ date, onGo, chosen }: DayProps & { chosen: boolean }) {
+  const report = useDayReport(date);
+  const isToday = useToday() === date;
+  const loaded = useLoaded([monthOf(date)]);
+  const kcal = loaded && report.portions.length > 0 ? readingOf(report, KCAL) : undefined;
+  const look = kcal && VERDICT_LOOKS[kcal.verdict];
+  return (
+    <Tap
+      label={`${weekdayName(report.weekday)}, ${formatDate(date)}${kcal ? `. ${spokenReading(kcal)}` : ''}`}
+      aria-current={chosen ? 'date' : undefined}
+      accessibilityState={{ selected: chosen }}
+      disabled={!isDate(date)}
+      onPress={() => onGo(date)}
+      className={`flex-1 items-center gap-0.5 rounded-entry py-1 ${chosen ? 'bg-field' : 'bg-transparent'}`}
+    >
+      <View className="flex-row items-center">
+        <Words kind="tiny" tone={isToday ? 'kcal' : 'soft'} maxFontSizeMultiplier={MOST_SCALE}>
+          {weekdayShortName(report.weekday)}
+        </Words>
+        {look && <Icon name={look.icon} tone={look.tone} size={11} />}
+      </View>
+      <Ring
+        size={36}
+        stroke={3}
+        share={!kcal ? 0 : kcal.limit ? shareOf(kcal) : 1}
+        tone={kcal ? toneOf(kcal, 'kcal') : 'kcal'}
+      >
+        <Words kind="label" tone={isToday ? 'kcal' : 'ink'} maxFontSizeMultiplier={MOST_SCALE}>
+          {Number(date.slice(8))}
+        </Words>
+      </Ring>
+    </Tap>
+  );
+});
+
+export function WeekStrip({ date, onGo }: DayProps) {
+  return (
+    <View className="-mx-3 -mb-3 flex-row">
+      {weekOf(date).map((day, index) => (
+        <StripDay key={index} date={day} chosen={day === date} onGo={onGo} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { autoFill } from '../../domain/commands/plan';
+import { monthOf } from '../../domain/dates';
+import { isDueForAutoFill } from '../../domain/plan';
+import type { IsoDate } from '../../domain/records';
+import { useLoaded, useSession } from '../../hooks/useDiary';
+import { session } from '../../state/app';
+import { perform } from '../../state/perform';
+import { isWritable } from '../../state/status';
+
+/** Fills the day from the plan when it is opened or returned to. */
+export function useAutoFill(date: IsoDate): void {
+  const loaded = useLoaded([monthOf(date)]);
+  const writable = useSession((state) => isWritable(state, autoFill(date).needs));
+  useFocusEffect(
+    useCallback(() => {
+      const due = loaded && writable && isDueForAutoFill(session.state.getState().diary, date, session.moment().today);
+      if (due) void perform(autoFill(date));
+    }, [date, loaded, writable]),
+  );
+}

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+
+import { Button, Chip } from '../../components/Buttons';
+import { Field, FieldGrid } from '../../components/Field';
+import { Body, Header, Screen } from '../../components/Screen';
+import { Heading, Note, Wrap } from '../../components/Surfaces';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { WhenLoaded } from '../../components/WhenLoaded';
+import { deleteFood, saveFood } from '../../domain/commands/base';
+import { NAME, valueKey } from '../../domain/forms/fields';
+import { energyHint, foodTexts, PRICE, readFood, SERVING } from '../../domain/forms/foodForm';
+import { isBasic, isNutrient, titleOf, type Measure } from '../../domain/measures';
+import { FOODS } from '../../domain/parts';
+import { useBase, useMeasures } from '../../hooks/useDiary';
+import { useForm } from '../../hooks/useForm';
+import { useOnce } from '../../hooks/useOnce';
+import type { ScreenProps } from '../../navigation/routes';
+import { newId } from '../../services/ids';
+import { perform } from '../../state/perform';
+
+const FIELD_WIDTH = 136;
+
+function FoodForm({ route, navigation }: ScreenProps<'Food'>) {
+  const { forPicker } = route.params;
+  const isNew = route.params.id === undefined;
+  const [id] = useState(() => route.params.id ?? newId());
+  const base = useBase();
+  const nutrients = useMeasures().filter(isNutrient);
+  const form = useForm(() => foodTexts(base.foods.get(id), route.params.name));
+  const leave = useLeaveGuard(form.dirty);
+
+  const save = useOnce(async () => {
+    const food = form.check(
+      readFood(
+        form.texts,
+        id,
+        base,
+        nutrients.map((nutrient) => nutrient.id),
+      ),
+    );
+    if (!food || !(await perform(saveFood(food)))) return false;
+    leave(forPicker && (() => navigation.popTo('Picker', { target: forPicker, createdFoodId: id })));
+    return true;
+  });
+  const remove = useOnce(async () => {
+    const done = await perform(deleteFood(id));
+    if (done) leave();
+    return done;
+  });
+
+  const hasField = (nutrient: Measure) => nutrient.visible || form.texts.has(valueKey(nutrient.id));
+  const basic = nutrients.filter((nutrient) => isBasic(nutrient.id));
+  const others = nutrients.filter((nutrient) => !isBasic(nutrient.id));
+  const keysOf = (list: Measure[]) => list.map((nutrient) => valueKey(nutrient.id));
+  const field = form.fields([NAME, ...keysOf(basic), SERVING, PRICE, ...keysOf(others.filter(hasField))], save);
+  const valueField = (nutrient: Measure) => (
+    <Field key={nutrient.id} numeric label={titleOf(nutrient)} share={FIELD_WIDTH} {...field(valueKey(nutrient.id))} />
+  );
+  const hint = energyHint(form.texts);
+
+  return (
+    <Screen
+      header={
+        <Header title={isNew ? 'Новый продукт' : 'Продукт'}>
+          <Button main label="Сохранить" onPress={save} />
+        </Header>
+      }
+    >
+      <Body>
+        <Field label="Название" autoFocus={isNew} {...field(NAME)} />
+        <Heading>На 100 г</Heading>
+        <FieldGrid>{basic.map(valueField)}</FieldGrid>
+        {hint && <Note tone="caution">{hint}</Note>}
+        <FieldGrid>
+          <Field numeric label="Обычная порция, г" share={FIELD_WIDTH} {...field(SERVING)} />
+          <Field numeric label="Цена за 100 г, ₽" share={FIELD_WIDTH} {...field(PRICE)} />
+        </FieldGrid>
+        <Heading>Другие нутриенты на 100 г</Heading>
+        <Note>Пустое поле значит «неизвестно». Если нутриента в продукте нет, введите 0.</Note>
+        <FieldGrid>{others.filter(hasField).map(valueField)}</FieldGrid>
+        <Wrap>
+          {others.map(
+            (nutrient) =>
+              !hasField(nutrient) && (
+                <Chip
+                  key={nutrient.id}
+                  icon="add"
+                  text={nutrient.name}
+                  label={`Указать: ${nutrient.name}`}
+                  onPress={() => form.set([[valueKey(nutrient.id), '']])}
+                />
+              ),
+          )}
+        </Wrap>
+        {!isNew && (
+          <>
+            <Note>Изменение и удаление продукта не затрагивают того, что уже записано в дневник.</Note>
+            <Button icon="delete-outline" label="Удалить продукт" onPress={remove} />
+          </>
+        )}
+      </Body>
+    </Screen>
+  );
+}
+
+export function FoodScreen(props: ScreenProps<'Food'>) {
+  return (
+    <WhenLoaded needs={[FOODS]} title="Продукт">
+      <FoodForm {...props} />
+    </WhenLoaded>
+  );
+}

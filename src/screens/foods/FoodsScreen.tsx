@@ -1,0 +1,70 @@
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, Chip } from '../../components/Buttons';
+import { SearchField } from '../../components/Field';
+import { ItemList } from '../../components/ItemList';
+import { Header, Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
+import { FOODS } from '../../domain/parts';
+import { allItems, byKcal, matching, type Item } from '../../domain/search';
+import { useBase, useLoaded } from '../../hooks/useDiary';
+import type { ScreenProps } from '../../navigation/routes';
+
+const ORDERS = [
+  { value: 'name', text: 'По названию' },
+  { value: 'kcal', text: 'По калориям' },
+] as const;
+
+export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
+  const base = useBase();
+  const loaded = useLoaded([FOODS]);
+  const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<(typeof ORDERS)[number]['value']>('name');
+  const all = allItems(base);
+  const items = useMemo(() => matching(order === 'kcal' ? byKcal(all) : all, query), [all, order, query]);
+
+  const edit = useCallback(
+    ({ source }: Item) =>
+      source.foodId === undefined
+        ? navigation.navigate('Meal', { id: source.templateId })
+        : navigation.navigate('Food', { id: source.foodId }),
+    [navigation],
+  );
+  const create = () => navigation.navigate('Food', { name: items.length === 0 ? query : '' });
+
+  return (
+    <Screen header={<Header title="Продукты и блюда" />}>
+      {all.length > 0 && (
+        <View className="w-full max-w-reading self-center px-4">
+          <SearchField value={query} onChangeText={setQuery} />
+          <Wrap className="py-1">
+            <Chip icon="add" text="Новый продукт" onPress={create} />
+            <Chip icon="soup-kitchen" text="Новое блюдо" onPress={() => navigation.navigate('Meal', {})} />
+          </Wrap>
+          <Segments label="Сортировка" options={ORDERS} value={order} onChange={setOrder} />
+        </View>
+      )}
+      {loaded ? (
+        <ItemList
+          per100
+          items={items}
+          query={`${order} ${query}`}
+          onPick={edit}
+          empty={
+            <EmptyState
+              icon={all.length > 0 ? 'search-off' : 'restaurant'}
+              title={all.length > 0 ? 'Ничего не найдено' : 'В базе пока нет продуктов'}
+              text="Перепишите значения с упаковки один раз, а дальше добавляйте продукт в дневник одним касанием."
+            >
+              <Button main icon="add" label="Создать продукт" onPress={create} />
+            </EmptyState>
+          }
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { Button } from '../../components/Buttons';
+import { Body, Page } from '../../components/Screen';
+import { EmptyState } from '../../components/Surfaces';
+import { launch } from '../../state/app';
+
+const REASONS = {
+  newer: {
+    icon: 'system-update',
+    title: 'Данные созданы в более новой версии',
+    text: 'Обновите приложение. Данные остались нетронутыми.',
+    action: 'Проверить снова',
+  },
+  unreadable: {
+    icon: 'error-outline',
+    title: 'Не удалось открыть дневник',
+    text: 'Хранилище не отвечает, и поверх него ничего не записано. Проверьте, есть ли свободное место, и повторите.',
+    action: 'Повторить',
+  },
+  elsewhere: {
+    icon: 'tab',
+    title: 'Дневник открыт в другой вкладке',
+    text: 'Чтобы записи не затёрли друг друга, он работает только в одной.',
+    action: 'Открыть здесь',
+  },
+} as const;
+
+/** Shown in place of the app when the diary must not be opened. */
+export function ClosedScreen({ reason }: { reason: keyof typeof REASONS }) {
+  const { action, ...message } = REASONS[reason];
+  return (
+    <Page>
+      <Body>
+        <EmptyState {...message}>
+          <Button main label={action} onPress={() => void launch()} />
+        </EmptyState>
+      </Body>
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import type { FallbackProps } from 'react-error-boundary';
+
+import { Button } from '../../components/Buttons';
+import { ProgressBar } from '../../components/Meters';
+import { Body, Page } from '../../components/Screen';
+import { EmptyState } from '../../components/Surfaces';
+import { useProgress } from '../../hooks/useProgress';
+import { exportBackup } from '../../state/fileActions';
+
+/** Shown after a rendering error. It reads nothing from the diary, so it cannot fail the same way. */
+export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const { progress, track } = useProgress();
+  return (
+    <Page>
+      <Body>
+        <EmptyState
+          icon="error-outline"
+          title="Что-то пошло не так"
+          text="Экран не открылся, но записи целы. На всякий случай сохраните их в файл."
+        >
+          <Button
+            main
+            testID="export-json"
+            label="Сохранить резервную копию"
+            onPress={() => void track('Экспорт', exportBackup)}
+          />
+          <Button label="Открыть снова" onPress={() => resetErrorBoundary()} />
+        </EmptyState>
+        {progress && <ProgressBar {...progress} />}
+      </Body>
+    </Page>
+  );
+}

@@ -1,0 +1,19 @@
+import { Segments } from '../../components/Segments';
+import { DAY_TYPES, type DayType } from '../../domain/records';
+import { DAY_TYPE_NAMES } from '../../domain/words';
+import { useRoom } from '../../hooks/useTextScale';
+
+const OPTIONS = DAY_TYPES.map((value) => ({ value, text: DAY_TYPE_NAMES[value] }));
+
+interface Props {
+  label: string;
+  value: DayType;
+  onChange(value: DayType): void;
+  tabs?: boolean;
+}
+
+/** The four types in one line on a tablet, two by two on a phone. */
+export function DayTypeSegments(props: Props) {
+  const room = useRoom();
+  return <Segments options={OPTIONS} columns={room >= 640 ? 4 : room >= 260 ? 2 : 1} {...props} />;
+}

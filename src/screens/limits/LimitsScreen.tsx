@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import { DayTypeSegments } from './DayTypeSegments';
+import { LimitFields } from './LimitFields';
+import { Week } from './Week';
+import { Button, Chip } from '../../components/Buttons';
+import { Body, Header, Screen } from '../../components/Screen';
+import { Card, Heading, Note, Wrap } from '../../components/Surfaces';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { saveLimits } from '../../domain/commands/limits';
+import { copiedTexts, limitTexts, readLimits, scopeOfKey } from '../../domain/forms/limitsForm';
+import { currentLimits, limitsOfType, saveReachesPast } from '../../domain/limits';
+import { DAY_TYPES, type DayType, type Weekday } from '../../domain/records';
+import { DAY_TYPE_NAMES } from '../../domain/words';
+import { useDiary, useMeasures } from '../../hooks/useDiary';
+import { useForm } from '../../hooks/useForm';
+import { useOnce } from '../../hooks/useOnce';
+import { useDayReport } from '../../hooks/useReports';
+import { useToday } from '../../hooks/useToday';
+import { session } from '../../state/app';
+import { perform } from '../../state/perform';
+
+export function LimitsScreen() {
+  const today = useToday();
+  const measures = useMeasures();
+  const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today));
+  const form = useForm(() => limitTexts(currentLimits(session.state.getState().diary)));
+  const leave = useLeaveGuard(form.dirty);
+  const [dayType, setDayType] = useState<DayType>(useDayReport(today).dayType);
+  const [openWeekday, setOpenWeekday] = useState<Weekday>();
+  const result = readLimits(form.texts, measures);
+
+  const save = useOnce(async () => {
+    const limits = form.check(result);
+    if (!limits) {
+      const scope = scopeOfKey([...result.errors.keys()][0] ?? '');
+      if (typeof scope === 'number') setOpenWeekday(scope);
+      else if (scope) setDayType(scope);
+      return false;
+    }
+    const saved = await perform(saveLimits(limits));
+    if (saved) leave();
+    return saved;
+  });
+
+  const sources = DAY_TYPES.filter(
+    (other) => other !== dayType && Object.keys(limitsOfType(result.soFar, other)).length > 0,
+  );
+  return (
+    <Screen
+      header={
+        <Header title="Лимиты">
+          <Button main label="Сохранить" onPress={save} />
+        </Header>
+      }
+    >
+      <Body>
+        <Note>
+          {reachesPast
+            ? 'Это ваши первые лимиты: они подействуют на все дни, включая прошлые. С завтрашнего дня правки уже не будут менять прошлое.'
+            : 'Изменения подействуют на сегодня и будущие дни. Прошлые дни останутся с прежними лимитами.'}
+        </Note>
+        <DayTypeSegments tabs label="Тип дня" value={dayType} onChange={setDayType} />
+        {sources.length > 0 && (
+          <Wrap className="-my-1">
+            {sources.map((source) => (
+              <Chip
+                key={source}
+                icon="content-copy"
+                text={`Как «${DAY_TYPE_NAMES[source]}»`}
+                label={`Скопировать лимиты из типа «${DAY_TYPE_NAMES[source]}»`}
+                onPress={() => form.set(copiedTexts(form.texts, measures, source, dayType))}
+              />
+            ))}
+          </Wrap>
+        )}
+        <Card className="gap-2 p-3">
+          <LimitFields form={form} scope={dayType} measures={measures} />
+        </Card>
+        <Note>Пустое поле — лимита нет. Максимум 0 — нельзя совсем.</Note>
+        <Heading>Неделя</Heading>
+        <Week form={form} limits={result.soFar} open={openWeekday} onOpen={setOpenWeekday} />
+      </Body>
+    </Screen>
+  );
+}

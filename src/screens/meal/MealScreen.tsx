@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { MealTotals } from './MealTotals';
+import { useIngredients } from './useIngredients';
+import { Button } from '../../components/Buttons';
+import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
+import { Field, FieldGrid } from '../../components/Field';
+import { Body, Header, Screen } from '../../components/Screen';
+import { Heading, Note, Problem } from '../../components/Surfaces';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { WhenLoaded } from '../../components/WhenLoaded';
+import { deleteMeal, saveMeal } from '../../domain/commands/base';
+import { NAME } from '../../domain/forms/fields';
+import { COOKED, ITEMS, itemsProblem, mealSoFar, mealTexts, readMeal, SERVINGS } from '../../domain/forms/mealForm';
+import { toFieldText } from '../../domain/numbers';
+import { sameData } from '../../domain/objects';
+import { FOODS } from '../../domain/parts';
+import type { Portion } from '../../domain/records';
+import { ingredientPortion, rawGrams } from '../../domain/snapshots';
+import { useBase } from '../../hooks/useDiary';
+import { useForm } from '../../hooks/useForm';
+import { useOnce } from '../../hooks/useOnce';
+import type { ScreenProps } from '../../navigation/routes';
+import { newId } from '../../services/ids';
+import { perform } from '../../state/perform';
+
+function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
+  const { draft, picked } = route.params;
+  const isNew = route.params.id === undefined;
+  const [id] = useState(() => route.params.id ?? newId());
+  const base = useBase();
+  const [stored] = useState(() => base.templates.get(id));
+  const form = useForm(() => mealTexts(stored ?? draft));
+  const ingredients = useIngredients((stored ?? draft)?.items ?? [], picked);
+  const { items } = ingredients;
+  const leave = useLeaveGuard(form.dirty || !sameData(items, stored?.items ?? []));
+
+  const finish = async (action: Promise<boolean>) => {
+    const done = await action;
+    if (done) leave();
+    return done;
+  };
+  const save = useOnce(async () => {
+    const meal = form.check(readMeal(form.texts, id, items, base));
+    return !!meal && finish(perform(saveMeal(meal)));
+  });
+  const remove = useOnce(() => finish(perform(deleteMeal(id))));
+  const field = form.fields([NAME, SERVINGS, COOKED], save);
+
+  const actions: RowActions<Portion & { id: string }> = {
+    onAmount: async (row, grams) => {
+      ingredients.setGrams(row.id, grams);
+      return true;
+    },
+    onDelete: (row) => ingredients.remove(row.id),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header title={isNew ? 'Новое блюдо' : 'Блюдо'}>
+          <Button main label="Сохранить" onPress={save} />
+        </Header>
+      }
+    >
+      <Body>
+        <Field label="Название" autoFocus={isNew} {...field(NAME)} />
+        <Heading>Состав</Heading>
+        <View className="gap-1">
+          {ingredients.rows.map((row) => (
+            <PortionRow
+              key={row.id}
+              testID="ingredient"
+              portion={{ ...ingredientPortion(row, base.foods), id: row.id }}
+              actions={actions}
+            />
+          ))}
+        </View>
+        <Problem>{form.errors.has(ITEMS) ? itemsProblem(items) : undefined}</Problem>
+        <Button
+          icon="add"
+          label="Добавить продукт"
+          onPress={() => navigation.navigate('Picker', { target: { kind: 'meal' } })}
+        />
+        <FieldGrid>
+          <Field numeric label="Число порций" placeholder="1" share={136} {...field(SERVINGS)} />
+          <Field
+            numeric
+            label="Вес готового, г"
+            placeholder={toFieldText(rawGrams({ items }))}
+            share={136}
+            {...field(COOKED)}
+          />
+        </FieldGrid>
+        <Note>Если при готовке вес меняется, взвесьте готовое блюдо: значения на 100 г считаются по нему.</Note>
+        {items.length > 0 && <MealTotals meal={mealSoFar(form.texts, items)} />}
+        {!isNew && <Button icon="delete-outline" label="Удалить блюдо" onPress={remove} />}
+      </Body>
+    </Screen>
+  );
+}
+
+export function MealScreen(props: ScreenProps<'Meal'>) {
+  return (
+    <WhenLoaded needs={[FOODS]} title="Блюдо">
+      <MealForm {...props} />
+    </WhenLoaded>
+  );
+}

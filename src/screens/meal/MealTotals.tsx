@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { MacroTiles } from '../../components/diary/Macros';
+import { Fact } from '../../components/Rows';
+import { Card, Heading } from '../../components/Surfaces';
+import type { MealDraft } from '../../domain/forms/mealForm';
+import { isBasic, titleOf, WEIGHT } from '../../domain/measures';
+import { mealGrams, mealSnapshot, servingGrams } from '../../domain/snapshots';
+import { amountIn, gramsText, valueText } from '../../domain/totals';
+import { useDiary, useMeasures } from '../../hooks/useDiary';
+
+/** The whole meal, 100 g of it and, where there are several, one serving. */
+export function MealTotals({ meal }: { meal: MealDraft }) {
+  const snapshot = mealSnapshot(
+    meal,
+    useDiary((diary) => diary.foods),
+  );
+  const whole = { ...snapshot, grams: mealGrams(meal) };
+  const others = useMeasures().filter(
+    ({ id, visible }) => visible && !isBasic(id) && id !== WEIGHT && amountIn(whole, id) !== undefined,
+  );
+  const amounts = [
+    { handle: 'meal-whole', title: `Всё блюдо, ${gramsText(whole.grams)}`, grams: whole.grams },
+    { handle: 'meal-per100', title: 'На 100 г', grams: 100 },
+    ...((meal.servings ?? 1) === 1
+      ? []
+      : [{ handle: 'meal-serving', title: `Порция, ${gramsText(servingGrams(meal))}`, grams: servingGrams(meal) }]),
+  ];
+  return amounts.map(({ handle, title, grams }) => {
+    return (
+      <View key={handle} testID={handle} className="gap-2">
+        <Heading>{title}</Heading>
+        <Card className="gap-2 p-3">
+          <MacroTiles portions={[{ ...snapshot, grams }]} />
+          {others.map((measure) => (
+            <Fact key={measure.id} name={titleOf(measure)}>
+              {valueText({ ...snapshot, grams }, measure.id)}
+            </Fact>
+          ))}
+        </Card>
+      </View>
+    );
+  });
+}

@@ -1,0 +1,113 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '../../components/Buttons';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Field } from '../../components/Field';
+import { SwitchRow } from '../../components/Rows';
+import { Body, Header, Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { closingSheet, openSheet } from '../../components/SheetHost';
+import { Card, Heading, Loading, Note } from '../../components/Surfaces';
+import {
+  addNutrient,
+  deleteNutrient,
+  isNutrientTaken,
+  NUTRIENT_TAKEN,
+  nutrientUse,
+  showNutrient,
+} from '../../domain/commands/nutrients';
+import { NAME, readName } from '../../domain/forms/fields';
+import { orderedNutrients } from '../../domain/measures';
+import { UNITS, type Nutrient, type Unit } from '../../domain/records';
+import { counted, NOUNS, UNIT_NAMES } from '../../domain/words';
+import { useDiary, useLoaded } from '../../hooks/useDiary';
+import { useForm } from '../../hooks/useForm';
+import { useOnce } from '../../hooks/useOnce';
+import { session } from '../../state/app';
+import { perform } from '../../state/perform';
+
+const UNIT_OPTIONS = UNITS.map((value) => ({ value, text: UNIT_NAMES[value] }));
+
+const useNutrients = () => useDiary((diary) => orderedNutrients(diary.nutrients));
+
+function NewNutrientSheet() {
+  const nutrients = useNutrients();
+  const form = useForm();
+  const [unit, setUnit] = useState<Unit>('mg');
+  const save = useOnce(async () => {
+    const name = form.check(readName(form.texts, (typed) => isNutrientTaken(nutrients, typed, unit), NUTRIENT_TAKEN));
+    return name !== undefined && closingSheet(perform(addNutrient(name, unit)));
+  });
+  return (
+    <Sheet title="Новый нутриент" holdOpen={form.dirty}>
+      <Field autoFocus label="Название" placeholder="Например, магний" {...form.fields([NAME], save)(NAME)} />
+      <Segments label="Единица" options={UNIT_OPTIONS} columns={4} value={unit} onChange={setUnit} keepsKeyboard />
+      <Button main label="Сохранить" onPress={save} />
+    </Sheet>
+  );
+}
+
+function DeleteNutrientSheet({ nutrient: { id, name } }: { nutrient: Nutrient }) {
+  const loaded = useLoaded('everything');
+  const use = useMemo(() => (loaded ? nutrientUse(session.state.getState().diary, id) : undefined), [id, loaded]);
+  const title = `Удалить «${name}»?`;
+  if (!use) {
+    return (
+      <Sheet title={title}>
+        <Loading />
+      </Sheet>
+    );
+  }
+  return (
+    <ConfirmSheet
+      title={title}
+      text={`Его значения пропадут у ${counted(use.foods, NOUNS.ofFood)} и ${counted(use.entries, NOUNS.ofEntry)}, а также из лимитов. Чтобы просто не видеть нутриент, выключите его.`}
+      yes="Удалить"
+      onYes={() => perform(deleteNutrient(id))}
+    />
+  );
+}
+
+function NutrientRow({ nutrient }: { nutrient: Nutrient }) {
+  const { id, name, unit, visible, builtin } = nutrient;
+  return (
+    <View className="flex-row items-center">
+      <SwitchRow
+        className="flex-1"
+        title={`${name}, ${UNIT_NAMES[unit]}`}
+        on={visible}
+        onChange={(on) => void perform(showNutrient(id, on))}
+      />
+      {!builtin && (
+        <IconButton
+          icon="delete-outline"
+          label={`Удалить: ${name}`}
+          onPress={() => openSheet(<DeleteNutrientSheet nutrient={nutrient} />)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function NutrientsScreen() {
+  const nutrients = useNutrients();
+  const rows = (builtin: boolean) =>
+    nutrients
+      .filter((nutrient) => nutrient.builtin === builtin)
+      .map((nutrient) => <NutrientRow key={nutrient.id} nutrient={nutrient} />);
+  const custom = rows(false);
+  return (
+    <Screen header={<Header title="Нутриенты" />}>
+      <Body>
+        <Note>Выключенный нутриент не виден в итогах дня, но по-прежнему считается, и его лимиты действуют.</Note>
+        <Heading>Свои</Heading>
+        {custom.length > 0 ? <Card>{custom}</Card> : <Note icon="science">Своих нутриентов пока нет.</Note>}
+        <Button icon="add" label="Добавить нутриент" onPress={() => openSheet(<NewNutrientSheet />)} />
+        <Heading>Встроенные</Heading>
+        <Card>{rows(true)}</Card>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import { Outlook } from './Outlook';
+import { useConfirm } from './useConfirm';
+import { sectionOf, useDestination } from './useDestination';
+import { Button, Chip, IconButton } from '../../components/Buttons';
+import { MacroTiles } from '../../components/diary/Macros';
+import { SectionSwitch } from '../../components/diary/SectionSwitch';
+import { Field } from '../../components/Field';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { Problem, Wrap } from '../../components/Surfaces';
+import { gramsThatFit } from '../../domain/forecast';
+import { asServings, readAmount, withSign } from '../../domain/forms/amountForm';
+import { KCAL } from '../../domain/measures';
+import { toFieldText } from '../../domain/numbers';
+import { itemOf, type Item } from '../../domain/search';
+import { mealOf, servingGrams } from '../../domain/snapshots';
+import { figureOf, gramsText } from '../../domain/totals';
+import { useBase } from '../../hooks/useDiary';
+import type { Stack, Target } from '../../navigation/routes';
+
+const UNITS = [
+  { value: 'servings', text: 'Порции' },
+  { value: 'grams', text: 'Граммы' },
+] as const;
+
+interface Amount {
+  text: string;
+  unit: (typeof UNITS)[number]['value'];
+}
+
+const inGrams = (grams: number): Amount => ({ text: toFieldText(grams), unit: 'grams' });
+
+export function AmountSheet({ stack, target, item }: { stack: Stack; target: Target; item: Item }) {
+  const base = useBase();
+  const destination = useDestination(stack, target);
+  const meal = mealOf(base, item.source);
+  const serving = meal && servingGrams(meal);
+  const input = useRef<TextInput>(null);
+  const [sectionId, setSectionId] = useState(sectionOf(target));
+  const [refused, setRefused] = useState(false);
+  const [{ text, unit }, setAmount] = useState<Amount>(() => {
+    const servings = asServings(item.grams, serving);
+    return servings === undefined ? inGrams(item.grams) : { text: toFieldText(servings), unit: 'servings' };
+  });
+
+  const { value: grams, error } = readAmount(text, unit === 'servings' ? serving : undefined);
+  const portionOf = (amount: number) => ({ ...item.snapshot, ...item.source, grams: amount });
+  const confirm = useConfirm(destination, sectionId, () => {
+    setRefused(grams === undefined);
+    return grams === undefined ? undefined : portionOf(grams);
+  });
+
+  function addSign(sign: '+' | '-') {
+    const signed = withSign(text, sign);
+    setAmount({ text: signed, unit });
+    input.current?.focus();
+    // Focusing selects the text, and the next digit must go after the sign.
+    setTimeout(() => input.current?.setSelection?.(signed.length, signed.length));
+  }
+
+  function switchUnit(next: Amount['unit']) {
+    const servings = toFieldText(asServings(grams, serving) ?? 1);
+    if (next !== unit) setAmount(next === 'grams' ? inGrams(grams ?? item.grams) : { text: servings, unit: next });
+  }
+
+  const { report } = destination;
+  const fits = report && gramsThatFit(report, item.snapshot);
+  const usual = itemOf(base, item.source)?.grams;
+  const per100 = `${figureOf([portionOf(100)], KCAL)} ккал на 100 г`;
+  const chip = (amount: number, name?: string) => (
+    <Chip
+      text={[name, gramsText(amount)].filter(Boolean).join(' ')}
+      keepsKeyboard
+      onPress={() => setAmount(inGrams(amount))}
+    />
+  );
+
+  return (
+    <Sheet title={item.snapshot.name} detail={serving ? `${per100} · порция ${gramsText(serving)}` : per100}>
+      <Wrap className="-my-1">
+        {item.recent && item.grams !== usual && chip(item.grams, 'Последний раз')}
+        {usual !== undefined && chip(usual, 'Порция')}
+        {!!fits && chip(fits, 'Поместится')}
+      </Wrap>
+      {meal && <Segments label="Единица" options={UNITS} value={unit} onChange={switchUnit} keepsKeyboard />}
+      <View className="flex-row items-center gap-2">
+        <IconButton disc icon="remove" label="Вычесть" keepsKeyboard onPress={() => addSign('-')} />
+        <View className="flex-1">
+          <Field
+            numeric
+            autoFocus
+            ref={input}
+            testID="amount"
+            label={unit === 'grams' ? 'Вес, г' : 'Число порций'}
+            caption=""
+            unit={unit === 'grams' ? 'г' : 'порц.'}
+            value={text}
+            onChangeText={(typed) => setAmount({ text: typed, unit })}
+            returnKeyType="done"
+            onSubmitEditing={confirm}
+            className="text-center font-heavy text-24"
+          />
+        </View>
+        <IconButton disc icon="add" label="Прибавить" keepsKeyboard onPress={() => addSign('+')} />
+      </View>
+      <Problem>{refused ? error : undefined}</Problem>
+      <MacroTiles portions={[portionOf(grams ?? 0)]} />
+      {report && <Outlook report={report} portion={portionOf(grams ?? 0)} nothingFits={fits === 0} />}
+      {report && <SectionSwitch value={sectionId} onChange={setSectionId} />}
+      <Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />
+    </Sheet>
+  );
+}

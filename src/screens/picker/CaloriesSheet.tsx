@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { Outlook } from './Outlook';
+import { useConfirm } from './useConfirm';
+import { sectionOf, useDestination } from './useDestination';
+import { Button } from '../../components/Buttons';
+import { SectionSwitch } from '../../components/diary/SectionSwitch';
+import { Field, FieldGrid } from '../../components/Field';
+import { Sheet } from '../../components/Sheet';
+import { readCalories } from '../../domain/forms/caloriesForm';
+import { NAME, valueKey } from '../../domain/forms/fields';
+import { KCAL, MACROS } from '../../domain/measures';
+import { useForm } from '../../hooks/useForm';
+import type { Stack, Target } from '../../navigation/routes';
+
+const ORDER = [valueKey(KCAL), NAME, ...MACROS.map(({ id }) => valueKey(id))];
+
+/** For eating out: calories with no food and no weight. */
+export function CaloriesSheet({ stack, target, name }: { stack: Stack; target: Target; name: string }) {
+  const destination = useDestination(stack, target);
+  const form = useForm(() => new Map([[NAME, name]]));
+  const [sectionId, setSectionId] = useState(sectionOf(target));
+  const result = readCalories(form.texts);
+  const confirm = useConfirm(destination, sectionId, () => form.check(result));
+  const field = form.fields(ORDER, confirm);
+  return (
+    <Sheet title="Только калории" detail="Без продукта и веса. Обязательны только калории" holdOpen={form.dirty}>
+      <FieldGrid>
+        <Field numeric autoFocus testID="amount" label="Калории, ккал" share={100} {...field(valueKey(KCAL))} />
+        <Field label="Название" share={160} {...field(NAME)} />
+      </FieldGrid>
+      <FieldGrid>
+        {MACROS.map(({ id, name: macro }) => (
+          <Field key={id} numeric label={`${macro}, г`} share={84} {...field(valueKey(id))} />
+        ))}
+      </FieldGrid>
+      {destination.report && result.value && <Outlook report={destination.report} portion={result.value} />}
+      <SectionSwitch value={sectionId} onChange={setSectionId} />
+      <Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
+import { Note } from '../../components/Surfaces';
+import { forecast } from '../../domain/forecast';
+import { KCAL } from '../../domain/measures';
+import { spokenReading, standingText } from '../../domain/readingText';
+import type { Portion } from '../../domain/records';
+import { readingOf, type Report } from '../../domain/report';
+
+interface Props {
+  report: Report;
+  portion: Portion;
+  nothingFits?: boolean;
+}
+
+/** What the day becomes with this portion, before it is logged. */
+export function Outlook({ report, portion, nothingFits }: Props) {
+  const { after, broken, unknown } = forecast(report, portion);
+  const kcal = readingOf(after, KCAL);
+  return (
+    <View testID="outlook" className="gap-1 px-1">
+      {kcal && !broken.includes(kcal) && (
+        <Note icon={VERDICT_LOOKS[kcal.verdict]?.icon ?? 'trending-flat'} tone={toneOf(kcal, 'soft')}>
+          {`Станет за день. ${spokenReading(kcal)}`}
+        </Note>
+      )}
+      {broken.map((reading) => (
+        <Note key={reading.measure.id} icon="arrow-upward" tone="red">
+          {`Будет превышено. ${standingText(reading)}`}
+        </Note>
+      ))}
+      {nothingFits && <Note>Запаса по лимитам на это уже нет</Note>}
+      {unknown.length > 0 && (
+        <Note icon="help-outline" tone="caution">
+          {`Нет полных данных: ${unknown.map(({ measure }) => measure.name.toLowerCase()).join(', ')}`}
+        </Note>
+      )}
+    </View>
+  );
+}

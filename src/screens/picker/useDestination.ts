@@ -1,0 +1,59 @@
+import { logPortions } from '../../domain/commands/entries';
+import { addToPlan } from '../../domain/commands/plan';
+import { formatDate, monthOf, nearName, weekdayName } from '../../domain/dates';
+import { FOODS } from '../../domain/parts';
+import type { Portion } from '../../domain/records';
+import type { Report } from '../../domain/report';
+import { useLoaded } from '../../hooks/useDiary';
+import { useDayReport, usePlanReport } from '../../hooks/useReports';
+import { useToday } from '../../hooks/useToday';
+import type { Stack, Target } from '../../navigation/routes';
+import { perform } from '../../state/perform';
+
+export interface Destination {
+  loaded: boolean;
+  /** Which day this is, in words. */
+  name?: string;
+  /** How the day stands. An ingredient goes to no day. */
+  report?: Report;
+  add(portion: Portion, sectionId: string): Promise<boolean>;
+  /** Leaves the picker after adding. */
+  finish(portion: Portion): void;
+}
+
+/** The one place that knows how the picker differs for a day, a plan and a meal. */
+export function useDestination(stack: Stack, target: Target): Destination {
+  const today = useToday();
+  const date = (target.kind === 'diary' && target.date) || today;
+  const day = useDayReport(date);
+  const plan = usePlanReport(target.kind === 'plan' ? target.weekday : 1);
+  const loaded = useLoaded([FOODS, monthOf(date)]);
+  const finish = () => stack.goBack();
+
+  switch (target.kind) {
+    case 'diary':
+      return {
+        loaded,
+        name: nearName(date, today) ?? formatDate(date),
+        report: day,
+        add: (portion, sectionId) => perform(logPortions({ date, sectionId }, [portion])),
+        finish,
+      };
+    case 'plan':
+      return {
+        loaded,
+        name: `План, ${weekdayName(target.weekday).toLowerCase()}`,
+        report: plan,
+        add: (portion, sectionId) => perform(addToPlan(target.weekday, sectionId, portion)),
+        finish,
+      };
+    case 'meal':
+      return {
+        loaded,
+        add: async () => true,
+        finish: ({ foodId = '', grams }) => stack.popTo('Meal', { picked: { foodId, grams } }, { merge: true }),
+      };
+  }
+}
+
+export const sectionOf = (target: Target): string => (target.kind === 'meal' ? '' : target.sectionId);

@@ -1,0 +1,26 @@
+import { useMemo, useState } from 'react';
+
+import { recentEntries } from '../../domain/habits';
+import { allItems, foodItems, recentItems, search } from '../../domain/search';
+import { useBase } from '../../hooks/useDiary';
+import type { Target } from '../../navigation/routes';
+import { session } from '../../state/app';
+
+/** The rows for a query. Recents are taken once, so that rows keep their places while the plus is tapped. */
+export function usePickerItems(target: Target, query: string) {
+  const base = useBase();
+  const [eaten] = useState(() => {
+    const { today } = session.moment();
+    const date = (target.kind === 'diary' && target.date) || today;
+    return recentEntries(session.state.getState().diary, date > today ? date : today);
+  });
+  const { kind } = target;
+  const recent = useMemo(() => {
+    const items = recentItems(base, eaten, { keepGone: kind === 'diary' });
+    return kind === 'meal' ? items.filter(({ source }) => source.foodId !== undefined) : items;
+  }, [base, eaten, kind]);
+  return useMemo(
+    () => search(kind === 'meal' ? foodItems(base.foods) : allItems(base), recent, query),
+    [base, kind, recent, query],
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import { BreakdownSheet } from '../../components/diary/BreakdownSheet';
+import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
+import { SectionHeader } from '../../components/diary/SectionHeader';
+import { TotalsCard } from '../../components/diary/TotalsCard';
+import { openSheet } from '../../components/SheetHost';
+import { Heading, Note } from '../../components/Surfaces';
+import { removeFromPlan, setPlanGrams } from '../../domain/commands/plan';
+import { weekdayName } from '../../domain/dates';
+import type { PlannedPortion } from '../../domain/plan';
+import type { Weekday } from '../../domain/records';
+import type { Reading } from '../../domain/report';
+import { inSection, withLostSections } from '../../domain/sections';
+import { DAY_TYPE_NAMES } from '../../domain/words';
+import { useSections } from '../../hooks/useDiary';
+import { usePlanReport } from '../../hooks/useReports';
+import { useStack } from '../../navigation/routes';
+import { perform } from '../../state/perform';
+
+const ACTIONS: RowActions<PlannedPortion> = {
+  onAmount: ({ id }, grams) => perform(setPlanGrams(id, grams)),
+  onDelete: ({ id }) => void perform(removeFromPlan(id)),
+};
+
+/** One weekday of the plan, built like the Day view. */
+export function PlanColumn({ weekday }: { weekday: Weekday }) {
+  const stack = useStack();
+  const report = usePlanReport(weekday);
+  const sections = withLostSections(useSections(), report.portions);
+  const explain = (reading: Reading) =>
+    openSheet(<BreakdownSheet report={report} reading={reading} onEditLimits={() => stack.navigate('Limits')} />);
+
+  return (
+    <View className="flex-1 gap-2">
+      <Heading>{`${weekdayName(weekday)} — ${DAY_TYPE_NAMES[report.dayType]}`}</Heading>
+      {report.portions.length === 0 && <Note>На этот день пока ничего не запланировано.</Note>}
+      {sections.map((section) => {
+        const portions = inSection(report.portions, section.id);
+        const add = () => stack.navigate('Picker', { target: { kind: 'plan', weekday, sectionId: section.id } });
+        return (
+          <View key={section.id} className="gap-1">
+            <SectionHeader section={section} portions={portions} handle="plan-add" onAdd={add} />
+            {portions.map((portion) => (
+              <PortionRow
+                key={portion.id}
+                testID="plan-entry"
+                portion={portion}
+                actions={ACTIONS}
+                remark={portion.gone ? 'В дневник не попадёт' : undefined}
+              />
+            ))}
+          </View>
+        );
+      })}
+      <TotalsCard report={report} handle="plan-total" onExplain={explain} />
+    </View>
+  );
+}

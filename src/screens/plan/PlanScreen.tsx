@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { PlanColumn } from './PlanColumn';
+import { RangeSheet } from './RangeSheet';
+import { Row, SwitchRow } from '../../components/Rows';
+import { Body, Header, Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { openSheet } from '../../components/SheetHost';
+import { Card, Loading } from '../../components/Surfaces';
+import { setAutoFill } from '../../domain/commands/plan';
+import { weekdayName, weekdayOf, weekdayShortName } from '../../domain/dates';
+import { settingsOf } from '../../domain/diary';
+import { FOODS } from '../../domain/parts';
+import { WEEKDAYS } from '../../domain/records';
+import { useDiary, useLoaded } from '../../hooks/useDiary';
+import { useRoom } from '../../hooks/useTextScale';
+import { useToday } from '../../hooks/useToday';
+import { perform } from '../../state/perform';
+
+const COLUMN_WIDTH = 360;
+const TABS = WEEKDAYS.map((value) => ({ value, text: weekdayShortName(value), label: weekdayName(value) }));
+
+export function PlanScreen() {
+  const [weekday, setWeekday] = useState(weekdayOf(useToday()));
+  const autoFill = useDiary((diary) => settingsOf(diary).autoFill);
+  const loaded = useLoaded([FOODS]);
+  const room = useRoom();
+  const count = Math.min(WEEKDAYS.length, Math.max(1, Math.floor(room / COLUMN_WIDTH)));
+  const first = Math.min(weekday - 1, WEEKDAYS.length - count);
+
+  return (
+    <Screen header={<Header title="План на неделю" />}>
+      <Body width="full">
+        <Card>
+          <SwitchRow
+            icon="auto-mode"
+            title="Автозаполнение"
+            detail="Пустой день заполняется при открытии"
+            on={autoFill}
+            onChange={(on) => void perform(setAutoFill(on))}
+          />
+          <Row
+            icon="date-range"
+            title="Применить к периоду"
+            detail="Заполнить пустые дни сразу"
+            onPress={() => openSheet(<RangeSheet />)}
+          />
+        </Card>
+        <Segments
+          tabs
+          label="День недели"
+          options={TABS}
+          columns={room >= 300 ? 7 : 4}
+          value={weekday}
+          onChange={setWeekday}
+        />
+        {loaded ? (
+          <View className="flex-row gap-4">
+            {WEEKDAYS.slice(first, first + count).map((day, column) => (
+              <PlanColumn key={column} weekday={day} />
+            ))}
+          </View>
+        ) : (
+          <Loading />
+        )}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Buttons';
+import { DateField } from '../../components/DateField';
+import { Sheet } from '../../components/Sheet';
+import { closingSheet } from '../../components/SheetHost';
+import { Problem } from '../../components/Surfaces';
+import { applyPlanToRange, rangeProblem } from '../../domain/commands/plan';
+import { addDays } from '../../domain/dates';
+import type { IsoDate } from '../../domain/records';
+import { useOnce } from '../../hooks/useOnce';
+import { useToday } from '../../hooks/useToday';
+import { perform } from '../../state/perform';
+
+export function RangeSheet() {
+  const today = useToday();
+  const [from, setFrom] = useState<IsoDate | undefined>(today);
+  const [to, setTo] = useState<IsoDate | undefined>(addDays(today, 6));
+  const problem = from && to && rangeProblem(from, to);
+  const apply = useOnce(async () => !!from && !!to && !problem && closingSheet(perform(applyPlanToRange(from, to))));
+  return (
+    <Sheet title="Применить к периоду" detail="Дни, в которых уже есть записи, не изменятся">
+      <DateField label="Первый день" value={from} onChange={setFrom} />
+      <DateField label="Последний день" value={to} onChange={setTo} />
+      <Problem>{problem}</Problem>
+      <Button main label="Заполнить" onPress={apply} />
+    </Sheet>
+  );
+}
