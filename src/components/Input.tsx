@@ -20,6 +20,12 @@ export interface InputProps extends Omit<TextInputProps, 'aria-label'> {
 const LONGEST_TEXT = 400;
 const KEY_NAMES: Partial<Record<string, string>> = { next: 'Далее', done: 'Готово' };
 
+// In a browser selectTextOnFocus selects a moment later, which would swallow a digit typed at once.
+const SELECT_ON_FOCUS: TextInputProps =
+  Platform.OS === 'web'
+    ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
+    : { selectTextOnFocus: true };
+
 export function Input({ label, numeric, autoFocus, ref, ...rest }: InputProps) {
   const { Kind } = useContext(InputKind);
   const input = useRef<TextInput>(null);
@@ -35,7 +41,7 @@ export function Input({ label, numeric, autoFocus, ref, ...rest }: InputProps) {
       aria-label={label}
       autoFocus={autoFocus && Platform.OS !== 'web'}
       inputMode={numeric ? 'decimal' : undefined}
-      selectTextOnFocus={numeric}
+      {...(numeric && SELECT_ON_FOCUS)}
       submitBehavior="submit"
       blurOnSubmit={false}
       maxLength={LONGEST_TEXT}
