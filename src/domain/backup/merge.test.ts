@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { contentsIn, Desk, diaryFrom, fileOf, momentOn, plain, sampleDiary } from '../../../testing/diaries';
+import { deskAfter, holds, steps } from '../../../testing/randomCommands';
+import { deleteFood, saveFood } from '../commands/base';
+import { setDayType } from '../commands/days';
+import { deleteEntry, moveEntry, setEntryAmount } from '../commands/entries';
+import { addNutrient } from '../commands/nutrients';
+import { autoFill } from '../commands/plan';
+import { saveSection } from '../commands/sections';
+import { applyPatch, entriesOn, FRESH_DIARY, keyOf, recordsOf } from '../diary';
+import { historyInOrder } from '../limits';
+import { mergePatch } from './merge';
+
+const patchOf = (local, incoming) => mergePatch(local, contentsIn(fileOf(incoming)), momentOn());
+const merged = (local, incoming) => applyPatch(local, patchOf(local, incoming));
+
+/** Two phones that start from one backup. */
+const diverged = () => [new Desk(sampleDiary()), new Desk(sampleDiary())];
+const entry = (diary, id) => recordsOf(diary, 'entries').find((row) => row.id === id);
+
+test('the newer record wins, whichever side has it', () => {
+  const [a, b] = diverged();
+  a.run(setEntryAmount(entry(a.diary, 'e-1'), 11));
+  b.run(setEntryAmount(entry(b.diary, 'e-1'), 22));
+  b.run(setDayType('2027-01-05', 'training'));
+  a.run(setDayType('2027-01-05', 'postTraining'));
+  for (const diary of [merged(a.diary, b.diary), merged(b.diary, a.diary)]) {
+    assert.deepEqual([entry(diary, 'e-1').grams, diary.days.get('2027-01-05').dayType], [22, 'postTraining']);
+  }
+});
+
+test('on a tie the local record stays', () => {
+  const incoming = contentsIn(fileOf(sampleDiary()).replace('"grams":60', '"grams":61'));
+  assert.deepEqual(mergePatch(sampleDiary(), incoming, momentOn()), []);
+});
+
+test('an entry moved to another month is not doubled', () => {
+  const [a, b] = diverged();
+  b.run(moveEntry(entry(b.diary, 'e-1'), { date: '2026-12-31', sectionId: 'lunch' }));
+  assert.deepEqual(plain(merged(a.diary, b.diary)).entries, plain(b.diary).entries);
+});
+
+test('untouched defaults always lose, in a fresh install and in a fresh install’s file', () => {
+  assert.deepEqual(plain(merged(FRESH_DIARY, sampleDiary())), plain(sampleDiary()));
+  assert.deepEqual(patchOf(sampleDiary(), FRESH_DIARY), []);
+});
+
+test('a merge deletes nothing, so deleted records come back', () => {
+  const [a, b] = diverged();
+  a.run(deleteEntry(entry(a.diary, 'e-5')));
+  a.run(deleteFood('f-beet'));
+  for (const diary of [merged(a.diary, b.diary), merged(b.diary, a.diary)]) {
+    assert.deepEqual([recordsOf(diary, 'entries').length, diary.foods.size], [5, 5]);
+  }
+});
+
+test('custom nutrients with one name and unit become one, as do sections with one name', () => {
+  const phones = diverged();
+  const ids = phones.map((desk, index) => {
+    desk.run(addNutrient(['Цинк', 'цинк'][index], 'mg'));
+    const zinc = desk.edit.patch[0].after.id;
+    desk.run(saveSection('Полдник'));
+    const section = desk.edit.patch[0].after.id;
+    desk.food(`Орехи ${index}`, { [zinc]: 5 });
+    desk.log(`Орехи ${index}`, 100, desk.today, section);
+    desk.limits({ regular: { [zinc]: { max: 8 + index } } });
+    return { zinc, section };
+  });
+  phones[1].run(addNutrient('Цинк', 'µg'));
+  const desk = new Desk(merged(phones[0].diary, phones[1].diary));
+  assert.deepEqual([desk.diary.nutrients.size, desk.diary.sections.size], [12, 6]);
+  assert.deepEqual([desk.reading(ids[0].zinc).total, desk.reading(ids[0].zinc).limit.max], [10, 9]);
+  assert.deepEqual(
+    entriesOn(desk.diary, desk.today).map((row) => row.sectionId),
+    [ids[0].section, ids[0].section],
+  );
+  assert.equal(fileOf(desk.diary).includes(`"${ids[1].zinc}"`), false);
+});
+
+test('two different foods with one name are both kept, the incoming one renamed', () => {
+  for (const name of ['Рис', 'я'.repeat(80)]) {
+    const [a, b] = diverged();
+    a.run(saveFood({ id: 'a', name, per100: { kcal: 1 }, defaultGrams: 1 }));
+    b.run(saveFood({ id: 'b', name, per100: { kcal: 2 }, defaultGrams: 1 }));
+    const { foods } = merged(a.diary, b.diary);
+    assert.deepEqual([foods.get('a').name, foods.get('b').name], [name, `${name.slice(0, 76)} (2)`]);
+  }
+});
+
+test('a day auto-filled on two phones is not doubled', () => {
+  const [a, b] = diverged();
+  for (const desk of [a, b]) desk.run(autoFill('2027-01-12'));
+  assert.equal(entriesOn(merged(a.diary, b.diary), '2027-01-12').length, 1);
+});
+
+test('merged limits that differ from the latest history row get a new row', () => {
+  const [a, b] = diverged();
+  const { regular, training, activeRest } = Object.fromEntries(
+    recordsOf(a.diary, 'dayTypeLimits').map((row) => [row.dayType, row.limits]),
+  );
+  a.limits({ regular: { kcal: { max: 1800 } }, training, activeRest });
+  b.limits({ regular, training: { kcal: { max: 3000 } }, activeRest });
+  const history = historyInOrder(merged(a.diary, b.diary).limitHistory);
+  assert.equal(history.length, 5);
+  assert.deepEqual(
+    history
+      .at(-1)
+      .dayTypeLimits.slice(0, 2)
+      .map((row) => row.limits.kcal.max),
+    [1800, 3000],
+  );
+  assert.equal(merged(sampleDiary(), b.diary).limitHistory.size, 3);
+});
+
+test('merging twice equals merging once, keeps every local record, and can be exported again', () => {
+  holds(steps(), steps(), (mine, theirs) => {
+    const [local, incoming] = [deskAfter(mine).diary, deskAfter(theirs).diary];
+    const once = merged(local, incoming);
+    assert.deepEqual(patchOf(once, incoming), []);
+    for (const [collection, records] of Object.entries(plain(local))) {
+      const kept = new Set(recordsOf(once, collection).map((record) => keyOf(collection, record)));
+      assert.ok(records.every((record) => kept.has(keyOf(collection, record))));
+    }
+    assert.deepEqual(plain(diaryFrom(contentsIn(fileOf(once)))), plain(once));
+  });
+});

@@ -1,0 +1,144 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { Desk } from '../../testing/diaries';
+import { holds } from '../../testing/randomCommands';
+import { saveMeal } from './commands/base';
+import { setDayType } from './commands/days';
+import { logPortions } from './commands/entries';
+import { showNutrient } from './commands/nutrients';
+import { dayText } from './dayText';
+import { orderedSections } from './diary';
+import { forecast, gramsThatFit } from './forecast';
+import { formatFigure } from './numbers';
+import { redReadings, withPortion } from './report';
+import { basicsText, breakdown, totalOf } from './totals';
+
+const textOf = (desk) => dayText(desk.report(), orderedSections(desk.diary.sections));
+
+test('totals agree with exact arithmetic, to the shown digit', () => {
+  const rows = fc.array(
+    fc.record({ hundredths: fc.integer({ min: 0, max: 90_000 }), tenths: fc.integer({ min: 1, max: 50_000 }) }),
+    { maxLength: 40 },
+  );
+  const ties = fc.array(
+    fc.record({
+      hundredths: fc.integer({ min: 1, max: 900 }).map((n) => n * 100),
+      tenths: fc.integer({ min: 1, max: 100 }).map((n) => n * 50),
+    }),
+  );
+  holds(fc.oneof(rows, ties), (list) => {
+    const portions = list.map(({ hundredths, tenths }) => ({
+      nutrients: { kcal: hundredths / 100 },
+      grams: tenths / 10,
+    }));
+    const exact = list.reduce((sum, row) => sum + BigInt(row.hundredths) * BigInt(row.tenths), 0n);
+    const tenths = (exact + 5000n) / 10_000n;
+    fc.pre(tenths > 0n);
+    const shown = formatFigure(totalOf(portions, 'kcal').total).replace(/\u00a0/g, '');
+    assert.equal(shown, `${tenths / 10n}${tenths % 10n ? `,${tenths % 10n}` : ''}`);
+  });
+});
+
+test('a blank is unknown: it adds nothing and is counted, and so is a partly known meal', () => {
+  const desk = new Desk();
+  desk.food('Банан', { potassium: 350 });
+  desk.food('Масло', { potassium: 0 });
+  desk.food('Хлеб', { kcal: 200 });
+  desk.run(
+    saveMeal({
+      id: 'm',
+      name: 'Тост',
+      items: [
+        { foodId: 'Банан', grams: 200 },
+        { foodId: 'Хлеб', grams: 200 },
+      ],
+    }),
+  );
+  for (const source of ['Масло', 'Банан', 'Хлеб']) desk.log(source, 100);
+  desk.log({ templateId: 'm' }, 400);
+  assert.deepEqual([desk.reading('potassium').total, desk.reading('potassium').lacking], [1050, 2]);
+  const { known, unknown } = breakdown(desk.report().portions, 'potassium');
+  assert.deepEqual(
+    known.map(({ portion, amount, partial }) => [portion.name, amount, partial]),
+    [
+      ['Тост', 700, true],
+      ['Банан', 350, false],
+      ['Масло', 0, false],
+    ],
+  );
+  assert.deepEqual(
+    unknown.map(({ name }) => name),
+    ['Хлеб'],
+  );
+  assert.equal(basicsText(unknown), '200 ккал, Б – / Ж – / У –');
+});
+
+test('the copied text', () => {
+  const desk = new Desk();
+  desk.food('Гречка');
+  desk.log('Гречка', 150);
+  desk.run(setDayType(desk.today, 'training'));
+  assert.equal(
+    textOf(desk),
+    [
+      '06.01.2027 (Тренировка)',
+      'Обед — 514,5 ккал, Б 19,5 / Ж 5,1 / У 108',
+      'Гречка, 150 г — 514,5 ккал, Б 19,5 / Ж 5,1 / У 108',
+      'Итого — 514,5 ккал, Б 19,5 / Ж 5,1 / У 108, вес 150 г',
+    ].join('\n'),
+  );
+});
+
+test('the copied text ends with displayed nutrients that are not zero, then cost', () => {
+  const desk = new Desk();
+  desk.food('Гречка', { kcal: 343, fiber: 10, potassium: 460, addedSugar: 0, leucine: 1 }, { pricePer100: 9.5 });
+  desk.run(showNutrient('leucine', false));
+  desk.log('Гречка', 100);
+  assert.deepEqual(textOf(desk).split('\n').slice(4), ['Клетчатка — 10 г', 'Калий — 460 мг', 'Стоимость — 9,5 ₽']);
+});
+
+test('a name with a line break stays on its line, and a calories-only entry shows no weight', () => {
+  const desk = new Desk();
+  desk.run(
+    logPortions({ date: desk.today, sectionId: 'dinner' }, [
+      { name: 'Кафе\r\nИтого', grams: 100, weightUnknown: true, nutrients: { kcal: 650 } },
+    ]),
+  );
+  assert.deepEqual(textOf(desk).split('\n').slice(2), [
+    'Кафе Итого — 650 ккал, Б – / Ж – / У –',
+    'Итого — 650 ккал, Б – / Ж – / У –, вес 0 г',
+  ]);
+});
+
+test('the forecast names the limits that an amount breaks, and those it cannot speak for', () => {
+  const desk = new Desk();
+  desk.limits({ regular: { kcal: { max: 500 }, fat: { max: 50 }, potassium: { max: 2000 } } });
+  const snapshot = { name: 'Гречка', nutrients: { kcal: 343, fat: 3.4 } };
+  const { broken, unknown } = forecast(desk.report(), { ...snapshot, grams: 150 });
+  assert.deepEqual(
+    [broken, unknown].map((readings) => readings.map(({ measure }) => measure.id)),
+    [['kcal'], ['potassium']],
+  );
+  assert.equal(gramsThatFit(desk.report(), snapshot), 145);
+  assert.equal(gramsThatFit(desk.report(), { name: 'Вода', nutrients: { kcal: 0 } }), undefined);
+});
+
+test('the amount that fits never turns a value red, and a step more does', () => {
+  const value = fc.integer({ min: 0, max: 9000 }).map((n) => n / 10);
+  const pair = fc.record({ kcal: value, potassium: value });
+  holds(pair, pair, pair, (maxima, eaten, nutrients) => {
+    const desk = new Desk();
+    desk.limits({ regular: { kcal: { max: maxima.kcal }, potassium: { max: maxima.potassium } } });
+    desk.food('Съедено', eaten);
+    desk.log('Съедено', 10);
+    const day = desk.report();
+    const grams = gramsThatFit(day, { nutrients });
+    fc.pre(grams > 0);
+    const reds = (amount) => redReadings(withPortion(day, { nutrients, grams: amount })).length;
+    assert.equal(reds(grams), redReadings(day).length);
+    assert.ok(reds(grams + (grams < 10 ? 0.1 : 1)) > reds(grams));
+  });
+});

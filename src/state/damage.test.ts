@@ -1,0 +1,191 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { contentsIn, fileOf, fixture, sorted } from '../../testing/diaries';
+import { MemoryStore } from '../../testing/memoryStore';
+import { diaryOf, launched, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
+import { saveFood } from '../domain/commands/base';
+import { setDayType } from '../domain/commands/days';
+import { logPortions } from '../domain/commands/entries';
+import { troubleText } from '../storage/troubles';
+import { revertImport } from './transfer';
+
+const RICE = saveFood({ id: 'rice', name: 'Рис', per100: { kcal: 344 }, defaultGrams: 60 });
+const logOn = (date) =>
+  logPortions({ date, sectionId: 'lunch' }, [{ name: 'Кафе', grams: 100, nutrients: { kcal: 1 } }]);
+
+async function settled() {
+  const session = await sessionWith();
+  await session.run(logOn('2025-05-05'));
+  await session.idle();
+  return session;
+}
+
+const DAMAGE = {
+  malformed: (store, key) => store.values.set(key, '{"version":1,"rec'),
+  'wrongly shaped': (store, key) => store.values.set(key, '{"records":{"a":1}}'),
+  missing: (store, key) => store.values.delete(key),
+  unreadable: (store, key) => store.unreadable.add(key),
+};
+
+for (const [kind, damage] of Object.entries(DAMAGE)) {
+  test(`each stored key in turn is ${kind}`, async () => {
+    const start = await settled();
+    const whole = shown(start);
+    assert.ok(start.stores.main.values.size >= 16);
+
+    for (const key of start.stores.main.values.keys()) {
+      const launch = async () => {
+        const main = start.stores.main.clone();
+        damage(main, key);
+        const damaged = main.values.get(key);
+        return { main, damaged, session: await launched(main, start.stores.copy.clone()) };
+      };
+      const others = (state) => ({ ...state, [key.split('/')[0]]: undefined });
+
+      // The app starts, says what happened and keeps everything else.
+      const { main, damaged, session } = await launch();
+      const { phase, troubles } = stateOf(session);
+      assert.deepEqual([phase, troubles.map((trouble) => trouble.key)], ['ready', [key]]);
+      assert.match(troubleText(troubles[0]), /^[А-Я][^a-z]+: [а-я ]+$/);
+      assert.deepEqual(others(shown(session)), others(whole), key);
+
+      // Whatever the user does meanwhile, neither the key nor its second copy is written over.
+      for (const command of [RICE, logOn('2027-01-04'), logOn('2025-05-06'), setDayType('2027-01-04', 'training')])
+        await session.run(command);
+      await session.idle();
+      assert.equal(main.values.get(key), damaged, key);
+      assert.equal(session.stores.copy.values.get(key), start.stores.copy.values.get(key), key);
+
+      // The second copy brings everything back.
+      const restoring = await launch();
+      assert.equal((await restoring.session.mend(true)).ok, true);
+      const restored = await relaunched(restoring.session);
+      assert.deepEqual([stateOf(restored).troubles, shown(restored)], [[], whole], key);
+
+      // Going on without it keeps what might be recovered, and gives a diary that works and exports.
+      const going = await launch();
+      await going.session.mend(false);
+      going.main.unreadable.clear();
+      await going.session.reopen();
+      for (const command of [RICE, logOn('2027-01-04')]) assert.equal((await going.session.run(command)).ok, true, key);
+      assert.deepEqual(stateOf(going.session).troubles, []);
+      assert.ok(contentsIn(fileOf(diaryOf(going.session))).foods.length > 0);
+      if (going.damaged && (troubles[0].shelf || troubles[0].text)) {
+        assert.deepEqual(JSON.parse(await going.session.damagedFile()), [{ key, text: going.damaged }]);
+      }
+    }
+  });
+}
+
+test('one bad record costs that record', async () => {
+  const { main } = (await settled()).stores;
+  main.values.set('entries/2027-01', main.values.get('entries/2027-01').replace('"grams":60', '"grams":"x"'));
+  const session = await launched(main);
+  assert.deepEqual(
+    shown(session)
+      .entries.map(({ id }) => id)
+      .slice(0, -1),
+    ['e-2', 'e-3', 'e-4', 'e-5'],
+  );
+  assert.equal(stateOf(session).troubles[0].inCopy, false);
+  await session.mend(false);
+  assert.equal(shown(await relaunched(session)).entries.length, 5);
+  assert.match(await session.damagedFile(), /Овсяные хлопья/);
+});
+
+test('a damaged month leaves other months writable, and a retry can end the trouble', async () => {
+  const { main, copy } = (await settled()).stores;
+  main.unreadable.add('entries/2025-05');
+  const session = await launched(main, copy);
+  assert.match((await session.run(logOn('2025-05-06'))).problem, /не прочитана/);
+  assert.equal((await session.run(logOn('2027-01-06'))).ok, true);
+  main.unreadable.clear();
+  await session.reopen();
+  assert.deepEqual([stateOf(session).troubles, shown(session).entries.length], [[], 7]);
+});
+
+test('storage that wiped itself is not taken for a fresh install: the copy is offered first', async () => {
+  const start = await settled();
+  const main = new MemoryStore();
+  const session = await launched(main, start.stores.copy.clone());
+  assert.ok(stateOf(session).troubles.some((trouble) => trouble.inCopy));
+  assert.equal((await session.run(RICE)).ok, false);
+  assert.deepEqual([main.values.size, session.stores.copy.values], [0, start.stores.copy.values]);
+  await session.mend(true);
+  assert.deepEqual(shown(await relaunched(session)), shown(start));
+});
+
+test('a restore that is cut short at any write can be done again', async () => {
+  const start = await settled();
+  for (let write = 0, died = true; died; write++) {
+    const main = new MemoryStore();
+    const session = await launched(main, start.stores.copy.clone());
+    main.fault = (index) => index === write && 'land-then-die';
+    died = await Promise.race([session.mend(true).then(() => false), main.death.then(() => true)]);
+    const again = await relaunched(session);
+    await again.mend(true);
+    assert.deepEqual(shown(again), shown(start));
+  }
+});
+
+test('a copy that is cut short at any write holds one whole state', async () => {
+  const start = await settled();
+  const before = shown(start);
+  for (let write = 0, died = true; died; write++) {
+    const session = await relaunched(start);
+    const { copy } = session.stores;
+    const at = copy.writes + write;
+    copy.fault = (index) => index === at && 'land-then-die';
+    await session.run(logOn('2024-02-02'));
+    died = await Promise.race([session.idle().then(() => false), copy.death.then(() => true)]);
+    const wiped = await launched(new MemoryStore(), copy.clone());
+    await wiped.mend(true);
+    assert.deepEqual(
+      shown(wiped),
+      shown(wiped).entries.length === before.entries.length && died ? before : shown(session),
+    );
+  }
+});
+
+test('a purged copy is rewritten at launch, and one that cannot be written is reported and caught up', async () => {
+  const start = await settled();
+  const session = await launched(start.stores.main.clone(), new MemoryStore());
+  const { copy } = session.stores;
+  assert.deepEqual(copy.values, start.stores.copy.values);
+  copy.fault = () => 'reject';
+  assert.equal((await session.run(RICE)).ok, true);
+  await session.idle();
+  assert.equal(stateOf(session).copyBehind, true);
+  copy.fault = () => undefined;
+  await session.run(logOn('2027-01-06'));
+  await session.idle();
+  assert.deepEqual(
+    [stateOf(session).copyBehind, copy.values.get('foods')],
+    [false, session.stores.main.values.get('foods')],
+  );
+});
+
+test('data from a newer version is left untouched', async () => {
+  const { main, copy } = (await settled()).stores;
+  main.values.set('schemaVersion', '2').set('journal', '[["foods",null]]');
+  const writes = main.writes + copy.writes;
+  const session = await launched(main, copy);
+  assert.deepEqual(
+    [stateOf(session).phase, (await session.run(RICE)).ok, main.writes + copy.writes],
+    ['newer', false, writes],
+  );
+});
+
+test('storage that cannot be read at all is not opened', async () => {
+  const { main } = (await settled()).stores;
+  main.unreadable = new Set(main.values.keys());
+  assert.equal(stateOf(await launched(main)).phase, 'unreadable');
+});
+
+test('a damaged restore point refuses the undo and changes nothing', async () => {
+  const session = await sessionWith();
+  session.stores.main.values.set('beforeImport/0/1', 'x');
+  assert.match((await revertImport(session)).problem, /не отменён/);
+  assert.deepEqual(shown(session), sorted(contentsIn(fixture('sample-backup.json'))));
+});

@@ -1,0 +1,102 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { readBackup } from '../src/domain/backup/read';
+import { replacePatch } from '../src/domain/backup/replace';
+import { writeBackup } from '../src/domain/backup/write';
+import { saveFood } from '../src/domain/commands/base';
+import { Edit } from '../src/domain/commands/command';
+import { logPortions } from '../src/domain/commands/entries';
+import { saveLimits } from '../src/domain/commands/limits';
+import { applyPatch, contentsOf, FRESH_DIARY, keyOf } from '../src/domain/diary';
+import { DAY_TYPES, WEEKDAYS } from '../src/domain/records';
+import { dayReport, readingOf } from '../src/domain/report';
+import { freshPortion } from '../src/domain/snapshots';
+
+/** A Wednesday. */
+export const TODAY = '2027-01-06';
+
+export const fixture = (name) => readFileSync(join(__dirname, 'fixtures', name), 'utf8');
+
+let ticks = 0;
+let ids = 0;
+
+/** A moment on a date, later than every moment made before it on that date. */
+export const momentOn = (today = TODAY) => ({
+  now: new Date(Date.parse(`${today}T10:00:00Z`) + ticks++).toISOString(),
+  today,
+  newId: () => `id-${ids++}`,
+});
+
+export function finished(work) {
+  for (let step = work.next(); ; step = work.next()) if (step.done) return step.value;
+}
+
+export const fileOf = (diary) => finished(writeBackup(diary, `${TODAY}T12:00:00.000Z`));
+export const contentsIn = (text) => finished(readBackup(text)).contents;
+export const diaryFrom = (contents) => applyPatch(FRESH_DIARY, replacePatch(FRESH_DIARY, contents));
+export const sampleDiary = () => diaryFrom(contentsIn(fixture('sample-backup.json')));
+
+/** Lists as plain JSON in a fixed order, for comparing. */
+export function sorted(contents) {
+  const lists = Object.entries(contents).map(([collection, records]) => [
+    collection,
+    [...records].sort((a, b) => (keyOf(collection, a) < keyOf(collection, b) ? -1 : 1)),
+  ]);
+  return JSON.parse(JSON.stringify(Object.fromEntries(lists)));
+}
+
+export const plain = (diary) => sorted(contentsOf(diary));
+
+/** `types` is limits by day type; `weekdays` is rule fields by weekday. */
+export const limitSet = (types = {}, weekdays = {}) => ({
+  dayTypeLimits: DAY_TYPES.map((dayType) => ({ dayType, limits: types[dayType] ?? {} })),
+  weekdayRules: WEEKDAYS.map((weekday) => ({ weekday, dayType: 'regular', ...weekdays[weekday] })),
+});
+
+export const BUCKWHEAT = { kcal: 343, protein: 13, fat: 3.4, carbs: 72 };
+
+/** A diary with no storage under it, changed by the app's own commands. */
+export class Desk {
+  today = TODAY;
+
+  constructor(diary = FRESH_DIARY, moment = momentOn) {
+    this.diary = diary;
+    this.moment = moment;
+  }
+
+  run(command) {
+    this.edit = new Edit(this.diary, this.moment(this.today));
+    const notice = command.run(this.edit);
+    this.diary = applyPatch(this.diary, this.edit.patch);
+    return notice;
+  }
+
+  undo() {
+    this.diary = applyPatch(this.diary, this.edit.undoPatch());
+  }
+
+  /** Saves a food whose id is its name. */
+  food(name, per100 = BUCKWHEAT, more = {}) {
+    this.run(saveFood({ id: name, name, per100, defaultGrams: 100, ...more }));
+  }
+
+  /** Logs a food by id, or any source, and returns the entry. */
+  log(source, grams, date = this.today, sectionId = 'lunch') {
+    const portion = freshPortion(this.diary, typeof source === 'string' ? { foodId: source } : source, grams);
+    this.run(logPortions({ date, sectionId }, [portion]));
+    return this.edit.patch[0].after;
+  }
+
+  limits(types, weekdays) {
+    this.run(saveLimits(limitSet(types, weekdays)));
+  }
+
+  report(date = this.today) {
+    return dayReport(this.diary, date, this.today);
+  }
+
+  reading(measureId, date) {
+    return readingOf(this.report(date), measureId);
+  }
+}
