@@ -10,6 +10,7 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.canvas,
+  experiments: { reactCompiler: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: id,

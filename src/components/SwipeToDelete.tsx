@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from './Icon';
@@ -9,35 +9,38 @@ const DELETES_AT = 96;
 
 /** A swipe to the left deletes. The row must offer the same by tap. */
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
-  const [shift] = useState(() => new Animated.Value(0));
-  const [dragging, setDragging] = useState(false);
+  const [shift, setShift] = useState(0);
+  // The gesture only counts swipes, so that it is built once however often the row changes.
+  const [swipes, setSwipes] = useState(0);
   const swipe = useMemo(
     () =>
       Gesture.Pan()
         .runOnJS(true)
         .activeOffsetX(-STARTS_AT)
         .failOffsetY([-STARTS_AT, STARTS_AT])
-        .onStart(() => setDragging(true))
-        .onUpdate(({ translationX }) => shift.setValue(Math.min(0, translationX)))
+        .onUpdate(({ translationX }) => setShift(Math.min(0, translationX)))
         .onEnd(({ translationX }, completed) => {
-          if (completed && translationX < -DELETES_AT) onDelete();
-          shift.setValue(0);
-          setDragging(false);
+          if (completed && translationX < -DELETES_AT) setSwipes((count) => count + 1);
+          setShift(0);
         }),
-    [onDelete, shift],
+    [],
   );
+  const onSwiped = useEffectEvent(onDelete);
+  useEffect(() => {
+    if (swipes > 0) onSwiped();
+  }, [swipes]);
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} className="overflow-hidden rounded-entry">
-        {dragging && (
+        {shift < 0 && (
           <View className="absolute inset-0 items-end justify-center bg-line px-6">
             <Icon name="delete-outline" tone="action" />
           </View>
         )}
-        <Animated.View style={{ transform: [{ translateX: shift }], pointerEvents: dragging ? 'none' : 'auto' }}>
+        <View collapsable={false} style={shift < 0 && { transform: [{ translateX: shift }], pointerEvents: 'none' }}>
           {children}
-        </Animated.View>
+        </View>
       </View>
     </GestureDetector>
   );

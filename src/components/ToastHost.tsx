@@ -14,10 +14,12 @@ import { hideToast, toastStore, type Toast } from '../state/toasts';
 
 const SHOWN_MS = 7000;
 
+/** Speaks a toast and takes it down in time. One that offers a retry waits for an answer. */
 function useTimeout(toast: Toast | undefined): void {
   useEffect(() => {
     if (!toast) return;
     speak(toast.text);
+    if (toast.isError && toast.action) return;
     let timer = setTimeout(hideToast, SHOWN_MS);
     // Android has a setting for people who need longer to act.
     if (Platform.OS === 'android') {
@@ -39,7 +41,7 @@ export function ToastHost() {
   useTimeout(toast);
   if (!toast) return null;
 
-  const { text, isError, undo } = toast;
+  const { text, isError, action } = toast;
   return (
     <RootSiblingPortal>
       <View
@@ -55,18 +57,18 @@ export function ToastHost() {
         >
           <Icon name={isError ? 'error-outline' : 'check'} size={18} tone={isError ? 'caution' : 'ink'} />
           <Words className="min-w-[8rem] flex-1 p-2">{text}</Words>
-          {undo && (
+          {action && (
             <Tap
-              label="Отменить"
+              label={action.label}
               keepsKeyboard
               className="justify-center px-2"
               onPress={() => {
                 hideToast();
-                undo();
+                action.run();
               }}
             >
               <Words kind="strong" tone="action">
-                Отменить
+                {action.label}
               </Words>
             </Tap>
           )}

@@ -1,4 +1,5 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { colors, type Color } from '../theme';
 
@@ -13,9 +14,11 @@ const KINDS = {
   tiny: 'font-mid text-11',
 };
 
-const TONES = Object.fromEntries(
-  Object.entries(colors).map(([tone, color]) => [tone, { color, fontVariant: ['tabular-nums'] }]),
-) as Record<Color, TextStyle>;
+const TONES = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([tone, color]) => [tone, { color, fontVariant: ['tabular-nums'] }]),
+  ) as Record<Color, TextStyle>,
+);
 
 export const toneStyle = (tone: Color): TextStyle => TONES[tone];
 
@@ -25,6 +28,6 @@ interface Props extends Omit<TextProps, 'style'> {
 }
 
 /** All text. Figures are tabular, so they do not shift as they change. */
-export function Words({ kind = 'body', tone = 'ink', className = '', ...rest }: Props) {
+export const Words = memo(function Words({ kind = 'body', tone = 'ink', className = '', ...rest }: Props) {
   return <Text className={`${KINDS[kind]} ${className}`} style={TONES[tone]} {...rest} />;
-}
+});

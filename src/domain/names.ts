@@ -16,9 +16,9 @@ export const fitsName = (name: string): boolean =>
   name.length <= BOUNDS.nameLength || (name.length <= BOUNDS.nameLength * 2 && [...name].length <= BOUNDS.nameLength);
 
 /** «Гречка», or «Гречка (2)» and so on while that is taken. */
-export function freeName(name: string, isTaken: (name: string) => boolean): string {
+export function freeName(name: string, isTaken: (name: string) => boolean, firstCopy = 2): string {
   let candidate = name;
-  for (let copy = 2; isTaken(candidate); copy++) {
+  for (let copy = firstCopy; isTaken(candidate); copy++) {
     const suffix = ` (${copy})`;
     const stem = [...name].slice(0, BOUNDS.nameLength - suffix.length).join('');
     candidate = stem.trimEnd() + suffix;

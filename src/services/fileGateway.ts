@@ -13,6 +13,15 @@ export const mimeTypeOf = (name: string): string => (name.endsWith('.csv') ? 'te
 
 const SLICE_BYTES = 256 * 1024;
 
+/** Hands a long text over in pieces of whole lines, so that encoding it does not freeze the screen. */
+export function* inPieces(text: string, write: (piece: string) => void): Work<void> {
+  for (let start = 0; start < text.length;) {
+    const end = text.indexOf('\n', start + SLICE_BYTES) + 1 || text.length;
+    write(text.slice(start, end));
+    yield (start = end) / text.length;
+  }
+}
+
 function* decode(bytes: Uint8Array): Work<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const pieces: string[] = [];

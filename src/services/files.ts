@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { mimeTypeOf, readText, type FileGateway } from './fileGateway';
+import { inSlices } from '../domain/slices';
+import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
 
 const outgoing = () => new Directory(Paths.cache, 'exports');
 /** Where expo-document-picker puts its copy of a picked file. */
@@ -27,7 +28,8 @@ export const files: FileGateway = {
     clear(outgoing());
     outgoing().create({ idempotent: true });
     const file = new File(outgoing(), name);
-    file.write(text);
+    file.create();
+    await inSlices(inPieces(text, (piece) => file.write(piece, { append: true })));
     await shareAsync(file.uri, { mimeType: mimeTypeOf(name), dialogTitle: 'Сохранить или отправить файл' });
   },
 

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { mimeTypeOf, readText, type FileGateway } from './fileGateway';
+import { inSlices } from '../domain/slices';
+import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
 
 let download: string | undefined;
 
@@ -11,7 +12,9 @@ export function clearFileCache(): void {
 export const files: FileGateway = {
   async writeAndShare(name, text) {
     clearFileCache();
-    download = URL.createObjectURL(new Blob([text], { type: mimeTypeOf(name) }));
+    const pieces: Blob[] = [];
+    await inSlices(inPieces(text, (piece) => pieces.push(new Blob([piece]))));
+    download = URL.createObjectURL(new Blob(pieces, { type: mimeTypeOf(name) }));
     Object.assign(document.createElement('a'), { href: download, download: name }).click();
   },
 

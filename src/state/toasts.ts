@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 export interface Toast {
   text: string;
   isError?: boolean;
-  undo?: () => void;
+  action?: { label: string; run(): void };
 }
 
 /** The one toast on screen. */

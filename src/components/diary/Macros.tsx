@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 
-import { KCAL, MACROS } from '../../domain/measures';
+import { KCAL, MACROS, type MacroId } from '../../domain/measures';
 import type { Portion } from '../../domain/records';
 import { figureOf } from '../../domain/totals';
 import { toneStyle, Words } from '../Words';
@@ -9,17 +10,30 @@ interface Props {
   portions: readonly Portion[];
 }
 
-/** «Б 19,5  Ж 5,1  У 108» in the macros' colours. */
-export function MacroLine({ portions, lead }: Props & { lead?: string }) {
+type Figures = Record<MacroId, string>;
+
+/** As plain text, so that a row whose figures are the same is not drawn again. */
+const figuresOf = (portions: readonly Portion[]): Figures => ({
+  protein: figureOf(portions, 'protein'),
+  fat: figureOf(portions, 'fat'),
+  carbs: figureOf(portions, 'carbs'),
+});
+
+const Line = memo(function Line({ lead, ...figures }: Figures & { lead?: string }) {
   return (
     <Words kind="note" tone="soft">
       {lead && `${lead} · `}
       {MACROS.map(({ id, letter }) => (
-        <Text key={id} style={toneStyle(id)}>{`${letter}\u00a0${figureOf(portions, id)}\u00a0\u00a0 `}</Text>
+        <Text key={id} style={toneStyle(id)}>{`${letter}\u00a0${figures[id]}\u00a0\u00a0 `}</Text>
       ))}
     </Words>
   );
-}
+});
+
+/** «Б 19,5  Ж 5,1  У 108» in the macros' colours. */
+export const MacroLine = ({ portions, lead }: Props & { lead?: string }) => (
+  <Line lead={lead} {...figuresOf(portions)} />
+);
 
 const PILLS = { protein: 'bg-protein/10', fat: 'bg-fat/10', carbs: 'bg-carbs/10' };
 

@@ -18,9 +18,15 @@ export function withUniqueNames<T extends { id: string; name: string }>(
     if (taken.has(wanted)) clashing.add(record);
     taken.add(wanted);
   }
+  const copies = new Map<string, number>();
   return records.map((record) => {
     if (!clashing.has(record)) return record;
-    const renamed = { ...record, name: freeName(record.name, (name) => taken.has(identity({ ...record, name }))) };
+    const copy = (copies.get(identity(record)) ?? 1) + 1;
+    copies.set(identity(record), copy);
+    const renamed = {
+      ...record,
+      name: freeName(record.name, (name) => taken.has(identity({ ...record, name })), copy),
+    };
     taken.add(identity(renamed));
     return renamed;
   });

@@ -56,7 +56,7 @@ function Results({ target, query, add, onCreate }: ResultsProps) {
     (item: Item) => openSheet(<AmountSheet stack={stack} target={target} item={item} />),
     [stack, target],
   );
-  const plus = ({ source, snapshot, grams }: Item) => void add({ ...snapshot, ...source, grams }, sectionOf(target));
+  const plus = ({ source, snapshot, grams }: Item) => add({ ...snapshot, ...source, grams }, sectionOf(target));
   const create = (
     <Button main={items.length === 0} icon="add" label="Создать продукт" onPress={onCreate} className="mt-3" />
   );

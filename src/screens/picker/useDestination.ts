@@ -8,7 +8,7 @@ import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport, usePlanReport } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useToday';
 import type { Stack, Target } from '../../navigation/routes';
-import { perform } from '../../state/perform';
+import { performOrOfferRetry } from '../../state/perform';
 
 export interface Destination {
   loaded: boolean;
@@ -16,8 +16,8 @@ export interface Destination {
   name?: string;
   /** How the day stands. An ingredient goes to no day. */
   report?: Report;
-  add(portion: Portion, sectionId: string): Promise<boolean>;
-  /** Leaves the picker after adding. */
+  add(portion: Portion, sectionId: string): void;
+  /** Leaves the picker. */
   finish(portion: Portion): void;
 }
 
@@ -36,7 +36,7 @@ export function useDestination(stack: Stack, target: Target): Destination {
         loaded,
         name: nearName(date, today) ?? formatDate(date),
         report: day,
-        add: (portion, sectionId) => perform(logPortions({ date, sectionId }, [portion])),
+        add: (portion, sectionId) => performOrOfferRetry(logPortions({ date, sectionId }, [portion])),
         finish,
       };
     case 'plan':
@@ -44,13 +44,13 @@ export function useDestination(stack: Stack, target: Target): Destination {
         loaded,
         name: `План, ${weekdayName(target.weekday).toLowerCase()}`,
         report: plan,
-        add: (portion, sectionId) => perform(addToPlan(target.weekday, sectionId, portion)),
+        add: (portion, sectionId) => performOrOfferRetry(addToPlan(target.weekday, sectionId, portion)),
         finish,
       };
     case 'meal':
       return {
         loaded,
-        add: async () => true,
+        add: () => undefined,
         finish: ({ foodId = '', grams }) => stack.popTo('Meal', { picked: { foodId, grams } }, { merge: true }),
       };
   }
