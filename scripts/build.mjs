@@ -27,7 +27,9 @@ function buildWeb() {
     ...fonts,
   ];
   const page = join(web, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace(head[0], head.join('\n    ')));
+  // A browser asks for the icon again whenever the address changes, which would be a request made offline.
+  const icon = `data:image/png;base64,${readFileSync(join(root, 'assets/favicon.png'), 'base64')}`;
+  writeFileSync(page, readFileSync(page, 'utf8').replace(head[0], head.join('\n    ')).replace('/favicon.ico', icon));
 }
 
 function buildPhones() {

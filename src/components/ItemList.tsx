@@ -1,11 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { IconButton } from './Buttons';
 import { KCAL } from '../domain/measures';
 import type { Item } from '../domain/search';
-import { figureOf, gramsText } from '../domain/totals';
+import { figureOf, gramsText, macrosText } from '../domain/totals';
 import { MacroLine } from './diary/Macros';
 import { useBottomRoom } from './Screen';
 import { Tap } from './Tap';
@@ -29,11 +28,11 @@ const ItemRow = memo(function ItemRow({ item, per100, onPick, onPlus }: RowProps
     <View className="flex-row items-center border-b border-hair">
       <Tap
         testID="pick"
-        label={[name, kind, amount, kcal].filter(Boolean).join(', ')}
+        label={[name, kind, macrosText(portions), kcal, amount].filter(Boolean).join(', ')}
         onPress={() => onPick(item)}
-        className="min-h-16 flex-1 flex-row items-center gap-3 px-1 py-2"
+        className="min-h-16 flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-1 py-2"
       >
-        <View className="flex-1 gap-0.5">
+        <View className="min-w-[7rem] flex-1 gap-0.5">
           <Words kind="strong">{name}</Words>
           <MacroLine portions={portions} lead={kind} />
         </View>
@@ -66,17 +65,18 @@ interface Props extends Omit<RowProps, 'item'> {
 
 /** Foods and meals. Only the rows on screen exist, however long the base is. */
 export function ItemList({ items, query, empty, footer, ...row }: Props) {
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   return (
     <View className="w-full max-w-reading flex-1 self-center">
-      <FlashList
+      <FlatList
         ref={list}
         data={items}
-        keyExtractor={(item) => item.key}
+        // By position, so that a keystroke fills the same rows anew rather than building others.
+        keyExtractor={(_, position) => String(position)}
         renderItem={({ item }) => <ItemRow item={item} {...row} />}
-        drawDistance={120}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={11}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: useBottomRoom() }}

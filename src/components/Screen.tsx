@@ -47,7 +47,7 @@ export function Header({ title, detail, children, onBack }: HeaderProps) {
     <>
       <IconButton icon="arrow-back" label="Назад" onPress={onBack ?? (() => navigation.goBack())} />
       <View className="min-w-[7rem] flex-1 py-1">
-        <Words role="heading" kind="title">
+        <Words role="heading" kind="title" numberOfLines={2}>
           {title}
         </Words>
         {detail !== undefined && (

@@ -10,8 +10,8 @@ const DELETES_AT = 96;
 /** A swipe to the left deletes. The row must offer the same by tap. */
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
   const [shift, setShift] = useState(0);
-  // The gesture only counts swipes, so that it is built once however often the row changes.
-  const [swipes, setSwipes] = useState(0);
+  // The gesture only records how it ended, so that it is built once however often the row changes.
+  const [ended, setEnded] = useState({ count: 0, deletes: false });
   const swipe = useMemo(
     () =>
       Gesture.Pan()
@@ -20,15 +20,15 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
         .failOffsetY([-STARTS_AT, STARTS_AT])
         .onUpdate(({ translationX }) => setShift(Math.min(0, translationX)))
         .onEnd(({ translationX }, completed) => {
-          if (completed && translationX < -DELETES_AT) setSwipes((count) => count + 1);
+          setEnded(({ count }) => ({ count: count + 1, deletes: completed && translationX < -DELETES_AT }));
           setShift(0);
         }),
     [],
   );
   const onSwiped = useEffectEvent(onDelete);
   useEffect(() => {
-    if (swipes > 0) onSwiped();
-  }, [swipes]);
+    if (ended.deletes) onSwiped();
+  }, [ended]);
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -38,7 +38,8 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
             <Icon name="delete-outline" tone="action" />
           </View>
         )}
-        <View collapsable={false} style={shift < 0 && { transform: [{ translateX: shift }], pointerEvents: 'none' }}>
+        {/* Built anew after a drag, or a browser would take the mouse's release for a click on the row. */}
+        <View key={ended.count} collapsable={false} style={shift < 0 && { transform: [{ translateX: shift }] }}>
           {children}
         </View>
       </View>

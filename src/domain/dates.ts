@@ -67,6 +67,10 @@ export const weekdayName = (weekday: Weekday): string =>
 export const weekdayShortName = (weekday: Weekday): string =>
   capitalized(moment.localeData('ru').weekdaysMin()[weekday % 7] ?? '');
 
+/** «Пн 4, 04.01.2027»: what a day's cell shows, then its whole date. */
+export const cellName = (date: IsoDate): string =>
+  `${weekdayShortName(weekdayOf(date))} ${Number(date.slice(8))}, ${formatDate(date)}`;
+
 /** «Сегодня», «Вчера», «Завтра», or nothing for a date further away. */
 export const nearName = (date: IsoDate, today: IsoDate): string | undefined =>
   ['Вчера', 'Сегодня', 'Завтра'][daysBetween(today, date) + 1];

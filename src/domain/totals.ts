@@ -56,11 +56,13 @@ export const figureOf = (portions: readonly Portion[], measureId: string): strin
 export const valueText = (portion: Portion, measureId: string): string =>
   figureOf([portion], measureId) + (isPartial(portion, measureId) ? ' (неполно)' : '');
 
+/** «Б 19,5 / Ж 5,1 / У 108» */
+export const macrosText = (portions: readonly Portion[]): string =>
+  MACROS.map(({ id, letter }) => `${letter} ${figureOf(portions, id)}`).join(' / ');
+
 /** «514,5 ккал, Б 19,5 / Ж 5,1 / У 108» */
-export function basicsText(portions: readonly Portion[]): string {
-  const macros = MACROS.map(({ id, letter }) => `${letter} ${figureOf(portions, id)}`);
-  return `${figureOf(portions, KCAL)} ккал, ${macros.join(' / ')}`;
-}
+export const basicsText = (portions: readonly Portion[]): string =>
+  `${figureOf(portions, KCAL)} ккал, ${macrosText(portions)}`;
 
 export const gramsText = (grams: number): string => `${formatFigure(grams)} г`;
 

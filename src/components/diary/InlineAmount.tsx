@@ -32,8 +32,11 @@ export function InlineAmount({ label, initial, rule, onSave, onClose }: Props) {
     if (checked.value === initial || (await onSave(checked.value))) onClose();
     else saving.current = false;
   }
-  const onLeaving = useEffectEvent(finish);
-  useEffect(() => () => void onLeaving(), []);
+  const onLeaving = useEffectEvent(() => {
+    void finish();
+    onClose();
+  });
+  useEffect(() => () => onLeaving(), []);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FIELDS } from '../../domain/forms/fields';
 import { KCAL } from '../../domain/measures';
 import type { Portion } from '../../domain/records';
-import { amountIn, basicsText, figureOf, gramsText, portionText } from '../../domain/totals';
+import { amountIn, figureOf, gramsText, macrosText } from '../../domain/totals';
 import { useTextScale } from '../../hooks/useTextScale';
 import { IconButton } from '../Buttons';
 import { SwipeToDelete } from '../SwipeToDelete';
@@ -30,6 +30,11 @@ interface Props<P> {
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Удалить' }];
 const NAME_WIDTH = 130;
+const KCAL_CAPTION = (
+  <Words kind="tiny" tone="hint">
+    {'\nккал'}
+  </Words>
+);
 
 function Row<P extends Portion & { id: string }>({ portion, actions, testID, remark }: Props<P>) {
   const [editedId, setEditedId] = useState<string>();
@@ -49,7 +54,7 @@ function Row<P extends Portion & { id: string }>({ portion, actions, testID, rem
         className="flex-row flex-wrap items-center justify-end rounded-entry border border-hair bg-card py-1 pr-2"
       >
         <Tap
-          label={`${portionText(portion)}, ${basicsText([portion])}${remark ? `. ${remark}` : ''}`}
+          label={[name, macrosText([portion]), remark, `${kcal} ккал`].filter(Boolean).join(', ')}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={remove}
           onPress={onOpen ? () => onOpen(portion) : edit}
@@ -76,25 +81,25 @@ function Row<P extends Portion & { id: string }>({ portion, actions, testID, rem
             onClose={() => setEditedId(undefined)}
           />
         ) : (
-          <Tap
-            label={`Изменить ${amountName.toLowerCase()}: ${name}, ${amount}`}
-            onPress={edit}
-            className="min-w-14 justify-center"
-          >
-            <Words kind="label" className="overflow-hidden rounded-field bg-field p-2 text-center">
-              {amount}
-            </Words>
-          </Tap>
+          <View className="flex-row items-center">
+            <Tap
+              label={`Изменить ${amountName.toLowerCase()}: ${name}, ${amount}`}
+              onPress={edit}
+              className="min-w-14 justify-center"
+            >
+              <Words kind="label" className="overflow-hidden rounded-field bg-field p-2 text-center">
+                {amount}
+              </Words>
+            </Tap>
+            {!weightUnknown && (
+              <Words aria-hidden kind="strong" className="min-w-16 pl-2 pr-1 text-right">
+                {kcal}
+                {KCAL_CAPTION}
+              </Words>
+            )}
+            {!onOpen && <IconButton icon="delete-outline" label={`Удалить: ${name}`} onPress={remove} />}
+          </View>
         )}
-        {!editing && !weightUnknown && (
-          <Words kind="strong" className="min-w-14 px-1 text-right">
-            {kcal}
-            <Words kind="tiny" tone="hint">
-              {'\nккал'}
-            </Words>
-          </Words>
-        )}
-        {!editing && !onOpen && <IconButton icon="delete-outline" label={`Удалить: ${name}`} onPress={remove} />}
       </View>
     </SwipeToDelete>
   );

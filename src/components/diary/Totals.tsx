@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import type { MacroId } from '../../domain/measures';
 import { formatExact } from '../../domain/numbers';
@@ -27,9 +27,27 @@ interface Props {
   onExplain(reading: Reading): void;
 }
 
-function TotalTap({ reading, handle, onExplain, ...rest }: Props & { className: string; children: ReactNode }) {
-  const { id } = reading.measure;
-  return <Tap testID={`${handle}-${id}`} label={spokenReading(reading)} onPress={() => onExplain(reading)} {...rest} />;
+/** In a browser a button's name must repeat all of its text, so there the total is a group that holds a button. */
+function TotalTap({
+  reading,
+  handle,
+  onExplain,
+  className,
+  children,
+}: Props & { className: string; children: ReactNode }) {
+  const { id, name } = reading.measure;
+  const explain = () => onExplain(reading);
+  const shared = { testID: `${handle}-${id}`, className: `min-h-12 ${className}` };
+  return Platform.OS === 'web' ? (
+    <View role="group" aria-label={spokenReading(reading)} {...shared}>
+      {children}
+      <Tap label={`${name}: подробнее`} onPress={explain} className="absolute inset-0 rounded-field active:bg-card" />
+    </View>
+  ) : (
+    <Tap label={spokenReading(reading)} onPress={explain} {...shared}>
+      {children}
+    </Tap>
+  );
 }
 
 function VerdictIcon({ reading, size }: { reading: Reading; size: number }) {
@@ -65,8 +83,9 @@ function Remarks({ reading, className }: { reading: Reading; className?: string 
 }
 
 const RING_SIZE = 108;
-/** The longest figure that fits the ring in the large type. */
-const RING_CHARACTERS = 5;
+
+/** The largest type in which a figure fits the ring. */
+const ringKind = ({ length }: string) => (length <= 5 ? 'headline' : length <= 7 ? 'figure' : 'strong');
 
 function Beside({ caption, stacked, children }: { caption: string; stacked: boolean; children: ReactNode }) {
   return (
@@ -99,7 +118,7 @@ export function CalorieTotal(props: Props) {
           </Beside>
         )}
         <Ring size={RING_SIZE * scale} stroke={7} share={shareOf(reading)} tone={toneOf(reading, 'kcal')}>
-          <Words kind={centre.figure.length > RING_CHARACTERS ? 'figure' : 'headline'} tone={toneOf(reading)}>
+          <Words kind={ringKind(centre.figure)} tone={toneOf(reading)}>
             {centre.figure}
           </Words>
           <Words kind="tiny" tone="soft">

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Tap } from '../../components/Tap';
 import { Words } from '../../components/Words';
-import { formatDate, monthGrid, monthOf, weekdayShortName } from '../../domain/dates';
+import { cellName, monthGrid, monthOf, weekdayShortName } from '../../domain/dates';
 import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/records';
 import { dayReport, markOf, type DayMark } from '../../domain/report';
 import { useDiary } from '../../hooks/useDiary';
@@ -25,7 +25,7 @@ function Cell({ date, onOpen }: CellProps) {
   return (
     <Tap
       testID={`calendar-${date}`}
-      label={[formatDate(date), date === today && 'сегодня', mark && MARK_NAMES[mark]].filter(Boolean).join(', ')}
+      label={[cellName(date), date === today && 'сегодня', mark && MARK_NAMES[mark]].filter(Boolean).join(', ')}
       onPress={() => onOpen(date)}
       className={`min-h-14 flex-1 items-center justify-center gap-1 rounded-entry ${date === today ? 'bg-field' : 'bg-transparent'}`}
     >

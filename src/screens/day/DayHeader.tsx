@@ -1,10 +1,13 @@
 import { MenuSheet } from './MenuSheet';
+import { View } from 'react-native';
+
 import { IconButton } from '../../components/Buttons';
 import { openSheet } from '../../components/SheetHost';
 import { Tap } from '../../components/Tap';
 import { Words } from '../../components/Words';
 import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/dates';
 import type { IsoDate } from '../../domain/records';
+import { useRoom } from '../../hooks/useTextScale';
 import { useToday } from '../../hooks/useToday';
 import { useStack } from '../../navigation/routes';
 
@@ -15,6 +18,7 @@ export interface DayProps {
 
 export function DayHeader({ date, onGo }: DayProps) {
   const stack = useStack();
+  const narrow = useRoom() < 300;
   const near = nearName(date, useToday());
   const weekday = weekdayName(weekdayOf(date));
   const name = near ? `${near}, ${weekday.toLowerCase()}` : weekday;
@@ -24,35 +28,37 @@ export function DayHeader({ date, onGo }: DayProps) {
       <Tap
         label={`${name}, ${formatDate(date)}. Открыть календарь`}
         onPress={() => stack.navigate('Calendar', { month: monthOf(date) })}
-        className="grow justify-center pl-4"
+        className="min-w-[6.5rem] flex-1 justify-center pl-4"
       >
         <Words kind="note" tone="soft">
           {name}
         </Words>
-        <Words role="heading" kind="headline">
+        <Words role="heading" kind={narrow ? 'title' : 'headline'}>
           {formatDate(date)}
         </Words>
       </Tap>
-      <IconButton
-        icon="chevron-left"
-        testID="day-previous"
-        label="Предыдущий день"
-        disabled={!isDate(previous)}
-        onPress={() => onGo(previous)}
-      />
-      <IconButton
-        icon="chevron-right"
-        testID="day-next"
-        label="Следующий день"
-        disabled={!isDate(next)}
-        onPress={() => onGo(next)}
-      />
-      <IconButton
-        icon="menu"
-        testID="menu"
-        label="Меню"
-        onPress={() => openSheet(<MenuSheet stack={stack} month={monthOf(date)} />)}
-      />
+      <View className="ml-auto flex-row">
+        <IconButton
+          icon="chevron-left"
+          testID="day-previous"
+          label="Предыдущий день"
+          disabled={!isDate(previous)}
+          onPress={() => onGo(previous)}
+        />
+        <IconButton
+          icon="chevron-right"
+          testID="day-next"
+          label="Следующий день"
+          disabled={!isDate(next)}
+          onPress={() => onGo(next)}
+        />
+        <IconButton
+          icon="menu"
+          testID="menu"
+          label="Меню"
+          onPress={() => openSheet(<MenuSheet stack={stack} month={monthOf(date)} />)}
+        />
+      </View>
     </>
   );
 }

@@ -100,24 +100,26 @@ export function SectionsSheet() {
                   >
                     <Words kind="strong">{name}</Words>
                   </Tap>
-                  <IconButton
-                    icon="arrow-upward"
-                    label={`Выше: ${name}`}
-                    disabled={index === 0}
-                    onPress={() => void run(shiftSection(id, -1))}
-                  />
-                  <IconButton
-                    icon="arrow-downward"
-                    label={`Ниже: ${name}`}
-                    disabled={index === sections.length - 1}
-                    onPress={() => void run(shiftSection(id, 1))}
-                  />
-                  <IconButton
-                    icon="delete-outline"
-                    label={`Удалить: ${name}`}
-                    disabled={sections.length === 1}
-                    onPress={() => setStep({ kind: 'delete', section })}
-                  />
+                  <View className="flex-row">
+                    <IconButton
+                      icon="arrow-upward"
+                      label={`Выше: ${name}`}
+                      disabled={index === 0}
+                      onPress={() => void run(shiftSection(id, -1))}
+                    />
+                    <IconButton
+                      icon="arrow-downward"
+                      label={`Ниже: ${name}`}
+                      disabled={index === sections.length - 1}
+                      onPress={() => void run(shiftSection(id, 1))}
+                    />
+                    <IconButton
+                      icon="delete-outline"
+                      label={`Удалить: ${name}`}
+                      disabled={sections.length === 1}
+                      onPress={() => setStep({ kind: 'delete', section })}
+                    />
+                  </View>
                 </View>
               );
             })}

@@ -77,7 +77,7 @@ export function Suggestions({ date, section, habits, entries }: Props) {
           testID={`repeat-${section.id}`}
           icon="history"
           text={`Как ${eatenOn}: ${mealText}`}
-          label={`${section.name}: повторить, как ${eatenOn}. ${mealText}`}
+          label={`${section.name}: повторить, как ${eatenOn}: ${mealText}`}
           lines={1}
           className="-my-1 self-start"
           disabled={taken.size > 0}

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Ring } from '../../components/Meters';
 import { Tap } from '../../components/Tap';
 import { Words } from '../../components/Words';
-import { formatDate, isDate, monthOf, weekdayName, weekdayShortName, weekOf } from '../../domain/dates';
+import { cellName, isDate, monthOf, weekdayShortName, weekOf } from '../../domain/dates';
 import { KCAL } from '../../domain/measures';
 import { spokenReading } from '../../domain/readingText';
 import { readingOf } from '../../domain/report';
@@ -26,7 +26,7 @@ const StripDay = memo(function StripDay({ date, onGo, chosen }: DayProps & { cho
   const look = kcal && VERDICT_LOOKS[kcal.verdict];
   return (
     <Tap
-      label={`${weekdayName(report.weekday)}, ${formatDate(date)}${kcal ? `. ${spokenReading(kcal)}` : ''}`}
+      label={`${cellName(date)}${kcal ? `. ${spokenReading(kcal)}` : ''}`}
       aria-current={chosen ? 'date' : undefined}
       accessibilityState={{ selected: chosen }}
       disabled={!isDate(date)}

@@ -68,7 +68,7 @@ export function LimitsScreen() {
                 key={source}
                 icon="content-copy"
                 text={`Как «${DAY_TYPE_NAMES[source]}»`}
-                label={`Скопировать лимиты из типа «${DAY_TYPE_NAMES[source]}»`}
+                label={`Как «${DAY_TYPE_NAMES[source]}»: скопировать лимиты`}
                 onPress={() => form.set(copiedTexts(form.texts, measures, source, dayType))}
               />
             ))}

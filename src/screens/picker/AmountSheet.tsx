@@ -29,6 +29,8 @@ const UNITS = [
 interface Amount {
   text: string;
   unit: (typeof UNITS)[number]['value'];
+  /** Set along with a text that the user did not type, until they move the caret. */
+  selection?: { start: number; end: number };
 }
 
 const inGrams = (grams: number): Amount => ({ text: toFieldText(grams), unit: 'grams' });
@@ -41,7 +43,7 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
   const input = useRef<TextInput>(null);
   const [sectionId, setSectionId] = useState(sectionOf(target));
   const [refused, setRefused] = useState(false);
-  const [{ text, unit }, setAmount] = useState<Amount>(() => {
+  const [{ text, unit, selection }, setAmount] = useState<Amount>(() => {
     const servings = asServings(item.grams, serving);
     return servings === undefined ? inGrams(item.grams) : { text: toFieldText(servings), unit: 'servings' };
   });
@@ -53,17 +55,19 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
     return grams === undefined ? undefined : portionOf(grams);
   });
 
+  /** The next digit goes after the sign. */
   function addSign(sign: '+' | '-') {
     const signed = withSign(text, sign);
-    setAmount({ text: signed, unit });
     input.current?.focus();
-    // Focusing selects the text, and the next digit must go after the sign.
-    setTimeout(() => input.current?.setSelection?.(signed.length, signed.length));
+    setAmount({ text: signed, unit, selection: { start: signed.length, end: signed.length } });
   }
+
+  /** The next digit replaces the suggested amount. */
+  const suggest = (amount: Amount) => setAmount({ ...amount, selection: { start: 0, end: amount.text.length } });
 
   function switchUnit(next: Amount['unit']) {
     const servings = toFieldText(asServings(grams, serving) ?? 1);
-    if (next !== unit) setAmount(next === 'grams' ? inGrams(grams ?? item.grams) : { text: servings, unit: next });
+    if (next !== unit) suggest(next === 'grams' ? inGrams(grams ?? item.grams) : { text: servings, unit: next });
   }
 
   const { report } = destination;
@@ -74,7 +78,7 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
     <Chip
       text={[name, gramsText(amount)].filter(Boolean).join(' ')}
       keepsKeyboard
-      onPress={() => setAmount(inGrams(amount))}
+      onPress={() => suggest(inGrams(amount))}
     />
   );
 
@@ -98,6 +102,8 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
             caption=""
             unit={unit === 'grams' ? 'г' : 'порц.'}
             value={text}
+            selection={selection}
+            onSelectionChange={selection && (() => setAmount((now) => ({ ...now, selection: undefined })))}
             onChangeText={(typed) => setAmount({ text: typed, unit })}
             returnKeyType="done"
             onSubmitEditing={confirm}

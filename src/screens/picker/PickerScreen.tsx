@@ -3,44 +3,19 @@ import { View } from 'react-native';
 
 import { AmountSheet } from './AmountSheet';
 import { CaloriesSheet } from './CaloriesSheet';
+import { RunningTotal } from './RunningTotal';
 import { sectionOf, useDestination, type Destination } from './useDestination';
 import { usePickerItems } from './usePickerItems';
 import { Button, Chip } from '../../components/Buttons';
-import { toneOf } from '../../components/diary/verdictLook';
 import { SearchField } from '../../components/Field';
 import { ItemList } from '../../components/ItemList';
 import { Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/SheetHost';
 import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
-import { KCAL } from '../../domain/measures';
-import { standingText, verdictText } from '../../domain/readingText';
-import { readingOf, redReadings, type Report } from '../../domain/report';
 import { itemOf, type Item } from '../../domain/search';
 import { useDiary } from '../../hooks/useDiary';
 import { useStack, type ScreenProps, type Target } from '../../navigation/routes';
 import { session } from '../../state/app';
-
-/** Calories so far, and any maximum that is already passed. */
-function RunningTotal({ report }: { report: Report }) {
-  const kcal = readingOf(report, KCAL);
-  const over = redReadings(report).filter(({ verdict, measure }) => verdict === 'over' && measure.id !== KCAL);
-  return (
-    <View testID="running-total" className="px-1">
-      {kcal && (
-        <Words kind="label" tone={toneOf(kcal, 'soft')}>
-          {kcal.verdict === 'neutral' ? standingText(kcal) : verdictText(kcal)}
-          {over.length > 0 && (
-            <Words
-              kind="label"
-              tone="red"
-            >{` · Превышено: ${over.map(({ measure }) => measure.name.toLowerCase()).join(', ')}`}</Words>
-          )}
-        </Words>
-      )}
-    </View>
-  );
-}
 
 interface ResultsProps {
   target: Target;
@@ -103,15 +78,12 @@ export function PickerScreen({ route }: ScreenProps<'Picker'>) {
       <View className="w-full max-w-reading self-center px-4">
         <SearchField autoFocus value={query} onChangeText={setQuery} />
         {report && loaded && (
-          <Wrap className="min-h-12 flex-nowrap items-center justify-between">
-            <View className="flex-1">
-              <RunningTotal report={report} />
-            </View>
+          <Wrap className="min-h-12 content-center items-center justify-between">
+            <RunningTotal report={report} />
             {target.kind === 'diary' && (
               <Chip
                 icon="bolt"
                 text="Только калории"
-                className="max-w-[50%]"
                 onPress={() => openSheet(<CaloriesSheet stack={stack} target={target} name={query} />)}
               />
             )}

@@ -19,7 +19,11 @@ import { useToday } from '../../hooks/useToday';
 import { perform } from '../../state/perform';
 
 const COLUMN_WIDTH = 360;
-const TABS = WEEKDAYS.map((value) => ({ value, text: weekdayShortName(value), label: weekdayName(value) }));
+const TABS = WEEKDAYS.map((value) => ({
+  value,
+  text: weekdayShortName(value),
+  label: `${weekdayShortName(value)}, ${weekdayName(value)}`,
+}));
 
 export function PlanScreen() {
   const [weekday, setWeekday] = useState(weekdayOf(useToday()));

@@ -1,0 +1,161 @@
+import { fixture } from '../testing/diaries';
+import { App, expect, test } from './app';
+import { copyIsCurrent, tamper } from './storage';
+
+const TEXT = fixture('sample-backup.json');
+const SAMPLE = JSON.parse(TEXT);
+const { exportedAt: _, ...CONTENTS } = SAMPLE;
+
+async function startWithSample(app) {
+  await app.startWith(SAMPLE);
+  await expect.poll(() => copyIsCurrent(app.page)).toBe(true);
+}
+
+test('the preview says what Replace removes, and an import is undone after a restart', async ({ app }) => {
+  await app.open();
+  await app.createFood('Своё');
+  await app.menu('Данные');
+  const before = await app.exported();
+  await expect(app.id('export-json')).toContainText('Последний экспорт: 06.01.2027, сегодня');
+
+  await app.chooseFile(Buffer.from(`\ufeff${TEXT.replace(/\n/g, '\r\n')}`));
+  await expect(app.text('Будет удалено то, чего в файле нет: продукты — 1.')).toBeVisible();
+  await expect(app.text('вернётся и то, что вы удалили')).toBeVisible();
+  await app.tap(app.id('import-replace'));
+  await expect(app.id('import-done')).toBeVisible();
+  expect(await app.exported()).toEqual(CONTENTS);
+
+  await app.open();
+  await app.tap('Меню');
+  await app.tap(/^Данные\. Последний экспорт: 06\.01\.2027/);
+  await app.tap(app.id('import-undo'));
+  await expect(app.id('import-done')).toContainText('Импорт отменён');
+  expect(await app.exported()).toEqual(before);
+
+  await app.importFile(SAMPLE, 'merge');
+  expect((await app.exported()).foods).toHaveLength(6);
+  await app.importFile(SAMPLE, 'merge');
+  await expect(app.id('import-done')).toContainText('ничего нового');
+});
+
+test('a wrong file is refused with its cause, and nothing changes', async ({ app }) => {
+  await app.open('/data');
+  await app.importFile(SAMPLE);
+  const files = [
+    [Buffer.alloc(0), 'Файл пуст'],
+    [Buffer.from(TEXT.slice(0, 2000)), 'обрезан'],
+    [{ name: 'другое' }, 'не резервная копия'],
+    [Buffer.from(`\ufeff${TEXT}`, 'utf16le'), 'не в кодировке UTF-8'],
+    [{ ...SAMPLE, schemaVersion: 2 }, 'Файл создан в более новой версии'],
+    [
+      Buffer.from(TEXT.replace('"date": "2027-01-05", "sectionId"', '"date": "2027-02-30", "sectionId"')),
+      'такой даты нет',
+    ],
+  ];
+  for (const [file, message] of files) {
+    await app.chooseFile(file);
+    await expect(app.id('import-error')).toContainText(message);
+  }
+  expect(await app.exported()).toEqual(CONTENTS);
+});
+
+test('after storage wipes itself, the second copy is offered and restores everything', async ({ app, page }) => {
+  await startWithSample(app);
+  await tamper(page);
+  await app.open();
+  await expect(app.id('trouble')).toContainText('данные пропали');
+  await app.tap('Восстановить из запасной копии');
+  await app.saved('Данные восстановлены');
+  await app.open('/data');
+  expect(await app.exported()).toEqual(CONTENTS);
+});
+
+test('a malformed month is not shown as empty, and its text can be exported', async ({ app, page }) => {
+  await startWithSample(app);
+  await tamper(page, 'entries/2027-01', '{"records": [оборвано');
+  await app.open('/day/2027-01-12');
+  await expect(app.id('trouble')).toContainText('Записи за январь 2027: данные повреждены');
+  await expect(app.text('День не прочитан')).toBeVisible();
+  await app.tap('Продолжить без этих данных');
+  await app.tap('Продолжить без них');
+  await expect(app.id('trouble')).toBeHidden();
+  await app.menu('Данные');
+  expect(JSON.parse(await app.download(/^Повреждённые данные/))).toEqual([
+    { key: 'entries/2027-01', text: '{"records": [оборвано' },
+  ]);
+});
+
+test('data from a newer version gets a message', async ({ app, page }) => {
+  await startWithSample(app);
+  await tamper(page, 'schemaVersion', '2');
+  await page.reload();
+  await expect(app.text('Данные созданы в более новой версии')).toBeVisible();
+});
+
+test('a second tab takes the diary over, and neither overwrites the other', async ({ app, context }) => {
+  await startWithSample(app);
+  await app.log('свекла', '11');
+  await app.saved('11 г');
+  const second = new App(await context.newPage());
+  await second.open();
+  await expect(app.text('Дневник открыт в другой вкладке')).toBeVisible();
+  await second.log('свекла', '22');
+  await second.saved('22 г');
+  await app.tap('Открыть здесь');
+  await expect(app.id('entry')).toHaveText([/11 г/, /22 г/]);
+});
+
+test('a tab that never hears of the second one still cannot write', async ({ app, context, page }) => {
+  await page.addInitScript(() => Object.defineProperty(BroadcastChannel.prototype, 'onmessage', { set() {} }));
+  await startWithSample(app);
+  const second = new App(await context.newPage());
+  await second.open();
+  await second.log('свекла', '22');
+  await second.saved('22 г');
+  await app.log('свекла', '11');
+  await app.saved('Не удалось сохранить');
+  await app.open();
+  await expect(app.id('entry')).toHaveText([/22 г/]);
+});
+
+test('persistent storage is requested, and the page’s policy forbids connections', async ({ app, page, problems }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
+  await app.open();
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+  expect(
+    await page.evaluate(() =>
+      fetch('/index.html').then(
+        () => 'sent',
+        () => 'blocked',
+      ),
+    ),
+  ).toBe('blocked');
+  await expect.poll(() => problems.join()).toContain("connect-src 'none'");
+  problems.length = 0;
+});
+
+test('after a rendering error the data can still be exported', async ({ app, page, problems }) => {
+  await startWithSample(app);
+  await page.evaluate(() => {
+    const create = document.createElement.bind(document);
+    document.createElement = (tag) => (tag === 'input' ? create('not a tag') : create(tag));
+  });
+  await app.tap(app.id('add-lunch'));
+  await expect(app.text('Что-то пошло не так')).toBeVisible();
+  expect(await app.exported()).toEqual(CONTENTS);
+  await app.tap('Открыть снова');
+  await expect(app.id('day-next')).toBeVisible();
+  expect(problems.splice(0).join()).toContain('createElement');
+});
+
+test('names stay text on screen and in the clipboard', async ({ app, page }) => {
+  const name = '=<img src=x onerror=alert(1)> "а";\'б\' 🍎';
+  await app.open();
+  await app.createFood(name);
+  await app.log('🍎', '100');
+  await expect(app.id('entry')).toContainText(name);
+  await expect(page.locator('img')).toHaveCount(0);
+  await app.tap(app.id('copy-day'));
+  await app.saved('скопирован');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`\n${name}, 100 г — 343 ккал`);
+});

@@ -1,0 +1,91 @@
+import { BUCKWHEAT, expect, test } from './app';
+
+test.beforeEach(({ app }) => app.open());
+
+test('a minimum above its maximum is shown where it is, even on another tab', async ({ app, page }) => {
+  await app.menu('Лимиты');
+  await app.fill({ 'Калории, минимум': '2500', 'Калории, максимум': '2000' });
+  await app.tap(page.getByRole('tab', { name: 'Активный отдых' }));
+  await app.tap('Сохранить');
+  await expect(page.getByRole('alert')).toContainText('Минимум больше максимума');
+  await expect(app.field('Калории, минимум')).toHaveValue('2500');
+});
+
+test('an athlete’s first three days', async ({ app, page }) => {
+  await app.tap('Задать лимиты');
+  await expect(app.text('подействуют на все дни, включая прошлые')).toBeVisible();
+  await app.fill({ 'Калории, максимум': '500', 'Белки, минимум': '30' });
+  await app.tap(page.getByRole('tab', { name: 'Тренировка', exact: true }));
+  await app.tap('Как «Обычный»: скопировать лимиты');
+  await app.fill({ 'Калории, максимум': '2500' });
+  await app.tap(/^Четверг/);
+  await app.tap(app.choice(/^Тренировка/));
+  await app.tap(/^Пятница/);
+  await app.fill({ 'Пятница. Калории, максимум': '900' });
+  await expect(app.button('Четверг — Тренировка. Калории до 2500 ккал · Белки от 30 г')).toBeVisible();
+  await expect(app.button('Пятница — Обычный. Калории до 900 ккал (особый) · Белки от 30 г')).toBeVisible();
+  await app.tap('Сохранить');
+
+  await app.tap('Создать продукт');
+  await app.fill({ Название: 'Гречка', ...BUCKWHEAT });
+  await app.tap('Сохранить');
+  await app.tap(app.id('add-lunch'));
+  await app.pick('греч', '150');
+  await expect(app.id('outlook')).toContainText('Будет превышено. Калории: 514,5 из 500 ккал');
+  await app.tap('Поместится 145 г');
+  await app.confirm();
+  await app.total('kcal', 'Калории: 497,4 из 500 ккал, осталось 2,7, в норме');
+  await expect(app.text('С чего начать')).toBeHidden();
+
+  await page.clock.fastForward('24:00:00');
+  await app.tap(app.id('repeat-lunch'));
+  await app.total('kcal', /из 2500/);
+  await app.menu('Лимиты');
+  await expect(app.text('Прошлые дни останутся с прежними лимитами')).toBeVisible();
+  await app.home();
+  await app.setLimits({ Обычный: { 'Калории, максимум': '300' } });
+
+  await page.clock.fastForward('24:00:00');
+  await app.tap('Обед: добавить Гречка, 145 г');
+  await app.tap(app.id('day-type'));
+  await app.tap(app.choice(/^Тренировка/));
+  await app.tap(app.id('total-kcal'));
+  await expect(app.sheet()).toContainText(
+    'Лимит до 900 ккал: особый для дня недели «Пятница», действует при любом типе дня. Действует с 06.01.2027',
+  );
+  await app.tap('Закрыть');
+  await app.tap(app.id('day-type'));
+  await app.tap('Вернуть по расписанию: Обычный');
+  await expect(app.id('day-type')).toContainText('Обычный');
+
+  await app.tap(/^Ср 6, 06\.01\.2027/);
+  await app.total('kcal', /из 500 ккал.*в норме$/);
+  await app.total('protein', /^Белки: 18,9 из 30 г.*недобор$/);
+});
+
+test('with a potassium maximum, missing data never passes for a low total', async ({ app, page }) => {
+  await app.setLimits({ Обычный: { 'Калий, максимум': '1000' } });
+  await app.createFood('Хлеб', { 'Калории, ккал': '210' });
+  await app.createFood('Банан', { 'Калий, мг': '350' });
+  await app.createFood('Курага', { 'Калий, мг': '1700' });
+
+  await app.tap(app.id('add-lunch'));
+  await app.pick('хлеб');
+  await expect(app.id('outlook')).toContainText('Нет полных данных: калий');
+  await app.confirm();
+  await expect(app.id('total-potassium')).toContainText(/– \/.1000.мг.*нет данных у 1 записи/s);
+  await app.log('банан', '100');
+  await app.log('курага', '50');
+  await expect(page.locator('#speech')).toContainText('Калий: 1200 из 1000 мг, превышено');
+  await app.tap(app.id('total-potassium'));
+  await expect(app.sheet()).toContainText(
+    /из типа дня «Обычный».*Курага, 50 г850 мгБанан, 100 г350 мгНе учтеныХлеб, 100 гнет данных/,
+  );
+  await app.tap('Закрыть');
+
+  await app.menu('Нутриенты');
+  await app.tap(page.getByRole('switch', { name: 'Калий, мг' }));
+  await app.home();
+  await expect(app.id('total-potassium')).toBeHidden();
+  await expect(app.text('Скрытый показатель. Калий: 1200 из 1000 мг, превышено')).toBeVisible();
+});

@@ -1,0 +1,86 @@
+import { expect, history, test } from './app';
+
+const BACKUP = history();
+
+/** Checks the taps so far, that the Day view is back, and that the last step can be undone. */
+async function done(app, taps, entries, entriesAfterUndo = entries.length - 1) {
+  await expect(app.id('entry')).toContainText(entries);
+  await expect(app.id('entry')).toHaveCount(entries.length);
+  expect(app.taps).toBe(taps);
+  await app.tap('Отменить');
+  await expect(app.id('entry')).toHaveCount(entriesAfterUndo);
+}
+
+test.beforeEach(({ app }) => app.startWith(BACKUP));
+
+test('a usual food at its usual amount: 1 tap', async ({ app }) => {
+  await app.tap('Завтрак: добавить Овсяные хлопья, 60 г');
+  await expect(app.button('Завтрак: добавить Овсяные хлопья, 60 г')).toBeHidden();
+  await done(app, 1, [/Овсяные хлопья.*60 г/]);
+});
+
+test('three usual foods: 3 taps, with no scroll between them', async ({ app, page }) => {
+  const boxes = await Promise.all([0, 1, 2].map((index) => app.id('usual').nth(index).boundingBox()));
+  for (const { x, y, width, height } of boxes) {
+    await page.mouse.click(x + width / 2, y + height / 2);
+    app.taps++;
+  }
+  await app.saved('Банан');
+  await done(app, 3, [/Овсяные хлопья/, /Молоко/, /Банан/]);
+});
+
+test('three recent foods from the picker: 5 taps', async ({ app }) => {
+  await app.tap(app.id('add-lunch'));
+  for (const name of ['Банан, 120 г', 'Миндаль, 15 г', 'Свёкла, 100 г']) await app.tap(`Добавить: ${name}`);
+  await expect(app.id('running-total')).toContainText('Калории: 240,2 из 2250 ккал');
+  await app.saved('Свёкла');
+  await app.tap('Готово');
+  await done(app, 5, [/Банан/, /Миндаль/, /Свёкла/]);
+});
+
+test('repeat yesterday’s breakfast: 1 tap', async ({ app }) => {
+  const eaten = BACKUP.entries.filter(({ date, sectionId }) => date === '2027-01-05' && sectionId === 'breakfast');
+  await app.tap(app.id('repeat-breakfast'));
+  await done(
+    app,
+    1,
+    eaten.map(({ name, grams }) => new RegExp(`${name}.*${grams} г`)),
+    0,
+  );
+});
+
+test('search a food and log 150 g: 3 taps', async ({ app }) => {
+  await app.log('ГРЕЧКА', '150');
+  await done(app, 3, [/Гречка.*150 г.*514,5/]);
+});
+
+test('change an entry’s grams: 1 tap, then Done', async ({ app, page }) => {
+  await app.log('гречка', '150');
+  app.taps = 0;
+  await app.tap('Изменить вес: Гречка, 150 г');
+  await page.keyboard.type('12,5\n');
+  await app.saved('Изменено');
+  await done(app, 1, [/Гречка.*12,5 г/], 1);
+  await expect(app.entry('Гречка')).toContainText('150 г');
+});
+
+test('calories only: 3 taps, and no weight is invented', async ({ app, page }) => {
+  await app.tap(app.id('add-dinner'));
+  await app.tap('Только калории');
+  await expect(app.id('amount')).toBeFocused();
+  await page.keyboard.type('650');
+  await app.confirm();
+  await app.total('kcal', /^Калории: 650 из/);
+  await app.total('weight', 'Вес: 0 г, нет данных у 1 записи');
+  await done(app, 3, [/Без названия.*650 ккал/]);
+});
+
+test('a double tap logs once, on confirm and on a usual food', async ({ app }) => {
+  await app.id('usual').first().dblclick();
+  await app.tap(app.id('add-lunch'));
+  await app.pick('гречка', '150');
+  await app.id('confirm').dblclick({ delay: 40 });
+  await app.saved('Гречка, 150 г');
+  await app.open();
+  await expect(app.id('entry')).toHaveText([/Овсяные хлопья/, /Гречка/]);
+});

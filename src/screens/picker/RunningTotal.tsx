@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { toneOf } from '../../components/diary/verdictLook';
+import { Words } from '../../components/Words';
+import { KCAL } from '../../domain/measures';
+import { standingText } from '../../domain/readingText';
+import { readingOf, type Report } from '../../domain/report';
+import { VERDICT_WORDS } from '../../domain/verdict';
+import { capitalized } from '../../domain/words';
+
+/** The day's calories so far, and the maximums that are already passed. */
+export function RunningTotal({ report }: { report: Report }) {
+  const kcal = readingOf(report, KCAL);
+  const over = report.readings.filter(({ verdict }) => verdict === 'over');
+  const remark =
+    over.length > 0
+      ? `превышено: ${over.map(({ measure }) => measure.name.toLowerCase()).join(', ')}`
+      : kcal && VERDICT_WORDS[kcal.verdict];
+  return (
+    <View accessible testID="running-total" className="min-w-[8rem] flex-1 px-1">
+      {kcal && (
+        <Words kind="label" tone={toneOf(kcal, 'soft')}>
+          {standingText(kcal)}
+        </Words>
+      )}
+      {remark && (
+        <Words kind="tiny" tone={over.length > 0 ? 'red' : 'soft'} numberOfLines={1}>
+          {capitalized(remark)}
+        </Words>
+      )}
+    </View>
+  );
+}
