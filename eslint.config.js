@@ -62,7 +62,7 @@ module.exports = defineConfig([
     files: SOURCE,
     ignores: TESTS,
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones }],
       'import/order': [
         'error',

@@ -72,7 +72,7 @@ export function SearchField(props: SearchProps) {
         placeholder="Продукт или блюдо"
         returnKeyType="search"
         autoCorrect={false}
-        className="min-h-12 w-0 flex-1 font-regular text-16 outline-none"
+        className="min-h-12 w-0 flex-1 font-regular text-16 web:outline-none"
         {...props}
       />
       {props.value !== '' && (

@@ -50,7 +50,6 @@ interface Props {
 export function Sheet({ title, detail, holdOpen, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => onBackKey(closeSheet), []);
-  useEffect(() => () => Keyboard.dismiss(), []);
 
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={closeSheet} className="absolute inset-0">

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { RootSiblingPortal } from 'react-native-root-siblings';
+import { Manager } from 'react-native-root-toast';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -33,8 +33,8 @@ function useTimeout(toast: Toast | undefined): void {
   }, [toast]);
 }
 
-/** Shows the toast above every screen and sheet. An error stands at the top, clear of the button that caused it. */
-export function ToastHost() {
+/** An error stands at the top, clear of the button that caused it. */
+function ToastView() {
   const { toast } = useStore(toastStore);
   const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
@@ -43,38 +43,45 @@ export function ToastHost() {
 
   const { text, isError, action } = toast;
   return (
-    <RootSiblingPortal>
+    <View
+      role="region"
+      aria-label="Уведомление"
+      pointerEvents="box-none"
+      className="absolute inset-x-3 items-center"
+      style={isError ? { top: top + 60 } : { bottom: bottom + keyboard + 12 }}
+    >
       <View
-        role="region"
-        aria-label="Уведомление"
-        pointerEvents="box-none"
-        className="absolute inset-x-3 items-center"
-        style={isError ? { top: top + 60 } : { bottom: bottom + keyboard + 12 }}
+        testID="toast"
+        className="w-full max-w-form flex-row flex-wrap items-center justify-end rounded-entry border border-line bg-raised pl-3"
       >
-        <View
-          testID="toast"
-          className="w-full max-w-form flex-row flex-wrap items-center justify-end rounded-entry border border-line bg-raised pl-3"
-        >
-          <Icon name={isError ? 'error-outline' : 'check'} size={18} tone={isError ? 'caution' : 'ink'} />
-          <Words className="min-w-[8rem] flex-1 p-2">{text}</Words>
-          {action && (
-            <Tap
-              label={action.label}
-              keepsKeyboard
-              className="justify-center px-2"
-              onPress={() => {
-                hideToast();
-                action.run();
-              }}
-            >
-              <Words kind="strong" tone="action">
-                {action.label}
-              </Words>
-            </Tap>
-          )}
-          <IconButton icon="close" label="Скрыть уведомление" keepsKeyboard onPress={hideToast} />
-        </View>
+        <Icon name={isError ? 'error-outline' : 'check'} size={18} tone={isError ? 'caution' : 'ink'} />
+        <Words className="min-w-[8rem] flex-1 p-2">{text}</Words>
+        {action && (
+          <Tap
+            label={action.label}
+            keepsKeyboard
+            className="justify-center px-2"
+            onPress={() => {
+              hideToast();
+              action.run();
+            }}
+          >
+            <Words kind="strong" tone="action">
+              {action.label}
+            </Words>
+          </Tap>
+        )}
+        <IconButton icon="close" label="Скрыть уведомление" keepsKeyboard onPress={hideToast} />
       </View>
-    </RootSiblingPortal>
+    </View>
   );
+}
+
+/** Keeps the toast above every screen and sheet. The library's own toast cannot hold a button that works. */
+export function ToastHost() {
+  useEffect(() => {
+    const layer = new Manager(<ToastView />);
+    return () => layer.destroy();
+  }, []);
+  return null;
 }

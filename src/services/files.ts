@@ -2,8 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { inSlices } from '../domain/slices';
 import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
+import { inSlices } from '../domain/slices';
 
 const outgoing = () => new Directory(Paths.cache, 'exports');
 /** Where expo-document-picker puts its copy of a picked file. */

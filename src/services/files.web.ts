@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { inSlices } from '../domain/slices';
 import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
+import { inSlices } from '../domain/slices';
 
 let download: string | undefined;
 

@@ -1,5 +1,5 @@
-import { MenuSheet } from './MenuSheet';
 import { View } from 'react-native';
+import { MenuSheet } from './MenuSheet';
 
 import { IconButton } from '../../components/Buttons';
 import { openSheet } from '../../components/SheetHost';

@@ -1,0 +1,99 @@
+import { expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { fileStore } from '../src/services/fileStore';
+import { fixture } from '../testing/diaries';
+import { byId, importBackup, launch, menu, quit, shows, tap, willPick } from './phone';
+
+const SAMPLE = fixture('sample-backup.json');
+const namesIn = (directory) => directory.list().map(({ name }) => name);
+const cached = () => namesIn(Paths.cache).filter((name) => name !== 'second-copy');
+
+test('a picked backup imports and exports again, and no file piles up in the cache', async () => {
+  await launch();
+  await importBackup(`\ufeff${SAMPLE}`);
+  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
+  expect(cached()).toEqual([]);
+
+  await tap(byId('export-json'));
+  const exported = JSON.parse(await new File(shareAsync.mock.lastCall[0]).text());
+  expect({ ...exported, exportedAt: 0 }).toEqual({ ...JSON.parse(SAMPLE), exportedAt: 0 });
+  await tap(byId('export-limits'));
+  expect(shareAsync.mock.lastCall[1].mimeType).toBe('text/csv');
+  expect(namesIn(new Directory(Paths.cache, 'exports'))).toEqual(['limity-2027-01-06.csv']);
+
+  await quit();
+  await launch();
+  expect(cached()).toEqual([]);
+});
+
+test('a cancelled pick does nothing, and a wrongly encoded file is refused', async () => {
+  await launch();
+  await menu('Данные');
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await tap(byId('import'));
+  for (const testId of ['import-error', 'import-replace', 'toast'])
+    expect(screen.queryByTestId(testId)).not.toBeOnTheScreen();
+
+  willPick(new Uint8Array(Buffer.from(`\ufeff${SAMPLE}`, 'utf16le')));
+  await tap(byId('import'));
+  expect(byId('import-error')).toHaveTextContent(/не в кодировке UTF-8/);
+  expect([cached(), await AsyncStorage.getAllKeys()]).toEqual([[], []]);
+});
+
+test('a refused share shows a toast and does not count as an export', async () => {
+  await launch();
+  await menu('Данные');
+  shareAsync.mockRejectedValueOnce(new Error('Sharing is not available'));
+  await tap(byId('export-json'));
+  expect(byId('toast')).toHaveTextContent(/Не удалось передать файл/);
+  await shows('Экспорта ещё не было');
+});
+
+test('the second copy lies outside system backups, and is offered when storage comes back empty', async () => {
+  await launch();
+  await importBackup(SAMPLE);
+  await quit();
+  expect([namesIn(Paths.cache), namesIn(Paths.document)]).toEqual(
+    Platform.OS === 'ios' ? [['second-copy'], []] : [[], ['second-copy']],
+  );
+
+  await AsyncStorage.clear();
+  await launch();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  await tap('Восстановить из запасной копии');
+  await shows('Данные восстановлены из запасной копии');
+  await tap(byId('day-previous'));
+  expect(byId('total-kcal')).toHaveAccessibleName(/^Калории: 644,1/);
+});
+
+test('on iOS no value is short enough to live in AsyncStorage’s shared manifest', async () => {
+  await launch();
+  await importBackup(SAMPLE);
+  const shortest = Math.min(...AsyncStorage.setItem.mock.calls.map(([, value]) => value.length));
+  expect(shortest).toBe(Platform.OS === 'ios' ? 1025 : 1);
+});
+
+test('a file write that is cut short at any step leaves the old value or the new', async () => {
+  await launch();
+  const directory = () => new Directory(Paths.cache, 'store');
+  const store = fileStore(directory);
+  const leftBehind = [
+    [{ 'a.json': 'old', 'a.json.part': 'ne' }, 'old'],
+    [{ 'a.json': 'old', 'a.json.next': 'new' }, 'new'],
+    [{ 'a.json.next': 'new' }, 'new'],
+  ];
+  for (const [files, value] of leftBehind) {
+    directory().create();
+    for (const [name, text] of Object.entries(files)) new File(directory(), name).write(text);
+    expect(await store.get('a')).toBe(value);
+    await store.set('a', 'newer');
+    expect([await store.get('a'), namesIn(directory())]).toEqual(['newer', ['a.json']]);
+    directory().delete();
+  }
+});

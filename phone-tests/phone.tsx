@@ -1,0 +1,82 @@
+import { afterEach, beforeEach, expect } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+
+import { App } from '../App';
+import { closeSheet } from '../src/components/SheetHost';
+import { session } from '../src/state/app';
+import { INITIAL_STATE } from '../src/state/status';
+import { hideToast } from '../src/state/toasts';
+
+/** Lets timers, writes and renders run for a while. */
+export const pass = (ms = 150) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function launch() {
+  render(<App />);
+  await pass();
+  await pass();
+}
+
+/** Ends the app as the system would: memory is gone, storage stays. */
+export async function quit() {
+  await pass(1000);
+  screen.unmount();
+  hideToast();
+  closeSheet();
+  session.state.setState(INITIAL_STATE);
+}
+
+export async function tap(target) {
+  fireEvent.press(target instanceof RegExp || typeof target === 'string' ? screen.getByLabelText(target) : target);
+  await pass();
+}
+
+export const byId = (testId) => screen.getByTestId(testId);
+
+export function fill(values) {
+  for (const [label, text] of Object.entries(values)) fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export const shows = (text) => waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
+
+export async function menu(title) {
+  await tap('Меню');
+  await tap(new RegExp(`^${title}\\.`));
+}
+
+/** Has the system's file chooser return a copy in the cache, as it does on a phone. */
+export function willPick(contents) {
+  getDocumentAsync.mockImplementationOnce(async () => {
+    const file = new File(Paths.cache, 'DocumentPicker', 'picked.json');
+    file.create({ intermediates: true });
+    file.write(contents);
+    return { canceled: false, assets: [{ uri: file.uri }] };
+  });
+}
+
+export async function importBackup(text) {
+  await menu('Данные');
+  willPick(text);
+  await tap(byId('import'));
+  await tap(byId('import-replace'));
+  await waitFor(() => byId('import-done'));
+}
+
+const complaints = [];
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 6, 13) });
+  jest.clearAllMocks();
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementation((...args) => complaints.push(args.join(' ')));
+  await AsyncStorage.clear();
+  for (const item of [...Paths.cache.list(), ...Paths.document.list()]) item.delete();
+});
+
+afterEach(async () => {
+  await quit();
+  // The test renderer has no native views, so the sheet cannot find its scroll view's handle.
+  expect(complaints.splice(0).filter((text) => !text.includes('scrollable node handle'))).toEqual([]);
+});
