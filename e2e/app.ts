@@ -8,7 +8,7 @@ export { expect };
 
 /** A Wednesday. */
 export const TODAY = '2027-01-06';
-export const YESTERDAY = '2027-01-05';
+const YESTERDAY = '2027-01-05';
 
 export const BUCKWHEAT = { 'Калории, ккал': '343', 'Белки, г': '13', 'Жиры, г': '3,4', 'Углеводы, г': '72' };
 

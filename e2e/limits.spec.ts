@@ -32,7 +32,7 @@ test('an athlete’s first three days', async ({ app, page }) => {
   await app.tap(app.id('add-lunch'));
   await app.pick('греч', '150');
   await expect(app.id('outlook')).toContainText('Будет превышено. Калории: 514,5 из 500 ккал');
-  await app.tap('Поместится 145 г');
+  await app.tap('Ещё можно 145 г');
   await app.confirm();
   await app.total('kcal', 'Калории: 497,4 из 500 ккал, осталось 2,7, в норме');
   await expect(app.text('С чего начать')).toBeHidden();

@@ -34,7 +34,7 @@ export function finished(work) {
 
 export const fileOf = (diary) => finished(writeBackup(diary, `${TODAY}T12:00:00.000Z`));
 export const contentsIn = (text) => finished(readBackup(text)).contents;
-export const diaryFrom = (contents) => applyPatch(FRESH_DIARY, replacePatch(FRESH_DIARY, contents));
+export const diaryFrom = (contents, old = FRESH_DIARY) => applyPatch(old, finished(replacePatch(old, contents)));
 export const sampleDiary = () => diaryFrom(contentsIn(fixture('sample-backup.json')));
 
 /** Lists as plain JSON in a fixed order, for comparing. */

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { IconButton } from './Buttons';
 import { Icon } from './Icon';
@@ -53,11 +54,11 @@ export function Field({
 }
 
 /** Fields side by side. */
-export function FieldGrid({ children }: { children: React.ReactNode }) {
+export function FieldGrid({ children }: { children: ReactNode }) {
   return <View className="flex-row flex-wrap gap-3">{children}</View>;
 }
 
-type SearchProps = Pick<InputProps, 'autoFocus' | 'onSubmitEditing'> & {
+type SearchProps = Pick<InputProps, 'autoFocus'> & {
   value: string;
   onChangeText(text: string): void;
 };
@@ -71,6 +72,7 @@ export function SearchField(props: SearchProps) {
         label="Поиск"
         placeholder="Продукт или блюдо"
         returnKeyType="search"
+        onSubmitEditing={Keyboard.dismiss}
         autoCorrect={false}
         className="min-h-12 w-0 flex-1 font-regular text-16 web:outline-none"
         {...props}

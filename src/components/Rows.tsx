@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRoom } from '../hooks/useTextScale';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Words } from './Words';
@@ -15,13 +16,14 @@ interface RowProps extends Omit<TapProps, 'label' | 'children'> {
 
 /** A row of a group: an icon disc, a title over its current value, and a chevron. */
 export function Row({ icon, title, detail, end, className = '', ...rest }: RowProps) {
+  const roomy = useRoom() >= 300;
   return (
     <Tap
       label={detail ? `${title}. ${detail}` : title}
       className={`min-h-16 flex-row items-center gap-3 px-4 py-2 ${className}`}
       {...rest}
     >
-      {icon && (
+      {icon && roomy && (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
           <Icon name={icon} size={20} />
         </View>

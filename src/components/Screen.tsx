@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Buttons';
 import { closeSheet } from './SheetHost';
-import { Words } from './Words';
+import { Title, type TitleProps } from './Surfaces';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 
 /** The full window, clear of the status bar and notches. */
@@ -33,9 +33,7 @@ export function Screen({ header, children }: { header: ReactNode; children: Reac
   );
 }
 
-interface HeaderProps {
-  title: string;
-  detail?: string;
+interface HeaderProps extends TitleProps {
   /** The screen's action. It stands here so that the keyboard never covers it. */
   children?: ReactNode;
   onBack?(): void;
@@ -46,16 +44,7 @@ export function Header({ title, detail, children, onBack }: HeaderProps) {
   return (
     <>
       <IconButton icon="arrow-back" label="Назад" onPress={onBack ?? (() => navigation.goBack())} />
-      <View className="min-w-[7rem] flex-1 py-1">
-        <Words role="heading" kind="title" numberOfLines={2}>
-          {title}
-        </Words>
-        {detail !== undefined && (
-          <Words kind="note" tone="soft">
-            {detail}
-          </Words>
-        )}
-      </View>
+      <Title title={title} detail={detail} lines={2} />
       {children && <View className="ml-auto px-3 py-1">{children}</View>}
     </>
   );

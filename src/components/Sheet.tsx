@@ -12,7 +12,7 @@ import { MOTION_MS } from '../theme';
 import { IconButton } from './Buttons';
 import { InputKind } from './Input';
 import { closeSheet } from './SheetHost';
-import { Words } from './Words';
+import { Title, type TitleProps } from './Surfaces';
 
 // The library's input throws on blur in a browser, where there is no keyboard to avoid.
 const SHEET_INPUT = {
@@ -39,9 +39,7 @@ function onBackKey(action: () => void): () => void {
   return () => subscription.remove();
 }
 
-interface Props {
-  title: string;
-  detail?: string;
+interface Props extends TitleProps {
   /** Something is typed, so a stray tap or drag does not close the sheet. */
   holdOpen?: boolean;
   children: ReactNode;
@@ -77,16 +75,7 @@ export function Sheet({ title, detail, holdOpen, children }: Props) {
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View className="flex-row items-center pl-5 pr-1">
-              <View className="flex-1 py-2">
-                <Words role="heading" kind="title">
-                  {title}
-                </Words>
-                {detail !== undefined && (
-                  <Words kind="note" tone="soft">
-                    {detail}
-                  </Words>
-                )}
-              </View>
+              <Title title={title} detail={detail} />
               <IconButton icon="close" label="Закрыть" onPress={closeSheet} />
             </View>
             <View className="gap-2 px-4 pt-1" style={{ paddingBottom: bottom + 16 }}>

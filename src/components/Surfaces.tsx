@@ -9,6 +9,27 @@ export function Card({ className = '', ...rest }: ViewProps) {
   return <View className={`overflow-hidden rounded-card border border-hair bg-card ${className}`} {...rest} />;
 }
 
+export interface TitleProps {
+  title: string;
+  detail?: string;
+}
+
+/** A screen's or a sheet's name, over an optional line of detail. */
+export function Title({ title, detail, lines }: TitleProps & { lines?: number }) {
+  return (
+    <View className="min-w-[7rem] flex-1 py-1.5">
+      <Words role="heading" kind="title" numberOfLines={lines}>
+        {title}
+      </Words>
+      {detail !== undefined && (
+        <Words kind="note" tone="soft">
+          {detail}
+        </Words>
+      )}
+    </View>
+  );
+}
+
 export function Heading({ children }: { children: string }) {
   return (
     <Words role="heading" aria-level={2} kind="strong" tone="soft" className="mt-2 px-1">

@@ -3,9 +3,14 @@ import { useRef } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { openSheet } from './SheetHost';
+import type { Command } from '../domain/commands/command';
+import { perform } from '../state/perform';
 
-/** Asks before unsaved input is left behind. The returned function leaves without asking, once it is saved. */
-export function useLeaveGuard(dirty: boolean): (go?: () => void) => void {
+/**
+ * Asks before unsaved input is left behind. The returned function runs the form's command and, once that is
+ * stored, leaves without asking.
+ */
+export function useLeaveGuard(dirty: boolean) {
   const navigation = useNavigation();
   const saved = useRef(false);
 
@@ -26,8 +31,11 @@ export function useLeaveGuard(dirty: boolean): (go?: () => void) => void {
     );
   });
 
-  return (go = () => navigation.goBack()) => {
+  return async (command: Command, go?: () => void): Promise<boolean> => {
+    if (!(await perform(command))) return false;
     saved.current = true;
-    go();
+    if (go) go();
+    else if (navigation.isFocused()) navigation.goBack();
+    return true;
   };
 }

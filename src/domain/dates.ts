@@ -7,6 +7,7 @@ import { capitalized } from './words';
 
 const ISO = 'YYYY-MM-DD';
 const SHOWN = 'DD.MM.YYYY';
+const INSTANT = /^(.{10})[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?Z?)(?:([+-]\d\d):?(\d\d))?$/;
 
 /** Calendar arithmetic runs in UTC, where no day is skipped, doubled or shifted. */
 const calendar = (date: IsoDate | IsoMonth) => moment.utc(new Date(date)).locale('ru');
@@ -17,17 +18,19 @@ export function isDate(value: unknown): value is IsoDate {
   return within(Number(value.slice(0, 4)), BOUNDS.years) && new Date(value).getUTCDate() === Number(value.slice(8));
 }
 
-export const isTimestamp = (value: unknown): value is Timestamp =>
-  typeof value === 'string' &&
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)?$/.test(value) &&
-  isDate(value.slice(0, 10)) &&
-  !Number.isNaN(Date.parse(value));
+/** An instant in ISO 8601, which may be spelt with a space for `T` or with no colon in its offset. */
+export function asTimestamp(value: unknown): Timestamp | undefined {
+  if (typeof value !== 'string') return undefined;
+  const [, date, time, hours = '', minutes] = INSTANT.exec(value) ?? [];
+  const stamp = !minutes && value[10] === 'T' ? value : `${date}T${time}${hours}${minutes ? `:${minutes}` : ''}`;
+  return isDate(date) && !Number.isNaN(Date.parse(stamp)) ? stamp : undefined;
+}
 
 /** `now`, or just after `previous` if the clock is behind it, so that a later change always sorts later. */
 export function stampAfter(now: Timestamp, previous: Timestamp | undefined): Timestamp {
   if (!previous || Date.parse(now) > Date.parse(previous)) return now;
   const next = new Date(Date.parse(previous) + 1).toISOString();
-  return isTimestamp(next) ? next : previous;
+  return asTimestamp(next) ?? previous;
 }
 
 export const localDateOf = (instant: Date | Timestamp): IsoDate => moment(instant).format(ISO);

@@ -56,7 +56,10 @@ export function recentEntries(diary: Pick<Diary, 'entries'>, upTo: IsoDate): Ent
     .flatMap((date) => entriesOn(diary, date))
     .filter((entry) => sourceKey(entry) !== '')
     .sort(
-      (a, b) => compareText(b.date, a.date) || compareText(b.updatedAt ?? '', a.updatedAt ?? '') || b.order - a.order,
+      (a, b) =>
+        compareText(b.date, a.date) ||
+        Date.parse(b.updatedAt ?? '') - Date.parse(a.updatedAt ?? '') ||
+        b.order - a.order,
     );
   return [...groupBy(latestFirst, sourceKey).values()].map((eaten) => eaten[0] as Entry);
 }

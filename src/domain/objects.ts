@@ -5,10 +5,6 @@ export function own<T>(map: ById<T> | undefined, id: string): T | undefined {
   return map && Object.prototype.hasOwnProperty.call(map, id) ? map[id] : undefined;
 }
 
-export function filterIds<T>(map: ById<T>, keep: (id: string) => boolean): ById<T> {
-  return Object.fromEntries(Object.entries(map).filter(([id]) => keep(id)));
-}
-
 export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }

@@ -14,12 +14,14 @@ export class Misfit extends Error {
   readonly path: string[] = [];
 }
 
-export function check<T>(fits: (raw: unknown) => boolean, expected: string): Reader<T> {
-  return (raw) => {
-    if (fits(raw)) return raw as T;
-    throw new Misfit(raw === undefined || raw === null ? 'нет значения' : expected);
-  };
+export function misfit(raw: unknown, expected: string): never {
+  throw new Misfit(raw === undefined || raw === null ? 'нет значения' : expected);
 }
+
+export const check =
+  <T>(fits: (raw: unknown) => boolean, expected: string): Reader<T> =>
+  (raw) =>
+    fits(raw) ? (raw as T) : misfit(raw, expected);
 
 function at<T>(step: string | number, read: Reader<T>, raw: unknown): T {
   try {

@@ -45,17 +45,19 @@ export function shortfallText({ total, limit }: Reading): string | undefined {
 export const lackingText = ({ lacking }: Reading): string | undefined =>
   lacking > 0 ? `нет данных у ${counted(lacking, NOUNS.ofEntry)}` : undefined;
 
-/** «Калории: 514,5 из 500 ккал» */
-export function standingText({ measure, total, limit }: Reading): string {
+/** «514,5 из 500 ккал» */
+function amountText({ measure, total, limit }: Reading): string {
   const target = targetOf(limit);
-  const against = target === undefined ? '' : ` из ${formatExact(target)}`;
-  return `${measure.name}: ${formatFigure(total)}${against} ${measure.unit}`;
+  return `${formatFigure(total)}${target === undefined ? '' : ` из ${formatExact(target)}`} ${measure.unit}`;
 }
 
-/** What a screen reader says of a total. It ends with the verdict's word, if there is one. */
-export function spokenReading(reading: Reading): string {
-  return [
-    standingText(reading),
+/** «Калории: 514,5 из 500 ккал» */
+export const standingText = (reading: Reading): string => `${reading.measure.name}: ${amountText(reading)}`;
+
+/** Everything about a total but its name. It ends with the verdict's word, if there is one. */
+export const detailsText = (reading: Reading): string =>
+  [
+    amountText(reading),
     remainderText(reading),
     shortfallText(reading),
     lackingText(reading),
@@ -63,6 +65,8 @@ export function spokenReading(reading: Reading): string {
   ]
     .filter(Boolean)
     .join(', ');
-}
+
+/** What a screen reader says of a total. */
+export const spokenReading = (reading: Reading): string => `${reading.measure.name}: ${detailsText(reading)}`;
 
 export const verdictText = (reading: Reading): string => `${standingText(reading)}, ${VERDICT_WORDS[reading.verdict]}`;

@@ -33,7 +33,7 @@ const item = (source: Source, snapshot: Snapshot, grams: number): Item => ({
   folded: foldName(snapshot.name),
 });
 
-export const foodItem = cached((food: Food) => item({ foodId: food.id }, foodSnapshot(food), food.defaultGrams));
+const foodItem = cached((food: Food) => item({ foodId: food.id }, foodSnapshot(food), food.defaultGrams));
 
 const mealItem = (meal: MealTemplate, foods: Diary['foods']) =>
   item({ templateId: meal.id }, mealSnapshot(meal, foods), clampGrams(servingGrams(meal)));

@@ -1,10 +1,23 @@
 import { BOUNDS } from './bounds';
-import { isDate, isTimestamp } from './dates';
+import { asTimestamp, isDate } from './dates';
 import { DEFAULT_GRAMS } from './defaults';
 import { COST, WEIGHT } from './measures';
 import { SCHEMA_VERSION } from './migrations';
 import { fitsName } from './names';
-import { check, flag, listOf, mapOf, numberIn, oneOf, optional, orElse, shape, where, type Reader } from './readers';
+import {
+  check,
+  flag,
+  listOf,
+  mapOf,
+  misfit,
+  numberIn,
+  oneOf,
+  optional,
+  orElse,
+  shape,
+  where,
+  type Reader,
+} from './readers';
 import type * as R from './records';
 import { DAY_TYPES, UNITS, WEEKDAYS } from './records';
 
@@ -23,8 +36,8 @@ const name = check<string>(
   (raw) => typeof raw === 'string' && raw.trim() !== '' && fitsName(raw),
   `нужно название длиной от 1 до ${BOUNDS.nameLength} знаков`,
 );
-const date = check<R.IsoDate>(isDate, 'такой даты нет');
-const instant = check<R.Timestamp>(isTimestamp, 'нужны дата и время');
+const date = check<R.IsoDate>(isDate, 'такой даты нет или она не в виде ГГГГ-ММ-ДД');
+const instant: Reader<R.Timestamp> = (raw) => asTimestamp(raw) ?? misfit(raw, 'нужны дата и время');
 const updatedAt = optional(instant);
 const order = orElse(check<number>(Number.isFinite, 'нужно число'), 0);
 const grams = numberIn(BOUNDS.grams);

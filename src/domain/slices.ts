@@ -27,3 +27,10 @@ export async function inSlices<T>(work: Work<T>, onProgress?: OnProgress): Promi
 
 /** How many records to handle between two chances to pause. */
 export const BATCH = 200;
+
+export function* forEach<T>(items: readonly T[], visit: (item: T) => void): Work<void> {
+  for (let start = 0; start < items.length; start += BATCH) {
+    items.slice(start, start + BATCH).forEach(visit);
+    yield start / items.length;
+  }
+}

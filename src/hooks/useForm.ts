@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import type { FormResult, Texts } from '../domain/forms/fields';
 
@@ -24,17 +24,19 @@ export function useForm(makeInitial: () => Texts = () => EMPTY) {
     dirty: [...texts].some(([key, text]) => text !== (initial.get(key) ?? '')),
 
     /** Gives each field's props. Next moves through `order`, and the last field's key calls `onDone`. */
-    fields: (order: readonly string[], onDone?: () => void) => (key: string) => {
-      const next = order[order.indexOf(key) + 1];
-      return {
-        ref: (input: TextInput | null) => void inputs.current.set(key, input),
-        value: texts.get(key) ?? '',
-        error: errors.get(key),
-        onChangeText: (text: string) => set([[key, text]]),
-        returnKeyType: next === undefined ? ('done' as const) : ('next' as const),
-        onSubmitEditing: () => (next === undefined ? onDone?.() : inputs.current.get(next)?.focus()),
-      };
-    },
+    fields:
+      (order: readonly string[], onDone: () => void = Keyboard.dismiss) =>
+      (key: string) => {
+        const next = order[order.indexOf(key) + 1];
+        return {
+          ref: (input: TextInput | null) => void inputs.current.set(key, input),
+          value: texts.get(key) ?? '',
+          error: errors.get(key),
+          onChangeText: (text: string) => set([[key, text]]),
+          returnKeyType: next === undefined ? ('done' as const) : ('next' as const),
+          onSubmitEditing: () => (next === undefined ? onDone() : inputs.current.get(next)?.focus()),
+        };
+      },
 
     /** Shows a result's messages and goes to the first of them. Returns the value if there are none. */
     check<T>(result: FormResult<T>): T | undefined {
@@ -47,4 +49,3 @@ export function useForm(makeInitial: () => Texts = () => EMPTY) {
 }
 
 export type Form = ReturnType<typeof useForm>;
-export type FieldProps = ReturnType<Form['fields']>;

@@ -108,7 +108,12 @@ test('the next change ends an import’s undo and frees its room', async () => {
 test('a change made during an import is not lost to it', async () => {
   const session = await launched();
   let change;
-  const outcome = await importBackup(session, SAMPLE, 'replace', () => (change ??= session.run(log('Между делом'))));
+  const outcome = await importBackup(
+    session,
+    SAMPLE,
+    'replace',
+    (fraction) => fraction > 0 && (change ??= session.run(log('Между делом'))),
+  );
   assert.deepEqual([outcome.ok, (await change).ok, namesOn(session)], [false, true, ['Между делом']]);
 });
 

@@ -1,8 +1,10 @@
 import { NOT_SAVED, type Outcome } from './commandQueue';
 import type { Session } from './session';
 import { limitsCsv } from '../domain/backup/limitsCsv';
+import { mergePatch } from '../domain/backup/merge';
+import { replacePatch } from '../domain/backup/replace';
 import { writeBackup } from '../domain/backup/write';
-import { importContents, undoImport, type ImportMode } from '../domain/commands/backups';
+import { rewrite } from '../domain/commands/backups';
 import { deviceOf } from '../domain/diary';
 import type { Contents } from '../domain/records';
 import { messageOf, refuse } from '../domain/refusal';
@@ -46,21 +48,32 @@ export const damagedDataFile = async (session: Session): Promise<OutgoingFile> =
   text: await session.damagedFile(),
 });
 
+export type ImportMode = 'replace' | 'merge';
+
+const IMPORTED = { replace: 'Данные заменены данными из файла', merge: 'Данные объединены' };
+
 /** Saves the diary aside, then imports in one commit that also records where it was saved. */
 export const importBackup = (session: Session, contents: Contents, mode: ImportMode, onProgress?: OnProgress) =>
   session
     .withRestorePoint(async () => {
-      const diary = await wholeDiary(session);
-      const before = await writeRestorePoint(session.stores.main, diary, share(onProgress, 0, 0.3));
-      return session.run(importContents(contents, mode, { diary, before }), share(onProgress, 0.3, 1));
+      onProgress?.(0);
+      const from = await wholeDiary(session);
+      const work = mode === 'replace' ? replacePatch(from, contents) : mergePatch(from, contents, session.moment());
+      const patch = await inSlices(work);
+      if (patch.length === 0)
+        return { ok: true, changed: false, notice: 'В файле нет ничего нового, дневник не изменился' };
+      const restorePoint = await writeRestorePoint(session.stores.main, from, share(onProgress, 0.05, 0.3));
+      return session.run(rewrite({ from, patch, restorePoint, notice: IMPORTED[mode] }), share(onProgress, 0.3, 1));
     })
     .catch(failure);
 
 export const revertImport = (session: Session, onProgress?: OnProgress) =>
   session
     .withRestorePoint(async () => {
-      const point = deviceOf(await wholeDiary(session)).beforeImport ?? refuse('Импорт уже нельзя отменить');
+      const from = await wholeDiary(session);
+      const point = deviceOf(from).beforeImport ?? refuse('Импорт уже нельзя отменить');
       const earlier = await readRestorePoint(session.stores.main, point, share(onProgress, 0, 0.3));
-      return session.run(undoImport(point, earlier), share(onProgress, 0.3, 1));
+      const patch = await inSlices(replacePatch(from, earlier));
+      return session.run(rewrite({ from, patch, notice: 'Импорт отменён' }), share(onProgress, 0.3, 1));
     })
     .catch(failure);

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { toneOf } from './verdictLook';
 import { weekdayName, formatDate } from '../../domain/dates';
 import { withUnit } from '../../domain/measures';
-import { limitText, spokenReading } from '../../domain/readingText';
+import { detailsText, limitText } from '../../domain/readingText';
 import type { IsoDate } from '../../domain/records';
 import type { Reading, Report } from '../../domain/report';
 import { breakdown, portionText } from '../../domain/totals';
-import { capitalized, DAY_TYPE_NAMES } from '../../domain/words';
+import { DAY_TYPE_NAMES } from '../../domain/words';
 import { Button } from '../Buttons';
 import { Fact } from '../Rows';
 import { Sheet } from '../Sheet';
@@ -39,7 +39,7 @@ export function BreakdownSheet(props: Props) {
     <Sheet title={measure.name}>
       <View className="gap-2 px-1">
         <Words kind="strong" tone={toneOf(reading)}>
-          {capitalized(spokenReading(reading).slice(measure.name.length + 2))}
+          {detailsText(reading)}
         </Words>
         <Note>{originText(props)}</Note>
         {reading.lacking > 0 && (

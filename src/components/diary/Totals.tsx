@@ -156,10 +156,12 @@ export function MacroTotal({ macro, wide, ...props }: Props & { macro: MacroId; 
   );
 }
 
-export function PlainTotal({ wide, ...props }: Props & { wide: boolean }) {
+const COLUMNS = { 1: 'w-full', 2: 'w-1/2', 4: 'w-1/4' };
+
+export function PlainTotal({ columns, ...props }: Props & { columns: keyof typeof COLUMNS }) {
   const { reading } = props;
   return (
-    <TotalTap {...props} className={`px-1.5 py-0.5 ${wide ? 'w-1/2 sm:w-1/4' : 'w-full'}`}>
+    <TotalTap {...props} className={`px-1.5 py-0.5 ${COLUMNS[columns]}`}>
       <Words kind="tiny" tone="soft">
         {reading.measure.name}
       </Words>

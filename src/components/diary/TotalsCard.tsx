@@ -12,12 +12,16 @@ interface Props {
   report: Report;
   /** Each total's testID is this, a dash and the measure's id. */
   handle: string;
+  /** How many such cards share the window's width. */
+  among?: number;
   onExplain(reading: Reading): void;
 }
 
 /** Every displayed measure against its limit. A hidden one is named only when it is red. */
-export function TotalsCard({ report, handle, onExplain }: Props) {
-  const wide = useRoom() >= 300;
+export function TotalsCard({ report, handle, among = 1, onExplain }: Props) {
+  const room = useRoom() / among;
+  const wide = room >= 300;
+  const columns = room >= 640 ? 4 : wide ? 2 : 1;
   const shown = report.readings.filter(({ measure }) => measure.visible);
   const shared = { handle, onExplain };
   return (
@@ -32,7 +36,7 @@ export function TotalsCard({ report, handle, onExplain }: Props) {
       <View className="mt-1 flex-row flex-wrap border-t border-hair pt-1">
         {shown.map((reading) => {
           const { id } = reading.measure;
-          return !isBasic(id) && <PlainTotal key={id} reading={reading} wide={wide} {...shared} />;
+          return !isBasic(id) && <PlainTotal key={id} reading={reading} columns={columns} {...shared} />;
         })}
       </View>
       {redReadings(report).map((reading) => {

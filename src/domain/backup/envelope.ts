@@ -1,7 +1,7 @@
 import { array, number, object } from 'yup';
 
 import { BOUNDS } from '../bounds';
-import { isTimestamp } from '../dates';
+import { asTimestamp } from '../dates';
 import { SCHEMA_VERSION } from '../migrations';
 import { isObject } from '../objects';
 import { EXPORTED_COLLECTIONS, type ExportedCollection, type Timestamp } from '../records';
@@ -41,7 +41,7 @@ const settings = object().strict().required();
 export function openEnvelope(text: string): Envelope {
   const file = parsed(text);
   if (!isObject(file) || !version.isValidSync(file.schemaVersion))
-    refuse(`${NOT_A_BACKUP}: в файле нет версии формата`);
+    refuse(`${NOT_A_BACKUP}: в файле нет числа с версией формата`);
   if (file.schemaVersion > SCHEMA_VERSION) refuse('Файл создан в более новой версии');
 
   const lists = EXPORTED_COLLECTIONS.map((collection) => {
@@ -53,7 +53,7 @@ export function openEnvelope(text: string): Envelope {
   });
   return {
     version: file.schemaVersion,
-    exportedAt: isTimestamp(file.exportedAt) ? file.exportedAt : undefined,
+    exportedAt: asTimestamp(file.exportedAt),
     lists: Object.fromEntries(lists) as Envelope['lists'],
   };
 }

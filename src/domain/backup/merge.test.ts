@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { contentsIn, Desk, diaryFrom, fileOf, momentOn, plain, sampleDiary } from '../../../testing/diaries';
+import { contentsIn, Desk, diaryFrom, fileOf, finished, momentOn, plain, sampleDiary } from '../../../testing/diaries';
 import { deskAfter, holds, steps } from '../../../testing/randomCommands';
 import { deleteFood, saveFood } from '../commands/base';
 import { setDayType } from '../commands/days';
@@ -13,7 +13,7 @@ import { applyPatch, entriesOn, FRESH_DIARY, keyOf, recordsOf } from '../diary';
 import { historyInOrder } from '../limits';
 import { mergePatch } from './merge';
 
-const patchOf = (local, incoming) => mergePatch(local, contentsIn(fileOf(incoming)), momentOn());
+const patchOf = (local, incoming) => finished(mergePatch(local, contentsIn(fileOf(incoming)), momentOn()));
 const merged = (local, incoming) => applyPatch(local, patchOf(local, incoming));
 
 /** Two phones that start from one backup. */
@@ -33,7 +33,7 @@ test('the newer record wins, whichever side has it', () => {
 
 test('on a tie the local record stays', () => {
   const incoming = contentsIn(fileOf(sampleDiary()).replace('"grams":60', '"grams":61'));
-  assert.deepEqual(mergePatch(sampleDiary(), incoming, momentOn()), []);
+  assert.deepEqual(finished(mergePatch(sampleDiary(), incoming, momentOn())), []);
 });
 
 test('an entry moved to another month is not doubled', () => {

@@ -3,28 +3,29 @@ import type { Moment } from '../commands/command';
 import { historyRow } from '../commands/limits';
 import { nutrientIdentity } from '../commands/nutrients';
 import { DEFAULTS } from '../defaults';
-import { applyPatch, buildContents, contentsOf, keyOf, type Diary, type Patch } from '../diary';
+import { applyPatch, contentsOf, keyOf, type Diary, type Patch } from '../diary';
 import { currentLimits, historyInOrder, overridesOf, limitsOfType, usualDayType, isSet } from '../limits';
 import { measuresOf } from '../measures';
-import { foldName } from '../names';
 import { withNutrientIds } from '../nutrientIds';
 import { nextOrder, own, sameData } from '../objects';
 import {
   DAY_TYPES,
   WEEKDAYS,
+  type ById,
   type Contents,
   type DiaryDay,
+  type Entry,
   type ExportedCollection,
+  type Limit,
   type LimitSet,
-  ById,
-  Limit,
-  Records,
-  Stamped,
+  type Records,
+  type Stamped,
 } from '../records';
 import { refuse } from '../refusal';
 import { readRecord } from '../shapes';
-import { byKey, replacePatch } from './replace';
-import { withUniqueNames } from './uniqueNames';
+import { forEach, type Work } from '../slices';
+import { replacePatch } from './replace';
+import { byName, withUniqueNames } from './uniqueNames';
 
 /** Untouched defaults lose to everything, and a record with no stamp to any that has one. */
 function age<C extends ExportedCollection>(collection: C, record: Records[C]): number {
@@ -34,22 +35,22 @@ function age<C extends ExportedCollection>(collection: C, record: Records[C]): n
 }
 
 /** Both sides' records, the newer of each pair. On a tie the local one stays. */
-function newest<C extends ExportedCollection>(
+function* newest<C extends ExportedCollection>(
   collection: C,
   local: readonly Records[C][],
   incoming: readonly Records[C][],
-): Records[C][] {
-  const merged = byKey(collection, local);
-  for (const record of incoming) {
+): Work<Records[C][]> {
+  const merged = new Map<string, Records[C]>();
+  yield* forEach(local.concat(incoming), (record) => {
     const key = keyOf(collection, record);
     const rival = merged.get(key);
     if (!rival || age(collection, record) > age(collection, rival)) merged.set(key, record);
-  }
+  });
   return [...merged.values()];
 }
 
 /** Merges nutrients or sections. A new one that has a known one's identity becomes that one. */
-function mergeAlike<C extends 'nutrients' | 'sections'>(
+function* mergeAlike<C extends 'nutrients' | 'sections'>(
   collection: C,
   local: readonly Records[C][],
   incoming: readonly Records[C][],
@@ -57,7 +58,7 @@ function mergeAlike<C extends 'nutrients' | 'sections'>(
 ) {
   const localIds = new Set(local.map(({ id }) => id));
   const shared = incoming.filter(({ id }) => localIds.has(id));
-  const records = withUniqueNames(newest(collection, local, shared), local, identity);
+  const records = withUniqueNames(yield* newest(collection, local, shared), local, identity);
   const aliases = new Map<string, string>();
   for (const record of incoming.filter(({ id }) => !localIds.has(id))) {
     const twin = records.find((known) => identity(known) === identity(record));
@@ -69,17 +70,24 @@ function mergeAlike<C extends 'nutrients' | 'sections'>(
 }
 
 /** The file's records, speaking of this diary's nutrients and sections. */
-function translated(incoming: Contents, nutrient: (id: string) => string, section: (id: string) => string): Contents {
-  const placed = <R extends { sectionId: string }>(row: R): R => ({ ...row, sectionId: section(row.sectionId) });
+function* translated(
+  incoming: Contents,
+  nutrient: (id: string) => string,
+  section: (id: string) => string,
+): Work<Contents> {
+  const placed = <R extends { sectionId: string }>(row: R): R =>
+    section(row.sectionId) === row.sectionId ? row : { ...row, sectionId: section(row.sectionId) };
   const limits = (set: LimitSet): LimitSet => ({
     dayTypeLimits: set.dayTypeLimits.map((row) => withNutrientIds('dayTypeLimits', row, nutrient)),
     weekdayRules: set.weekdayRules.map((rule) => withNutrientIds('weekdayRules', rule, nutrient)),
   });
+  const entries: Entry[] = [];
+  yield* forEach(incoming.entries, (entry) => entries.push(placed(withNutrientIds('entries', entry, nutrient))));
   return {
     ...incoming,
     ...limits(incoming),
     foods: incoming.foods.map((food) => withNutrientIds('foods', food, nutrient)),
-    entries: incoming.entries.map((entry) => placed(withNutrientIds('entries', entry, nutrient))),
+    entries,
     planEntries: incoming.planEntries.map(placed),
     limitHistory: incoming.limitHistory.map((row) => ({
       ...row,
@@ -116,25 +124,28 @@ function historyPatch(merged: Diary, moment: Moment): Patch {
   return [{ collection: 'limitHistory', after: readRecord('limitHistory', historyRow(merged, limits, moment)) }];
 }
 
-export function mergePatch(diary: Diary, file: Contents, moment: Moment): Patch {
+export function* mergePatch(diary: Diary, file: Contents, moment: Moment): Work<Patch> {
   const local = contentsOf(diary);
-  const byName = (record: { name: string }) => foldName(record.name);
-  const nutrients = mergeAlike('nutrients', local.nutrients, file.nutrients, nutrientIdentity);
-  const sections = mergeAlike('sections', local.sections, file.sections, byName);
+  const nutrients = yield* mergeAlike('nutrients', local.nutrients, file.nutrients, nutrientIdentity);
+  const sections = yield* mergeAlike('sections', local.sections, file.sections, byName);
   if (nutrients.records.length > BOUNDS.nutrients) refuse(`Вместе получится больше ${BOUNDS.nutrients} нутриентов`);
   if (sections.records.length > BOUNDS.sections) refuse(`Вместе получится больше ${BOUNDS.sections} разделов`);
 
-  const incoming = translated(file, nutrients.rename, sections.rename);
-  const merged = buildContents((collection) =>
-    newest(collection, local[collection] as never, incoming[collection] as never),
-  );
-  const patch = replacePatch(diary, {
-    ...merged,
+  const incoming = yield* translated(file, nutrients.rename, sections.rename);
+  const merge = <C extends ExportedCollection>(collection: C) =>
+    newest(collection, local[collection], incoming[collection]);
+  const patch = yield* replacePatch(diary, {
     nutrients: nutrients.records,
     sections: sections.records,
-    foods: withUniqueNames(merged.foods, local.foods, byName),
-    templates: withUniqueNames(merged.templates, local.templates, byName),
-    days: withFillMarks(merged.days, [...local.days, ...incoming.days]),
+    foods: withUniqueNames(yield* merge('foods'), local.foods, byName),
+    templates: withUniqueNames(yield* merge('templates'), local.templates, byName),
+    days: withFillMarks(yield* merge('days'), [...local.days, ...incoming.days]),
+    entries: yield* merge('entries'),
+    dayTypeLimits: yield* merge('dayTypeLimits'),
+    weekdayRules: yield* merge('weekdayRules'),
+    limitHistory: yield* merge('limitHistory'),
+    planEntries: yield* merge('planEntries'),
+    settings: yield* merge('settings'),
   });
   const ofLimits = patch.filter(({ collection }) => collection !== 'entries' && collection !== 'foods');
   return patch.concat(historyPatch(applyPatch(diary, ofLimits), moment));

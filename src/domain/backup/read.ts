@@ -1,9 +1,8 @@
 import { BOUNDS } from '../bounds';
-import { isTimestamp, localDateOf } from '../dates';
+import { asTimestamp, localDateOf } from '../dates';
 import { DEFAULTS } from '../defaults';
 import { absentDefaults, keyOf } from '../diary';
 import { migrate } from '../migrations';
-import { foldName } from '../names';
 import { isObject } from '../objects';
 import { Misfit } from '../readers';
 import {
@@ -18,7 +17,7 @@ import { readRecord } from '../shapes';
 import { BATCH, type Work } from '../slices';
 import { openEnvelope } from './envelope';
 import { misfitText } from './misfitText';
-import { withUniqueNames } from './uniqueNames';
+import { byName, withUniqueNames } from './uniqueNames';
 
 export interface Backup {
   exportedAt?: Timestamp;
@@ -32,7 +31,8 @@ function completed(collection: ExportedCollection, records: unknown[]): unknown[
   return records.map((raw, index) => {
     if (!isObject(raw)) return raw;
     if (collection === 'limitHistory') {
-      return isTimestamp(raw.savedAt) ? { ...raw, effectiveFrom: raw.effectiveFrom ?? localDateOf(raw.savedAt) } : raw;
+      const savedAt = asTimestamp(raw.savedAt);
+      return savedAt ? { ...raw, effectiveFrom: raw.effectiveFrom ?? localDateOf(savedAt) } : raw;
     }
     const stem = [raw.weekday, raw.sectionId, raw.foodId ?? raw.templateId].map((part) => JSON.stringify(part)).join();
     repeats.set(stem, (repeats.get(stem) ?? 0) + 1);
@@ -64,7 +64,6 @@ function recordReader(collection: ExportedCollection, sectionIds: ReadonlySet<st
 function normalized(contents: Contents): Contents {
   if (contents.nutrients.length > BOUNDS.nutrients) refuse(`В файле больше ${BOUNDS.nutrients} нутриентов`);
   if (contents.sections.length > BOUNDS.sections) refuse(`В файле больше ${BOUNDS.sections} разделов`);
-  const byName = (record: { name: string }) => foldName(record.name);
   return {
     ...contents,
     nutrients: contents.nutrients.map((nutrient) => {

@@ -1,34 +1,30 @@
 import { keyOf, recordsOf, type Change, type Diary, type Patch } from '../diary';
 import { sameData } from '../objects';
-import { isDated } from '../parts';
-import { EXPORTED_COLLECTIONS, type Collection, type Contents, type Records } from '../records';
+import { EXPORTED_COLLECTIONS, type AnyRecord, type Collection, type Contents } from '../records';
+import { forEach, type Work } from '../slices';
 
-export const byKey = <C extends Collection>(collection: C, records: readonly Records[C][]) =>
-  new Map(records.map((record) => [keyOf(collection, record), record]));
+const dateOf = (record: AnyRecord) => ('date' in record ? record.date : undefined);
 
 /** The changes that turn one list of records into another. */
-export function difference<C extends Collection>(
-  collection: C,
-  from: readonly Records[C][],
-  to: readonly Records[C][],
-): Change<C>[] {
-  const dateOf = (record: Records[C]) => isDated(collection) && (record as { date: string }).date;
-  const leaving = byKey(collection, from);
-  const arriving: Change<C>[] = [];
-  for (const after of to) {
+function* difference(collection: Collection, from: readonly AnyRecord[], to: readonly AnyRecord[]): Work<Patch> {
+  const leaving = new Map<string, Change>();
+  const arriving: Change[] = [];
+  yield* forEach(from, (before) => leaving.set(keyOf(collection, before), { collection, before }));
+  yield* forEach(to, (after) => {
     const key = keyOf(collection, after);
-    const before = leaving.get(key);
-    if (!before || dateOf(before) !== dateOf(after)) {
-      arriving.push({ collection, after });
-      continue;
-    }
+    const before = leaving.get(key)?.before;
+    if (!before || dateOf(before) !== dateOf(after)) return arriving.push({ collection, after });
     leaving.delete(key);
     if (!sameData(before, after)) arriving.push({ collection, before, after });
-  }
-  return [...leaving.values()].map((before): Change<C> => ({ collection, before })).concat(arriving);
+  });
+  return [...leaving.values()].concat(arriving);
 }
 
-export const replacePatch = (diary: Diary, contents: Contents): Patch =>
-  EXPORTED_COLLECTIONS.flatMap((collection) =>
-    difference(collection, recordsOf(diary, collection), contents[collection]),
-  );
+/** The changes that make a diary hold exactly these contents. */
+export function* replacePatch(diary: Diary, contents: Contents): Work<Patch> {
+  let patch: Patch = [];
+  for (const collection of EXPORTED_COLLECTIONS) {
+    patch = patch.concat(yield* difference(collection, recordsOf(diary, collection), contents[collection]));
+  }
+  return patch;
+}

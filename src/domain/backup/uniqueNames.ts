@@ -1,4 +1,6 @@
-import { freeName } from '../names';
+import { foldName, freeName } from '../names';
+
+export const byName = (record: { name: string }): string => foldName(record.name);
 
 /**
  * Renames records until no two have the same identity. Those that still have the name they have in `local`

@@ -1,40 +1,28 @@
-import { mergePatch } from '../backup/merge';
-import { replacePatch } from '../backup/replace';
 import { deviceOf, type Diary, type Patch } from '../diary';
-import type { Contents, RestorePoint } from '../records';
+import type { RestorePoint } from '../records';
 import { refuse } from '../refusal';
 import type { Command, Edit } from './command';
-
-export type ImportMode = 'replace' | 'merge';
 
 const setRestorePoint = (edit: Edit, beforeImport: RestorePoint | undefined) =>
   edit.put('device', { ...deviceOf(edit.diary), beforeImport }, { lasting: true });
 
-/** `saved` is the diary that the restore point holds. If it has changed since, undoing would lose that change. */
-export const importContents = (
-  incoming: Contents,
-  mode: ImportMode,
-  saved: { diary: Diary; before: RestorePoint },
-): Command => ({
-  needs: 'everything',
-  run(edit) {
-    if (edit.diary !== saved.diary) refuse('Дневник изменился во время импорта. Повторите импорт');
-    const patch =
-      mode === 'replace' ? replacePatch(edit.diary, incoming) : mergePatch(edit.diary, incoming, edit.moment);
-    if (patch.length === 0) return 'В файле нет ничего нового, дневник не изменился';
-    edit.include(patch);
-    setRestorePoint(edit, saved.before);
-    return mode === 'replace' ? 'Данные заменены данными из файла' : 'Данные объединены';
-  },
-});
+interface Rewrite {
+  /** The diary that the patch was worked out for, which takes too long to do inside a command. */
+  from: Diary;
+  patch: Patch;
+  /** Where `from` is saved, if this change can be undone. */
+  restorePoint?: RestorePoint;
+  notice: string;
+}
 
-export const undoImport = (point: RestorePoint, earlier: Contents): Command => ({
+/** An import, or its undo. If the diary has changed meanwhile it is refused, since that change would be lost. */
+export const rewrite = ({ from, patch, restorePoint, notice }: Rewrite): Command => ({
   needs: 'everything',
   run(edit) {
-    if (deviceOf(edit.diary).beforeImport !== point) refuse('Импорт уже нельзя отменить');
-    edit.include(replacePatch(edit.diary, earlier));
-    setRestorePoint(edit, undefined);
-    return 'Импорт отменён';
+    if (edit.diary !== from) refuse('Пока шла подготовка, в дневник внесли изменения. Попробуйте снова');
+    edit.include(patch);
+    setRestorePoint(edit, restorePoint);
+    return notice;
   },
 });
 

@@ -46,7 +46,7 @@ export function DataScreen() {
                 {outcome.notice ?? 'Готово'}
               </Note>
             ) : (
-              <Problem testID="import-error">{`${outcome.problem}. Дневник не изменился.`}</Problem>
+              <Problem testID="import-error">{`${outcome.problem}. Данные остались прежними.`}</Problem>
             )}
           </Card>
         )}

@@ -6,10 +6,10 @@ import { Card, Heading, Note } from '../../components/Surfaces';
 import { Words } from '../../components/Words';
 import { importPreview } from '../../domain/backup/preview';
 import type { Backup } from '../../domain/backup/read';
-import type { ImportMode } from '../../domain/commands/backups';
 import { formatInstant } from '../../domain/dates';
 import { formatFigure } from '../../domain/numbers';
 import { session } from '../../state/app';
+import type { ImportMode } from '../../state/transfer';
 
 /** What the file holds and what each choice would do. This is the confirmation, so the buttons act at once. */
 export function ImportPreview({ backup, onApply }: { backup: Backup; onApply(mode: ImportMode): void }) {

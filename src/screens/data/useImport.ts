@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
 import type { Backup } from '../../domain/backup/read';
-import type { ImportMode } from '../../domain/commands/backups';
 import { messageOf } from '../../domain/refusal';
 import type { useProgress } from '../../hooks/useProgress';
 import { session } from '../../state/app';
 import type { Outcome } from '../../state/commandQueue';
 import { pickBackup } from '../../state/fileActions';
 import { hideNotice } from '../../state/toasts';
-import { importBackup, revertImport } from '../../state/transfer';
+import { importBackup, revertImport, type ImportMode } from '../../state/transfer';
 
 /** The steps of an import: pick, preview, apply, and undo. */
 export function useImport(track: ReturnType<typeof useProgress>['track']) {

@@ -13,10 +13,12 @@ import { spokenReading } from '../../domain/readingText';
 import { readingOf } from '../../domain/report';
 import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useToday } from '../../hooks/useToday';
 
 /** Seven days share the width, so their text grows only this much. */
-const MOST_SCALE = 1.4;
+const MOST_SCALE = 1.3;
+const RING_SIZE = 36;
 
 const StripDay = memo(function StripDay({ date, onGo, chosen }: DayProps & { chosen: boolean }) {
   const report = useDayReport(date);
@@ -40,7 +42,7 @@ const StripDay = memo(function StripDay({ date, onGo, chosen }: DayProps & { cho
         {look && <Icon name={look.icon} tone={look.tone} size={11} />}
       </View>
       <Ring
-        size={36}
+        size={RING_SIZE * Math.min(useTextScale(), MOST_SCALE)}
         stroke={3}
         share={!kcal ? 0 : kcal.limit ? shareOf(kcal) : 1}
         tone={kcal ? toneOf(kcal, 'kcal') : 'kcal'}

@@ -16,7 +16,6 @@ import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import type { ScreenProps } from '../../navigation/routes';
 import { newId } from '../../services/ids';
-import { perform } from '../../state/perform';
 
 const FIELD_WIDTH = 136;
 
@@ -27,7 +26,7 @@ function FoodForm({ route, navigation }: ScreenProps<'Food'>) {
   const base = useBase();
   const nutrients = useMeasures().filter(isNutrient);
   const form = useForm(() => foodTexts(base.foods.get(id), route.params.name));
-  const leave = useLeaveGuard(form.dirty);
+  const finishWith = useLeaveGuard(form.dirty);
 
   const save = useOnce(async () => {
     const food = form.check(
@@ -38,15 +37,10 @@ function FoodForm({ route, navigation }: ScreenProps<'Food'>) {
         nutrients.map((nutrient) => nutrient.id),
       ),
     );
-    if (!food || !(await perform(saveFood(food)))) return false;
-    leave(forPicker && (() => navigation.popTo('Picker', { target: forPicker, createdFoodId: id })));
-    return true;
+    const toAmount = forPicker && (() => navigation.popTo('Picker', { target: forPicker, createdFoodId: id }));
+    return !!food && finishWith(saveFood(food), toAmount);
   });
-  const remove = useOnce(async () => {
-    const done = await perform(deleteFood(id));
-    if (done) leave();
-    return done;
-  });
+  const remove = useOnce(() => finishWith(deleteFood(id)));
 
   const hasField = (nutrient: Measure) => nutrient.visible || form.texts.has(valueKey(nutrient.id));
   const basic = nutrients.filter((nutrient) => isBasic(nutrient.id));

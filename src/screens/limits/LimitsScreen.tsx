@@ -18,14 +18,13 @@ import { useOnce } from '../../hooks/useOnce';
 import { useDayReport } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useToday';
 import { session } from '../../state/app';
-import { perform } from '../../state/perform';
 
 export function LimitsScreen() {
   const today = useToday();
   const measures = useMeasures();
   const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today));
   const form = useForm(() => limitTexts(currentLimits(session.state.getState().diary)));
-  const leave = useLeaveGuard(form.dirty);
+  const finishWith = useLeaveGuard(form.dirty);
   const [dayType, setDayType] = useState<DayType>(useDayReport(today).dayType);
   const [openWeekday, setOpenWeekday] = useState<Weekday>();
   const result = readLimits(form.texts, measures);
@@ -38,9 +37,7 @@ export function LimitsScreen() {
       else if (scope) setDayType(scope);
       return false;
     }
-    const saved = await perform(saveLimits(limits));
-    if (saved) leave();
-    return saved;
+    return finishWith(saveLimits(limits));
   });
 
   const sources = DAY_TYPES.filter(

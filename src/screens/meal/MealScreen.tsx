@@ -23,7 +23,6 @@ import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import type { ScreenProps } from '../../navigation/routes';
 import { newId } from '../../services/ids';
-import { perform } from '../../state/perform';
 
 function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
   const { draft, picked } = route.params;
@@ -34,18 +33,13 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
   const form = useForm(() => mealTexts(stored ?? draft));
   const ingredients = useIngredients((stored ?? draft)?.items ?? [], picked);
   const { items } = ingredients;
-  const leave = useLeaveGuard(form.dirty || !sameData(items, stored?.items ?? []));
+  const finishWith = useLeaveGuard(form.dirty || !sameData(items, stored?.items ?? []));
 
-  const finish = async (action: Promise<boolean>) => {
-    const done = await action;
-    if (done) leave();
-    return done;
-  };
   const save = useOnce(async () => {
     const meal = form.check(readMeal(form.texts, id, items, base));
-    return !!meal && finish(perform(saveMeal(meal)));
+    return !!meal && finishWith(saveMeal(meal));
   });
-  const remove = useOnce(() => finish(perform(deleteMeal(id))));
+  const remove = useOnce(() => finishWith(deleteMeal(id)));
   const field = form.fields([NAME, SERVINGS, COOKED], save);
 
   const actions: RowActions<Portion & { id: string }> = {

@@ -85,9 +85,9 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
   return (
     <Sheet title={item.snapshot.name} detail={serving ? `${per100} · порция ${gramsText(serving)}` : per100}>
       <Wrap className="-my-1">
-        {item.recent && item.grams !== usual && chip(item.grams, 'Последний раз')}
+        {item.recent && item.grams !== usual && chip(item.grams, 'В прошлый раз')}
         {usual !== undefined && chip(usual, 'Порция')}
-        {!!fits && chip(fits, 'Поместится')}
+        {!!fits && chip(fits, 'Ещё можно')}
       </Wrap>
       {meal && <Segments label="Единица" options={UNITS} value={unit} onChange={switchUnit} keepsKeyboard />}
       <View className="flex-row items-center gap-2">

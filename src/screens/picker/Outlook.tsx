@@ -4,9 +4,10 @@ import { toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
 import { Note } from '../../components/Surfaces';
 import { forecast } from '../../domain/forecast';
 import { KCAL } from '../../domain/measures';
-import { spokenReading, standingText } from '../../domain/readingText';
+import { detailsText, standingText } from '../../domain/readingText';
 import type { Portion } from '../../domain/records';
 import { readingOf, type Report } from '../../domain/report';
+import { macrosText } from '../../domain/totals';
 
 interface Props {
   report: Report;
@@ -22,7 +23,7 @@ export function Outlook({ report, portion, nothingFits }: Props) {
     <View testID="outlook" className="gap-1 px-1">
       {kcal && !broken.includes(kcal) && (
         <Note icon={VERDICT_LOOKS[kcal.verdict]?.icon ?? 'trending-flat'} tone={toneOf(kcal, 'soft')}>
-          {`Станет за день. ${spokenReading(kcal)}`}
+          {`За день выйдет ${detailsText(kcal)}\n${macrosText(after.portions)}`}
         </Note>
       )}
       {broken.map((reading) => (

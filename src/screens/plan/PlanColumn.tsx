@@ -24,7 +24,7 @@ const ACTIONS: RowActions<PlannedPortion> = {
 };
 
 /** One weekday of the plan, built like the Day view. */
-export function PlanColumn({ weekday }: { weekday: Weekday }) {
+export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number }) {
   const stack = useStack();
   const report = usePlanReport(weekday);
   const sections = withLostSections(useSections(), report.portions);
@@ -53,7 +53,7 @@ export function PlanColumn({ weekday }: { weekday: Weekday }) {
           </View>
         );
       })}
-      <TotalsCard report={report} handle="plan-total" onExplain={explain} />
+      <TotalsCard report={report} handle="plan-total" among={among} onExplain={explain} />
     </View>
   );
 }

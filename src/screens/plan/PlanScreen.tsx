@@ -62,7 +62,7 @@ export function PlanScreen() {
         {loaded ? (
           <View className="flex-row gap-4">
             {WEEKDAYS.slice(first, first + count).map((day, column) => (
-              <PlanColumn key={column} weekday={day} />
+              <PlanColumn key={column} weekday={day} among={count} />
             ))}
           </View>
         ) : (
