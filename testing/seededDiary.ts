@@ -45,8 +45,8 @@ const MAKERS = 'Заря Луга Север Ферма Нива Исток Бе
 const madeUpName = (index) =>
   `${KINDS[index % 15]} с ${FILLINGS[Math.floor(index / 15) % 10]} «${MAKERS[Math.floor(index / 150) % 10]}» № ${Math.floor(index / 1500) + 1}`;
 
-/** A backup of `days` days up to `last`, 15 entries a day, mostly of the same few foods. */
-export function seededBackup({ days, foods: foodCount, last, seed = 1, names = [] }) {
+/** A backup of `days` days up to `last`, 15 entries a day, mostly of the same few foods unless `varied`. */
+export function seededBackup({ days, foods: foodCount, last, seed = 1, names = [], varied = false }) {
   const random = seededRandom(seed);
   const upTo = (most) => Math.round(random() * most * 10) / 10;
   const uuid = () => 'xxxxxxxx-xxxx-4xxx-axxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(random() * 16).toString(16));
@@ -80,7 +80,8 @@ export function seededBackup({ days, foods: foodCount, last, seed = 1, names = [
   const entries = datesFrom(first, days).flatMap((date) =>
     staples.flatMap(({ sectionId, usual }) =>
       usual.map((staple, order) => {
-        const eaten = order === 3 && random() < 0.7 ? foods[15 + Math.floor(random() * (foods.length - 15))] : staple;
+        const eaten =
+          varied || (order === 3 && random() < 0.7) ? foods[15 + Math.floor(random() * (foods.length - 15))] : staple;
         const { id: foodId, name, per100: nutrients, pricePer100: price, defaultGrams: grams } = eaten;
         return {
           id: uuid(),

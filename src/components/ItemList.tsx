@@ -23,18 +23,19 @@ const ItemRow = memo(function ItemRow({ item, per100, onPick, onPlus }: RowProps
   const portions = [{ ...item.snapshot, grams: per100 ? 100 : item.grams }];
   const amount = per100 ? 'на 100 г' : gramsText(item.grams);
   const kcal = `${figureOf(portions, KCAL)} ккал`;
+  const macros = macrosText(portions);
   const kind = item.source.templateId === undefined ? undefined : 'Блюдо';
   return (
     <View className="flex-row items-center border-b border-hair">
       <Tap
         testID="pick"
-        label={[name, kind, macrosText(portions), kcal, amount].filter(Boolean).join(', ')}
+        label={[name, kind, macros, kcal, amount].filter(Boolean).join(', ')}
         onPress={() => onPick(item)}
         className="min-h-16 flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-1 py-2"
       >
         <View className="min-w-[7rem] flex-1 gap-0.5">
           <Words kind="strong">{name}</Words>
-          <MacroLine portions={portions} lead={kind} />
+          <MacroLine text={macros} lead={kind} />
         </View>
         <View className="items-end gap-0.5">
           <Words kind="label">{kcal}</Words>
@@ -66,7 +67,10 @@ interface Props extends Omit<RowProps, 'item'> {
 /** Foods and meals. Only the rows on screen exist, however long the base is. */
 export function ItemList({ items, query, empty, footer, ...row }: Props) {
   const list = useRef<FlatList<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const scrolled = useRef(false);
+  useEffect(() => {
+    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
   return (
     <View className="w-full max-w-reading flex-1 self-center">
       <FlatList
@@ -77,6 +81,7 @@ export function ItemList({ items, query, empty, footer, ...row }: Props) {
         renderItem={({ item }) => <ItemRow item={item} {...row} />}
         initialNumToRender={11}
         windowSize={3}
+        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: useBottomRoom() }}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useRoom } from '../hooks/useTextScale';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Words } from './Words';
+import { useRoom } from '../hooks/useTextScale';
 
 interface RowProps extends Omit<TapProps, 'label' | 'children'> {
   icon?: IconName;

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from './Icon';
+import { useStable } from '../hooks/useStable';
 
 const STARTS_AT = 16;
 const DELETES_AT = 96;
@@ -10,8 +11,8 @@ const DELETES_AT = 96;
 /** A swipe to the left deletes. The row must offer the same by tap. */
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
   const [shift, setShift] = useState(0);
-  // The gesture only records how it ended, so that it is built once however often the row changes.
-  const [ended, setEnded] = useState({ count: 0, deletes: false });
+  const [drags, setDrags] = useState(0);
+  const remove = useStable(onDelete);
   const swipe = useMemo(
     () =>
       Gesture.Pan()
@@ -20,15 +21,12 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
         .failOffsetY([-STARTS_AT, STARTS_AT])
         .onUpdate(({ translationX }) => setShift(Math.min(0, translationX)))
         .onEnd(({ translationX }, completed) => {
-          setEnded(({ count }) => ({ count: count + 1, deletes: completed && translationX < -DELETES_AT }));
+          if (completed && translationX < -DELETES_AT) remove();
+          setDrags((count) => count + 1);
           setShift(0);
         }),
-    [],
+    [remove],
   );
-  const onSwiped = useEffectEvent(onDelete);
-  useEffect(() => {
-    if (ended.deletes) onSwiped();
-  }, [ended]);
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -39,7 +37,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
           </View>
         )}
         {/* Built anew after a drag, or a browser would take the mouse's release for a click on the row. */}
-        <View key={ended.count} collapsable={false} style={shift < 0 && { transform: [{ translateX: shift }] }}>
+        <View key={drags} collapsable={false} style={shift < 0 && { transform: [{ translateX: shift }] }}>
           {children}
         </View>
       </View>

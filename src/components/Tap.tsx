@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, type PressableProps } from 'react-native';
+
+import { useStable } from '../hooks/useStable';
 
 export interface TapProps extends Omit<PressableProps, 'onPress' | 'children' | 'aria-label'> {
   /** What a screen reader says. Nothing can be tapped without it. */
@@ -12,19 +14,23 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'children' | 
 
 const KEEP_FOCUS = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
 
-/** Everything that can be tapped: labelled, at least 48 dp high, and dimmed while pressed. */
-export function Tap({ label, onPress, keepsKeyboard, className = '', ...rest }: TapProps) {
+const Target = memo(function Target({ label, keepsKeyboard, className = '', ...rest }: TapProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       className={`min-h-12 active:opacity-60 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
-      onPress={() => {
-        if (!keepsKeyboard) Keyboard.dismiss();
-        onPress();
-      }}
       {...(keepsKeyboard && KEEP_FOCUS)}
       {...rest}
     />
   );
+});
+
+/** Everything that can be tapped: labelled, at least 48 dp high, and dimmed while pressed. */
+export function Tap(props: TapProps) {
+  const press = useStable(() => {
+    if (!props.keepsKeyboard) Keyboard.dismiss();
+    props.onPress();
+  });
+  return <Target {...props} onPress={press} />;
 }

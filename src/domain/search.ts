@@ -90,7 +90,7 @@ function startsWord(text: string, word: string): boolean {
 /** The items that hold every word of the query, in their given order. */
 export function matching(items: readonly Item[], query: string): readonly Item[] {
   const words = foldName(query).split(' ').filter(Boolean);
-  return words.length === 0 ? items : items.filter(({ folded }) => words.every((word) => folded.includes(word)));
+  return words.reduce((left, word) => left.filter(({ folded }) => folded.includes(word)), items);
 }
 
 /** Recent items first, then names that start with the query, then word starts, then the rest. */

@@ -1,7 +1,6 @@
-import { memo } from 'react';
 import { Text, View } from 'react-native';
 
-import { KCAL, MACROS, type MacroId } from '../../domain/measures';
+import { KCAL, MACROS } from '../../domain/measures';
 import type { Portion } from '../../domain/records';
 import { figureOf } from '../../domain/totals';
 import { toneStyle, Words } from '../Words';
@@ -10,30 +9,18 @@ interface Props {
   portions: readonly Portion[];
 }
 
-type Figures = Record<MacroId, string>;
-
-/** As plain text, so that a row whose figures are the same is not drawn again. */
-const figuresOf = (portions: readonly Portion[]): Figures => ({
-  protein: figureOf(portions, 'protein'),
-  fat: figureOf(portions, 'fat'),
-  carbs: figureOf(portions, 'carbs'),
-});
-
-const Line = memo(function Line({ lead, ...figures }: Figures & { lead?: string }) {
+/** A `macrosText` in the macros' colours. It takes text, so that equal figures are not drawn again. */
+export function MacroLine({ text, lead }: { text: string; lead?: string }) {
+  const figures = text.split(' / ');
   return (
     <Words kind="note" tone="soft">
       {lead && `${lead} · `}
-      {MACROS.map(({ id, letter }) => (
-        <Text key={id} style={toneStyle(id)}>{`${letter}\u00a0${figures[id]}\u00a0\u00a0 `}</Text>
+      {MACROS.map(({ id }, index) => (
+        <Text key={id} style={toneStyle(id)}>{`${figures[index]?.replace(' ', '\u00a0')}\u00a0\u00a0 `}</Text>
       ))}
     </Words>
   );
-});
-
-/** «Б 19,5  Ж 5,1  У 108» in the macros' colours. */
-export const MacroLine = ({ portions, lead }: Props & { lead?: string }) => (
-  <Line lead={lead} {...figuresOf(portions)} />
-);
+}
 
 const PILLS = { protein: 'bg-protein/10', fat: 'bg-fat/10', carbs: 'bg-carbs/10' };
 

@@ -1,10 +1,11 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FIELDS } from '../../domain/forms/fields';
 import { KCAL } from '../../domain/measures';
 import type { Portion } from '../../domain/records';
 import { amountIn, figureOf, gramsText, macrosText } from '../../domain/totals';
+import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
 import { IconButton } from '../Buttons';
 import { SwipeToDelete } from '../SwipeToDelete';
@@ -36,74 +37,115 @@ const KCAL_CAPTION = (
   </Words>
 );
 
-function Row<P extends Portion & { id: string }>({ portion, actions, testID, remark }: Props<P>) {
-  const [editedId, setEditedId] = useState<string>();
-  const { name, weightUnknown } = portion;
-  const { onOpen, onAmount, onDelete } = actions;
-  const remove = useCallback(() => onDelete(portion), [onDelete, portion]);
-  const edit = () => setEditedId(portion.id);
-  const editing = editedId === portion.id;
-  const kcal = figureOf([portion], KCAL);
-  const amountName = weightUnknown ? 'Калории' : 'Вес';
-  const amount = weightUnknown ? `${kcal} ккал` : gramsText(portion.grams);
+/** Plain values only, so that a row which looks the same on another day is not drawn again. */
+interface FaceProps {
+  testID: string;
+  name: string;
+  macros: string;
+  remark?: string;
+  kcal: string;
+  /** Absent where the weight is unknown. */
+  grams?: string;
+  /** Takes the place of the figures. */
+  editor?: ReactNode;
+  onOpen?(): void;
+  onEdit(): void;
+  onDelete(): void;
+}
 
+const Face = memo(function Face({
+  testID,
+  name,
+  macros,
+  remark,
+  kcal,
+  grams,
+  editor,
+  onOpen,
+  onEdit,
+  onDelete,
+}: FaceProps) {
+  const nameWidth = { flexBasis: NAME_WIDTH * useTextScale() };
+  const amount = grams ?? `${kcal} ккал`;
   return (
-    <SwipeToDelete onDelete={remove}>
+    <SwipeToDelete onDelete={onDelete}>
       <View
         testID={testID}
         className="flex-row flex-wrap items-center justify-end rounded-entry border border-hair bg-card py-1 pr-2"
       >
         <Tap
-          label={[name, macrosText([portion]), remark, `${kcal} ккал`].filter(Boolean).join(', ')}
+          label={[name, macros, remark, `${kcal} ккал`].filter(Boolean).join(', ')}
           accessibilityActions={DELETE_ACTION}
-          onAccessibilityAction={remove}
-          onPress={onOpen ? () => onOpen(portion) : edit}
+          onAccessibilityAction={onDelete}
+          onPress={onOpen ?? onEdit}
           className="shrink grow justify-center gap-0.5 py-0.5 pl-3 pr-1"
-          style={{ flexBasis: NAME_WIDTH * useTextScale() }}
+          style={nameWidth}
         >
           <Words kind="strong" numberOfLines={2}>
             {name}
           </Words>
-          <MacroLine portions={[portion]} />
+          <MacroLine text={macros} />
           {remark !== undefined && (
             <Words kind="tiny" tone="hint">
               {remark}
             </Words>
           )}
         </Tap>
-        {editing ? (
-          <InlineAmount
-            key={portion.id}
-            label={`${amountName}: ${name}`}
-            initial={weightUnknown ? (amountIn(portion, KCAL) ?? 0) : portion.grams}
-            rule={weightUnknown ? FIELDS.kcal : FIELDS.grams}
-            onSave={(typed) => onAmount(portion, typed)}
-            onClose={() => setEditedId(undefined)}
-          />
-        ) : (
+        {editor ?? (
           <View className="flex-row items-center">
             <Tap
-              label={`Изменить ${amountName.toLowerCase()}: ${name}, ${amount}`}
-              onPress={edit}
+              label={`Изменить ${grams ? 'вес' : 'калории'}: ${name}, ${amount}`}
+              onPress={onEdit}
               className="min-w-14 justify-center"
             >
               <Words kind="label" className="overflow-hidden rounded-field bg-field p-2 text-center">
                 {amount}
               </Words>
             </Tap>
-            {!weightUnknown && (
+            {grams !== undefined && (
               <Words aria-hidden kind="strong" className="min-w-16 pl-2 pr-1 text-right">
                 {kcal}
                 {KCAL_CAPTION}
               </Words>
             )}
-            {!onOpen && <IconButton icon="delete-outline" label={`Удалить: ${name}`} onPress={remove} />}
+            {!onOpen && <IconButton icon="delete-outline" label={`Удалить: ${name}`} onPress={onDelete} />}
           </View>
         )}
       </View>
     </SwipeToDelete>
   );
-}
+});
 
 /** An entry of a day, a plan or a meal: name, Б/Ж/У, an amount that edits in place, and calories. */
-export const PortionRow = memo(Row) as typeof Row;
+export function PortionRow<P extends Portion & { id: string }>({ portion, actions, testID, remark }: Props<P>) {
+  const [editedId, setEditedId] = useState<string>();
+  const { id, name, grams, weightUnknown } = portion;
+  const open = useStable(() => actions.onOpen?.(portion));
+  const edit = useStable(() => setEditedId(id));
+  const remove = useStable(() => actions.onDelete(portion));
+  const editor =
+    editedId !== id ? undefined : (
+      <InlineAmount
+        key={id}
+        label={`${weightUnknown ? 'Калории' : 'Вес'}: ${name}`}
+        initial={weightUnknown ? (amountIn(portion, KCAL) ?? 0) : grams}
+        rule={weightUnknown ? FIELDS.kcal : FIELDS.grams}
+        onSave={(typed) => actions.onAmount(portion, typed)}
+        onClose={() => setEditedId(undefined)}
+      />
+    );
+  return (
+    <Face
+      testID={testID}
+      name={name}
+      macros={macrosText([portion])}
+      remark={remark}
+      kcal={figureOf([portion], KCAL)}
+      grams={weightUnknown ? undefined : gramsText(grams)}
+      editor={editor}
+      onOpen={actions.onOpen && open}
+      onEdit={edit}
+      onDelete={remove}
+    />
+  );
+}
