@@ -14,11 +14,13 @@ module.exports = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: id,
+    buildNumber: '1',
     supportsTablet: true,
     infoPlist: { CFBundleDevelopmentRegion: 'ru', RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: id,
+    versionCode: 1,
     allowBackup: false,
     // The bottom sheet avoids the keyboard only in this mode.
     softwareKeyboardLayoutMode: 'pan',

@@ -92,6 +92,17 @@ test('an inline amount is saved when the field loses focus, and the day is copie
   expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining('Свёкла, 12,5 г — 5,3 ккал'));
 });
 
+test('a tap elsewhere acts on the amount that was just typed, though no blur has come yet', async () => {
+  await launchWithSample();
+  await menu('Продукты и блюда');
+  await tap(/^Гречка с курицей/);
+  await tap('Изменить вес: Гречка, 200 г');
+  fireEvent.changeText(byId('inline-amount'), '250');
+  await tap('Сохранить');
+  await tap(/^Гречка с курицей/);
+  expect(screen.getByLabelText('Изменить вес: Гречка, 250 г')).toBeOnTheScreen();
+});
+
 test('a failed write is rolled back with a toast', async () => {
   await launchWithSample();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));

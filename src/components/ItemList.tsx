@@ -1,5 +1,5 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from './Buttons';
 import { KCAL } from '../domain/measures';
@@ -57,20 +57,25 @@ const ItemRow = memo(function ItemRow({ item, per100, onPick, onPlus }: RowProps
 });
 
 interface Props extends Omit<RowProps, 'item'> {
-  items: readonly Item[];
+  /** Gives the list's first items, or all of them for `Infinity`. */
+  find(most: number): readonly Item[];
   /** The list returns to its top when this changes. */
   query: string;
   empty: ReactElement;
   footer?: ReactElement;
 }
 
-/** Foods and meals. Only the rows on screen exist, however long the base is. */
-export function ItemList({ items, query, empty, footer, ...row }: Props) {
+const LEAST_ROW_HEIGHT = 64;
+
+/** Foods and meals. Until it is scrolled it holds one screenful, so a keystroke costs the same in any base. */
+export function ItemList({ find, query, empty, footer, ...row }: Props) {
   const list = useRef<FlatList<Item>>(null);
-  const scrolled = useRef(false);
+  const screenful = Math.floor(useWindowDimensions().height / LEAST_ROW_HEIGHT);
+  const [scrolledAt, setScrolledAt] = useState<string>();
+  const items = find(scrolledAt === query ? Infinity : screenful);
   useEffect(() => {
-    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+    if (scrolledAt !== undefined && scrolledAt !== query) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, scrolledAt]);
   return (
     <View className="w-full max-w-reading flex-1 self-center">
       <FlatList
@@ -79,9 +84,9 @@ export function ItemList({ items, query, empty, footer, ...row }: Props) {
         // By position, so that a keystroke fills the same rows anew rather than building others.
         keyExtractor={(_, position) => String(position)}
         renderItem={({ item }) => <ItemRow item={item} {...row} />}
-        initialNumToRender={11}
-        windowSize={3}
-        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
+        initialNumToRender={screenful}
+        windowSize={7}
+        onScroll={({ nativeEvent }) => setScrolledAt(nativeEvent.contentOffset.y > 0 ? query : undefined)}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: useBottomRoom() }}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, type PressableProps } from 'react-native';
 
+import { saveOpenEdit } from './openEdit';
 import { useStable } from '../hooks/useStable';
 
 export interface TapProps extends Omit<PressableProps, 'onPress' | 'children' | 'aria-label'> {
@@ -28,9 +29,13 @@ const Target = memo(function Target({ label, keepsKeyboard, className = '', ...r
 
 /** Everything that can be tapped: labelled, at least 48 dp high, and dimmed while pressed. */
 export function Tap(props: TapProps) {
+  const act = useStable(() => props.onPress());
   const press = useStable(() => {
-    if (!props.keepsKeyboard) Keyboard.dismiss();
-    props.onPress();
+    if (props.keepsKeyboard) return act();
+    Keyboard.dismiss();
+    // The action waits until the screen has the saved amount.
+    if (saveOpenEdit()) setTimeout(act);
+    else act();
   });
   return <Target {...props} onPress={press} />;
 }

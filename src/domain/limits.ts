@@ -21,14 +21,17 @@ export const currentLimits = (tables: Pick<Diary, 'dayTypeLimits' | 'weekdayRule
   weekdayRules: [...tables.weekdayRules.values()],
 });
 
-/** The rows that had taken effect by a date, oldest first. The first limits also cover the days before them. */
-function rowsUpTo(history: Diary['limitHistory'], date: IsoDate): LimitHistoryRow[] {
+/** Whether a row had taken effect by a date. The first limits also cover the days before them. */
+function effectiveBy(history: Diary['limitHistory'], date: IsoDate) {
   const first = firstEffectiveDate(history);
-  return historyInOrder(history).filter((row) => row.effectiveFrom <= date || row.effectiveFrom === first);
+  return (row: LimitHistoryRow) => row.effectiveFrom <= date || row.effectiveFrom === first;
 }
 
+const latestFirst = cached((history: Diary['limitHistory']) => [...historyInOrder(history)].reverse());
+
 export function limitSetOn(tables: LimitTables, date: IsoDate, today: IsoDate): LimitSet {
-  return (date < today ? rowsUpTo(tables.limitHistory, date).pop() : undefined) ?? currentLimits(tables);
+  const { limitHistory } = tables;
+  return (date < today && latestFirst(limitHistory).find(effectiveBy(limitHistory, date))) || currentLimits(tables);
 }
 
 /** True until the day after the first save: only then does a save reach days already past. */
@@ -66,7 +69,7 @@ export function inForceSince(
   limit: AppliedLimit,
 ): IsoDate | undefined {
   let since: IsoDate | undefined;
-  for (const row of rowsUpTo(history, day.date).reverse()) {
+  for (const row of latestFirst(history).filter(effectiveBy(history, day.date))) {
     if (!sameData(resolveLimit(row, day.weekday, day.dayType, measureId), limit)) break;
     since = row.effectiveFrom;
   }

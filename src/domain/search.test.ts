@@ -30,6 +30,10 @@ test('recent items rank first, then name starts, then word starts, then the rest
   const desk = deskOf(['Барбарис', 'Бурый рис', 'Ирис', 'Рис', 'Рисовая каша', 'Хлеб']);
   desk.log('Ирис', 10);
   assert.deepEqual(found(desk, 'рис'), ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис', 'Барбарис']);
+  assert.deepEqual(
+    search(allItems(desk.diary), recentOf(desk), 'рис', 4).map((item) => item.key),
+    ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис'].map((id) => `food:${id}`),
+  );
   assert.deepEqual(found(desk, '').slice(0, 2), ['Ирис', 'Барбарис']);
 });
 

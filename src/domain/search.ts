@@ -93,21 +93,26 @@ export function matching(items: readonly Item[], query: string): readonly Item[]
   return words.reduce((left, word) => left.filter(({ folded }) => folded.includes(word)), items);
 }
 
-/** Recent items first, then names that start with the query, then word starts, then the rest. */
-export function search(items: readonly Item[], recent: readonly Item[], query: string): Item[] {
+/** The first `most` matches: recent items, then names that start with the query, then word starts, then the rest. */
+export function search(items: readonly Item[], recent: readonly Item[], query: string, most = Infinity): Item[] {
   const phrase = foldName(query);
   const words = phrase.split(' ');
   const listed = new Set(recent.map(({ key }) => key));
-  const starts: Item[] = [];
-  const wordStarts: Item[] = [];
-  const rest: Item[] = [];
-  for (const found of matching(items, query)) {
-    if (listed.has(found.key)) continue;
-    if (found.folded.startsWith(phrase)) starts.push(found);
-    else if (words.every((word) => startsWord(found.folded, word))) wordStarts.push(found);
-    else rest.push(found);
+  const found = matching(recent, query).slice(0, most);
+  const ranks = [
+    (name: string) => name.startsWith(phrase),
+    (name: string) => words.every((word) => startsWord(name, word)),
+    (name: string) => words.every((word) => name.includes(word)),
+  ];
+  for (const fits of ranks) {
+    for (const candidate of items) {
+      if (found.length >= most) return found;
+      if (!fits(candidate.folded) || listed.has(candidate.key)) continue;
+      listed.add(candidate.key);
+      found.push(candidate);
+    }
   }
-  return matching(recent, query).concat(starts, wordStarts, rest);
+  return found;
 }
 
 /** Whether another food, or another meal, already has this name. */

@@ -1,10 +1,12 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import type { FieldRule } from '../../domain/forms/fields';
 import { toFieldText } from '../../domain/numbers';
+import { useStable } from '../../hooks/useStable';
 import { useHeldToday } from '../../hooks/useToday';
 import { Input } from '../Input';
+import { holdOpenEdit } from '../openEdit';
 import { Problem } from '../Surfaces';
 
 interface Props {
@@ -23,20 +25,26 @@ export function InlineAmount({ label, initial, rule, onSave, onClose }: Props) {
   const saving = useRef(false);
   useHeldToday();
 
-  async function finish() {
-    if (saving.current) return;
-    const checked = rule(text);
-    setError(checked.error);
-    if (checked.error !== undefined) return;
+  const finish = useStable(() => {
+    if (saving.current) return false;
+    const { value, error: problem } = rule(text);
+    setError(problem);
+    if (value === undefined) return false;
     saving.current = true;
-    if (checked.value === initial || (await onSave(checked.value))) onClose();
-    else saving.current = false;
-  }
-  const onLeaving = useEffectEvent(() => {
-    void finish();
-    onClose();
+    void Promise.resolve(value === initial || onSave(value)).then((saved) =>
+      saved ? onClose() : (saving.current = false),
+    );
+    return true;
   });
-  useEffect(() => () => onLeaving(), []);
+  const close = useStable(onClose);
+  useEffect(() => holdOpenEdit(finish), [finish]);
+  useEffect(
+    () => () => {
+      finish();
+      close();
+    },
+    [close, finish],
+  );
 
   return (
     <>

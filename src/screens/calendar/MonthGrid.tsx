@@ -2,10 +2,11 @@ import { View } from 'react-native';
 
 import { Tap } from '../../components/Tap';
 import { Words } from '../../components/Words';
-import { cellName, monthGrid, monthOf, weekdayShortName } from '../../domain/dates';
+import { cellName, monthGrid, weekdayShortName } from '../../domain/dates';
 import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/records';
-import { dayReport, markOf, type DayMark } from '../../domain/report';
+import { markOf, type DayMark } from '../../domain/report';
 import { useDiary } from '../../hooks/useDiary';
+import { useDayReport } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useToday';
 
 const MARK_NAMES = { red: 'лимиты нарушены', green: 'лимиты соблюдены' };
@@ -21,7 +22,7 @@ interface CellProps {
 
 function Cell({ date, onOpen }: CellProps) {
   const today = useToday();
-  const mark = useDiary((diary) => (diary.entries.has(date) ? markOf(dayReport(diary, date, today)) : undefined));
+  const mark = markOf(useDayReport(date));
   return (
     <Tap
       testID={`calendar-${date}`}
@@ -38,7 +39,8 @@ function Cell({ date, onOpen }: CellProps) {
 }
 
 export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProps, 'onOpen'>) {
-  const logged = useDiary((diary) => [...diary.entries.keys()].some((date) => monthOf(date) === month));
+  const grid = monthGrid(month);
+  const logged = useDiary((diary) => grid.flat().some((date) => date !== null && diary.entries.has(date)));
   return (
     <>
       <View aria-hidden className="flex-row py-2">
@@ -48,7 +50,7 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
           </Words>
         ))}
       </View>
-      {monthGrid(month).map((week, row) => (
+      {grid.map((week, row) => (
         <View key={row} className="flex-row">
           {week.map((date, column) =>
             date ? <Cell key={column} date={date} onOpen={onOpen} /> : <View key={column} className="flex-1" />,

@@ -3,20 +3,25 @@ import { useState } from 'react';
 import type { Backup } from '../../domain/backup/read';
 import { messageOf } from '../../domain/refusal';
 import type { useProgress } from '../../hooks/useProgress';
+import { useStack } from '../../navigation/routes';
 import { session } from '../../state/app';
 import type { Outcome } from '../../state/commandQueue';
 import { pickBackup } from '../../state/fileActions';
+import { announceOutcome } from '../../state/perform';
 import { hideNotice } from '../../state/toasts';
 import { importBackup, revertImport, type ImportMode } from '../../state/transfer';
 
 /** The steps of an import: pick, preview, apply, and undo. */
 export function useImport(track: ReturnType<typeof useProgress>['track']) {
+  const stack = useStack();
   const [backup, setBackup] = useState<Backup>();
   const [outcome, setOutcome] = useState<Outcome>();
 
+  /** Someone who left the screen meanwhile hears the result from a toast. */
   function finish(result: Outcome | undefined) {
     if (!result) return;
-    hideNotice();
+    if (stack.isFocused()) hideNotice();
+    else announceOutcome(result.ok ? { ...result, undo: undefined } : result);
     setOutcome(result);
     setBackup(undefined);
   }

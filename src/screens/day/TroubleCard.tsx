@@ -39,7 +39,7 @@ export function TroubleCard() {
   const lines = [...new Set(troubles.map(troubleText))];
   const pages = troubles.filter(({ shelf }) => shelf);
   return (
-    <Card testID="trouble" role="alert" className="gap-2 border-caution p-4">
+    <Card testID="trouble" role="alert" className="gap-2 p-4">
       <Words kind="title">Часть данных не прочитана</Words>
       {lines.slice(0, LISTED).map((line) => (
         <Note key={line} icon="error-outline" tone="caution">

@@ -49,7 +49,7 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
       {loaded ? (
         <ItemList
           per100
-          items={items}
+          find={(most) => items.slice(0, most)}
           query={`${order} ${query}`}
           onPick={edit}
           empty={

@@ -31,7 +31,7 @@ export function Outlook({ report, portion, nothingFits }: Props) {
           {`Будет превышено. ${standingText(reading)}`}
         </Note>
       ))}
-      {nothingFits && <Note>Запаса по лимитам на это уже нет</Note>}
+      {nothingFits && <Note>В лимиты не уложится даже самая маленькая порция</Note>}
       {unknown.length > 0 && (
         <Note icon="help-outline" tone="caution">
           {`Нет полных данных: ${unknown.map(({ measure }) => measure.name.toLowerCase()).join(', ')}`}

@@ -26,29 +26,29 @@ interface ResultsProps {
 
 function Results({ target, query, add, onCreate }: ResultsProps) {
   const stack = useStack();
-  const items = usePickerItems(target, query);
+  const find = usePickerItems(target, query);
   const pick = useCallback(
     (item: Item) => openSheet(<AmountSheet stack={stack} target={target} item={item} />),
     [stack, target],
   );
   const plus = ({ source, snapshot, grams }: Item) => add({ ...snapshot, ...source, grams }, sectionOf(target));
-  const create = (
-    <Button main={items.length === 0} icon="add" label="Создать продукт" onPress={onCreate} className="mt-3" />
+  const create = (main: boolean) => (
+    <Button main={main} icon="add" label="Создать продукт" onPress={onCreate} className="mt-3" />
   );
   return (
     <ItemList
-      items={items}
+      find={find}
       query={query}
       onPick={pick}
       onPlus={target.kind === 'meal' ? undefined : plus}
-      footer={create}
+      footer={create(false)}
       empty={
         <EmptyState
           icon={query ? 'search-off' : 'restaurant'}
           title={query ? 'Ничего не найдено' : 'В базе пока нет продуктов'}
           text="Создайте продукт один раз, и он всегда будет под рукой."
         >
-          {create}
+          {create(true)}
         </EmptyState>
       }
     />

@@ -6,7 +6,7 @@ import { useBase } from '../../hooks/useDiary';
 import type { Target } from '../../navigation/routes';
 import { session } from '../../state/app';
 
-/** The rows for a query. Recents are taken once, so that rows keep their places while the plus is tapped. */
+/** Finds the rows for a query. Recents are taken once, so that rows keep their places while the plus is tapped. */
 export function usePickerItems(target: Target, query: string) {
   const base = useBase();
   const [eaten] = useState(() => {
@@ -19,8 +19,5 @@ export function usePickerItems(target: Target, query: string) {
     const items = recentItems(base, eaten, { keepGone: kind === 'diary' });
     return kind === 'meal' ? items.filter(({ source }) => source.foodId !== undefined) : items;
   }, [base, eaten, kind]);
-  return useMemo(
-    () => search(kind === 'meal' ? foodItems(base.foods) : allItems(base), recent, query),
-    [base, kind, recent, query],
-  );
+  return (most: number) => search(kind === 'meal' ? foodItems(base.foods) : allItems(base), recent, query, most);
 }
