@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { contentsIn, fileOf, fixture, sorted } from '../../testing/diaries';
 import { MemoryStore } from '../../testing/memoryStore';
-import { diaryOf, launched, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
+import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
 import { saveFood } from '../domain/commands/base';
 import { setDayType } from '../domain/commands/days';
 import { logPortions } from '../domain/commands/entries';
@@ -103,6 +103,22 @@ test('a damaged month leaves other months writable, and a retry can end the trou
   main.unreadable.clear();
   await session.reopen();
   assert.deepEqual([stateOf(session).troubles, shown(session).entries.length], [[], 7]);
+});
+
+test('damage that the user has not seen yet is not given up with the rest', async () => {
+  const { main, copy } = (await settled()).stores;
+  main.values.delete('catalog');
+  main.values.set('entries/2025-05', 'x');
+  const session = await opened(main, copy);
+  assert.match((await session.mend(false)).problem, /другие повреждения/);
+  assert.deepEqual([stateOf(session).troubles.length, main.values.get('entries/2025-05')], [2, 'x']);
+});
+
+test('a restore says so when the copy lacks a page', async () => {
+  const { main, copy } = (await settled()).stores;
+  for (const key of ['foods', 'templates']) main.values.delete(key);
+  copy.values.delete('foods');
+  assert.match((await (await launched(main, copy)).mend(true)).notice, /Восстановлено не всё/);
 });
 
 test('storage that wiped itself is not taken for a fresh install: the copy is offered first', async () => {

@@ -110,7 +110,12 @@ export class Session {
 
   /** Ends the troubles with storage, from the second copy or without it, and reads the diary anew. */
   async mend(fromCopy: boolean): Promise<Outcome> {
+    const seen = this.state.getState().troubles;
     await this.load('everything');
+    const lost = this.state.getState().troubles.filter(({ shelf, inCopy }) => shelf && !(fromCopy && inCopy));
+    if (lost.some((trouble) => !seen.includes(trouble))) {
+      return { ok: false, problem: 'Нашлись и другие повреждения. Посмотрите список и выберите снова' };
+    }
     const { connection } = this;
     try {
       await connection?.queue.inTurn(async () => {
@@ -122,7 +127,11 @@ export class Session {
     }
     await connection?.storage.close();
     await this.reopen();
-    return { ok: true, changed: true, notice: fromCopy ? 'Данные восстановлены из запасной копии' : undefined };
+    const notice =
+      lost.length > 0
+        ? 'Восстановлено не всё: части данных в запасной копии нет'
+        : 'Данные восстановлены из запасной копии';
+    return { ok: true, changed: true, notice: fromCopy ? notice : undefined };
   }
 
   async reopen(): Promise<void> {
