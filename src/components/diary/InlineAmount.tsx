@@ -58,7 +58,8 @@ export function InlineAmount({ label, initial, rule, onSave, onClose }: Props) {
         returnKeyType="done"
         onSubmitEditing={finish}
         onBlur={finish}
-        className="min-h-12 w-24 rounded-field border border-line bg-field px-2 text-center font-strong text-16"
+        aria-invalid={!!error}
+        className={`min-h-12 w-24 rounded-field border bg-field px-2 text-center font-strong text-16 ${error ? 'border-caution web:outline-caution' : 'border-line'}`}
       />
       {error && (
         <View className="w-full py-2 pl-3">
