@@ -44,31 +44,20 @@ export function IconButton({ icon, disc, ...rest }: Plain & { icon: IconName; di
 
 interface ChipProps extends Omit<Plain, 'label'> {
   text: string;
-  /** A quieter ending that is never cut short, such as an amount. */
-  detail?: string;
   label?: string;
   icon?: IconName;
   lines?: number;
 }
 
 /** A small pill inside a full-size target. */
-export function Chip({ text, detail, label, icon, lines, className = '', ...rest }: ChipProps) {
+export function Chip({ text, label, icon, lines, className = '', ...rest }: ChipProps) {
   return (
-    <Tap
-      label={label ?? [text, detail].filter(Boolean).join(', ')}
-      className={`min-w-12 max-w-full shrink justify-center py-1 ${className}`}
-      {...rest}
-    >
+    <Tap label={label ?? text} className={`min-w-12 max-w-full shrink justify-center py-1 ${className}`} {...rest}>
       <View className="flex-row items-center gap-1.5 rounded-card border border-line px-3 py-2">
         {icon && <Icon name={icon} size={16} />}
         <Words kind="label" numberOfLines={lines} className="shrink">
           {text}
         </Words>
-        {detail !== undefined && (
-          <Words kind="note" tone="soft">
-            {detail}
-          </Words>
-        )}
       </View>
     </Tap>
   );

@@ -5,7 +5,9 @@ import { cached, compareText, own } from './objects';
 import type { Food, MealTemplate, Portion, Snapshot, Source } from './records';
 import {
   clampGrams,
+  foodOf,
   foodSnapshot,
+  mealOf,
   mealSnapshot,
   portionAgain,
   servingGrams,
@@ -53,9 +55,9 @@ const itemsOf = cached((foods: Diary['foods']) =>
 /** Foods and meals by name. Built once for each version of the base. */
 export const allItems = (base: Base): readonly Item[] => itemsOf(base.foods)(base.templates);
 
-export function itemOf(base: Base, { foodId, templateId }: Source): Item | undefined {
-  const food = foodId === undefined ? undefined : base.foods.get(foodId);
-  const meal = templateId === undefined ? undefined : base.templates.get(templateId);
+export function itemOf(base: Base, source: Source): Item | undefined {
+  const food = foodOf(base, source);
+  const meal = mealOf(base, source);
   return food ? foodItem(food) : meal && mealItem(meal, base.foods);
 }
 

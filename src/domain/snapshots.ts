@@ -49,12 +49,15 @@ export function mealSnapshot(meal: Recipe, foods: Diary['foods']): Snapshot {
   };
 }
 
+export const foodOf = (base: Base, { foodId }: Source): Food | undefined =>
+  foodId === undefined ? undefined : base.foods.get(foodId);
+
 export const mealOf = (base: Base, { templateId }: Source): MealTemplate | undefined =>
   templateId === undefined ? undefined : base.templates.get(templateId);
 
 /** A portion made from the base as it is now, or `undefined` if its food or meal is gone. */
 export function freshPortion(base: Base, source: Source, grams: number): Portion | undefined {
-  const food = source.foodId === undefined ? undefined : base.foods.get(source.foodId);
+  const food = foodOf(base, source);
   const meal = mealOf(base, source);
   const snapshot = food ? foodSnapshot(food) : meal && mealSnapshot(meal, base.foods);
   return snapshot && { ...sourceOf(source), ...snapshot, grams };

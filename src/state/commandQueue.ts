@@ -3,6 +3,7 @@ import { Edit, type Command, type Moment } from '../domain/commands/command';
 import { applyPatch, type Diary, type Patch } from '../domain/diary';
 import { messageOf } from '../domain/refusal';
 import type { OnProgress } from '../domain/slices';
+import { Turns } from '../storage/turns';
 
 export type Outcome =
   { ok: true; changed: boolean; notice?: string; undo?: () => Promise<Outcome> } | { ok: false; problem: string };
@@ -29,7 +30,7 @@ export class CommandQueue {
   private queue: Prepared[] = [];
   private shown: Diary;
   private latest?: Edit;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
 
   constructor(
     private stored: Diary,
@@ -61,9 +62,7 @@ export class CommandQueue {
 
   /** Runs storage work between commits. */
   inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(task);
-    this.turn = result.catch(() => undefined);
-    return result;
+    return this.turns.take(task);
   }
 
   private prepare(job: Job): void {

@@ -1,5 +1,6 @@
 import { Journal, JOURNAL_KEY, type Write } from './journal';
 import type { Store } from './store';
+import { Turns } from './turns';
 import { createPacer } from '../domain/slices';
 
 export type CopyUpdate = readonly (readonly [key: string, text: () => string])[];
@@ -12,7 +13,7 @@ export class SecondCopy {
   private readonly journal: Journal;
   private due = new Map<string, () => string>();
   private recovered = false;
-  private busy: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
 
   constructor(
     private readonly store: Store,
@@ -35,13 +36,11 @@ export class SecondCopy {
   }
 
   idle(): Promise<unknown> {
-    return this.busy;
+    return this.turns.idle();
   }
 
   private inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = this.busy.then(() => this.recover()).then(task);
-    this.busy = result.catch(() => undefined);
-    return result;
+    return this.turns.take(() => this.recover().then(task));
   }
 
   private async recover(): Promise<void> {
