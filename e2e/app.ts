@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 import { seededBackup } from '../testing/seededDiary';
 

@@ -1,5 +1,5 @@
-import { fixture } from '../testing/diaries';
 import { expect, test } from './app';
+import { fixture } from '../testing/diaries';
 
 test.beforeEach(({ app }) => app.startWith(JSON.parse(fixture('sample-backup.json'))));
 

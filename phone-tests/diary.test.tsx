@@ -5,10 +5,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
 
-import { colors } from '../src/theme';
-import { fixture } from '../testing/diaries';
 import { byId, fill, importBackup, launch, menu, pass, quit, shows, tap } from './phone';
 import { compiled } from './styles';
+import { colors } from '../src/theme';
+import { fixture } from '../testing/diaries';
 
 async function launchWithSample() {
   await launch();

@@ -6,9 +6,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { byId, importBackup, launch, menu, quit, shows, tap, willPick } from './phone';
 import { fileStore } from '../src/services/fileStore';
 import { fixture } from '../testing/diaries';
-import { byId, importBackup, launch, menu, quit, shows, tap, willPick } from './phone';
 
 const SAMPLE = fixture('sample-backup.json');
 const namesIn = (directory) => directory.list().map(({ name }) => name);

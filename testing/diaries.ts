@@ -4,14 +4,14 @@ import { join } from 'node:path';
 import { readBackup } from '../src/domain/backup/read';
 import { replacePatch } from '../src/domain/backup/replace';
 import { writeBackup } from '../src/domain/backup/write';
-import { saveFood } from '../src/domain/commands/base';
 import { Edit } from '../src/domain/commands/command';
 import { logPortions } from '../src/domain/commands/entries';
+import { saveFood } from '../src/domain/commands/foods';
 import { saveLimits } from '../src/domain/commands/limits';
-import { applyPatch, contentsOf, FRESH_DIARY, keyOf } from '../src/domain/diary';
-import { DAY_TYPES, WEEKDAYS } from '../src/domain/records';
-import { dayReport, readingOf } from '../src/domain/report';
-import { freshPortion } from '../src/domain/snapshots';
+import { applyPatch, contentsOf, FRESH_DIARY, keyOf } from '../src/domain/model/diary';
+import { DAY_TYPES, WEEKDAYS } from '../src/domain/model/records';
+import { dayReport, readingOf } from '../src/domain/nutrition/report';
+import { freshPortion } from '../src/domain/nutrition/snapshots';
 
 /** A Wednesday. */
 export const TODAY = '2027-01-06';

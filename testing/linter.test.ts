@@ -8,14 +8,18 @@ const eslint = new ESLint();
 // The file that the code pretends to be, the code, and the rule that must stop it.
 const FORBIDDEN = [
   ['src/state/app.ts', "void fetch('/');", 'no-restricted-globals'],
-  ['src/domain/plan.ts', "new WebSocket('/');", 'no-restricted-globals'],
+  ['src/domain/nutrition/plan.ts', "new WebSocket('/');", 'no-restricted-globals'],
   ['src/services/files.web.ts', "navigator.sendBeacon('/');", 'no-restricted-properties'],
   ['src/services/files.ts', "void globalThis.fetch('/');", 'no-restricted-properties'],
   ['src/services/files.ts', "export { Linking } from 'react-native';", 'no-restricted-imports'],
-  ['src/domain/plan.ts', "export { useState } from 'react';", 'no-restricted-imports'],
-  ['src/domain/plan.ts', "export { put } from '../storage/store';", 'import/no-restricted-paths'],
+  ['src/domain/nutrition/plan.ts', "export { useState } from 'react';", 'no-restricted-imports'],
+  ['src/domain/nutrition/plan.ts', "export { put } from '../../storage/store';", 'import/no-restricted-paths'],
   ['src/state/app.ts', "export { useToday } from '../hooks/useToday';", 'import/no-restricted-paths'],
-  ['src/domain/numbers.ts', "import { NOUNS } from './words';\nexport const all = NOUNS;", 'import/no-cycle'],
+  [
+    'src/domain/lib/numbers.ts',
+    "import { NOUNS } from '../text/labels';\nexport const all = NOUNS;",
+    'import/no-cycle',
+  ],
 ];
 
 for (const [filePath, code, rule] of FORBIDDEN) {

@@ -1,21 +1,21 @@
 import fc from 'fast-check';
 
+import { Desk, limitSet, sampleDiary, TODAY } from './diaries';
+import { seededRandom } from './seededDiary';
 import { noteExport } from '../src/domain/commands/backups';
-import { deleteFood, deleteMeal, saveFood, saveMeal } from '../src/domain/commands/base';
 import { setDayType } from '../src/domain/commands/days';
 import { deleteEntry, logPortions, moveEntry, setEntryAmount, updateFromBase } from '../src/domain/commands/entries';
+import { deleteFood, deleteMeal, saveFood, saveMeal } from '../src/domain/commands/foods';
 import { saveLimits } from '../src/domain/commands/limits';
 import { addNutrient, deleteNutrient, showNutrient } from '../src/domain/commands/nutrients';
 import * as plan from '../src/domain/commands/plan';
 import { deleteSection, saveSection, shiftSection } from '../src/domain/commands/sections';
-import { addDays } from '../src/domain/dates';
-import { recordsOf } from '../src/domain/diary';
-import { cleanName } from '../src/domain/names';
-import { DAY_TYPES, UNITS, WEEKDAYS } from '../src/domain/records';
-import { Refusal } from '../src/domain/refusal';
-import { freshPortion } from '../src/domain/snapshots';
-import { Desk, limitSet, sampleDiary, TODAY } from './diaries';
-import { seededRandom } from './seededDiary';
+import { addDays } from '../src/domain/lib/dates';
+import { Refusal } from '../src/domain/lib/refusal';
+import { recordsOf } from '../src/domain/model/diary';
+import { DAY_TYPES, UNITS, WEEKDAYS } from '../src/domain/model/records';
+import { freshPortion } from '../src/domain/nutrition/snapshots';
+import { cleanName } from '../src/domain/search/names';
 
 const NAMES = [
   'Гречка',

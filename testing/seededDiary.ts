@@ -1,5 +1,5 @@
-import { addDays, datesFrom } from '../src/domain/dates';
-import { DEFAULTS } from '../src/domain/defaults';
+import { addDays, datesFrom } from '../src/domain/lib/dates';
+import { DEFAULTS } from '../src/domain/model/defaults';
 
 export function seededRandom(seed) {
   let state = seed;

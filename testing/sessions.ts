@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 
-import { Session } from '../src/state/session';
-import { importBackup } from '../src/state/transfer';
 import { contentsIn, fixture, momentOn, plain } from './diaries';
 import { MemoryStore } from './memoryStore';
+import { Session } from '../src/state/session';
+import { importBackup } from '../src/state/transfer';
 
 /** Opens a diary as far as today's screen. */
 export async function opened(main = new MemoryStore(), copy = new MemoryStore(), moment = momentOn) {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Row } from './Rows';
-import { formatDate, localDateOf, localNoonOf } from '../domain/dates';
-import type { IsoDate } from '../domain/records';
+import { formatDate, localDateOf, localNoonOf } from '../domain/lib/dates';
+import type { IsoDate } from '../domain/model/records';
 
 export interface DateFieldProps {
   label: string;

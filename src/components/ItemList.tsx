@@ -2,13 +2,13 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from './Buttons';
-import { KCAL } from '../domain/measures';
-import type { Item } from '../domain/search';
-import { figureOf, gramsText, macrosText } from '../domain/totals';
 import { MacroLine } from './diary/Macros';
 import { useBottomRoom } from './Screen';
 import { Tap } from './Tap';
 import { Words } from './Words';
+import { KCAL } from '../domain/nutrition/measures';
+import { figureOf, gramsText, macrosText } from '../domain/nutrition/totals';
+import type { Item } from '../domain/search/search';
 
 interface RowProps {
   item: Item;

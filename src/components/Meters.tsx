@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Words } from './Words';
 import type { Progress } from '../hooks/useProgress';
 import { colors, type Color } from '../theme';
-import { Words } from './Words';
 
 interface MeterProps {
   /** From 0 to 1. */

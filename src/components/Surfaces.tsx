@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View, type ViewProps } from 'react-native';
 
-import { colors, type Color } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
+import { colors, type Color } from '../theme';
 
 export function Card({ className = '', ...rest }: ViewProps) {
   return <View className={`overflow-hidden rounded-card border border-hair bg-card ${className}`} {...rest} />;

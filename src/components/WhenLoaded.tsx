@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Header, Screen } from './Screen';
 import { Loading } from './Surfaces';
-import type { Needs } from '../domain/parts';
+import type { Needs } from '../domain/model/partitions';
 import { useLoaded } from '../hooks/useDiary';
 
 /** Holds a screen back until the parts that it reads are in memory. */

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { orderedSections, type Diary } from '../domain/diary';
-import { measuresOf } from '../domain/measures';
-import type { Needs } from '../domain/parts';
-import type { Base } from '../domain/snapshots';
+import { orderedSections, type Diary } from '../domain/model/diary';
+import type { Needs } from '../domain/model/partitions';
+import { measuresOf } from '../domain/nutrition/measures';
+import type { Base } from '../domain/nutrition/snapshots';
 import { session } from '../state/app';
 import { isLoaded, type DiaryState } from '../state/status';
 

@@ -2,13 +2,13 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
-import { allItems } from '../domain/search';
+import { useSession } from './useDiary';
+import { allItems } from '../domain/search/search';
 import { clearFileCache } from '../services/files';
 import { launch, session } from '../state/app';
 import type { Phase } from '../state/status';
 import { followClock } from '../state/today';
 import { FONTS } from '../theme';
-import { useSession } from './useDiary';
 
 void preventAutoHideAsync();
 

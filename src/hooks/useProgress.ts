@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { OnProgress } from '../domain/slices';
+import type { OnProgress } from '../domain/lib/scheduler';
 
 export interface Progress {
   title: string;

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { useDiarySlices } from './useDiary';
 import { useToday } from './useToday';
-import { plannedPortions } from '../domain/plan';
-import type { IsoDate, Weekday } from '../domain/records';
-import { dayReport, weekdayReport } from '../domain/report';
+import type { IsoDate, Weekday } from '../domain/model/records';
+import { plannedPortions } from '../domain/nutrition/plan';
+import { dayReport, weekdayReport } from '../domain/nutrition/report';
 
 const only = <T>(date: IsoDate, value: T | undefined) => new Map(value === undefined ? [] : [[date, value]]);
 

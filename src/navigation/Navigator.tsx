@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
+import { addresses } from './addresses';
+import type { Routes } from './routes';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { DataScreen } from '../screens/data/DataScreen';
 import { DayScreen } from '../screens/day/DayScreen';
@@ -13,8 +15,6 @@ import { NutrientsScreen } from '../screens/nutrients/NutrientsScreen';
 import { PickerScreen } from '../screens/picker/PickerScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { colors, MOTION_MS } from '../theme';
-import { addresses } from './addresses';
-import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 

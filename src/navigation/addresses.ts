@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
 import type { Routes } from './routes';
-import { isDate } from '../domain/dates';
+import { isDate } from '../domain/lib/dates';
 
 const PATHS: Partial<Record<keyof Routes, string>> = {
   Foods: '/foods',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MealDraft } from '../domain/forms/mealForm';
-import type { Ingredient, IsoDate, IsoMonth, Weekday } from '../domain/records';
+import type { Ingredient, IsoDate, IsoMonth, Weekday } from '../domain/model/records';
 
 /** Where a picked food goes. A diary target with no date follows today. */
 export type Target =

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { msUntilMidnight } from '../domain/dates';
+import { msUntilMidnight } from '../domain/lib/dates';
 
 // The phone's clock or time zone can be changed at any moment, so midnight alone is not enough.
 const LONGEST_WAIT_MS = 60_000;

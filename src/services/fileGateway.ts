@@ -1,6 +1,6 @@
 import { checkFileSize } from '../domain/backup/envelope';
-import { refuse } from '../domain/refusal';
-import { inSlices, type Work } from '../domain/slices';
+import { refuse } from '../domain/lib/refusal';
+import { inSlices, type Work } from '../domain/lib/scheduler';
 
 export interface FileGateway {
   /** Resolves alike whether the user shares the file or cancels. Rejects if sharing is refused. */

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
-import { inSlices } from '../domain/slices';
+import { inSlices } from '../domain/lib/scheduler';
 
 const outgoing = () => new Directory(Paths.cache, 'exports');
 /** Where expo-document-picker puts its copy of a picked file. */

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
-import { inSlices } from '../domain/slices';
+import { inSlices } from '../domain/lib/scheduler';
 
 let download: string | undefined;
 

@@ -1,5 +1,5 @@
 import { Session } from './session';
-import { localDateOf } from '../domain/dates';
+import { localDateOf } from '../domain/lib/dates';
 import { newId } from '../services/ids';
 import { claimStores, stores } from '../services/stores';
 

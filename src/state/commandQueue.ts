@@ -1,8 +1,8 @@
 import { closeImportUndo, replay } from '../domain/commands/backups';
 import { Edit, type Command, type Moment } from '../domain/commands/command';
-import { applyPatch, type Diary, type Patch } from '../domain/diary';
-import { messageOf } from '../domain/refusal';
-import type { OnProgress } from '../domain/slices';
+import { messageOf } from '../domain/lib/refusal';
+import type { OnProgress } from '../domain/lib/scheduler';
+import { applyPatch, type Diary, type Patch } from '../domain/model/diary';
 import { Turns } from '../storage/turns';
 
 export type Outcome =

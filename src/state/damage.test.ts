@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { revertImport } from './transfer';
 import { contentsIn, fileOf, fixture, sorted } from '../../testing/diaries';
 import { MemoryStore } from '../../testing/memoryStore';
 import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
-import { saveFood } from '../domain/commands/base';
 import { setDayType } from '../domain/commands/days';
 import { logPortions } from '../domain/commands/entries';
+import { saveFood } from '../domain/commands/foods';
 import { troubleText } from '../storage/troubles';
-import { revertImport } from './transfer';
 
 const RICE = saveFood({ id: 'rice', name: 'Рис', per100: { kcal: 344 }, defaultGrams: 60 });
 const logOn = (date) =>

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { importBackup, revertImport } from './transfer';
 import { contentsIn, Desk, fileOf, momentOn, plain } from '../../testing/diaries';
 import { MemoryStore } from '../../testing/memoryStore';
 import { COMMAND_NAMES, deskAfter, makeCommand, play } from '../../testing/randomCommands';
 import { seededRandom } from '../../testing/seededDiary';
 import { diaryOf, launched, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
-import { saveFood } from '../domain/commands/base';
-import { importBackup, revertImport } from './transfer';
+import { saveFood } from '../domain/commands/foods';
 
 const FAULTS = ['reject', 'land-then-reject', 'land-then-die'];
 const DIED = Symbol('died');

@@ -3,8 +3,8 @@ import { showError, showToast } from './toasts';
 import { backupFile, damagedDataFile, limitHistoryFile, type OutgoingFile } from './transfer';
 import { readBackup, type Backup } from '../domain/backup/read';
 import { noteExport } from '../domain/commands/backups';
-import { messageOf } from '../domain/refusal';
-import { inSlices, type OnProgress } from '../domain/slices';
+import { messageOf } from '../domain/lib/refusal';
+import { inSlices, type OnProgress } from '../domain/lib/scheduler';
 import { files } from '../services/files';
 
 /** The share sheet does not say whether the user went through with it, so the toast is true either way. */

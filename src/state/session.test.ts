@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { isLoaded } from './status';
+import { backupFile, importBackup, revertImport } from './transfer';
 import { contentsIn, fixture, plain, sorted, TODAY } from '../../testing/diaries';
 import { MemoryStore } from '../../testing/memoryStore';
 import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
-import { saveFood } from '../domain/commands/base';
 import { logPortions, setEntryAmount } from '../domain/commands/entries';
+import { saveFood } from '../domain/commands/foods';
 import { autoFill } from '../domain/commands/plan';
-import { entriesOn, FRESH_DIARY } from '../domain/diary';
-import { isLoaded } from './status';
-import { backupFile, importBackup, revertImport } from './transfer';
+import { entriesOn, FRESH_DIARY } from '../domain/model/diary';
 
 const food = (name) => saveFood({ id: name, name, per100: {}, defaultGrams: 100 });
 const log = (name, date = TODAY) => logPortions({ date, sectionId: 'lunch' }, [{ name, grams: 100, nutrients: {} }]);

@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { CommandQueue, NOT_SAVED, type Outcome } from './commandQueue';
 import { INITIAL_STATE, isLoaded, isWritable, type DiaryState } from './status';
 import type { Command, Moment } from '../domain/commands/command';
-import { applyPatch, BLANK_DIARY, deviceOf } from '../domain/diary';
-import { CORE, monthsAround, type Needs, type Part } from '../domain/parts';
-import { createPacer, type OnProgress } from '../domain/slices';
+import { createPacer, type OnProgress } from '../domain/lib/scheduler';
+import { applyPatch, BLANK_DIARY, deviceOf } from '../domain/model/diary';
+import { CORE, monthsAround, type Needs, type Part } from '../domain/model/partitions';
 import { DiaryStorage, type Stores } from '../storage/diaryStorage';
 import { sweepRestorePoints } from '../storage/restorePoint';
 

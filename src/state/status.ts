@@ -1,5 +1,5 @@
-import { FRESH_DIARY, type Diary } from '../domain/diary';
-import { CORE, type Needs, type Part } from '../domain/parts';
+import { FRESH_DIARY, type Diary } from '../domain/model/diary';
+import { CORE, type Needs, type Part } from '../domain/model/partitions';
 import { partOfTrouble, type Trouble } from '../storage/troubles';
 
 export type Phase = 'opening' | 'ready' | 'newer' | 'unreadable' | 'elsewhere';

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { importBackup } from './transfer';
 import { contentsIn, sorted, TODAY } from '../../testing/diaries';
 import { AndroidStore } from '../../testing/memoryStore';
 import { seededBackup } from '../../testing/seededDiary';
 import { diaryOf, launched, sessionWith, shown, stateOf } from '../../testing/sessions';
-import { BOUNDS } from '../domain/bounds';
-import { saveFood } from '../domain/commands/base';
 import { logPortions, moveEntry, setEntryAmount } from '../domain/commands/entries';
+import { saveFood } from '../domain/commands/foods';
 import { saveLimits } from '../domain/commands/limits';
-import { DEFAULTS } from '../domain/defaults';
-import { entriesOn, recordsOf } from '../domain/diary';
-import { importBackup } from './transfer';
+import { BOUNDS } from '../domain/model/bounds';
+import { DEFAULTS } from '../domain/model/defaults';
+import { entriesOn, recordsOf } from '../domain/model/diary';
 
 const textOf = (days, foods, seed) => JSON.stringify(seededBackup({ days, foods, seed, last: TODAY }));
 const MB = 2 ** 20;

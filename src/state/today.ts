@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { localDateOf } from '../domain/dates';
-import type { IsoDate } from '../domain/records';
+import { localDateOf } from '../domain/lib/dates';
+import type { IsoDate } from '../domain/model/records';
 import { watchClock } from '../services/clock';
 
 /** The one source of "today" for screens. It stands still while an amount is being entered. */

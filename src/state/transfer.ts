@@ -5,10 +5,10 @@ import { mergePatch } from '../domain/backup/merge';
 import { replacePatch } from '../domain/backup/replace';
 import { writeBackup } from '../domain/backup/write';
 import { rewrite } from '../domain/commands/backups';
-import { deviceOf } from '../domain/diary';
-import type { Contents } from '../domain/records';
-import { messageOf, refuse } from '../domain/refusal';
-import { inSlices, type OnProgress } from '../domain/slices';
+import { messageOf, refuse } from '../domain/lib/refusal';
+import { inSlices, type OnProgress } from '../domain/lib/scheduler';
+import { deviceOf } from '../domain/model/diary';
+import type { Contents } from '../domain/model/records';
 import { readRestorePoint, writeRestorePoint } from '../storage/restorePoint';
 
 export interface OutgoingFile {

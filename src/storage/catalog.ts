@@ -1,10 +1,10 @@
 import { collectionOf, monthOfShelf, pageKey, shelfName, type Shelf } from './shelves';
 import { parseJson } from './store';
-import { isDate } from '../domain/dates';
-import { isVersion, SCHEMA_VERSION } from '../domain/migrations';
-import { isObject } from '../domain/objects';
-import { isDated } from '../domain/parts';
-import { COLLECTIONS } from '../domain/records';
+import { isDate } from '../domain/lib/dates';
+import { isObject } from '../domain/lib/objects';
+import { isVersion, SCHEMA_VERSION } from '../domain/model/migrations';
+import { isDated } from '../domain/model/partitions';
+import { COLLECTIONS } from '../domain/model/records';
 
 /** Which pages exist, so that a missing page is a loss and not an empty month. */
 export interface Catalog {

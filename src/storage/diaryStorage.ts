@@ -7,10 +7,10 @@ import { SecondCopy, type CopyUpdate } from './secondCopy';
 import { collectionOf, pageKey, partOfShelf, shelfOfChange, UNDATED_SHELVES, type Shelf } from './shelves';
 import { tryGet, type Store } from './store';
 import { partOfTrouble, troubleWith, type Trouble } from './troubles';
-import { absentDefaults, additions, type Change, type Patch } from '../domain/diary';
-import { groupBy } from '../domain/objects';
-import { CORE, FOODS, type Part } from '../domain/parts';
-import { createPacer, type OnProgress } from '../domain/slices';
+import { groupBy } from '../domain/lib/objects';
+import { createPacer, type OnProgress } from '../domain/lib/scheduler';
+import { absentDefaults, additions, type Change, type Patch } from '../domain/model/diary';
+import { CORE, FOODS, type Part } from '../domain/model/partitions';
 
 export interface Stores {
   main: Store;

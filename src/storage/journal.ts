@@ -1,5 +1,5 @@
 import { parseJson, put, sweep, type Store } from './store';
-import { createPacer, type OnProgress } from '../domain/slices';
+import { createPacer, type OnProgress } from '../domain/lib/scheduler';
 
 export const JOURNAL_KEY = 'journal';
 const BEFORE = 'before';

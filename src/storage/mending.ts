@@ -5,8 +5,8 @@ import type { SecondCopy } from './secondCopy';
 import { collectionOf, pageKey, type Shelf } from './shelves';
 import { parseJson, tryGet, type Store } from './store';
 import type { Trouble } from './troubles';
-import { keyOf } from '../domain/diary';
-import type { AnyRecord } from '../domain/records';
+import { keyOf } from '../domain/model/diary';
+import type { AnyRecord } from '../domain/model/records';
 
 /** A page's valid records, if the text is a page of this shelf's collection at all. */
 export function readPage(shelf: Shelf, text: string | null | undefined) {

@@ -1,10 +1,17 @@
-import { CATALOG_KEY, decodeCatalog, EMPTY_CATALOG, SPARE_CATALOG_KEY, VERSION_KEY, versionIn } from './catalog';
-import type { Catalog } from './catalog';
+import {
+  CATALOG_KEY,
+  decodeCatalog,
+  EMPTY_CATALOG,
+  SPARE_CATALOG_KEY,
+  VERSION_KEY,
+  versionIn,
+  type Catalog,
+} from './catalog';
 import { JOURNAL_KEY, type Journal } from './journal';
 import type { SecondCopy } from './secondCopy';
 import { tryGet, type Store } from './store';
 import { troubleWith, type Trouble } from './troubles';
-import { SCHEMA_VERSION } from '../domain/migrations';
+import { SCHEMA_VERSION } from '../domain/model/migrations';
 
 export interface Opened {
   catalog: Catalog;

@@ -1,10 +1,10 @@
 import { parseJson } from './store';
-import { keyOf, keyOfChange, type Patch } from '../domain/diary';
-import { isVersion, migrate, SCHEMA_VERSION } from '../domain/migrations';
-import { isObject } from '../domain/objects';
-import { Misfit } from '../domain/readers';
-import { COLLECTIONS, type AnyRecord, type Collection } from '../domain/records';
-import { readRecord } from '../domain/shapes';
+import { isObject } from '../domain/lib/objects';
+import { keyOf, keyOfChange, type Patch } from '../domain/model/diary';
+import { isVersion, migrate, SCHEMA_VERSION } from '../domain/model/migrations';
+import { COLLECTIONS, type AnyRecord, type Collection } from '../domain/model/records';
+import { readRecord } from '../domain/model/schemas';
+import { Misfit } from '../domain/model/validators';
 
 export interface Page {
   key: string;

@@ -1,9 +1,9 @@
 import { decodePage, encodePage, pageEnd, type DecodedPage } from './pages';
 import { sweep, tryGet, type Store } from './store';
-import { buildContents, deviceOf, recordsOf, type Diary } from '../domain/diary';
-import { EXPORTED_COLLECTIONS, type Contents, type RestorePoint } from '../domain/records';
-import { refuse } from '../domain/refusal';
-import { createPacer, type OnProgress } from '../domain/slices';
+import { refuse } from '../domain/lib/refusal';
+import { createPacer, type OnProgress } from '../domain/lib/scheduler';
+import { buildContents, deviceOf, recordsOf, type Diary } from '../domain/model/diary';
+import { EXPORTED_COLLECTIONS, type Contents, type RestorePoint } from '../domain/model/records';
 
 // There are two slots, so that an import which fails leaves the previous one's restore point whole.
 const SLOTS = [0, 1] as const;

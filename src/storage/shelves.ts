@@ -1,6 +1,6 @@
-import { subjectOf, type Change } from '../domain/diary';
-import { isDated, monthOfRecord, partOf, type Part } from '../domain/parts';
-import { COLLECTIONS, type Collection, type IsoMonth } from '../domain/records';
+import { subjectOf, type Change } from '../domain/model/diary';
+import { isDated, monthOfRecord, partOf, type Part } from '../domain/model/partitions';
+import { COLLECTIONS, type Collection, type IsoMonth } from '../domain/model/records';
 
 /** A run of pages: a whole collection (`foods`), or one month of a dated one (`entries/2027-01`). */
 export type Shelf = string;

@@ -1,7 +1,7 @@
 import { collectionOf, monthOfShelf, partOfShelf, type Shelf } from './shelves';
-import { formatMonth } from '../domain/dates';
-import { CORE, type Part } from '../domain/parts';
-import { COLLECTION_NAMES } from '../domain/words';
+import { formatMonth } from '../domain/lib/dates';
+import { CORE, type Part } from '../domain/model/partitions';
+import { COLLECTION_NAMES } from '../domain/text/labels';
 
 /** A stored key that could not be taken as it is. Its part is read-only until the user decides what to do. */
 export interface Trouble {

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import { toneOf } from './verdictLook';
-import { weekdayName, formatDate } from '../../domain/dates';
-import { withUnit } from '../../domain/measures';
-import { detailsText, limitText } from '../../domain/readingText';
-import type { IsoDate } from '../../domain/records';
-import type { Reading, Report } from '../../domain/report';
-import { breakdown, portionText } from '../../domain/totals';
-import { DAY_TYPE_NAMES } from '../../domain/words';
+import { formatDate, weekdayName } from '../../domain/lib/dates';
+import type { IsoDate } from '../../domain/model/records';
+import { withUnit } from '../../domain/nutrition/measures';
+import type { Reading, Report } from '../../domain/nutrition/report';
+import { breakdown, portionText } from '../../domain/nutrition/totals';
+import { DAY_TYPE_NAMES } from '../../domain/text/labels';
+import { detailsText, limitText } from '../../domain/text/readingText';
 import { Button } from '../Buttons';
 import { Fact } from '../Rows';
 import { Sheet } from '../Sheet';

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import type { FieldRule } from '../../domain/forms/fields';
-import { toFieldText } from '../../domain/numbers';
+import { toFieldText } from '../../domain/lib/numbers';
 import { useStable } from '../../hooks/useStable';
 import { useHeldToday } from '../../hooks/useToday';
 import { Input } from '../Input';

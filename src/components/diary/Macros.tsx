@@ -1,8 +1,8 @@
 import { Text, View } from 'react-native';
 
-import { KCAL, MACROS } from '../../domain/measures';
-import type { Portion } from '../../domain/records';
-import { figureOf } from '../../domain/totals';
+import type { Portion } from '../../domain/model/records';
+import { KCAL, MACROS } from '../../domain/nutrition/measures';
+import { figureOf } from '../../domain/nutrition/totals';
 import { toneStyle, Words } from '../Words';
 
 interface Props {

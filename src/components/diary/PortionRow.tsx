@@ -1,18 +1,18 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { InlineAmount } from './InlineAmount';
+import { MacroLine } from './Macros';
 import { FIELDS } from '../../domain/forms/fields';
-import { KCAL } from '../../domain/measures';
-import type { Portion } from '../../domain/records';
-import { amountIn, figureOf, gramsText, macrosText } from '../../domain/totals';
+import type { Portion } from '../../domain/model/records';
+import { KCAL } from '../../domain/nutrition/measures';
+import { amountIn, figureOf, gramsText, macrosText } from '../../domain/nutrition/totals';
 import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
 import { IconButton } from '../Buttons';
 import { SwipeToDelete } from '../SwipeToDelete';
 import { Tap } from '../Tap';
 import { Words } from '../Words';
-import { InlineAmount } from './InlineAmount';
-import { MacroLine } from './Macros';
 
 export interface RowActions<P> {
   /** Without it, the row shows a delete button instead. */

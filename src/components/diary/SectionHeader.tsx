@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { KCAL } from '../../domain/measures';
-import type { Portion, Section } from '../../domain/records';
-import { figureOf } from '../../domain/totals';
+import { MacroPills } from './Macros';
+import type { Portion, Section } from '../../domain/model/records';
+import { KCAL } from '../../domain/nutrition/measures';
+import { figureOf } from '../../domain/nutrition/totals';
 import { IconButton } from '../Buttons';
 import { Words } from '../Words';
-import { MacroPills } from './Macros';
 
 interface Props {
   section: Section;

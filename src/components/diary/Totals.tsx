@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { Platform, Text, View } from 'react-native';
 
-import type { MacroId } from '../../domain/measures';
-import { formatExact } from '../../domain/numbers';
+import { shareOf, toneOf, VERDICT_LOOKS } from './verdictLook';
+import { formatExact } from '../../domain/lib/numbers';
+import type { MacroId } from '../../domain/nutrition/measures';
+import type { Reading } from '../../domain/nutrition/report';
+import { totalText } from '../../domain/nutrition/totals';
+import { targetOf } from '../../domain/nutrition/verdict';
 import {
   lackingText,
   limitText,
@@ -10,16 +14,12 @@ import {
   remainderText,
   shortfallText,
   spokenReading,
-} from '../../domain/readingText';
-import type { Reading } from '../../domain/report';
-import { totalText } from '../../domain/totals';
-import { targetOf } from '../../domain/verdict';
+} from '../../domain/text/readingText';
 import { useTextScale } from '../../hooks/useTextScale';
 import { Icon } from '../Icon';
 import { Bar, Ring } from '../Meters';
 import { Tap } from '../Tap';
 import { toneStyle, Words } from '../Words';
-import { shareOf, toneOf, VERDICT_LOOKS } from './verdictLook';
 
 interface Props {
   reading: Reading;

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { isBasic, isMacro, KCAL } from '../../domain/measures';
-import { verdictText } from '../../domain/readingText';
-import { redReadings, type Reading, type Report } from '../../domain/report';
+import { CalorieTotal, MacroTotal, PlainTotal } from './Totals';
+import { isBasic, isMacro, KCAL } from '../../domain/nutrition/measures';
+import { redReadings, type Reading, type Report } from '../../domain/nutrition/report';
+import { verdictText } from '../../domain/text/readingText';
 import { useRoom } from '../../hooks/useTextScale';
 import { Card, Note } from '../Surfaces';
 import { Tap } from '../Tap';
-import { CalorieTotal, MacroTotal, PlainTotal } from './Totals';
 
 interface Props {
   report: Report;

@@ -1,5 +1,5 @@
-import type { Reading } from '../../domain/report';
-import { targetOf, type Verdict } from '../../domain/verdict';
+import type { Reading } from '../../domain/nutrition/report';
+import { targetOf, type Verdict } from '../../domain/nutrition/verdict';
 import type { Color } from '../../theme';
 import type { IconName } from '../Icon';
 

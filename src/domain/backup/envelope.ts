@@ -1,12 +1,12 @@
 import { array, number, object } from 'yup';
 
-import { BOUNDS } from '../bounds';
-import { asTimestamp } from '../dates';
-import { SCHEMA_VERSION } from '../migrations';
-import { isObject } from '../objects';
-import { EXPORTED_COLLECTIONS, type ExportedCollection, type Timestamp } from '../records';
-import { refuse } from '../refusal';
-import { COLLECTION_NAMES } from '../words';
+import { asTimestamp } from '../lib/dates';
+import { isObject } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { BOUNDS } from '../model/bounds';
+import { SCHEMA_VERSION } from '../model/migrations';
+import { EXPORTED_COLLECTIONS, type ExportedCollection, type Timestamp } from '../model/records';
+import { COLLECTION_NAMES } from '../text/labels';
 
 export interface Envelope {
   version: number;

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import { parse } from 'papaparse';
 
+import { limitsCsv } from './limitsCsv';
 import { Desk, sampleDiary } from '../../../testing/diaries';
 import { addNutrient, deleteNutrient } from '../commands/nutrients';
-import { limitsCsv } from './limitsCsv';
 
 test('the history opens in a Russian Excel', () => {
   process.env.TZ = 'Europe/Moscow';

@@ -1,12 +1,12 @@
 import { unparse } from 'papaparse';
 
-import { formatDate, formatInstant, weekdayName } from '../dates';
-import type { Diary } from '../diary';
-import { historyInOrder, isSet, limitsOfType, overridesOf, usualDayType } from '../limits';
-import { measuresFrom, orderedNutrients } from '../measures';
-import { toFieldText } from '../numbers';
-import { DAY_TYPES, WEEKDAYS, type ById, type Limit, type LimitHistoryRow, type Nutrient } from '../records';
-import { DAY_TYPE_NAMES } from '../words';
+import { formatDate, formatInstant, weekdayName } from '../lib/dates';
+import { toFieldText } from '../lib/numbers';
+import type { Diary } from '../model/diary';
+import { DAY_TYPES, WEEKDAYS, type ById, type Limit, type LimitHistoryRow, type Nutrient } from '../model/records';
+import { historyInOrder, isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
+import { measuresFrom, orderedNutrients } from '../nutrition/measures';
+import { DAY_TYPE_NAMES } from '../text/labels';
 
 const HEADERS = [
   'Снимок',

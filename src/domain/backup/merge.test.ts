@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { mergePatch } from './merge';
 import { contentsIn, Desk, diaryFrom, fileOf, finished, momentOn, plain, sampleDiary } from '../../../testing/diaries';
 import { deskAfter, holds, steps } from '../../../testing/randomCommands';
-import { deleteFood, saveFood } from '../commands/base';
 import { setDayType } from '../commands/days';
 import { deleteEntry, moveEntry, setEntryAmount } from '../commands/entries';
+import { deleteFood, saveFood } from '../commands/foods';
 import { addNutrient } from '../commands/nutrients';
 import { autoFill } from '../commands/plan';
 import { saveSection } from '../commands/sections';
-import { applyPatch, entriesOn, FRESH_DIARY, keyOf, recordsOf } from '../diary';
-import { historyInOrder } from '../limits';
-import { mergePatch } from './merge';
+import { applyPatch, entriesOn, FRESH_DIARY, keyOf, recordsOf } from '../model/diary';
+import { historyInOrder } from '../nutrition/limits';
 
 const patchOf = (local, incoming) => finished(mergePatch(local, contentsIn(fileOf(incoming)), momentOn()));
 const merged = (local, incoming) => applyPatch(local, patchOf(local, incoming));

@@ -1,13 +1,15 @@
-import { BOUNDS } from '../bounds';
+import { replacePatch } from './replace';
+import { byName, withUniqueNames } from './uniqueNames';
 import type { Moment } from '../commands/command';
 import { historyRow } from '../commands/limits';
 import { nutrientIdentity } from '../commands/nutrients';
-import { DEFAULTS } from '../defaults';
-import { applyPatch, contentsOf, keyOf, type Diary, type Patch } from '../diary';
-import { currentLimits, historyInOrder, overridesOf, limitsOfType, usualDayType, isSet } from '../limits';
-import { measuresOf } from '../measures';
-import { withNutrientIds } from '../nutrientIds';
-import { nextOrder, own, sameData } from '../objects';
+import { nextOrder, own, sameData } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { forEach, type Work } from '../lib/scheduler';
+import { BOUNDS } from '../model/bounds';
+import { DEFAULTS } from '../model/defaults';
+import { applyPatch, contentsOf, keyOf, type Diary, type Patch } from '../model/diary';
+import { withNutrientIds } from '../model/nutrientIds';
 import {
   DAY_TYPES,
   WEEKDAYS,
@@ -20,12 +22,10 @@ import {
   type LimitSet,
   type Records,
   type Stamped,
-} from '../records';
-import { refuse } from '../refusal';
-import { readRecord } from '../shapes';
-import { forEach, type Work } from '../slices';
-import { replacePatch } from './replace';
-import { byName, withUniqueNames } from './uniqueNames';
+} from '../model/records';
+import { readRecord } from '../model/schemas';
+import { currentLimits, historyInOrder, isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
+import { measuresOf } from '../nutrition/measures';
 
 /** Untouched defaults lose to everything, and a record with no stamp to any that has one. */
 function age<C extends ExportedCollection>(collection: C, record: Records[C]): number {

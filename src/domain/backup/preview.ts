@@ -1,6 +1,6 @@
-import { keyOf, recordsOf, type Diary } from '../diary';
-import type { Contents, ExportedCollection } from '../records';
-import { COLLECTION_NAMES } from '../words';
+import { keyOf, recordsOf, type Diary } from '../model/diary';
+import type { Contents, ExportedCollection } from '../model/records';
+import { COLLECTION_NAMES } from '../text/labels';
 
 const COUNTED: readonly ExportedCollection[] = [
   'entries',

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { importPreview } from './preview';
 import { contentsIn, Desk, diaryFrom, fileOf, fixture, plain, sampleDiary, sorted } from '../../../testing/diaries';
 import { deskAfter, holds, steps } from '../../../testing/randomCommands';
 import { readText } from '../../services/fileGateway';
 import { deleteNutrient } from '../commands/nutrients';
-import { spokenReading } from '../readingText';
-import { Refusal } from '../refusal';
-import { importPreview } from './preview';
+import { Refusal } from '../lib/refusal';
+import { spokenReading } from '../text/readingText';
 
 const SAMPLE = fixture('sample-backup.json');
 const read = async (bytes) => contentsIn(await readText(new Blob([bytes])));

@@ -1,23 +1,23 @@
-import { BOUNDS } from '../bounds';
-import { asTimestamp, localDateOf } from '../dates';
-import { DEFAULTS } from '../defaults';
-import { absentDefaults, keyOf } from '../diary';
-import { migrate } from '../migrations';
-import { isObject } from '../objects';
-import { Misfit } from '../readers';
+import { openEnvelope } from './envelope';
+import { misfitText } from './schemaErrorText';
+import { byName, withUniqueNames } from './uniqueNames';
+import { asTimestamp, localDateOf } from '../lib/dates';
+import { isObject } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { BATCH, type Work } from '../lib/scheduler';
+import { BOUNDS } from '../model/bounds';
+import { DEFAULTS } from '../model/defaults';
+import { absentDefaults, keyOf } from '../model/diary';
+import { migrate } from '../model/migrations';
 import {
   EXPORTED_COLLECTIONS,
   type AnyRecord,
   type Contents,
   type ExportedCollection,
   type Timestamp,
-} from '../records';
-import { refuse } from '../refusal';
-import { readRecord } from '../shapes';
-import { BATCH, type Work } from '../slices';
-import { openEnvelope } from './envelope';
-import { misfitText } from './misfitText';
-import { byName, withUniqueNames } from './uniqueNames';
+} from '../model/records';
+import { readRecord } from '../model/schemas';
+import { Misfit } from '../model/validators';
 
 export interface Backup {
   exportedAt?: Timestamp;

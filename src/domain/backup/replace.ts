@@ -1,7 +1,7 @@
-import { keyOf, recordsOf, type Change, type Diary, type Patch } from '../diary';
-import { sameData } from '../objects';
-import { EXPORTED_COLLECTIONS, type AnyRecord, type Collection, type Contents } from '../records';
-import { forEach, type Work } from '../slices';
+import { sameData } from '../lib/objects';
+import { forEach, type Work } from '../lib/scheduler';
+import { keyOf, recordsOf, type Change, type Diary, type Patch } from '../model/diary';
+import { EXPORTED_COLLECTIONS, type AnyRecord, type Collection, type Contents } from '../model/records';
 
 const dateOf = (record: AnyRecord) => ('date' in record ? record.date : undefined);
 

@@ -1,4 +1,4 @@
-import { foldName, freeName } from '../names';
+import { foldName, freeName } from '../search/names';
 
 export const byName = (record: { name: string }): string => foldName(record.name);
 

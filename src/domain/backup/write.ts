@@ -1,8 +1,8 @@
-import { contentsOf, settingsOf, type Diary } from '../diary';
-import { SCHEMA_VERSION } from '../migrations';
-import { EXPORTED_COLLECTIONS, type Contents, type Entry, type Timestamp } from '../records';
-import { withLostSections } from '../sections';
-import { BATCH, type Work } from '../slices';
+import { BATCH, type Work } from '../lib/scheduler';
+import { contentsOf, settingsOf, type Diary } from '../model/diary';
+import { SCHEMA_VERSION } from '../model/migrations';
+import { EXPORTED_COLLECTIONS, type Contents, type Entry, type Timestamp } from '../model/records';
+import { withLostSections } from '../model/sections';
 
 /** A page restored from an older copy can hold an entry that has since moved to another month. */
 function withDistinctIds(entries: readonly Entry[]): Entry[] {

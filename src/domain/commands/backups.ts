@@ -1,7 +1,7 @@
-import { deviceOf, type Diary, type Patch } from '../diary';
-import type { RestorePoint } from '../records';
-import { refuse } from '../refusal';
 import type { Command, Edit } from './command';
+import { refuse } from '../lib/refusal';
+import { deviceOf, type Diary, type Patch } from '../model/diary';
+import type { RestorePoint } from '../model/records';
 
 const setRestorePoint = (edit: Edit, beforeImport: RestorePoint | undefined) =>
   edit.put('device', { ...deviceOf(edit.diary), beforeImport }, { lasting: true });

@@ -1,11 +1,11 @@
-import { stampAfter } from '../dates';
-import { counterpart, inverse, type Change, type Diary, type Patch } from '../diary';
-import { sameData } from '../objects';
-import type { Needs } from '../parts';
-import { Misfit } from '../readers';
-import type { Collection, IsoDate, Records, Stamped, Timestamp } from '../records';
-import { refuse } from '../refusal';
-import { readRecord } from '../shapes';
+import { stampAfter } from '../lib/dates';
+import { sameData } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { counterpart, inverse, type Change, type Diary, type Patch } from '../model/diary';
+import type { Needs } from '../model/partitions';
+import type { Collection, IsoDate, Records, Stamped, Timestamp } from '../model/records';
+import { readRecord } from '../model/schemas';
+import { Misfit } from '../model/validators';
 
 export interface Moment {
   now: Timestamp;

@@ -1,7 +1,7 @@
-import { monthOf } from '../dates';
-import type { DayType, DiaryDay, IsoDate } from '../records';
-import { DAY_TYPE_NAMES } from '../words';
 import type { Command, Edit } from './command';
+import { monthOf } from '../lib/dates';
+import type { DayType, DiaryDay, IsoDate } from '../model/records';
+import { DAY_TYPE_NAMES } from '../text/labels';
 
 export const dayOf = (edit: Edit, date: IsoDate): DiaryDay =>
   edit.diary.days.get(date) ?? { date, filledFromPlan: false };

@@ -3,15 +3,15 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { deleteEntry, logPortions, moveEntry, setEntryAmount, updateFromBase } from './entries';
+import { deleteFood, saveMeal } from './foods';
+import { showNutrient } from './nutrients';
 import { BUCKWHEAT, Desk, plain } from '../../../testing/diaries';
 import { COMMAND_NAMES, deskAfter, holds, play, steps } from '../../../testing/randomCommands';
-import { entriesOn } from '../diary';
-import { measuresOf } from '../measures';
-import { formatFigure } from '../numbers';
-import { isOutdated, mealSnapshot, servingGrams } from '../snapshots';
-import { deleteFood, saveMeal } from './base';
-import { deleteEntry, logPortions, moveEntry, setEntryAmount, updateFromBase } from './entries';
-import { showNutrient } from './nutrients';
+import { formatFigure } from '../lib/numbers';
+import { entriesOn } from '../model/diary';
+import { measuresOf } from '../nutrition/measures';
+import { isOutdated, mealSnapshot, servingGrams } from '../nutrition/snapshots';
 
 const snapshotOf = ({ name, nutrients, price }) => ({ name, nutrients, price });
 const todays = (desk) => entriesOn(desk.diary, desk.today);

@@ -1,18 +1,18 @@
-import { formatDate, monthOf } from '../dates';
-import { counterpart, entriesOn } from '../diary';
-import { KCAL } from '../measures';
-import { formatFigure } from '../numbers';
-import { nextOrder } from '../objects';
-import { FOODS } from '../parts';
-import type { Entry, IsoDate, Portion } from '../records';
-import { refuse } from '../refusal';
-import { inSection } from '../sections';
-import { freshPortion, portionAgain } from '../snapshots';
-import { portionText } from '../totals';
-import { counted, NOUNS } from '../words';
 import type { Command, Edit } from './command';
 import { dayOf } from './days';
 import { sectionNamed } from './sections';
+import { formatDate, monthOf } from '../lib/dates';
+import { formatFigure } from '../lib/numbers';
+import { nextOrder } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { counterpart, entriesOn } from '../model/diary';
+import { FOODS } from '../model/partitions';
+import type { Entry, IsoDate, Portion } from '../model/records';
+import { inSection } from '../model/sections';
+import { KCAL } from '../nutrition/measures';
+import { freshPortion, portionAgain } from '../nutrition/snapshots';
+import { portionText } from '../nutrition/totals';
+import { counted, NOUNS } from '../text/labels';
 
 export interface Place {
   date: IsoDate;

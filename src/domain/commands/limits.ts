@@ -1,9 +1,9 @@
-import { stampAfter } from '../dates';
-import type { Diary } from '../diary';
-import { historyInOrder } from '../limits';
-import { orderedNutrients } from '../measures';
-import type { LimitHistoryRow, LimitSet } from '../records';
 import type { Command, Moment } from './command';
+import { stampAfter } from '../lib/dates';
+import type { Diary } from '../model/diary';
+import type { LimitHistoryRow, LimitSet } from '../model/records';
+import { historyInOrder } from '../nutrition/limits';
+import { orderedNutrients } from '../nutrition/measures';
 
 /** The row that records a set of limits as the latest. */
 export function historyRow(diary: Diary, set: LimitSet, moment: Moment): LimitHistoryRow {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { Desk, plain, sampleDiary } from '../../../testing/diaries';
 import { addNutrient, deleteNutrient, nutrientUse } from './nutrients';
+import { Desk, plain, sampleDiary } from '../../../testing/diaries';
 
 test('deleting a custom nutrient removes its values everywhere but from the history', () => {
   const desk = new Desk(sampleDiary());

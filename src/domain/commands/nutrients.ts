@@ -1,12 +1,12 @@
-import { BOUNDS } from '../bounds';
-import { recordsOf, type Change, type Diary } from '../diary';
-import { orderedNutrients } from '../measures';
-import { foldName } from '../names';
-import { NUTRIENT_HOLDERS, withNutrientIds } from '../nutrientIds';
-import { nextOrder } from '../objects';
-import type { Nutrient, Unit } from '../records';
-import { refuse } from '../refusal';
 import type { Command, Edit } from './command';
+import { nextOrder } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { BOUNDS } from '../model/bounds';
+import { recordsOf, type Change, type Diary } from '../model/diary';
+import { NUTRIENT_HOLDERS, withNutrientIds } from '../model/nutrientIds';
+import type { Nutrient, Unit } from '../model/records';
+import { orderedNutrients } from '../nutrition/measures';
+import { foldName } from '../search/names';
 
 export const NUTRIENT_TAKEN = 'Нутриент с таким названием и единицей уже есть';
 

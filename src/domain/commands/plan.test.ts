@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { Desk } from '../../../testing/diaries';
-import { datesFrom } from '../dates';
-import { entriesOn } from '../diary';
-import { WEEKDAYS } from '../records';
-import { deleteFood } from './base';
 import { deleteEntry, moveEntry } from './entries';
+import { deleteFood } from './foods';
 import { addToPlan, applyPlan, applyPlanToRange, autoFill, setAutoFill } from './plan';
+import { Desk } from '../../../testing/diaries';
+import { datesFrom } from '../lib/dates';
+import { entriesOn } from '../model/diary';
+import { WEEKDAYS } from '../model/records';
 
 function planned(weekdays = WEEKDAYS) {
   const desk = new Desk();

@@ -1,19 +1,19 @@
-import { BOUNDS } from '../bounds';
-import { datesFrom, daysBetween, monthOf, weekdayName, weekdayOf } from '../dates';
-import { entriesOn, settingsOf } from '../diary';
-import { groupBy, nextOrder } from '../objects';
-import { FOODS } from '../parts';
-import { isDueForAutoFill, plannedPortions, planOf, type PlannedPortion } from '../plan';
-import type { IsoDate, PlanEntry, Portion, Weekday } from '../records';
-import { refuse } from '../refusal';
-import { inSection } from '../sections';
-import { portionAgain, sourceOf } from '../snapshots';
-import { portionText } from '../totals';
-import { counted, NOUNS } from '../words';
 import type { Command, Edit } from './command';
 import { dayOf } from './days';
 import { append } from './entries';
 import { sectionNamed } from './sections';
+import { datesFrom, daysBetween, monthOf, weekdayName, weekdayOf } from '../lib/dates';
+import { groupBy, nextOrder } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { BOUNDS } from '../model/bounds';
+import { entriesOn, settingsOf } from '../model/diary';
+import { FOODS } from '../model/partitions';
+import type { IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
+import { inSection } from '../model/sections';
+import { isDueForAutoFill, plannedPortions, planOf, type PlannedPortion } from '../nutrition/plan';
+import { portionAgain, sourceOf } from '../nutrition/snapshots';
+import { portionText } from '../nutrition/totals';
+import { counted, NOUNS } from '../text/labels';
 
 const stored = (edit: Edit, id: string): PlanEntry =>
   edit.diary.planEntries.get(id) ?? refuse('Этой записи уже нет в плане');

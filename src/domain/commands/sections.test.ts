@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { Desk, sampleDiary } from '../../../testing/diaries';
-import { entriesOn, orderedSections, recordsOf } from '../diary';
 import { deleteSection, saveSection, shiftSection } from './sections';
+import { Desk, sampleDiary } from '../../../testing/diaries';
+import { entriesOn, orderedSections, recordsOf } from '../model/diary';
 
 const names = (desk) => orderedSections(desk.diary.sections).map(({ name }) => name);
 

@@ -1,11 +1,11 @@
-import { BOUNDS } from '../bounds';
-import { entriesOn, orderedSections, recordsOf, type Diary } from '../diary';
-import { groupBy, nextOrder } from '../objects';
-import { planOf } from '../plan';
-import type { Placed, Section } from '../records';
-import { refuse } from '../refusal';
-import { inSection, isSectionNameTaken } from '../sections';
 import type { Command, Edit } from './command';
+import { groupBy, nextOrder } from '../lib/objects';
+import { refuse } from '../lib/refusal';
+import { BOUNDS } from '../model/bounds';
+import { entriesOn, orderedSections, recordsOf, type Diary } from '../model/diary';
+import type { Placed, Section } from '../model/records';
+import { inSection, isSectionNameTaken } from '../model/sections';
+import { planOf } from '../nutrition/plan';
 
 export const SECTION_NAME_TAKEN = 'Раздел с таким названием уже есть';
 

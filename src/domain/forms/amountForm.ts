@@ -1,8 +1,8 @@
-import { BOUNDS, within } from '../bounds';
-import { dropNoise } from '../numbers';
-import { rangeText } from '../readers';
-import { gramsText } from '../totals';
 import { FIELDS, type Checked } from './fields';
+import { dropNoise } from '../lib/numbers';
+import { BOUNDS, within } from '../model/bounds';
+import { rangeText } from '../model/validators';
+import { gramsText } from '../nutrition/totals';
 
 /** Reads an amount into grams. With `gramsPerServing`, the text counts servings. */
 export function readAmount(text: string, gramsPerServing?: number): Checked<number> {

@@ -1,6 +1,6 @@
-import { KCAL, MACROS } from '../measures';
-import type { Portion } from '../records';
 import { FIELDS, FormReader, NAME, readValues, valueKey, type FormResult, type Texts } from './fields';
+import type { Portion } from '../model/records';
+import { KCAL, MACROS } from '../nutrition/measures';
 
 /** An entry with no food and no weight. It is stored as 100 g, so that its values are its totals. */
 export function readCalories(texts: Texts): FormResult<Portion> {

@@ -1,9 +1,9 @@
 import { number, string, ValidationError, type Schema } from 'yup';
 
-import { BOUNDS, type Range } from '../bounds';
-import { cleanName, fitsName } from '../names';
-import { parseNumber } from '../numbers';
-import { rangeText } from '../readers';
+import { parseNumber } from '../lib/numbers';
+import { BOUNDS, type Range } from '../model/bounds';
+import { rangeText } from '../model/validators';
+import { cleanName, fitsName } from '../search/names';
 
 /** A field's text read into a value, or the message to show beside it. */
 export type Checked<T> = { value: T; error?: undefined } | { value?: undefined; error: string };

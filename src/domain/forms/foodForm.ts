@@ -1,12 +1,12 @@
-import { NOISE } from '../bounds';
-import { FOOD_NAME_TAKEN } from '../commands/base';
-import { DEFAULT_GRAMS } from '../defaults';
-import { KCAL, MACROS } from '../measures';
-import { formatFigure, toFieldText } from '../numbers';
-import type { Food } from '../records';
-import { isNameTaken } from '../search';
-import type { Base } from '../snapshots';
 import { FIELDS, FormReader, NAME, readValues, uniqueName, valueKey, type FormResult, type Texts } from './fields';
+import { FOOD_NAME_TAKEN } from '../commands/foods';
+import { formatFigure, toFieldText } from '../lib/numbers';
+import { NOISE } from '../model/bounds';
+import { DEFAULT_GRAMS } from '../model/defaults';
+import type { Food } from '../model/records';
+import { KCAL, MACROS } from '../nutrition/measures';
+import type { Base } from '../nutrition/snapshots';
+import { isNameTaken } from '../search/search';
 
 export const PRICE = 'price';
 export const SERVING = 'serving';

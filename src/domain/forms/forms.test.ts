@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { Desk, limitSet, sampleDiary } from '../../../testing/diaries';
-import { entriesOn } from '../diary';
-import { measuresOf } from '../measures';
-import { mealGrams, mealSnapshot } from '../snapshots';
-import { totalOf } from '../totals';
 import { asServings, readAmount, withSign } from './amountForm';
 import { FIELDS } from './fields';
 import { energyHint, foodTexts, readFood } from './foodForm';
 import { limitTexts, readLimits } from './limitsForm';
 import { recipeFrom } from './mealForm';
+import { Desk, limitSet, sampleDiary } from '../../../testing/diaries';
+import { entriesOn } from '../model/diary';
+import { measuresOf } from '../nutrition/measures';
+import { mealGrams, mealSnapshot } from '../nutrition/snapshots';
+import { totalOf } from '../nutrition/totals';
 
 const texts = (values) => new Map(Object.entries(values));
 

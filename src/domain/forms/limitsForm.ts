@@ -1,10 +1,18 @@
-import { isSet, limitsOfType, overridesOf, usualDayType } from '../limits';
-import type { Measure } from '../measures';
-import { toFieldText } from '../numbers';
-import { DAY_TYPES, WEEKDAYS, type ById, type DayType, type Limit, type LimitSet, type Weekday } from '../records';
-import { isOrdered, MIN_ABOVE_MAX } from '../shapes';
-import { capitalized } from '../words';
 import { FIELDS, FormReader, type FormResult, type Texts } from './fields';
+import { toFieldText } from '../lib/numbers';
+import {
+  DAY_TYPES,
+  WEEKDAYS,
+  type ById,
+  type DayType,
+  type Limit,
+  type LimitSet,
+  type Weekday,
+} from '../model/records';
+import { isOrdered, MIN_ABOVE_MAX } from '../model/schemas';
+import { isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
+import type { Measure } from '../nutrition/measures';
+import { capitalized } from '../text/labels';
 
 /** Whose limits a field edits: a day type's, or a weekday's overrides. */
 export type Scope = DayType | Weekday;

@@ -1,10 +1,10 @@
-import { BOUNDS } from '../bounds';
-import { MEAL_NAME_TAKEN } from '../commands/base';
-import { dropNoise, toFieldText } from '../numbers';
-import type { Ingredient, MealTemplate, Portion } from '../records';
-import { isNameTaken } from '../search';
-import { clampGrams, mealGrams, mealOf, rawGrams, type Base } from '../snapshots';
 import { FIELDS, FormReader, NAME, uniqueName, type FormResult, type Texts } from './fields';
+import { MEAL_NAME_TAKEN } from '../commands/foods';
+import { dropNoise, toFieldText } from '../lib/numbers';
+import { BOUNDS } from '../model/bounds';
+import type { Ingredient, MealTemplate, Portion } from '../model/records';
+import { clampGrams, mealGrams, mealOf, rawGrams, type Base } from '../nutrition/snapshots';
+import { isNameTaken } from '../search/search';
 
 export const SERVINGS = 'servings';
 export const COOKED = 'cooked';

@@ -7,7 +7,7 @@ import { Chip, IconButton } from '../../components/Buttons';
 import { Body, Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/SheetHost';
 import { Card, Loading, Note } from '../../components/Surfaces';
-import { addMonths, formatMonth, isDate, monthOf } from '../../domain/dates';
+import { addMonths, formatMonth, isDate, monthOf } from '../../domain/lib/dates';
 import { useLoaded, useSession } from '../../hooks/useDiary';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';

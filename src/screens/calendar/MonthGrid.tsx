@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { Tap } from '../../components/Tap';
 import { Words } from '../../components/Words';
-import { cellName, monthGrid, weekdayShortName } from '../../domain/dates';
-import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/records';
-import { markOf, type DayMark } from '../../domain/report';
+import { cellName, monthGrid, weekdayShortName } from '../../domain/lib/dates';
+import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/model/records';
+import { markOf, type DayMark } from '../../domain/nutrition/report';
 import { useDiary } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useToday';

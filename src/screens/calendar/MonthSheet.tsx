@@ -6,9 +6,9 @@ import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { closeSheet } from '../../components/SheetHost';
 import { Words } from '../../components/Words';
-import { BOUNDS, within } from '../../domain/bounds';
-import { addMonths, monthName } from '../../domain/dates';
-import type { IsoMonth } from '../../domain/records';
+import { addMonths, monthName } from '../../domain/lib/dates';
+import { BOUNDS, within } from '../../domain/model/bounds';
+import type { IsoMonth } from '../../domain/model/records';
 import { useRoom } from '../../hooks/useTextScale';
 
 const YEARS_SHOWN = 12;

@@ -6,8 +6,8 @@ import { Card, Heading, Note } from '../../components/Surfaces';
 import { Words } from '../../components/Words';
 import { importPreview } from '../../domain/backup/preview';
 import type { Backup } from '../../domain/backup/read';
-import { formatInstant } from '../../domain/dates';
-import { formatFigure } from '../../domain/numbers';
+import { formatInstant } from '../../domain/lib/dates';
+import { formatFigure } from '../../domain/lib/numbers';
 import { session } from '../../state/app';
 import type { ImportMode } from '../../state/transfer';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Backup } from '../../domain/backup/read';
-import { messageOf } from '../../domain/refusal';
+import { messageOf } from '../../domain/lib/refusal';
 import type { useProgress } from '../../hooks/useProgress';
 import { useStack } from '../../navigation/routes';
 import { session } from '../../state/app';

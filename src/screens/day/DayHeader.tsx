@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { MenuSheet } from './MenuSheet';
 
+import { MenuSheet } from './MenuSheet';
 import { IconButton } from '../../components/Buttons';
 import { openSheet } from '../../components/SheetHost';
 import { Tap } from '../../components/Tap';
 import { Words } from '../../components/Words';
-import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/dates';
-import type { IsoDate } from '../../domain/records';
+import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/lib/dates';
+import type { IsoDate } from '../../domain/model/records';
 import { useRoom } from '../../hooks/useTextScale';
 import { useToday } from '../../hooks/useToday';
 import { useStack } from '../../navigation/routes';

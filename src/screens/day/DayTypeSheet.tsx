@@ -4,12 +4,12 @@ import { Sheet } from '../../components/Sheet';
 import { closeSheet } from '../../components/SheetHost';
 import { Card, Note } from '../../components/Surfaces';
 import { setDayType } from '../../domain/commands/days';
-import { formatDate } from '../../domain/dates';
-import { usualDayType } from '../../domain/limits';
-import { limitsSummary } from '../../domain/readingText';
-import { DAY_TYPES, type DayType } from '../../domain/records';
-import type { DayReport } from '../../domain/report';
-import { DAY_TYPE_NAMES } from '../../domain/words';
+import { formatDate } from '../../domain/lib/dates';
+import { DAY_TYPES, type DayType } from '../../domain/model/records';
+import { usualDayType } from '../../domain/nutrition/limits';
+import type { DayReport } from '../../domain/nutrition/report';
+import { DAY_TYPE_NAMES } from '../../domain/text/labels';
+import { limitsSummary } from '../../domain/text/readingText';
 import { useMeasures } from '../../hooks/useDiary';
 import { perform } from '../../state/perform';
 

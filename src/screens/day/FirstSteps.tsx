@@ -1,7 +1,7 @@
 import { Chip } from '../../components/Buttons';
 import { Card, Wrap } from '../../components/Surfaces';
 import { Words } from '../../components/Words';
-import { FOODS } from '../../domain/parts';
+import { FOODS } from '../../domain/model/partitions';
 import { useSession } from '../../hooks/useDiary';
 import { useStack } from '../../navigation/routes';
 import { isLoaded } from '../../state/status';

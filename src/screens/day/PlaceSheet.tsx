@@ -7,8 +7,8 @@ import { Sheet } from '../../components/Sheet';
 import { closingSheet } from '../../components/SheetHost';
 import { Wrap } from '../../components/Surfaces';
 import type { Place } from '../../domain/commands/entries';
-import { addDays, datesFrom, nearName } from '../../domain/dates';
-import type { IsoDate } from '../../domain/records';
+import { addDays, datesFrom, nearName } from '../../domain/lib/dates';
+import type { IsoDate } from '../../domain/model/records';
 import { useOnce } from '../../hooks/useOnce';
 import { useToday } from '../../hooks/useToday';
 

@@ -17,8 +17,8 @@ import {
   shiftSection,
 } from '../../domain/commands/sections';
 import { NAME, readName } from '../../domain/forms/fields';
-import type { Section } from '../../domain/records';
-import { isSectionNameTaken } from '../../domain/sections';
+import type { Section } from '../../domain/model/records';
+import { isSectionNameTaken } from '../../domain/model/sections';
 import { useDiary, useLoaded, useSections } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';

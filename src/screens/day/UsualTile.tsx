@@ -1,7 +1,7 @@
 import { Tap } from '../../components/Tap';
 import { Words } from '../../components/Words';
-import type { Portion, Section } from '../../domain/records';
-import { gramsText, portionText } from '../../domain/totals';
+import type { Portion, Section } from '../../domain/model/records';
+import { gramsText, portionText } from '../../domain/nutrition/totals';
 import { useTextScale } from '../../hooks/useTextScale';
 
 const LEAST_WIDTH = 92;

@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { autoFill } from '../../domain/commands/plan';
-import { monthOf } from '../../domain/dates';
-import { isDueForAutoFill } from '../../domain/plan';
-import type { IsoDate } from '../../domain/records';
+import { monthOf } from '../../domain/lib/dates';
+import type { IsoDate } from '../../domain/model/records';
+import { isDueForAutoFill } from '../../domain/nutrition/plan';
 import { useLoaded, useSession } from '../../hooks/useDiary';
 import { session } from '../../state/app';
 import { perform } from '../../state/perform';

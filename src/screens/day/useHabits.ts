@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { entriesOn } from '../../domain/diary';
-import { habitDates, habitsFrom } from '../../domain/habits';
-import { monthsAround } from '../../domain/parts';
-import type { IsoDate } from '../../domain/records';
+import { entriesOn } from '../../domain/model/diary';
+import { monthsAround } from '../../domain/model/partitions';
+import type { IsoDate } from '../../domain/model/records';
+import { habitDates, habitsFrom } from '../../domain/search/habits';
 import { useDiarySlices, useLoaded } from '../../hooks/useDiary';
 
 /** What the weeks before a date suggest for each section. */

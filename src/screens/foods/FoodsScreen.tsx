@@ -7,8 +7,8 @@ import { ItemList } from '../../components/ItemList';
 import { Header, Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
-import { FOODS } from '../../domain/parts';
-import { allItems, byKcal, matching, type Item } from '../../domain/search';
+import { FOODS } from '../../domain/model/partitions';
+import { allItems, byKcal, matching, type Item } from '../../domain/search/search';
 import { useBase, useLoaded } from '../../hooks/useDiary';
 import type { ScreenProps } from '../../navigation/routes';
 

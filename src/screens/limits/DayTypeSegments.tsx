@@ -1,6 +1,6 @@
 import { Segments } from '../../components/Segments';
-import { DAY_TYPES, type DayType } from '../../domain/records';
-import { DAY_TYPE_NAMES } from '../../domain/words';
+import { DAY_TYPES, type DayType } from '../../domain/model/records';
+import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useRoom } from '../../hooks/useTextScale';
 
 const OPTIONS = DAY_TYPES.map((value) => ({ value, text: DAY_TYPE_NAMES[value] }));

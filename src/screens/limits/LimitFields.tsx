@@ -4,7 +4,7 @@ import { Field } from '../../components/Field';
 import { Problem } from '../../components/Surfaces';
 import { Words } from '../../components/Words';
 import { limitKey, SIDES, type Scope } from '../../domain/forms/limitsForm';
-import { type Measure } from '../../domain/measures';
+import type { Measure } from '../../domain/nutrition/measures';
 import type { Form } from '../../hooks/useForm';
 import { useTextScale } from '../../hooks/useTextScale';
 

@@ -5,12 +5,12 @@ import { LimitFields } from './LimitFields';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Rows';
 import { Card, Note } from '../../components/Surfaces';
-import { weekdayName } from '../../domain/dates';
 import { typeKey } from '../../domain/forms/limitsForm';
-import { usualDayType } from '../../domain/limits';
-import { limitsSummary } from '../../domain/readingText';
-import { WEEKDAYS, type LimitSet, type Weekday } from '../../domain/records';
-import { DAY_TYPE_NAMES } from '../../domain/words';
+import { weekdayName } from '../../domain/lib/dates';
+import { WEEKDAYS, type LimitSet, type Weekday } from '../../domain/model/records';
+import { usualDayType } from '../../domain/nutrition/limits';
+import { DAY_TYPE_NAMES } from '../../domain/text/labels';
+import { limitsSummary } from '../../domain/text/readingText';
 import { useMeasures } from '../../hooks/useDiary';
 import type { Form } from '../../hooks/useForm';
 

@@ -4,9 +4,9 @@ import { MacroTiles } from '../../components/diary/Macros';
 import { Fact } from '../../components/Rows';
 import { Card, Heading } from '../../components/Surfaces';
 import type { MealDraft } from '../../domain/forms/mealForm';
-import { isBasic, titleOf, WEIGHT } from '../../domain/measures';
-import { mealGrams, mealSnapshot, servingGrams } from '../../domain/snapshots';
-import { amountIn, gramsText, valueText } from '../../domain/totals';
+import { isBasic, titleOf, WEIGHT } from '../../domain/nutrition/measures';
+import { mealGrams, mealSnapshot, servingGrams } from '../../domain/nutrition/snapshots';
+import { amountIn, gramsText, valueText } from '../../domain/nutrition/totals';
 import { useDiary, useMeasures } from '../../hooks/useDiary';
 
 /** The whole meal, 100 g of it and, where there are several, one serving. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Ingredient } from '../../domain/records';
+import type { Ingredient } from '../../domain/model/records';
 import { newId } from '../../services/ids';
 
 const withId = (item: Ingredient) => ({ ...item, id: newId() });

@@ -19,9 +19,9 @@ import {
   showNutrient,
 } from '../../domain/commands/nutrients';
 import { NAME, readName } from '../../domain/forms/fields';
-import { orderedNutrients } from '../../domain/measures';
-import { UNITS, type Nutrient, type Unit } from '../../domain/records';
-import { counted, NOUNS, UNIT_NAMES } from '../../domain/words';
+import { UNITS, type Nutrient, type Unit } from '../../domain/model/records';
+import { orderedNutrients } from '../../domain/nutrition/measures';
+import { counted, NOUNS, UNIT_NAMES } from '../../domain/text/labels';
 import { useDiary, useLoaded } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';

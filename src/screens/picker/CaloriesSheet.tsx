@@ -9,7 +9,7 @@ import { Field, FieldGrid } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
 import { readCalories } from '../../domain/forms/caloriesForm';
 import { NAME, valueKey } from '../../domain/forms/fields';
-import { KCAL, MACROS } from '../../domain/measures';
+import { KCAL, MACROS } from '../../domain/nutrition/measures';
 import { useForm } from '../../hooks/useForm';
 import type { Stack, Target } from '../../navigation/routes';
 

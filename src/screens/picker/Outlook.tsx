@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
 import { Note } from '../../components/Surfaces';
-import { forecast } from '../../domain/forecast';
-import { KCAL } from '../../domain/measures';
-import { detailsText, standingText } from '../../domain/readingText';
-import type { Portion } from '../../domain/records';
-import { readingOf, type Report } from '../../domain/report';
-import { macrosText } from '../../domain/totals';
+import type { Portion } from '../../domain/model/records';
+import { forecast } from '../../domain/nutrition/forecast';
+import { KCAL } from '../../domain/nutrition/measures';
+import { readingOf, type Report } from '../../domain/nutrition/report';
+import { macrosText } from '../../domain/nutrition/totals';
+import { detailsText, standingText } from '../../domain/text/readingText';
 
 interface Props {
   report: Report;

@@ -12,7 +12,7 @@ import { ItemList } from '../../components/ItemList';
 import { Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/SheetHost';
 import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
-import { itemOf, type Item } from '../../domain/search';
+import { itemOf, type Item } from '../../domain/search/search';
 import { useDiary } from '../../hooks/useDiary';
 import { useStack, type ScreenProps, type Target } from '../../navigation/routes';
 import { session } from '../../state/app';

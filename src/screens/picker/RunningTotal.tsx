@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { toneOf } from '../../components/diary/verdictLook';
 import { Words } from '../../components/Words';
-import { KCAL } from '../../domain/measures';
-import { standingText } from '../../domain/readingText';
-import { readingOf, type Report } from '../../domain/report';
-import { VERDICT_WORDS } from '../../domain/verdict';
-import { capitalized } from '../../domain/words';
+import { KCAL } from '../../domain/nutrition/measures';
+import { readingOf, type Report } from '../../domain/nutrition/report';
+import { VERDICT_WORDS } from '../../domain/nutrition/verdict';
+import { capitalized } from '../../domain/text/labels';
+import { standingText } from '../../domain/text/readingText';
 
 /** The day's calories so far, and the maximums that are already passed. */
 export function RunningTotal({ report }: { report: Report }) {

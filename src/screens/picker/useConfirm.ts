@@ -1,7 +1,7 @@
 import type { Destination } from './useDestination';
 import { shieldFromSecondTap } from '../../components/DoubleTapShield';
 import { closeSheet } from '../../components/SheetHost';
-import type { Portion } from '../../domain/records';
+import type { Portion } from '../../domain/model/records';
 import { useOnce } from '../../hooks/useOnce';
 import { useHeldToday } from '../../hooks/useToday';
 

@@ -1,9 +1,9 @@
 import { logPortions } from '../../domain/commands/entries';
 import { addToPlan } from '../../domain/commands/plan';
-import { formatDate, monthOf, nearName, weekdayName } from '../../domain/dates';
-import { FOODS } from '../../domain/parts';
-import type { Portion } from '../../domain/records';
-import type { Report } from '../../domain/report';
+import { formatDate, monthOf, nearName, weekdayName } from '../../domain/lib/dates';
+import { FOODS } from '../../domain/model/partitions';
+import type { Portion } from '../../domain/model/records';
+import type { Report } from '../../domain/nutrition/report';
 import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport, usePlanReport } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useToday';

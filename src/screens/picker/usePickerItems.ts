@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { recentEntries } from '../../domain/habits';
-import { allItems, foodItems, recentItems, search } from '../../domain/search';
+import { recentEntries } from '../../domain/search/habits';
+import { allItems, foodItems, recentItems, search } from '../../domain/search/search';
 import { useBase } from '../../hooks/useDiary';
 import type { Target } from '../../navigation/routes';
 import { session } from '../../state/app';

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { holds } from '../../testing/randomCommands';
 import { formatExact, formatFigure, parseNumber, toFieldText } from './numbers';
-import { counted, NOUNS } from './words';
+import { holds } from '../../../testing/randomCommands';
+import { counted, NOUNS } from '../text/labels';
 
 test('figures round half up to one decimal, in Russian notation', () => {
   const examples = [

@@ -1,8 +1,8 @@
-import type { Diary } from './diary';
-import { formatFigure } from './numbers';
-import { byOrder, cached } from './objects';
-import type { Nutrient, NutrientLabel } from './records';
-import { UNIT_NAMES } from './words';
+import { formatFigure } from '../lib/numbers';
+import { byOrder, cached } from '../lib/objects';
+import type { Diary } from '../model/diary';
+import type { Nutrient, NutrientLabel } from '../model/records';
+import { UNIT_NAMES } from '../text/labels';
 
 export const KCAL = 'kcal';
 export const WEIGHT = 'weight';

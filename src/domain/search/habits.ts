@@ -1,8 +1,8 @@
-import { addDays, datesFrom } from './dates';
-import { entriesOn, type Diary } from './diary';
-import { compareText, groupBy } from './objects';
-import type { Entry, IsoDate } from './records';
-import { sourceKey } from './snapshots';
+import { addDays, datesFrom } from '../lib/dates';
+import { compareText, groupBy } from '../lib/objects';
+import { entriesOn, type Diary } from '../model/diary';
+import type { Entry, IsoDate } from '../model/records';
+import { sourceKey } from '../nutrition/snapshots';
 
 const HABIT_DAYS = 28;
 const USUAL_FROM_DAYS = 2;

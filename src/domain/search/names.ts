@@ -1,4 +1,4 @@
-import { BOUNDS } from './bounds';
+import { BOUNDS } from '../model/bounds';
 
 /** A name as it is stored. */
 export const cleanName = (text: string): string =>

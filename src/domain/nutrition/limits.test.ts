@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { Desk, limitSet } from '../../testing/diaries';
-import { deskAfter, holds, play, steps } from '../../testing/randomCommands';
-import { setDayType } from './commands/days';
-import { addNutrient, deleteNutrient, showNutrient } from './commands/nutrients';
-import { addDays, datesFrom } from './dates';
-import { additions, applyPatch, FRESH_DIARY } from './diary';
 import { inForceSince, saveReachesPast } from './limits';
-import { spokenReading } from './readingText';
 import { markOf } from './report';
+import { Desk, limitSet } from '../../../testing/diaries';
+import { deskAfter, holds, play, steps } from '../../../testing/randomCommands';
+import { setDayType } from '../commands/days';
+import { addNutrient, deleteNutrient, showNutrient } from '../commands/nutrients';
+import { addDays, datesFrom } from '../lib/dates';
+import { additions, applyPatch, FRESH_DIARY } from '../model/diary';
+import { spokenReading } from '../text/readingText';
 
 const kcal = (max) => ({ regular: { kcal: { max } } });
 

@@ -1,8 +1,8 @@
-import { addDays, weekdayOf } from './dates';
-import { entriesOn, settingsOf, type Diary } from './diary';
-import { byOrder } from './objects';
-import type { IsoDate, PlanEntry, Portion, Weekday } from './records';
 import { freshPortion, GONE_FOOD, type Base } from './snapshots';
+import { addDays, weekdayOf } from '../lib/dates';
+import { byOrder } from '../lib/objects';
+import { entriesOn, settingsOf, type Diary } from '../model/diary';
+import type { IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
 
 const AUTO_FILL_DAYS_BACK = 7;
 

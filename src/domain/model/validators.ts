@@ -1,7 +1,7 @@
 import { within, type Range } from './bounds';
-import { formatExact } from './numbers';
-import { isObject } from './objects';
 import type { ById } from './records';
+import { formatExact } from '../lib/numbers';
+import { isObject } from '../lib/objects';
 
 /**
  * Checks a raw value and returns its clean form, or throws `Misfit`. These run on every record at launch

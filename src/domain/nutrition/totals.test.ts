@@ -3,18 +3,18 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { Desk } from '../../testing/diaries';
-import { holds } from '../../testing/randomCommands';
-import { saveMeal } from './commands/base';
-import { setDayType } from './commands/days';
-import { logPortions } from './commands/entries';
-import { showNutrient } from './commands/nutrients';
-import { dayText } from './dayText';
-import { orderedSections } from './diary';
 import { forecast, gramsThatFit } from './forecast';
-import { formatFigure } from './numbers';
 import { redReadings, withPortion } from './report';
 import { basicsText, breakdown, totalOf } from './totals';
+import { Desk } from '../../../testing/diaries';
+import { holds } from '../../../testing/randomCommands';
+import { setDayType } from '../commands/days';
+import { logPortions } from '../commands/entries';
+import { saveMeal } from '../commands/foods';
+import { showNutrient } from '../commands/nutrients';
+import { formatFigure } from '../lib/numbers';
+import { orderedSections } from '../model/diary';
+import { dayText } from '../text/dayText';
 
 const textOf = (desk) => dayText(desk.report(), orderedSections(desk.diary.sections));
 

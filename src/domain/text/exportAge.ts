@@ -1,6 +1,6 @@
-import { daysBetween, formatDate, localDateOf } from './dates';
-import type { Device, IsoDate } from './records';
-import { counted, NOUNS } from './words';
+import { counted, NOUNS } from './labels';
+import { daysBetween, formatDate, localDateOf } from '../lib/dates';
+import type { Device, IsoDate } from '../model/records';
 
 export function lastExportText({ lastExportAt }: Device, today: IsoDate): string {
   if (!lastExportAt) return 'Экспорта ещё не было';

@@ -1,5 +1,4 @@
 import { DEFAULTS } from './defaults';
-import { byOrder, cached, groupBy } from './objects';
 import {
   COLLECTIONS,
   EXPORTED_COLLECTIONS,
@@ -13,6 +12,7 @@ import {
   type Section,
   type Settings,
 } from './records';
+import { byOrder, cached, groupBy } from '../lib/objects';
 
 type Table<C extends Collection> = ReadonlyMap<string, Records[C]>;
 type Tabled = Exclude<Collection, 'entries'>;

@@ -1,7 +1,7 @@
 import { COST, KCAL, MACROS, WEIGHT } from './measures';
-import { formatFigure } from './numbers';
-import { own } from './objects';
-import type { Portion } from './records';
+import { formatFigure } from '../lib/numbers';
+import { own } from '../lib/objects';
+import type { Portion } from '../model/records';
 
 /** How much of a measure a portion holds. `undefined` is unknown, which is not zero. */
 export function amountIn(portion: Portion, measureId: string): number | undefined {

@@ -1,9 +1,9 @@
-import { BOUNDS, NOISE } from './bounds';
-import type { Diary } from './diary';
 import { COST, WEIGHT, type Measure } from './measures';
-import { dropNoise } from './numbers';
-import type { Food, Ingredient, MealTemplate, Portion, Snapshot, Source } from './records';
 import { amountIn, isPartial, totalOf } from './totals';
+import { dropNoise } from '../lib/numbers';
+import { BOUNDS, NOISE } from '../model/bounds';
+import type { Diary } from '../model/diary';
+import type { Food, Ingredient, MealTemplate, Portion, Snapshot, Source } from '../model/records';
 
 export type Base = Pick<Diary, 'foods' | 'templates'>;
 type Recipe = Omit<MealTemplate, 'id'>;

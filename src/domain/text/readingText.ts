@@ -1,11 +1,11 @@
-import { NOISE } from './bounds';
-import { resolveLimit } from './limits';
-import type { Measure } from './measures';
-import { formatExact, formatFigure } from './numbers';
-import type { DayType, Limit, LimitSet, Weekday } from './records';
-import type { Reading } from './report';
-import { remainingOf, targetOf, VERDICT_WORDS } from './verdict';
-import { counted, NOUNS } from './words';
+import { counted, NOUNS } from './labels';
+import { formatExact, formatFigure } from '../lib/numbers';
+import { NOISE } from '../model/bounds';
+import type { DayType, Limit, LimitSet, Weekday } from '../model/records';
+import { resolveLimit } from '../nutrition/limits';
+import type { Measure } from '../nutrition/measures';
+import type { Reading } from '../nutrition/report';
+import { remainingOf, targetOf, VERDICT_WORDS } from '../nutrition/verdict';
 
 /** «до 500», «от 120» or «1500–2000» */
 export function limitText({ min, max }: Limit): string {

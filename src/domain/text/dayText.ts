@@ -1,11 +1,11 @@
-import { formatDate } from './dates';
-import { isBasic, WEIGHT, withUnit } from './measures';
+import { DAY_TYPE_NAMES } from './labels';
 import { lackingText } from './readingText';
-import type { Section } from './records';
-import type { DayReport, Reading } from './report';
-import { inSection, withLostSections } from './sections';
-import { basicsText, gramsText, portionText, totalOf } from './totals';
-import { DAY_TYPE_NAMES } from './words';
+import { formatDate } from '../lib/dates';
+import type { Section } from '../model/records';
+import { inSection, withLostSections } from '../model/sections';
+import { isBasic, WEIGHT, withUnit } from '../nutrition/measures';
+import type { DayReport, Reading } from '../nutrition/report';
+import { basicsText, gramsText, portionText, totalOf } from '../nutrition/totals';
 
 const oneLine = (text: string) => text.replace(/[\r\n\u2028\u2029]+/g, ' ');
 

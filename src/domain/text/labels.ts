@@ -1,5 +1,5 @@
-import { formatFigure } from './numbers';
-import type { Collection, DayType, Unit } from './records';
+import { formatFigure } from '../lib/numbers';
+import type { Collection, DayType, Unit } from '../model/records';
 
 export const DAY_TYPE_NAMES: Record<DayType, string> = {
   regular: 'Обычный',

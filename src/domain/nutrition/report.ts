@@ -1,10 +1,10 @@
-import { weekdayOf } from './dates';
-import { entriesOn, type Diary } from './diary';
 import { currentLimits, limitSetOn, resolveLimit, usualDayType, type AppliedLimit, type LimitTables } from './limits';
 import { measuresOf, type Measure } from './measures';
-import type { DayType, Entry, IsoDate, LimitSet, Portion, Weekday } from './records';
 import { totalOf, type Total } from './totals';
 import { isRed, judge, type Verdict } from './verdict';
+import { weekdayOf } from '../lib/dates';
+import { entriesOn, type Diary } from '../model/diary';
+import type { DayType, Entry, IsoDate, LimitSet, Portion, Weekday } from '../model/records';
 
 /** One measure's standing against its limit. */
 export interface Reading extends Total {

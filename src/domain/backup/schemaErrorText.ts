@@ -1,6 +1,6 @@
-import { isObject, own } from '../objects';
-import type { Collection } from '../records';
-import { COLLECTION_NAMES } from '../words';
+import { isObject, own } from '../lib/objects';
+import type { Collection } from '../model/records';
+import { COLLECTION_NAMES } from '../text/labels';
 
 const FIELD_NAMES = {
   id: 'идентификатор',

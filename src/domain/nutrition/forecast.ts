@@ -1,8 +1,8 @@
-import { BOUNDS, NOISE } from './bounds';
-import type { Portion, Snapshot } from './records';
 import { withPortion, type Reading, type Report } from './report';
 import { amountIn, totalOf } from './totals';
 import { judge } from './verdict';
+import { BOUNDS, NOISE } from '../model/bounds';
+import type { Portion, Snapshot } from '../model/records';
 
 /**
  * The most grams that stay under every maximum which this food adds to: whole grams, or tenths below 10 g.

@@ -1,9 +1,8 @@
 import { BOUNDS } from './bounds';
-import { asTimestamp, isDate } from './dates';
 import { DEFAULT_GRAMS } from './defaults';
-import { COST, WEIGHT } from './measures';
 import { SCHEMA_VERSION } from './migrations';
-import { fitsName } from './names';
+import type * as R from './records';
+import { DAY_TYPES, UNITS, WEEKDAYS } from './records';
 import {
   check,
   flag,
@@ -17,9 +16,10 @@ import {
   shape,
   where,
   type Reader,
-} from './readers';
-import type * as R from './records';
-import { DAY_TYPES, UNITS, WEEKDAYS } from './records';
+} from './validators';
+import { asTimestamp, isDate } from '../lib/dates';
+import { COST, WEIGHT } from '../nutrition/measures';
+import { fitsName } from '../search/names';
 
 const idUpTo = (most: number) =>
   check<string>(

@@ -1,9 +1,9 @@
-import { recordsOf } from '../diary';
-import { FOODS } from '../parts';
-import type { Food, MealTemplate } from '../records';
-import { refuse } from '../refusal';
-import { isNameTaken } from '../search';
 import type { Command } from './command';
+import { refuse } from '../lib/refusal';
+import { recordsOf } from '../model/diary';
+import { FOODS } from '../model/partitions';
+import type { Food, MealTemplate } from '../model/records';
+import { isNameTaken } from '../search/search';
 
 export const FOOD_NAME_TAKEN = 'Продукт с таким названием уже есть. Выберите другое';
 export const MEAL_NAME_TAKEN = 'Блюдо с таким названием уже есть. Выберите другое';

@@ -1,8 +1,8 @@
-import type { Diary } from './diary';
-import { KCAL } from './measures';
 import { foldName } from './names';
-import { cached, compareText, own } from './objects';
-import type { Food, MealTemplate, Portion, Snapshot, Source } from './records';
+import { cached, compareText, own } from '../lib/objects';
+import type { Diary } from '../model/diary';
+import type { Food, MealTemplate, Portion, Snapshot, Source } from '../model/records';
+import { KCAL } from '../nutrition/measures';
 import {
   clampGrams,
   foodOf,
@@ -14,7 +14,7 @@ import {
   sourceKey,
   sourceOf,
   type Base,
-} from './snapshots';
+} from '../nutrition/snapshots';
 
 /** A food or a meal, ready to be listed, searched and logged. */
 export interface Item {

@@ -1,5 +1,5 @@
-import { NOISE } from './bounds';
-import type { Limit } from './records';
+import { NOISE } from '../model/bounds';
+import type { Limit } from '../model/records';
 
 export type Verdict = 'over' | 'under' | 'good' | 'neutral';
 

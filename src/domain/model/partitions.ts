@@ -1,5 +1,5 @@
-import { addMonths, monthOf } from './dates';
 import type { AnyRecord, Collection, IsoDate, IsoMonth } from './records';
+import { addMonths, monthOf } from '../lib/dates';
 
 /**
  * The diary loads in parts, so that today's screen waits for neither the food base nor old months.

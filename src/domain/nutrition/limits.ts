@@ -1,6 +1,6 @@
-import type { Diary } from './diary';
-import { cached, compareText, own, sameData } from './objects';
-import type { ById, DayType, IsoDate, Limit, LimitHistoryRow, LimitSet, Weekday } from './records';
+import { cached, compareText, own, sameData } from '../lib/objects';
+import type { Diary } from '../model/diary';
+import type { ById, DayType, IsoDate, Limit, LimitHistoryRow, LimitSet, Weekday } from '../model/records';
 
 export type LimitTables = Pick<Diary, 'dayTypeLimits' | 'weekdayRules' | 'limitHistory'>;
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { Desk } from '../../testing/diaries';
-import { deleteFood } from './commands/base';
-import { entriesOn } from './diary';
 import { habitDates, habitsFrom, recentEntries, sectionAtHour, usualToOffer } from './habits';
 import { allItems, byKcal, recentItems, search } from './search';
+import { Desk } from '../../../testing/diaries';
+import { deleteFood } from '../commands/foods';
+import { entriesOn } from '../model/diary';
 
 function deskOf(names) {
   const desk = new Desk();

@@ -1,4 +1,4 @@
-import { NOISE } from './bounds';
+import { NOISE } from '../model/bounds';
 
 const MINUS = '−';
 const NO_BREAK_SPACE = '\u00a0';

@@ -1,9 +1,9 @@
 import moment from 'moment';
 import 'moment/locale/ru';
 
-import { BOUNDS, within } from './bounds';
-import type { IsoDate, IsoMonth, Timestamp, Weekday } from './records';
-import { capitalized } from './words';
+import { BOUNDS, within } from '../model/bounds';
+import type { IsoDate, IsoMonth, Timestamp, Weekday } from '../model/records';
+import { capitalized } from '../text/labels';
 
 const ISO = 'YYYY-MM-DD';
 const SHOWN = 'DD.MM.YYYY';

@@ -1,4 +1,4 @@
-import type { ById } from './records';
+import type { ById } from '../model/records';
 
 /** Looks an id up without ever reaching the prototype, so `constructor` is an id like any other. */
 export function own<T>(map: ById<T> | undefined, id: string): T | undefined {
