@@ -7,7 +7,7 @@ import { RootSiblingParent } from 'react-native-root-siblings';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DoubleTapShield } from './src/components/DoubleTapShield';
-import { closeSheet, SheetHost } from './src/components/SheetHost';
+import { closeSheet, SheetHost } from './src/components/sheet/SheetHost';
 import { ToastHost } from './src/components/ToastHost';
 import { useLaunch } from './src/hooks/useLaunch';
 import { Navigator } from './src/navigation/Navigator';

@@ -4,25 +4,13 @@ const { defineConfig } = require('eslint/config');
 const SOURCE = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}'];
 
-/** Top to bottom. A folder imports from its own line and from the lines below. */
-const LAYERS = [
-  ['navigation', 'screens'],
-  ['components'],
-  ['hooks'],
-  ['state'],
-  ['services'],
-  ['storage'],
-  ['theme'],
-  ['domain'],
-];
+/** Top to bottom. A folder imports only from those after it. */
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'state', 'services', 'storage', 'theme', 'domain'];
 
-const zones = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: layer.map((folder) => `./src/${folder}`),
-    from: LAYERS.slice(0, index + 1).flatMap((above) => above.map((folder) => `./src/${folder}`)),
-  })),
-  { target: './src/screens', from: './src/navigation', except: ['./routes.ts'] },
-];
+const zones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+}));
 
 const NO_NETWORK = 'The diary sends nothing anywhere.';
 const NETWORK_GLOBALS = [

@@ -5,7 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
 import { App } from '../App';
-import { closeSheet } from '../src/components/SheetHost';
+import { closeSheet } from '../src/components/sheet/SheetHost';
 import { session } from '../src/state/app';
 import { INITIAL_STATE } from '../src/state/status';
 import { hideToast } from '../src/state/toasts';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { Words } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Tap';
-import { Words } from './Words';
+import { Tap, type TapProps } from './Touchable';
 
 type Plain = Omit<TapProps, 'children'>;
 

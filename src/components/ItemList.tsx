@@ -1,11 +1,11 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
+import { Words } from './AppText';
 import { IconButton } from './Buttons';
 import { MacroLine } from './diary/Macros';
 import { useBottomRoom } from './Screen';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Tap } from './Touchable';
 import { KCAL } from '../domain/nutrition/measures';
 import { figureOf, gramsText, macrosText } from '../domain/nutrition/totals';
 import type { Item } from '../domain/search/search';

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Words } from './Words';
+import { Words } from './AppText';
 import type { Progress } from '../hooks/useProgress';
 import { colors, type Color } from '../theme';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Words } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Tap';
-import { Words } from './Words';
+import { Tap, type TapProps } from './Touchable';
 import { useRoom } from '../hooks/useTextScale';
 
 interface RowProps extends Omit<TapProps, 'label' | 'children'> {

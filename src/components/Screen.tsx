@@ -4,7 +4,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Buttons';
-import { closeSheet } from './SheetHost';
+import { closeSheet } from './sheet/SheetHost';
 import { Title, type TitleProps } from './Surfaces';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View, type ViewProps } from 'react-native';
 
+import { Words } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
 import { colors, type Color } from '../theme';
 
 export function Card({ className = '', ...rest }: ViewProps) {

@@ -4,10 +4,10 @@ import { Manager } from 'react-native-root-toast';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { Words } from './AppText';
 import { IconButton } from './Buttons';
 import { Icon } from './Icon';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Tap } from './Touchable';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { speak } from '../services/speech';
 import { hideToast, toastStore, type Toast } from '../state/toasts';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { useToday } from './useCurrentDate';
 import { useDiarySlices } from './useDiary';
-import { useToday } from './useToday';
 import type { IsoDate, Weekday } from '../domain/model/records';
 import { plannedPortions } from '../domain/nutrition/plan';
 import { dayReport, weekdayReport } from '../domain/nutrition/report';

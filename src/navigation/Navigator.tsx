@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
 import { addresses } from './addresses';
-import type { Routes } from './routes';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { DataScreen } from '../screens/data/DataScreen';
 import { DayScreen } from '../screens/day/DayScreen';
@@ -14,6 +13,7 @@ import { MealScreen } from '../screens/meal/MealScreen';
 import { NutrientsScreen } from '../screens/nutrients/NutrientsScreen';
 import { PickerScreen } from '../screens/picker/PickerScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
+import type { Routes } from '../screens/routes';
 import { colors, MOTION_MS } from '../theme';
 
 const Stack = createNativeStackNavigator<Routes>();

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
-import type { Routes } from './routes';
 import { isDate } from '../domain/lib/dates';
+import type { Routes } from '../screens/routes';
 
 const PATHS: Partial<Record<keyof Routes, string>> = {
   Foods: '/foods',

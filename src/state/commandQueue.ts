@@ -2,8 +2,8 @@ import { closeImportUndo, replay } from '../domain/commands/backups';
 import { Edit, type Command, type Moment } from '../domain/commands/command';
 import { messageOf } from '../domain/lib/refusal';
 import type { OnProgress } from '../domain/lib/scheduler';
+import { Turns } from '../domain/lib/serialQueue';
 import { applyPatch, type Diary, type Patch } from '../domain/model/diary';
-import { Turns } from '../storage/turns';
 
 export type Outcome =
   { ok: true; changed: boolean; notice?: string; undo?: () => Promise<Outcome> } | { ok: false; problem: string };

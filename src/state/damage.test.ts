@@ -8,7 +8,7 @@ import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } fr
 import { setDayType } from '../domain/commands/days';
 import { logPortions } from '../domain/commands/entries';
 import { saveFood } from '../domain/commands/foods';
-import { troubleText } from '../storage/troubles';
+import { troubleText } from '../storage/damage';
 
 const RICE = saveFood({ id: 'rice', name: 'Рис', per100: { kcal: 344 }, defaultGrams: 60 });
 const logOn = (date) =>

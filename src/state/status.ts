@@ -1,6 +1,6 @@
 import { FRESH_DIARY, type Diary } from '../domain/model/diary';
 import { CORE, type Needs, type Part } from '../domain/model/partitions';
-import { partOfTrouble, type Trouble } from '../storage/troubles';
+import { partOfTrouble, type Trouble } from '../storage/damage';
 
 export type Phase = 'opening' | 'ready' | 'newer' | 'unreadable' | 'elsewhere';
 

@@ -1,4 +1,4 @@
-import { collectionOf, monthOfShelf, pageKey, shelfName, type Shelf } from './shelves';
+import { collectionOf, monthOfShelf, pageKey, shelfName, type Shelf } from './pageGroups';
 import { parseJson } from './store';
 import { isDate } from '../domain/lib/dates';
 import { isObject } from '../domain/lib/objects';

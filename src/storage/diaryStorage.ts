@@ -1,12 +1,12 @@
 import { CATALOG_KEY, encodeCatalog, pageKeysOf, serviceTexts, type Catalog } from './catalog';
+import { partOfTrouble, troubleWith, type Trouble } from './damage';
 import { Journal, type Write } from './journal';
-import { copiedPage, damagedFile, mendingWrites, readPage } from './mending';
 import { openStore, type Opened } from './opening';
+import { collectionOf, pageKey, partOfShelf, shelfOfChange, UNDATED_SHELVES, type Shelf } from './pageGroups';
 import { encodePage, repack, type Page } from './pages';
+import { copiedPage, damagedFile, mendingWrites, readPage } from './repair';
 import { SecondCopy, type CopyUpdate } from './secondCopy';
-import { collectionOf, pageKey, partOfShelf, shelfOfChange, UNDATED_SHELVES, type Shelf } from './shelves';
 import { tryGet, type Store } from './store';
-import { partOfTrouble, troubleWith, type Trouble } from './troubles';
 import { groupBy } from '../domain/lib/objects';
 import { createPacer, type OnProgress } from '../domain/lib/scheduler';
 import { absentDefaults, additions, type Change, type Patch } from '../domain/model/diary';

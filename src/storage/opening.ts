@@ -7,10 +7,10 @@ import {
   versionIn,
   type Catalog,
 } from './catalog';
+import { troubleWith, type Trouble } from './damage';
 import { JOURNAL_KEY, type Journal } from './journal';
 import type { SecondCopy } from './secondCopy';
 import { tryGet, type Store } from './store';
-import { troubleWith, type Trouble } from './troubles';
 import { SCHEMA_VERSION } from '../domain/model/migrations';
 
 export interface Opened {

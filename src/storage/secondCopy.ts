@@ -1,7 +1,7 @@
 import { Journal, JOURNAL_KEY, type Write } from './journal';
 import type { Store } from './store';
-import { Turns } from './turns';
 import { createPacer } from '../domain/lib/scheduler';
+import { Turns } from '../domain/lib/serialQueue';
 
 export type CopyUpdate = readonly (readonly [key: string, text: () => string])[];
 

@@ -8,11 +8,11 @@ import type { Reading, Report } from '../../domain/nutrition/report';
 import { breakdown, portionText } from '../../domain/nutrition/totals';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { detailsText, limitText } from '../../domain/text/readingText';
+import { Words } from '../AppText';
 import { Button } from '../Buttons';
 import { Fact } from '../Rows';
-import { Sheet } from '../Sheet';
+import { Sheet } from '../sheet/Sheet';
 import { Card, Heading, Note } from '../Surfaces';
-import { Words } from '../Words';
 
 interface Props {
   report: Report;

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import type { FieldRule } from '../../domain/forms/fields';
 import { toFieldText } from '../../domain/lib/numbers';
+import { useHeldToday } from '../../hooks/useCurrentDate';
 import { useStable } from '../../hooks/useStable';
-import { useHeldToday } from '../../hooks/useToday';
-import { Input } from '../Input';
-import { holdOpenEdit } from '../openEdit';
+import { Input } from '../form/Input';
+import { holdOpenEdit } from '../form/openEdit';
 import { Problem } from '../Surfaces';
 
 interface Props {

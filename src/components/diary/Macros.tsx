@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import type { Portion } from '../../domain/model/records';
 import { KCAL, MACROS } from '../../domain/nutrition/measures';
 import { figureOf } from '../../domain/nutrition/totals';
-import { toneStyle, Words } from '../Words';
+import { toneStyle, Words } from '../AppText';
 
 interface Props {
   portions: readonly Portion[];

@@ -9,10 +9,10 @@ import { KCAL } from '../../domain/nutrition/measures';
 import { amountIn, figureOf, gramsText, macrosText } from '../../domain/nutrition/totals';
 import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
+import { Words } from '../AppText';
 import { IconButton } from '../Buttons';
 import { SwipeToDelete } from '../SwipeToDelete';
-import { Tap } from '../Tap';
-import { Words } from '../Words';
+import { Tap } from '../Touchable';
 
 export interface RowActions<P> {
   /** Without it, the row shows a delete button instead. */

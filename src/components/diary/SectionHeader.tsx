@@ -4,8 +4,8 @@ import { MacroPills } from './Macros';
 import type { Portion, Section } from '../../domain/model/records';
 import { KCAL } from '../../domain/nutrition/measures';
 import { figureOf } from '../../domain/nutrition/totals';
+import { Words } from '../AppText';
 import { IconButton } from '../Buttons';
-import { Words } from '../Words';
 
 interface Props {
   section: Section;

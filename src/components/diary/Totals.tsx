@@ -16,10 +16,10 @@ import {
   spokenReading,
 } from '../../domain/text/readingText';
 import { useTextScale } from '../../hooks/useTextScale';
+import { toneStyle, Words } from '../AppText';
 import { Icon } from '../Icon';
 import { Bar, Ring } from '../Meters';
-import { Tap } from '../Tap';
-import { toneStyle, Words } from '../Words';
+import { Tap } from '../Touchable';
 
 interface Props {
   reading: Reading;

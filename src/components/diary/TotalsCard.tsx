@@ -6,7 +6,7 @@ import { redReadings, type Reading, type Report } from '../../domain/nutrition/r
 import { verdictText } from '../../domain/text/readingText';
 import { useRoom } from '../../hooks/useTextScale';
 import { Card, Note } from '../Surfaces';
-import { Tap } from '../Tap';
+import { Tap } from '../Touchable';
 
 interface Props {
   report: Report;

@@ -5,13 +5,13 @@ import { MonthGrid } from './MonthGrid';
 import { MonthSheet } from './MonthSheet';
 import { Chip, IconButton } from '../../components/Buttons';
 import { Body, Header, Screen } from '../../components/Screen';
-import { openSheet } from '../../components/SheetHost';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Card, Loading, Note } from '../../components/Surfaces';
 import { addMonths, formatMonth, isDate, monthOf } from '../../domain/lib/dates';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useLoaded, useSession } from '../../hooks/useDiary';
-import { useToday } from '../../hooks/useToday';
-import type { ScreenProps } from '../../navigation/routes';
 import { isTroubled } from '../../state/status';
+import type { ScreenProps } from '../routes';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const today = useToday();

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { Tap } from '../../components/Tap';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/AppText';
+import { Tap } from '../../components/Touchable';
 import { cellName, monthGrid, weekdayShortName } from '../../domain/lib/dates';
 import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/model/records';
 import { markOf, type DayMark } from '../../domain/nutrition/report';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useDiary } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
-import { useToday } from '../../hooks/useToday';
 
 const MARK_NAMES = { red: 'лимиты нарушены', green: 'лимиты соблюдены' };
 const DOTS = { red: 'rotate-45 bg-red', green: 'rounded-full bg-green' };

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Words } from '../../components/AppText';
 import { IconButton } from '../../components/Buttons';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
-import { closeSheet } from '../../components/SheetHost';
-import { Words } from '../../components/Words';
+import { Segments } from '../../components/form/Segments';
+import { Sheet } from '../../components/sheet/Sheet';
+import { closeSheet } from '../../components/sheet/SheetHost';
 import { addMonths, monthName } from '../../domain/lib/dates';
 import { BOUNDS, within } from '../../domain/model/bounds';
 import type { IsoMonth } from '../../domain/model/records';

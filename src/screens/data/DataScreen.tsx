@@ -1,16 +1,16 @@
 import { ImportPreview } from './ImportPreview';
 import { useImport } from './useImport';
+import { Words } from '../../components/AppText';
 import { ProgressBar } from '../../components/Meters';
 import { Row } from '../../components/Rows';
 import { Body, Header, Screen } from '../../components/Screen';
 import { Card, Heading, Note, Problem } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
 import { deviceOf } from '../../domain/model/diary';
 import { lastExportText } from '../../domain/text/exportAge';
 import { counted, NOUNS } from '../../domain/text/labels';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useDiary, useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
-import { useToday } from '../../hooks/useToday';
 import { exportBackup, exportDamagedData, exportLimitHistory } from '../../state/fileActions';
 
 export function DataScreen() {

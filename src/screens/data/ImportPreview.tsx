@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
+import { Words } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
 import { Fact } from '../../components/Rows';
 import { Card, Heading, Note } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
 import { importPreview } from '../../domain/backup/preview';
 import type { Backup } from '../../domain/backup/read';
 import { formatInstant } from '../../domain/lib/dates';

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import type { Backup } from '../../domain/backup/read';
 import { messageOf } from '../../domain/lib/refusal';
 import type { useProgress } from '../../hooks/useProgress';
-import { useStack } from '../../navigation/routes';
 import { session } from '../../state/app';
 import type { Outcome } from '../../state/commandQueue';
 import { pickBackup } from '../../state/fileActions';
 import { announceOutcome } from '../../state/perform';
 import { hideNotice } from '../../state/toasts';
 import { importBackup, revertImport, type ImportMode } from '../../state/transfer';
+import { useStack } from '../routes';
 
 /** The steps of an import: pick, preview, apply, and undo. */
 export function useImport(track: ReturnType<typeof useProgress>['track']) {

@@ -6,23 +6,23 @@ import { DaySection } from './DaySection';
 import { DayTools } from './DayTools';
 import { FirstSteps } from './FirstSteps';
 import { useHabits } from './useHabits';
+import { Words } from '../../components/AppText';
 import { Chip } from '../../components/Buttons';
 import { BreakdownSheet } from '../../components/diary/BreakdownSheet';
 import { TotalsCard } from '../../components/diary/TotalsCard';
-import { openSheet } from '../../components/SheetHost';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
 import { inSection, withLostSections } from '../../domain/model/sections';
 import { inForceSince } from '../../domain/nutrition/limits';
 import { readingOf, redReadings, type DayReport, type Reading } from '../../domain/nutrition/report';
 import { sectionAtHour } from '../../domain/search/habits';
 import { counted, NOUNS } from '../../domain/text/labels';
 import { verdictText } from '../../domain/text/readingText';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useDiary, useSections } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
-import { useToday } from '../../hooks/useToday';
-import { useStack } from '../../navigation/routes';
 import { speak } from '../../services/speech';
+import { useStack } from '../routes';
 
 /** Tells a screen reader when a change turns a value red. */
 function useRedAnnouncements(report: DayReport): void {

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
 import { MenuSheet } from './MenuSheet';
+import { Words } from '../../components/AppText';
 import { IconButton } from '../../components/Buttons';
-import { openSheet } from '../../components/SheetHost';
-import { Tap } from '../../components/Tap';
-import { Words } from '../../components/Words';
+import { openSheet } from '../../components/sheet/SheetHost';
+import { Tap } from '../../components/Touchable';
 import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useRoom } from '../../hooks/useTextScale';
-import { useToday } from '../../hooks/useToday';
-import { useStack } from '../../navigation/routes';
+import { useStack } from '../routes';
 
 export interface DayProps {
   date: IsoDate;

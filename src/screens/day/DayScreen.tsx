@@ -1,19 +1,19 @@
 import { useCallback, useEffect } from 'react';
 
+import { TroubleCard } from './DamageCard';
 import { DayContent } from './DayContent';
 import { DayHeader } from './DayHeader';
-import { TroubleCard } from './TroubleCard';
 import { useAutoFill } from './useAutoFill';
-import { WeekStrip } from './WeekStrip';
+import { WeekStrip } from './WeekNavigator';
 import { Body, Screen } from '../../components/Screen';
 import { EmptyState, Loading } from '../../components/Surfaces';
 import { monthOf } from '../../domain/lib/dates';
 import { entriesOn } from '../../domain/model/diary';
 import type { IsoDate } from '../../domain/model/records';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useLoaded, useSession } from '../../hooks/useDiary';
-import { useToday } from '../../hooks/useToday';
-import type { ScreenProps } from '../../navigation/routes';
 import { isTroubled } from '../../state/status';
+import type { ScreenProps } from '../routes';
 
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
   const today = useToday();

@@ -5,14 +5,14 @@ import { SectionSheet } from './SectionSheet';
 import { Suggestions } from './Suggestions';
 import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
-import { openSheet } from '../../components/SheetHost';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { deleteEntry, setEntryAmount } from '../../domain/commands/entries';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
 import { isOutdated } from '../../domain/nutrition/snapshots';
 import type { SectionHabits } from '../../domain/search/habits';
 import { useBase, useMeasures } from '../../hooks/useDiary';
-import { useStack } from '../../navigation/routes';
 import { perform } from '../../state/perform';
+import { useStack } from '../routes';
 
 const ACTIONS: RowActions<Entry> = {
   onOpen: (entry) => openSheet(<EntrySheet entry={entry} />),

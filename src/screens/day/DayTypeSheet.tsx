@@ -1,7 +1,7 @@
 import { Button } from '../../components/Buttons';
 import { ChoiceRow } from '../../components/Rows';
-import { Sheet } from '../../components/Sheet';
-import { closeSheet } from '../../components/SheetHost';
+import { Sheet } from '../../components/sheet/Sheet';
+import { closeSheet } from '../../components/sheet/SheetHost';
 import { Card, Note } from '../../components/Surfaces';
 import { setDayType } from '../../domain/commands/days';
 import { formatDate } from '../../domain/lib/dates';

@@ -1,11 +1,11 @@
 import { PlaceSheet } from './PlaceSheet';
+import { Words } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
 import { MacroTiles } from '../../components/diary/Macros';
 import { Fact, Row } from '../../components/Rows';
-import { Sheet } from '../../components/Sheet';
-import { closingSheet, openSheet } from '../../components/SheetHost';
+import { Sheet } from '../../components/sheet/Sheet';
+import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
 import { Card, Loading, Note } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
 import { deleteEntry, moveEntry, updateFromBase } from '../../domain/commands/entries';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry } from '../../domain/model/records';

@@ -1,10 +1,10 @@
+import { Words } from '../../components/AppText';
 import { Chip } from '../../components/Buttons';
 import { Card, Wrap } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
 import { FOODS } from '../../domain/model/partitions';
 import { useSession } from '../../hooks/useDiary';
-import { useStack } from '../../navigation/routes';
 import { isLoaded } from '../../state/status';
+import { useStack } from '../routes';
 
 /** Whoever has logged this many days without limits does not want to be reminded of them. */
 const SETTLED_IN_DAYS = 3;

@@ -1,16 +1,16 @@
 import { SectionsSheet } from './SectionsSheet';
 import { Row } from '../../components/Rows';
-import { Sheet } from '../../components/Sheet';
-import { openSheet } from '../../components/SheetHost';
+import { Sheet } from '../../components/sheet/Sheet';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Card } from '../../components/Surfaces';
 import { deviceOf, settingsOf } from '../../domain/model/diary';
 import { FOODS } from '../../domain/model/partitions';
 import type { IsoMonth } from '../../domain/model/records';
 import { lastExportText } from '../../domain/text/exportAge';
 import { counted, NOUNS } from '../../domain/text/labels';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useBase, useDiary, useLoaded } from '../../hooks/useDiary';
-import { useToday } from '../../hooks/useToday';
-import type { Stack } from '../../navigation/routes';
+import type { Stack } from '../routes';
 
 export function MenuSheet({ stack, month }: { stack: Stack; month: IsoMonth }) {
   const { foods, templates } = useBase();

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
 import { Button, Chip } from '../../components/Buttons';
-import { DateField } from '../../components/DateField';
 import { SectionSwitch } from '../../components/diary/SectionSwitch';
-import { Sheet } from '../../components/Sheet';
-import { closingSheet } from '../../components/SheetHost';
+import { DateField } from '../../components/form/DateField';
+import { Sheet } from '../../components/sheet/Sheet';
+import { closingSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Surfaces';
 import type { Place } from '../../domain/commands/entries';
 import { addDays, datesFrom, nearName } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useOnce } from '../../hooks/useOnce';
-import { useToday } from '../../hooks/useToday';
 
 interface Props {
   /** Also the button's label. */

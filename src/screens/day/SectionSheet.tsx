@@ -1,7 +1,7 @@
 import { PlaceSheet } from './PlaceSheet';
 import { Row } from '../../components/Rows';
-import { Sheet } from '../../components/Sheet';
-import { openSheet } from '../../components/SheetHost';
+import { Sheet } from '../../components/sheet/Sheet';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Card, Note } from '../../components/Surfaces';
 import { logPortions } from '../../domain/commands/entries';
 import { recipeFrom } from '../../domain/forms/mealForm';
@@ -9,10 +9,10 @@ import { addDays } from '../../domain/lib/dates';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
 import { basicsText } from '../../domain/nutrition/totals';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useBase, useLoaded } from '../../hooks/useDiary';
-import { useToday } from '../../hooks/useToday';
-import type { Stack } from '../../navigation/routes';
 import { perform } from '../../state/perform';
+import type { Stack } from '../routes';
 
 interface Props {
   stack: Stack;

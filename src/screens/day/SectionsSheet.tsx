@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { Words } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Buttons';
-import { Field } from '../../components/Field';
+import { Field } from '../../components/form/Field';
 import { Row } from '../../components/Rows';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { Card, Loading, Note } from '../../components/Surfaces';
-import { Tap } from '../../components/Tap';
-import { Words } from '../../components/Words';
+import { Tap } from '../../components/Touchable';
 import type { Command } from '../../domain/commands/command';
 import {
   deleteSection,

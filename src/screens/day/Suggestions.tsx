@@ -8,8 +8,8 @@ import { formatDate, nearName } from '../../domain/lib/dates';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
 import { portionAgain, sourceKey } from '../../domain/nutrition/snapshots';
 import { usualToOffer, type SectionHabits } from '../../domain/search/habits';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useBase } from '../../hooks/useDiary';
-import { useToday } from '../../hooks/useToday';
 import { perform } from '../../state/perform';
 
 /** After a tap the offers keep their places this long, so that nothing slides under the finger. */

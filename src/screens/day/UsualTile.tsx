@@ -1,5 +1,5 @@
-import { Tap } from '../../components/Tap';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/AppText';
+import { Tap } from '../../components/Touchable';
 import type { Portion, Section } from '../../domain/model/records';
 import { gramsText, portionText } from '../../domain/nutrition/totals';
 import { useTextScale } from '../../hooks/useTextScale';

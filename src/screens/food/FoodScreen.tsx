@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { Button, Chip } from '../../components/Buttons';
-import { Field, FieldGrid } from '../../components/Field';
+import { Field, FieldGrid } from '../../components/form/Field';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Body, Header, Screen } from '../../components/Screen';
 import { Heading, Note, Wrap } from '../../components/Surfaces';
-import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { deleteFood, saveFood } from '../../domain/commands/foods';
 import { NAME, valueKey } from '../../domain/forms/fields';
@@ -14,8 +14,8 @@ import { isBasic, isNutrient, titleOf, type Measure } from '../../domain/nutriti
 import { useBase, useMeasures } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
-import type { ScreenProps } from '../../navigation/routes';
 import { newId } from '../../services/ids';
+import type { ScreenProps } from '../routes';
 
 const FIELD_WIDTH = 136;
 

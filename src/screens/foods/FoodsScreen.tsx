@@ -2,15 +2,15 @@ import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Chip } from '../../components/Buttons';
-import { SearchField } from '../../components/Field';
+import { SearchField } from '../../components/form/Field';
+import { Segments } from '../../components/form/Segments';
 import { ItemList } from '../../components/ItemList';
 import { Header, Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
 import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
 import { FOODS } from '../../domain/model/partitions';
 import { allItems, byKcal, matching, type Item } from '../../domain/search/search';
 import { useBase, useLoaded } from '../../hooks/useDiary';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 
 const ORDERS = [
   { value: 'name', text: 'По названию' },

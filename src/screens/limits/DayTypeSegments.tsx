@@ -1,4 +1,4 @@
-import { Segments } from '../../components/Segments';
+import { Segments } from '../../components/form/Segments';
 import { DAY_TYPES, type DayType } from '../../domain/model/records';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useRoom } from '../../hooks/useTextScale';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Field } from '../../components/Field';
+import { Words } from '../../components/AppText';
+import { Field } from '../../components/form/Field';
 import { Problem } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
 import { limitKey, SIDES, type Scope } from '../../domain/forms/limitsForm';
 import type { Measure } from '../../domain/nutrition/measures';
 import type { Form } from '../../hooks/useForm';

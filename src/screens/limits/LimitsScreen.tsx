@@ -4,19 +4,19 @@ import { DayTypeSegments } from './DayTypeSegments';
 import { LimitFields } from './LimitFields';
 import { Week } from './Week';
 import { Button, Chip } from '../../components/Buttons';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Body, Header, Screen } from '../../components/Screen';
 import { Card, Heading, Note, Wrap } from '../../components/Surfaces';
-import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { saveLimits } from '../../domain/commands/limits';
 import { copiedTexts, limitTexts, readLimits, scopeOfKey } from '../../domain/forms/limitsForm';
 import { DAY_TYPES, type DayType, type Weekday } from '../../domain/model/records';
 import { currentLimits, limitsOfType, saveReachesPast } from '../../domain/nutrition/limits';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useDiary, useMeasures } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import { useDayReport } from '../../hooks/useReports';
-import { useToday } from '../../hooks/useToday';
 import { session } from '../../state/app';
 
 export function LimitsScreen() {

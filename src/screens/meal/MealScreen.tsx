@@ -5,10 +5,10 @@ import { MealTotals } from './MealTotals';
 import { useIngredients } from './useIngredients';
 import { Button } from '../../components/Buttons';
 import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
-import { Field, FieldGrid } from '../../components/Field';
+import { Field, FieldGrid } from '../../components/form/Field';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Body, Header, Screen } from '../../components/Screen';
 import { Heading, Note, Problem } from '../../components/Surfaces';
-import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { deleteMeal, saveMeal } from '../../domain/commands/foods';
 import { NAME } from '../../domain/forms/fields';
@@ -21,8 +21,8 @@ import { ingredientPortion, rawGrams } from '../../domain/nutrition/snapshots';
 import { useBase } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
-import type { ScreenProps } from '../../navigation/routes';
 import { newId } from '../../services/ids';
+import type { ScreenProps } from '../routes';
 
 function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
   const { draft, picked } = route.params;

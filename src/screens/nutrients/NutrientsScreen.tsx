@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '../../components/Buttons';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Field } from '../../components/Field';
+import { Field } from '../../components/form/Field';
+import { Segments } from '../../components/form/Segments';
 import { SwitchRow } from '../../components/Rows';
 import { Body, Header, Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
-import { closingSheet, openSheet } from '../../components/SheetHost';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { Sheet } from '../../components/sheet/Sheet';
+import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
 import { Card, Heading, Loading, Note } from '../../components/Surfaces';
 import {
   addNutrient,

@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { Outlook } from './Outlook';
+import { Outlook } from './ForecastView';
 import { useConfirm } from './useConfirm';
 import { sectionOf, useDestination } from './useDestination';
 import { Button, Chip, IconButton } from '../../components/Buttons';
 import { MacroTiles } from '../../components/diary/Macros';
 import { SectionSwitch } from '../../components/diary/SectionSwitch';
-import { Field } from '../../components/Field';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
+import { Field } from '../../components/form/Field';
+import { Segments } from '../../components/form/Segments';
+import { Sheet } from '../../components/sheet/Sheet';
 import { Problem, Wrap } from '../../components/Surfaces';
 import { asServings, readAmount, withSign } from '../../domain/forms/amountForm';
 import { toFieldText } from '../../domain/lib/numbers';
@@ -19,7 +19,7 @@ import { mealOf, servingGrams } from '../../domain/nutrition/snapshots';
 import { figureOf, gramsText } from '../../domain/nutrition/totals';
 import { itemOf, type Item } from '../../domain/search/search';
 import { useBase } from '../../hooks/useDiary';
-import type { Stack, Target } from '../../navigation/routes';
+import type { Stack, Target } from '../routes';
 
 const UNITS = [
   { value: 'servings', text: 'Порции' },

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-import { Outlook } from './Outlook';
+import { Outlook } from './ForecastView';
 import { useConfirm } from './useConfirm';
 import { sectionOf, useDestination } from './useDestination';
 import { Button } from '../../components/Buttons';
 import { SectionSwitch } from '../../components/diary/SectionSwitch';
-import { Field, FieldGrid } from '../../components/Field';
-import { Sheet } from '../../components/Sheet';
+import { Field, FieldGrid } from '../../components/form/Field';
+import { Sheet } from '../../components/sheet/Sheet';
 import { readCalories } from '../../domain/forms/caloriesForm';
 import { NAME, valueKey } from '../../domain/forms/fields';
 import { KCAL, MACROS } from '../../domain/nutrition/measures';
 import { useForm } from '../../hooks/useForm';
-import type { Stack, Target } from '../../navigation/routes';
+import type { Stack, Target } from '../routes';
 
 const ORDER = [valueKey(KCAL), NAME, ...MACROS.map(({ id }) => valueKey(id))];
 

@@ -7,15 +7,15 @@ import { RunningTotal } from './RunningTotal';
 import { sectionOf, useDestination, type Destination } from './useDestination';
 import { usePickerItems } from './usePickerItems';
 import { Button, Chip } from '../../components/Buttons';
-import { SearchField } from '../../components/Field';
+import { SearchField } from '../../components/form/Field';
 import { ItemList } from '../../components/ItemList';
 import { Header, Screen } from '../../components/Screen';
-import { openSheet } from '../../components/SheetHost';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
 import { itemOf, type Item } from '../../domain/search/search';
 import { useDiary } from '../../hooks/useDiary';
-import { useStack, type ScreenProps, type Target } from '../../navigation/routes';
 import { session } from '../../state/app';
+import { useStack, type ScreenProps, type Target } from '../routes';
 
 interface ResultsProps {
   target: Target;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import { Words } from '../../components/AppText';
 import { toneOf } from '../../components/diary/verdictLook';
-import { Words } from '../../components/Words';
 import { KCAL } from '../../domain/nutrition/measures';
 import { readingOf, type Report } from '../../domain/nutrition/report';
 import { VERDICT_WORDS } from '../../domain/nutrition/verdict';

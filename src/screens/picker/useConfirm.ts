@@ -1,9 +1,9 @@
 import type { Destination } from './useDestination';
 import { shieldFromSecondTap } from '../../components/DoubleTapShield';
-import { closeSheet } from '../../components/SheetHost';
+import { closeSheet } from '../../components/sheet/SheetHost';
 import type { Portion } from '../../domain/model/records';
+import { useHeldToday } from '../../hooks/useCurrentDate';
 import { useOnce } from '../../hooks/useOnce';
-import { useHeldToday } from '../../hooks/useToday';
 
 /** Adds what a sheet holds, once, and leaves the picker at once. If the write fails, its toast offers a retry. */
 export function useConfirm(destination: Destination, sectionId: string, read: () => Portion | undefined) {

@@ -4,11 +4,11 @@ import { formatDate, monthOf, nearName, weekdayName } from '../../domain/lib/dat
 import { FOODS } from '../../domain/model/partitions';
 import type { Portion } from '../../domain/model/records';
 import type { Report } from '../../domain/nutrition/report';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport, usePlanReport } from '../../hooks/useReports';
-import { useToday } from '../../hooks/useToday';
-import type { Stack, Target } from '../../navigation/routes';
 import { performOrOfferRetry } from '../../state/perform';
+import type { Stack, Target } from '../routes';
 
 export interface Destination {
   loaded: boolean;

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { recentEntries } from '../../domain/search/habits';
 import { allItems, foodItems, recentItems, search } from '../../domain/search/search';
 import { useBase } from '../../hooks/useDiary';
-import type { Target } from '../../navigation/routes';
 import { session } from '../../state/app';
+import type { Target } from '../routes';
 
 /** Finds the rows for a query. Recents are taken once, so that rows keep their places while the plus is tapped. */
 export function usePickerItems(target: Target, query: string) {

@@ -4,7 +4,7 @@ import { BreakdownSheet } from '../../components/diary/BreakdownSheet';
 import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
 import { TotalsCard } from '../../components/diary/TotalsCard';
-import { openSheet } from '../../components/SheetHost';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Heading, Note } from '../../components/Surfaces';
 import { removeFromPlan, setPlanGrams } from '../../domain/commands/plan';
 import { weekdayName } from '../../domain/lib/dates';
@@ -15,8 +15,8 @@ import type { Reading } from '../../domain/nutrition/report';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useSections } from '../../hooks/useDiary';
 import { usePlanReport } from '../../hooks/useReports';
-import { useStack } from '../../navigation/routes';
 import { perform } from '../../state/perform';
+import { useStack } from '../routes';
 
 const ACTIONS: RowActions<PlannedPortion> = {
   onAmount: ({ id }, grams) => perform(setPlanGrams(id, grams)),

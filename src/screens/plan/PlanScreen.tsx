@@ -3,19 +3,19 @@ import { View } from 'react-native';
 
 import { PlanColumn } from './PlanColumn';
 import { RangeSheet } from './RangeSheet';
+import { Segments } from '../../components/form/Segments';
 import { Row, SwitchRow } from '../../components/Rows';
 import { Body, Header, Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { openSheet } from '../../components/SheetHost';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Card, Loading } from '../../components/Surfaces';
 import { setAutoFill } from '../../domain/commands/plan';
 import { weekdayName, weekdayOf, weekdayShortName } from '../../domain/lib/dates';
 import { settingsOf } from '../../domain/model/diary';
 import { FOODS } from '../../domain/model/partitions';
 import { WEEKDAYS } from '../../domain/model/records';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useDiary, useLoaded } from '../../hooks/useDiary';
 import { useRoom } from '../../hooks/useTextScale';
-import { useToday } from '../../hooks/useToday';
 import { perform } from '../../state/perform';
 
 const COLUMN_WIDTH = 360;

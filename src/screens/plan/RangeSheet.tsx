@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
 import { Button } from '../../components/Buttons';
-import { DateField } from '../../components/DateField';
-import { Sheet } from '../../components/Sheet';
-import { closingSheet } from '../../components/SheetHost';
+import { DateField } from '../../components/form/DateField';
+import { Sheet } from '../../components/sheet/Sheet';
+import { closingSheet } from '../../components/sheet/SheetHost';
 import { Problem } from '../../components/Surfaces';
 import { applyPlanToRange, rangeProblem } from '../../domain/commands/plan';
 import { addDays } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useOnce } from '../../hooks/useOnce';
-import { useToday } from '../../hooks/useToday';
 import { perform } from '../../state/perform';
 
 export function RangeSheet() {

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { ConfirmSheet } from './ConfirmSheet';
-import { openSheet } from './SheetHost';
-import type { Command } from '../domain/commands/command';
-import { perform } from '../state/perform';
+import type { Command } from '../../domain/commands/command';
+import { perform } from '../../state/perform';
+import { ConfirmSheet } from '../sheet/ConfirmSheet';
+import { openSheet } from '../sheet/SheetHost';
 
 /**
  * Asks before unsaved input is left behind. The returned function runs the form's command and, once that is

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { IconButton } from './Buttons';
-import { Icon } from './Icon';
 import { Input, type InputProps } from './Input';
-import { Problem } from './Surfaces';
-import { Words } from './Words';
-import { useTextScale } from '../hooks/useTextScale';
+import { useTextScale } from '../../hooks/useTextScale';
+import { Words } from '../AppText';
+import { IconButton } from '../Buttons';
+import { Icon } from '../Icon';
+import { Problem } from '../Surfaces';
 
 interface Props extends InputProps {
   error?: string;

@@ -1,13 +1,13 @@
+import { Words } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { openSheet } from '../../components/SheetHost';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Card, Loading, Note } from '../../components/Surfaces';
-import { Words } from '../../components/Words';
 import { useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
 import { session } from '../../state/app';
 import { announceOutcome } from '../../state/perform';
-import { troubleText, type Trouble } from '../../storage/troubles';
+import { troubleText, type Trouble } from '../../storage/damage';
 
 const LISTED = 4;
 

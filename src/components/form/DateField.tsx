@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Row } from './Rows';
-import { formatDate, localDateOf, localNoonOf } from '../domain/lib/dates';
-import type { IsoDate } from '../domain/model/records';
+import { formatDate, localDateOf, localNoonOf } from '../../domain/lib/dates';
+import type { IsoDate } from '../../domain/model/records';
+import { Row } from '../Rows';
 
 export interface DateFieldProps {
   label: string;

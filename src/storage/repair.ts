@@ -1,10 +1,10 @@
 import type { Catalog } from './catalog';
+import type { Trouble } from './damage';
 import type { Write } from './journal';
+import { collectionOf, pageKey, type Shelf } from './pageGroups';
 import { decodePage, encodePage } from './pages';
 import type { SecondCopy } from './secondCopy';
-import { collectionOf, pageKey, type Shelf } from './shelves';
 import { parseJson, tryGet, type Store } from './store';
-import type { Trouble } from './troubles';
 import { keyOf } from '../domain/model/diary';
 import type { AnyRecord } from '../domain/model/records';
 

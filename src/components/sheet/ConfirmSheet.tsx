@@ -1,8 +1,8 @@
-import { Button } from './Buttons';
 import { Sheet } from './Sheet';
 import { closeSheet, closingSheet } from './SheetHost';
-import { Words } from './Words';
-import { useOnce } from '../hooks/useOnce';
+import { useOnce } from '../../hooks/useOnce';
+import { Words } from '../AppText';
+import { Button } from '../Buttons';
 
 interface Props {
   title: string;

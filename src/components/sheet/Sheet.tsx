@@ -8,11 +8,11 @@ import { useEffect, type ContextType, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, TextInput, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './Buttons';
-import { InputKind } from './Input';
 import { closeSheet } from './SheetHost';
-import { Title, type TitleProps } from './Surfaces';
-import { MOTION_MS } from '../theme';
+import { MOTION_MS } from '../../theme';
+import { IconButton } from '../Buttons';
+import { InputKind } from '../form/Input';
+import { Title, type TitleProps } from '../Surfaces';
 
 // The library's input throws on blur in a browser, where there is no keyboard to avoid.
 const SHEET_INPUT = {

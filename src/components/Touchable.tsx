@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, type PressableProps } from 'react-native';
 
-import { saveOpenEdit } from './openEdit';
+import { saveOpenEdit } from './form/openEdit';
 import { useStable } from '../hooks/useStable';
 
 export interface TapProps extends Omit<PressableProps, 'onPress' | 'children' | 'aria-label'> {

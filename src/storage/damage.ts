@@ -1,4 +1,4 @@
-import { collectionOf, monthOfShelf, partOfShelf, type Shelf } from './shelves';
+import { collectionOf, monthOfShelf, partOfShelf, type Shelf } from './pageGroups';
 import { formatMonth } from '../domain/lib/dates';
 import { CORE, type Part } from '../domain/model/partitions';
 import { COLLECTION_NAMES } from '../domain/text/labels';

@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { create } from 'zustand';
 
-import { hideNotice } from '../state/toasts';
+import { hideNotice } from '../../state/toasts';
 
 const useOpenSheet = create<{ sheet?: ReactNode; serial: number }>(() => ({ serial: 0 }));
 

@@ -1,8 +1,8 @@
 import { createContext, useContext, useEffect, useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { toneStyle } from './Words';
-import { colors } from '../theme';
+import { colors } from '../../theme';
+import { toneStyle } from '../AppText';
 
 /** A sheet gives its own kind of input here, the only one with which it avoids the keyboard. */
 export const InputKind = createContext<{ Kind: ComponentType<TextInputProps & { ref?: Ref<TextInput> }> }>({

@@ -2,19 +2,19 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { DayProps } from './DayHeader';
+import { Words } from '../../components/AppText';
 import { shareOf, toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
 import { Icon } from '../../components/Icon';
 import { Ring } from '../../components/Meters';
-import { Tap } from '../../components/Tap';
-import { Words } from '../../components/Words';
+import { Tap } from '../../components/Touchable';
 import { cellName, isDate, monthOf, weekdayShortName, weekOf } from '../../domain/lib/dates';
 import { KCAL } from '../../domain/nutrition/measures';
 import { readingOf } from '../../domain/nutrition/report';
 import { spokenReading } from '../../domain/text/readingText';
+import { useToday } from '../../hooks/useCurrentDate';
 import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 import { useTextScale } from '../../hooks/useTextScale';
-import { useToday } from '../../hooks/useToday';
 
 /** Seven days share the width, so their text grows only this much. */
 const MOST_SCALE = 1.3;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { DateFieldProps } from './DateField';
 import { Field } from './Field';
-import { formatDate, parseShownDate } from '../domain/lib/dates';
+import { formatDate, parseShownDate } from '../../domain/lib/dates';
 
 /** Typed, because a browser's own date input follows the browser's language and not DD.MM.YYYY. */
 export function DateField({ label, value, onChange }: DateFieldProps) {

@@ -1,7 +1,7 @@
 import { View, type DimensionValue } from 'react-native';
 
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Words } from '../AppText';
+import { Tap } from '../Touchable';
 
 interface Props<T> {
   label: string;
