@@ -21,8 +21,8 @@ export const fixture = (name) => readFileSync(join(__dirname, 'fixtures', name),
 let ticks = 0;
 let ids = 0;
 
-/** A moment on a date, later than every moment made before it on that date. */
-export const momentOn = (today = TODAY) => ({
+/** A command context on a date, later than every one made before it on that date. */
+export const contextOn = (today = TODAY) => ({
   now: new Date(Date.parse(`${today}T10:00:00Z`) + ticks++).toISOString(),
   today,
   newId: () => `id-${ids++}`,
@@ -57,16 +57,16 @@ export const limitSet = (types = {}, weekdays = {}) => ({
 export const BUCKWHEAT = { kcal: 343, protein: 13, fat: 3.4, carbs: 72 };
 
 /** A diary with no storage under it, changed by the app's own commands. */
-export class Desk {
+export class TestDiary {
   today = TODAY;
 
-  constructor(diary = FRESH_DIARY, moment = momentOn) {
+  constructor(diary = FRESH_DIARY, context = contextOn) {
     this.diary = diary;
-    this.moment = moment;
+    this.context = context;
   }
 
   run(command) {
-    this.edit = new Edit(this.diary, this.moment(this.today));
+    this.edit = new Edit(this.diary, this.context(this.today));
     const notice = command.run(this.edit);
     this.diary = applyPatch(this.diary, this.edit.patch);
     return notice;

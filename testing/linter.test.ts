@@ -14,7 +14,7 @@ const FORBIDDEN = [
   ['src/services/files.ts', "export { Linking } from 'react-native';", 'no-restricted-imports'],
   ['src/domain/nutrition/plan.ts', "export { useState } from 'react';", 'no-restricted-imports'],
   ['src/domain/nutrition/plan.ts', "export { put } from '../../storage/store';", 'import/no-restricted-paths'],
-  ['src/state/app.ts', "export { useToday } from '../hooks/useCurrentDate';", 'import/no-restricted-paths'],
+  ['src/state/app.ts', "export { useCurrentDate } from '../hooks/useCurrentDate';", 'import/no-restricted-paths'],
   [
     'src/domain/lib/numbers.ts',
     "import { NOUNS } from '../text/labels';\nexport const all = NOUNS;",

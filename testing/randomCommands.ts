@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { Desk, limitSet, sampleDiary, TODAY } from './diaries';
+import { limitSet, sampleDiary, TestDiary, TODAY } from './diaries';
 import { seededRandom } from './seededDiary';
 import { noteExport } from '../src/domain/commands/backups';
 import { setDayType } from '../src/domain/commands/days';
@@ -118,14 +118,14 @@ export const makeCommand = (name, seed, diary) => MAKERS[name](dice(seededRandom
 export const steps = (names = COMMAND_NAMES, maxLength = 25) =>
   fc.array(fc.tuple(fc.constantFrom(...names), fc.nat()), { minLength: 1, maxLength, size: 'max' });
 
-/** Runs steps on a desk, passing over those that the app refuses. Returns whether the last one ran. */
-export function play(desk, list) {
+/** Runs steps on a test diary, passing over those that the app refuses. Returns whether the last one ran. */
+export function play(subject, list) {
   let ran = false;
   for (const [name, seed] of list) {
-    const command = makeCommand(name, seed, desk.diary);
+    const command = makeCommand(name, seed, subject.diary);
     ran = false;
     try {
-      if (command) desk.run(command);
+      if (command) subject.run(command);
       ran = !!command;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -135,10 +135,10 @@ export function play(desk, list) {
 }
 
 /** The sample diary after these steps. */
-export function deskAfter(list) {
-  const desk = new Desk(sampleDiary());
-  play(desk, list);
-  return desk;
+export function diaryAfter(list) {
+  const subject = new TestDiary(sampleDiary());
+  play(subject, list);
+  return subject;
 }
 
 export const holds = (...args) => fc.assert(fc.property(...args), { seed: 20270106, numRuns: 200 });

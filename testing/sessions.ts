@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { contentsIn, fixture, momentOn, plain } from './diaries';
+import { contentsIn, contextOn, fixture, plain } from './diaries';
 import { MemoryStore } from './memoryStore';
 import { Session } from '../src/state/session';
 import { importBackup } from '../src/state/transfer';
 
 /** Opens a diary as far as today's screen. */
-export async function opened(main = new MemoryStore(), copy = new MemoryStore(), moment = momentOn) {
-  const session = new Session({ main, copy }, moment);
+export async function opened(main = new MemoryStore(), copy = new MemoryStore(), context = contextOn) {
+  const session = new Session({ main, copy }, context);
   await session.open();
   return session;
 }

@@ -28,6 +28,6 @@ interface Props extends Omit<TextProps, 'style'> {
 }
 
 /** All text. Figures are tabular, so they do not shift as they change. */
-export const Words = memo(function Words({ kind = 'body', tone = 'ink', className = '', ...rest }: Props) {
+export const AppText = memo(function AppText({ kind = 'body', tone = 'ink', className = '', ...rest }: Props) {
   return <Text className={`${KINDS[kind]} ${className}`} style={TONES[tone]} {...rest} />;
 });

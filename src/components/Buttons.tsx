@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Words } from './AppText';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-type Plain = Omit<TapProps, 'children'>;
+type Plain = Omit<TouchableProps, 'children'>;
 
 interface ButtonProps extends Plain {
   icon?: IconName;
@@ -15,22 +15,22 @@ interface ButtonProps extends Plain {
 export function Button({ label, icon, main, className = '', ...rest }: ButtonProps) {
   const tone = main ? 'onAction' : 'ink';
   return (
-    <Tap
+    <Touchable
       label={label}
       className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${main ? 'bg-action' : 'bg-field'} ${className}`}
       {...rest}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <Words kind="strong" tone={tone} className="shrink text-center">
+      <AppText kind="strong" tone={tone} className="shrink text-center">
         {label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
 export function IconButton({ icon, disc, ...rest }: Plain & { icon: IconName; disc?: boolean }) {
   return (
-    <Tap className="w-12 items-center justify-center" {...rest}>
+    <Touchable className="w-12 items-center justify-center" {...rest}>
       {disc ? (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
           <Icon name={icon} tone="ink" />
@@ -38,7 +38,7 @@ export function IconButton({ icon, disc, ...rest }: Plain & { icon: IconName; di
       ) : (
         <Icon name={icon} />
       )}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -52,13 +52,17 @@ interface ChipProps extends Omit<Plain, 'label'> {
 /** A small pill inside a full-size target. */
 export function Chip({ text, label, icon, lines, className = '', ...rest }: ChipProps) {
   return (
-    <Tap label={label ?? text} className={`min-w-12 max-w-full shrink justify-center py-1 ${className}`} {...rest}>
+    <Touchable
+      label={label ?? text}
+      className={`min-w-12 max-w-full shrink justify-center py-1 ${className}`}
+      {...rest}
+    >
       <View className="flex-row items-center gap-1.5 rounded-card border border-line px-3 py-2">
         {icon && <Icon name={icon} size={16} />}
-        <Words kind="label" numberOfLines={lines} className="shrink">
+        <AppText kind="label" numberOfLines={lines} className="shrink">
           {text}
-        </Words>
+        </AppText>
       </View>
-    </Tap>
+    </Touchable>
   );
 }

@@ -1,11 +1,11 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { Words } from './AppText';
+import { AppText } from './AppText';
 import { IconButton } from './Buttons';
 import { MacroLine } from './diary/Macros';
 import { useBottomRoom } from './Screen';
-import { Tap } from './Touchable';
+import { Touchable } from './Touchable';
 import { KCAL } from '../domain/nutrition/measures';
 import { figureOf, gramsText, macrosText } from '../domain/nutrition/totals';
 import type { Item } from '../domain/search/search';
@@ -27,23 +27,23 @@ const ItemRow = memo(function ItemRow({ item, per100, onPick, onPlus }: RowProps
   const kind = item.source.templateId === undefined ? undefined : 'Блюдо';
   return (
     <View className="flex-row items-center border-b border-hair">
-      <Tap
+      <Touchable
         testID="pick"
         label={[name, kind, macros, kcal, amount].filter(Boolean).join(', ')}
         onPress={() => onPick(item)}
         className="min-h-16 flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-1 py-2"
       >
         <View className="min-w-[7rem] flex-1 gap-0.5">
-          <Words kind="strong">{name}</Words>
+          <AppText kind="strong">{name}</AppText>
           <MacroLine text={macros} lead={kind} />
         </View>
         <View className="items-end gap-0.5">
-          <Words kind="label">{kcal}</Words>
-          <Words kind="note" tone="soft">
+          <AppText kind="label">{kcal}</AppText>
+          <AppText kind="note" tone="soft">
             {amount}
-          </Words>
+          </AppText>
         </View>
-      </Tap>
+      </Touchable>
       {onPlus && (
         <IconButton
           icon="add-circle-outline"

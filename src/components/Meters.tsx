@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Words } from './AppText';
+import { AppText } from './AppText';
 import type { Progress } from '../hooks/useProgress';
 import { colors, type Color } from '../theme';
 
@@ -47,7 +47,7 @@ export function Bar({ share, tone }: MeterProps) {
 export function ProgressBar({ title, percent }: Progress) {
   return (
     <View role="progressbar" aria-label={title} aria-valuenow={percent} className="gap-2 p-1">
-      <Words kind="strong">{`${title}: ${percent}%`}</Words>
+      <AppText kind="strong">{`${title}: ${percent}%`}</AppText>
       <Bar share={percent / 100} tone="action" />
     </View>
   );

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Words } from './AppText';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Touchable';
-import { useRoom } from '../hooks/useTextScale';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useScaledWidth } from '../hooks/useTextScale';
 
-interface RowProps extends Omit<TapProps, 'label' | 'children'> {
+interface RowProps extends Omit<TouchableProps, 'label' | 'children'> {
   icon?: IconName;
   title: string;
   detail?: string;
@@ -16,9 +16,9 @@ interface RowProps extends Omit<TapProps, 'label' | 'children'> {
 
 /** A row of a group: an icon disc, a title over its current value, and a chevron. */
 export function Row({ icon, title, detail, end, className = '', ...rest }: RowProps) {
-  const roomy = useRoom() >= 300;
+  const roomy = useScaledWidth() >= 300;
   return (
-    <Tap
+    <Touchable
       label={detail ? `${title}. ${detail}` : title}
       className={`min-h-16 flex-row items-center gap-3 px-4 py-2 ${className}`}
       {...rest}
@@ -29,15 +29,15 @@ export function Row({ icon, title, detail, end, className = '', ...rest }: RowPr
         </View>
       )}
       <View className="flex-1 gap-0.5">
-        <Words kind="strong">{title}</Words>
+        <AppText kind="strong">{title}</AppText>
         {detail !== undefined && (
-          <Words kind="note" tone="soft">
+          <AppText kind="note" tone="soft">
             {detail}
-          </Words>
+          </AppText>
         )}
       </View>
       {end ?? <Icon name="chevron-right" size={20} />}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -64,12 +64,12 @@ export function ChoiceRow({ chosen, ...rest }: Omit<RowProps, 'end'> & { chosen:
 export function Fact({ name, children }: { name: string; children: string }) {
   return (
     <View accessible className="flex-row flex-wrap justify-between gap-x-3">
-      <Words tone="soft" className="max-w-full">
+      <AppText tone="soft" className="max-w-full">
         {name}
-      </Words>
-      <Words kind="strong" className="ml-auto max-w-full">
+      </AppText>
+      <AppText kind="strong" className="ml-auto max-w-full">
         {children}
-      </Words>
+      </AppText>
     </View>
   );
 }

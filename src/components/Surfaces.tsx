@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View, type ViewProps } from 'react-native';
 
-import { Words } from './AppText';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { colors, type Color } from '../theme';
 
@@ -18,13 +18,13 @@ export interface TitleProps {
 export function Title({ title, detail, lines }: TitleProps & { lines?: number }) {
   return (
     <View className="min-w-[7rem] flex-1 py-1.5">
-      <Words role="heading" kind="title" numberOfLines={lines}>
+      <AppText role="heading" kind="title" numberOfLines={lines}>
         {title}
-      </Words>
+      </AppText>
       {detail !== undefined && (
-        <Words kind="note" tone="soft">
+        <AppText kind="note" tone="soft">
           {detail}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -32,9 +32,9 @@ export function Title({ title, detail, lines }: TitleProps & { lines?: number })
 
 export function Heading({ children }: { children: string }) {
   return (
-    <Words role="heading" aria-level={2} kind="strong" tone="soft" className="mt-2 px-1">
+    <AppText role="heading" aria-level={2} kind="strong" tone="soft" className="mt-2 px-1">
       {children}
-    </Words>
+    </AppText>
   );
 }
 
@@ -54,14 +54,14 @@ export function Note({ icon = 'info-outline', tone = 'soft', children, ...rest }
   return (
     <View className="flex-row gap-2" {...rest}>
       <Icon name={icon} size={16} tone={tone} />
-      <Words kind="note" tone={tone} className="flex-1">
+      <AppText kind="note" tone={tone} className="flex-1">
         {children}
-      </Words>
+      </AppText>
     </View>
   );
 }
 
-export function Problem({ children, testID }: { children?: string; testID?: string }) {
+export function ErrorText({ children, testID }: { children?: string; testID?: string }) {
   if (!children) return null;
   return (
     <Note role="alert" icon="error-outline" tone="caution" testID={testID}>
@@ -83,12 +83,12 @@ export function EmptyState({ icon, title, text, children }: EmptyProps) {
       <View className="h-14 w-14 items-center justify-center rounded-full bg-field">
         <Icon name={icon} size={26} />
       </View>
-      <Words kind="title" className="max-w-full text-center">
+      <AppText kind="title" className="max-w-full text-center">
         {title}
-      </Words>
-      <Words tone="soft" className="max-w-full text-center">
+      </AppText>
+      <AppText tone="soft" className="max-w-full text-center">
         {text}
-      </Words>
+      </AppText>
       {children}
     </View>
   );

@@ -4,10 +4,10 @@ import { Manager } from 'react-native-root-toast';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Words } from './AppText';
+import { AppText } from './AppText';
 import { IconButton } from './Buttons';
 import { Icon } from './Icon';
-import { Tap } from './Touchable';
+import { Touchable } from './Touchable';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { speak } from '../services/speech';
 import { hideToast, toastStore, type Toast } from '../state/toasts';
@@ -55,9 +55,9 @@ function ToastView() {
         className="w-full max-w-form flex-row flex-wrap items-center justify-end rounded-entry border border-line bg-raised pl-3"
       >
         <Icon name={isError ? 'error-outline' : 'check'} size={18} tone={isError ? 'caution' : 'ink'} />
-        <Words className="min-w-[8rem] flex-1 p-2">{text}</Words>
+        <AppText className="min-w-[8rem] flex-1 p-2">{text}</AppText>
         {action && (
-          <Tap
+          <Touchable
             label={action.label}
             keepsKeyboard
             className="justify-center px-2"
@@ -66,10 +66,10 @@ function ToastView() {
               action.run();
             }}
           >
-            <Words kind="strong" tone="action">
+            <AppText kind="strong" tone="action">
               {action.label}
-            </Words>
-          </Tap>
+            </AppText>
+          </Touchable>
         )}
         <IconButton icon="close" label="Скрыть уведомление" keepsKeyboard onPress={hideToast} />
       </View>

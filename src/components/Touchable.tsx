@@ -4,7 +4,7 @@ import { Keyboard, Platform, Pressable, type PressableProps } from 'react-native
 import { saveOpenEdit } from './form/openEdit';
 import { useStable } from '../hooks/useStable';
 
-export interface TapProps extends Omit<PressableProps, 'onPress' | 'children' | 'aria-label'> {
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'children' | 'aria-label'> {
   /** What a screen reader says. Nothing can be tapped without it. */
   label: string;
   onPress(): void;
@@ -15,7 +15,7 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'children' | 
 
 const KEEP_FOCUS = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
 
-const Target = memo(function Target({ label, keepsKeyboard, className = '', ...rest }: TapProps) {
+const Target = memo(function Target({ label, keepsKeyboard, className = '', ...rest }: TouchableProps) {
   return (
     <Pressable
       role="button"
@@ -28,7 +28,7 @@ const Target = memo(function Target({ label, keepsKeyboard, className = '', ...r
 });
 
 /** Everything that can be tapped: labelled, at least 48 dp high, and dimmed while pressed. */
-export function Tap(props: TapProps) {
+export function Touchable(props: TouchableProps) {
   const act = useStable(() => props.onPress());
   const press = useStable(() => {
     if (props.keepsKeyboard) return act();

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { holdToday, todayStore } from '../state/today';
 
-export const useToday = () => useStore(todayStore);
+export const useCurrentDate = () => useStore(todayStore);
 
 /** Keeps midnight from changing the day under an amount that is being entered. */
-export const useHeldToday = () => useEffect(holdToday, []);
+export const useHeldDate = () => useEffect(holdToday, []);

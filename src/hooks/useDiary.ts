@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { orderedSections, type Diary } from '../domain/model/diary';
 import type { Needs } from '../domain/model/partitions';
 import { measuresOf } from '../domain/nutrition/measures';
-import type { Base } from '../domain/nutrition/snapshots';
+import type { FoodBase } from '../domain/nutrition/snapshots';
 import { session } from '../state/app';
 import { isLoaded, type DiaryState } from '../state/status';
 
@@ -19,9 +19,9 @@ export const useDiarySlices = <T>(select: (diary: Diary) => T): T =>
 
 export const useMeasures = () => useDiary((diary) => measuresOf(diary.nutrients));
 export const useSections = () => useDiary((diary) => orderedSections(diary.sections));
-export const useBase = (): Base => useDiarySlices(({ foods, templates }) => ({ foods, templates }));
+export const useFoodBase = (): FoodBase => useDiarySlices(({ foods, templates }) => ({ foods, templates }));
 
-/** Whether these parts are in memory. Those that are not are read ahead of the rest. */
+/** Whether these partitions are in memory. Those that are not are read ahead of the rest. */
 export function useLoaded(needs: Needs): boolean {
   const loaded = useSession((state) => isLoaded(state, needs));
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useToday } from './useCurrentDate';
+import { useCurrentDate } from './useCurrentDate';
 import { useDiarySlices } from './useDiary';
 import type { IsoDate, Weekday } from '../domain/model/records';
 import { plannedPortions } from '../domain/nutrition/plan';
@@ -10,7 +10,7 @@ const only = <T>(date: IsoDate, value: T | undefined) => new Map(value === undef
 
 /** Recomputed only when this date or the limits change, not when another month loads. */
 export function useDayReport(date: IsoDate) {
-  const today = useToday();
+  const today = useCurrentDate();
   const slices = useDiarySlices(({ nutrients, dayTypeLimits, weekdayRules, limitHistory, days, entries }) => ({
     nutrients,
     dayTypeLimits,

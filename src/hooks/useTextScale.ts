@@ -7,4 +7,4 @@ const browserScale = Platform.OS === 'web' ? parseFloat(getComputedStyle(documen
 export const useTextScale = (): number => useWindowDimensions().fontScale * browserScale;
 
 /** The window's width in units that shrink as text grows: what decides how many columns fit. */
-export const useRoom = (): number => useWindowDimensions().width / useTextScale();
+export const useScaledWidth = (): number => useWindowDimensions().width / useTextScale();

@@ -1,6 +1,6 @@
 import { checkFileSize } from '../domain/backup/envelope';
 import { refuse } from '../domain/lib/refusal';
-import { inSlices, type Work } from '../domain/lib/scheduler';
+import { runInChunks, type Work } from '../domain/lib/scheduler';
 
 export interface FileGateway {
   /** Resolves alike whether the user shares the file or cancels. Rejects if sharing is refused. */
@@ -39,5 +39,5 @@ function* decode(bytes: Uint8Array): Work<string> {
 /** A picked file's text. Its size is checked before it is read. */
 export async function readText(file: { size: number; arrayBuffer(): Promise<ArrayBuffer> }): Promise<string> {
   checkFileSize(file.size);
-  return inSlices(decode(new Uint8Array(await file.arrayBuffer())));
+  return runInChunks(decode(new Uint8Array(await file.arrayBuffer())));
 }

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
-import { inSlices } from '../domain/lib/scheduler';
+import { runInChunks } from '../domain/lib/scheduler';
 
 const outgoing = () => new Directory(Paths.cache, 'exports');
 /** Where expo-document-picker puts its copy of a picked file. */
@@ -29,7 +29,7 @@ export const files: FileGateway = {
     outgoing().create({ idempotent: true });
     const file = new File(outgoing(), name);
     file.create();
-    await inSlices(inPieces(text, (piece) => file.write(piece, { append: true })));
+    await runInChunks(inPieces(text, (piece) => file.write(piece, { append: true })));
     await shareAsync(file.uri, { mimeType: mimeTypeOf(name), dialogTitle: 'Сохранить или отправить файл' });
   },
 

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
-import { inSlices } from '../domain/lib/scheduler';
+import { runInChunks } from '../domain/lib/scheduler';
 
 let download: string | undefined;
 
@@ -13,7 +13,7 @@ export const files: FileGateway = {
   async writeAndShare(name, text) {
     clearFileCache();
     const pieces: Blob[] = [];
-    await inSlices(inPieces(text, (piece) => pieces.push(new Blob([piece]))));
+    await runInChunks(inPieces(text, (piece) => pieces.push(new Blob([piece]))));
     download = URL.createObjectURL(new Blob(pieces, { type: mimeTypeOf(name) }));
     Object.assign(document.createElement('a'), { href: download, download: name }).click();
   },

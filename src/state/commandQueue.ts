@@ -1,8 +1,8 @@
 import { closeImportUndo, replay } from '../domain/commands/backups';
-import { Edit, type Command, type Moment } from '../domain/commands/command';
+import { Edit, type Command, type CommandContext } from '../domain/commands/command';
 import { messageOf } from '../domain/lib/refusal';
 import type { OnProgress } from '../domain/lib/scheduler';
-import { Turns } from '../domain/lib/serialQueue';
+import { SerialQueue } from '../domain/lib/serialQueue';
 import { applyPatch, type Diary, type Patch } from '../domain/model/diary';
 
 export type Outcome =
@@ -12,7 +12,7 @@ export const NOT_SAVED = 'Не удалось сохранить, изменен
 
 interface Job {
   command: Command;
-  moment: Moment;
+  context: CommandContext;
   onProgress?: OnProgress;
   finish(outcome: Outcome): void;
 }
@@ -30,7 +30,7 @@ export class CommandQueue {
   private queue: Prepared[] = [];
   private shown: Diary;
   private latest?: Edit;
-  private readonly turns = new Turns();
+  private readonly serial = new SerialQueue();
 
   constructor(
     private stored: Diary,
@@ -52,21 +52,21 @@ export class CommandQueue {
     return this.shown;
   }
 
-  run(command: Command, moment: Moment, onProgress?: OnProgress): Promise<Outcome> {
+  run(command: Command, context: CommandContext, onProgress?: OnProgress): Promise<Outcome> {
     return new Promise((finish) => {
-      this.prepare({ command, moment, onProgress, finish });
+      this.prepare({ command, context, onProgress, finish });
       this.show(this.shown);
-      void this.inTurn(() => this.writeNext());
+      void this.enqueue(() => this.writeNext());
     });
   }
 
   /** Runs storage work between commits. */
-  inTurn<T>(task: () => Promise<T>): Promise<T> {
-    return this.turns.take(task);
+  enqueue<T>(task: () => Promise<T>): Promise<T> {
+    return this.serial.run(task);
   }
 
   private prepare(job: Job): void {
-    const edit = new Edit(this.shown, job.moment);
+    const edit = new Edit(this.shown, job.context);
     try {
       const notice = job.command.run(edit) ?? undefined;
       if (!job.command.automatic) closeImportUndo(edit);
@@ -103,8 +103,8 @@ export class CommandQueue {
   }
 
   /** Only the latest change can be undone, so that undo restores exactly the state before it. */
-  private undo({ edit, moment }: Prepared): Promise<Outcome> {
+  private undo({ edit, context }: Prepared): Promise<Outcome> {
     if (this.latest !== edit) return Promise.resolve({ ok: false, problem: 'Это действие уже нельзя отменить' });
-    return this.run(replay(edit.undoPatch()), moment);
+    return this.run(replay(edit.undoPatch()), context);
   }
 }

@@ -8,7 +8,7 @@ import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } fr
 import { setDayType } from '../domain/commands/days';
 import { logPortions } from '../domain/commands/entries';
 import { saveFood } from '../domain/commands/foods';
-import { troubleText } from '../storage/damage';
+import { damageText } from '../storage/damage';
 
 const RICE = saveFood({ id: 'rice', name: 'Рис', per100: { kcal: 344 }, defaultGrams: 60 });
 const logOn = (date) =>
@@ -45,9 +45,9 @@ for (const [kind, damage] of Object.entries(DAMAGE)) {
 
       // The app starts, says what happened and keeps everything else.
       const { main, damaged, session } = await launch();
-      const { phase, troubles } = stateOf(session);
-      assert.deepEqual([phase, troubles.map((trouble) => trouble.key)], ['ready', [key]]);
-      assert.match(troubleText(troubles[0]), /^[А-Я][^a-z]+: [а-я ]+$/);
+      const { phase, damages } = stateOf(session);
+      assert.deepEqual([phase, damages.map((damage) => damage.key)], ['ready', [key]]);
+      assert.match(damageText(damages[0]), /^[А-Я][^a-z]+: [а-я ]+$/);
       assert.deepEqual(others(shown(session)), others(whole), key);
 
       // Whatever the user does meanwhile, neither the key nor its second copy is written over.
@@ -59,19 +59,19 @@ for (const [kind, damage] of Object.entries(DAMAGE)) {
 
       // The second copy brings everything back.
       const restoring = await launch();
-      assert.equal((await restoring.session.mend(true)).ok, true);
+      assert.equal((await restoring.session.repair(true)).ok, true);
       const restored = await relaunched(restoring.session);
-      assert.deepEqual([stateOf(restored).troubles, shown(restored)], [[], whole], key);
+      assert.deepEqual([stateOf(restored).damages, shown(restored)], [[], whole], key);
 
       // Going on without it keeps what might be recovered, and gives a diary that works and exports.
       const going = await launch();
-      await going.session.mend(false);
+      await going.session.repair(false);
       going.main.unreadable.clear();
       await going.session.reopen();
       for (const command of [RICE, logOn('2027-01-04')]) assert.equal((await going.session.run(command)).ok, true, key);
-      assert.deepEqual(stateOf(going.session).troubles, []);
+      assert.deepEqual(stateOf(going.session).damages, []);
       assert.ok(contentsIn(fileOf(diaryOf(going.session))).foods.length > 0);
-      if (going.damaged && (troubles[0].shelf || troubles[0].text)) {
+      if (going.damaged && (damages[0].group || damages[0].text)) {
         assert.deepEqual(JSON.parse(await going.session.damagedFile()), [{ key, text: going.damaged }]);
       }
     }
@@ -88,13 +88,13 @@ test('one bad record costs that record', async () => {
       .slice(0, -1),
     ['e-2', 'e-3', 'e-4', 'e-5'],
   );
-  assert.equal(stateOf(session).troubles[0].inCopy, false);
-  await session.mend(false);
+  assert.equal(stateOf(session).damages[0].inCopy, false);
+  await session.repair(false);
   assert.equal(shown(await relaunched(session)).entries.length, 5);
   assert.match(await session.damagedFile(), /Овсяные хлопья/);
 });
 
-test('a damaged month leaves other months writable, and a retry can end the trouble', async () => {
+test('a damaged month leaves other months writable, and a retry can end the damage', async () => {
   const { main, copy } = (await settled()).stores;
   main.unreadable.add('entries/2025-05');
   const session = await launched(main, copy);
@@ -102,7 +102,7 @@ test('a damaged month leaves other months writable, and a retry can end the trou
   assert.equal((await session.run(logOn('2027-01-06'))).ok, true);
   main.unreadable.clear();
   await session.reopen();
-  assert.deepEqual([stateOf(session).troubles, shown(session).entries.length], [[], 7]);
+  assert.deepEqual([stateOf(session).damages, shown(session).entries.length], [[], 7]);
 });
 
 test('damage that the user has not seen yet is not given up with the rest', async () => {
@@ -110,25 +110,25 @@ test('damage that the user has not seen yet is not given up with the rest', asyn
   main.values.delete('catalog');
   main.values.set('entries/2025-05', 'x');
   const session = await opened(main, copy);
-  assert.match((await session.mend(false)).problem, /другие повреждения/);
-  assert.deepEqual([stateOf(session).troubles.length, main.values.get('entries/2025-05')], [2, 'x']);
+  assert.match((await session.repair(false)).problem, /другие повреждения/);
+  assert.deepEqual([stateOf(session).damages.length, main.values.get('entries/2025-05')], [2, 'x']);
 });
 
 test('a restore says so when the copy lacks a page', async () => {
   const { main, copy } = (await settled()).stores;
   for (const key of ['foods', 'templates']) main.values.delete(key);
   copy.values.delete('foods');
-  assert.match((await (await launched(main, copy)).mend(true)).notice, /Восстановлено не всё/);
+  assert.match((await (await launched(main, copy)).repair(true)).notice, /Восстановлено не всё/);
 });
 
 test('storage that wiped itself is not taken for a fresh install: the copy is offered first', async () => {
   const start = await settled();
   const main = new MemoryStore();
   const session = await launched(main, start.stores.copy.clone());
-  assert.ok(stateOf(session).troubles.some((trouble) => trouble.inCopy));
+  assert.ok(stateOf(session).damages.some((damage) => damage.inCopy));
   assert.equal((await session.run(RICE)).ok, false);
   assert.deepEqual([main.values.size, session.stores.copy.values], [0, start.stores.copy.values]);
-  await session.mend(true);
+  await session.repair(true);
   assert.deepEqual(shown(await relaunched(session)), shown(start));
 });
 
@@ -138,9 +138,9 @@ test('a restore that is cut short at any write can be done again', async () => {
     const main = new MemoryStore();
     const session = await launched(main, start.stores.copy.clone());
     main.fault = (index) => index === write && 'land-then-die';
-    died = await Promise.race([session.mend(true).then(() => false), main.death.then(() => true)]);
+    died = await Promise.race([session.repair(true).then(() => false), main.death.then(() => true)]);
     const again = await relaunched(session);
-    await again.mend(true);
+    await again.repair(true);
     assert.deepEqual(shown(again), shown(start));
   }
 });
@@ -156,7 +156,7 @@ test('a copy that is cut short at any write holds one whole state', async () => 
     await session.run(logOn('2024-02-02'));
     died = await Promise.race([session.idle().then(() => false), copy.death.then(() => true)]);
     const wiped = await launched(new MemoryStore(), copy.clone());
-    await wiped.mend(true);
+    await wiped.repair(true);
     assert.deepEqual(
       shown(wiped),
       shown(wiped).entries.length === before.entries.length && died ? before : shown(session),

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { importBackup, revertImport } from './transfer';
-import { contentsIn, Desk, fileOf, momentOn, plain } from '../../testing/diaries';
+import { contentsIn, contextOn, fileOf, plain, TestDiary } from '../../testing/diaries';
 import { MemoryStore } from '../../testing/memoryStore';
-import { COMMAND_NAMES, deskAfter, makeCommand, play } from '../../testing/randomCommands';
+import { COMMAND_NAMES, diaryAfter, makeCommand, play } from '../../testing/randomCommands';
 import { seededRandom } from '../../testing/seededDiary';
 import { diaryOf, launched, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
 import { saveFood } from '../domain/commands/foods';
@@ -23,7 +23,7 @@ function assertOneOf(actual, allowed, message) {
 
 /** Runs an action with each kind of fault at each of its writes in turn. */
 async function survivesEveryFault(start, action) {
-  const fixed = momentOn();
+  const fixed = contextOn();
   const launch = () => {
     let ids = 0;
     return launched(start.stores.main.clone(), start.stores.copy.clone(), () => ({
@@ -48,7 +48,7 @@ async function survivesEveryFault(start, action) {
       await unlessDead(main, session.idle());
       const again = await relaunched(session);
       const where = `${fault} at write ${write - first}`;
-      assert.deepEqual(stateOf(again).troubles, [], where);
+      assert.deepEqual(stateOf(again).damages, [], where);
       assertOneOf(shown(again), outcome === DIED ? [before, after] : [outcome.ok ? after : before], where);
       if (outcome !== DIED) assert.deepEqual(shown(session), shown(again), where);
     }
@@ -58,8 +58,8 @@ async function survivesEveryFault(start, action) {
 /** The first seed with which a command changes this diary. */
 function effectiveCommand(name, diary) {
   for (let seed = 0; ; seed++) {
-    const desk = new Desk(diary);
-    if (play(desk, [[name, seed]]) && desk.edit.patch.length > 0) return makeCommand(name, seed, diary);
+    const subject = new TestDiary(diary);
+    if (play(subject, [[name, seed]]) && subject.edit.patch.length > 0) return makeCommand(name, seed, diary);
   }
 }
 
@@ -77,7 +77,7 @@ for (const name of COMMAND_NAMES) {
 
 const OTHER = contentsIn(
   fileOf(
-    deskAfter(
+    diaryAfter(
       COMMAND_NAMES.flatMap((name, seed) => [
         [name, seed],
         ['log', seed],
@@ -116,7 +116,7 @@ test('dying again while an unfinished commit is rolled back loses nothing', asyn
   }
 });
 
-test('10,000 faults among overlapping edits lose nothing that was reported as saved', async (context) => {
+test('10,000 faults among overlapping edits lose nothing that was reported as saved', async (t) => {
   const start = await sessionWith();
   let faults = 0;
   let saved = 0;
@@ -125,8 +125,8 @@ test('10,000 faults among overlapping edits lose nothing that was reported as sa
     let prefix;
     let ids;
     let number = 0;
-    const fixed = momentOn();
-    const moment = () => ({ ...fixed, newId: () => `${prefix}-${ids++}` });
+    const fixed = contextOn();
+    const context = () => ({ ...fixed, newId: () => `${prefix}-${ids++}` });
     /** The same ids however many times a command is run. */
     const repeatable = (command, own = `job-${number++}`) => ({
       ...command,
@@ -137,8 +137,8 @@ test('10,000 faults among overlapping edits lose nothing that was reported as sa
     });
 
     // The model is a diary with no storage, queue or rollback: just the saved commands, one after another.
-    const model = new Desk(diaryOf(start), moment);
-    let session = await launched(start.stores.main.clone(), new MemoryStore(), moment);
+    const model = new TestDiary(diaryOf(start), context);
+    let session = await launched(start.stores.main.clone(), new MemoryStore(), context);
     for (let round = 0; round < 12; round++) {
       const { main } = session.stores;
       main.fault = () => random() < 0.12 && FAULTS[random() < 0.1 ? 2 : Math.floor(random() * 2)];
@@ -160,7 +160,7 @@ test('10,000 faults among overlapping edits lose nothing that was reported as sa
             saved += outcome.changed ? 1 : 0;
           }),
         );
-        for (let turns = Math.floor(random() * 30); turns > 0; turns--) await undefined;
+        for (let ticks = Math.floor(random() * 30); ticks > 0; ticks--) await undefined;
       }
       await unlessDead(
         main,
@@ -173,12 +173,12 @@ test('10,000 faults among overlapping edits lose nothing that was reported as sa
       if (!main.dead && round < 11) continue;
       if (!main.dead) await session.idle();
       faults += main.faults;
-      session = await launched(main.clone(), new MemoryStore(), moment);
+      session = await launched(main.clone(), new MemoryStore(), context);
       // The write that was under way may have landed, though nobody was told.
       if (JSON.stringify(shown(session)) !== JSON.stringify(plain(model.diary)) && pending[0]) model.run(pending[0]);
-      assert.deepEqual([stateOf(session).troubles, shown(session)], [[], plain(model.diary)], `seed ${seed}`);
+      assert.deepEqual([stateOf(session).damages, shown(session)], [[], plain(model.diary)], `seed ${seed}`);
     }
   }
-  context.diagnostic(`${faults} faults, ${saved} saved changes`);
+  t.diagnostic(`${faults} faults, ${saved} saved changes`);
   assert.ok(saved > 2000);
 });

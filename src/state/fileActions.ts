@@ -4,7 +4,7 @@ import { backupFile, damagedDataFile, limitHistoryFile, type OutgoingFile } from
 import { readBackup, type Backup } from '../domain/backup/read';
 import { noteExport } from '../domain/commands/backups';
 import { messageOf } from '../domain/lib/refusal';
-import { inSlices, type OnProgress } from '../domain/lib/scheduler';
+import { runInChunks, type OnProgress } from '../domain/lib/scheduler';
 import { files } from '../services/files';
 
 /** The share sheet does not say whether the user went through with it, so the toast is true either way. */
@@ -22,7 +22,7 @@ async function share(make: () => OutgoingFile | Promise<OutgoingFile>): Promise<
 
 export async function exportBackup(onProgress?: OnProgress): Promise<void> {
   if (!(await share(() => backupFile(session, onProgress)))) return;
-  if (session.state.getState().troubles.length === 0) await session.run(noteExport());
+  if (session.state.getState().damages.length === 0) await session.run(noteExport());
   else showError('В файл попало только то, что удалось прочитать. Не удаляйте прежние копии');
 }
 
@@ -33,7 +33,7 @@ export const exportDamagedData = () => share(() => damagedDataFile(session));
 export async function pickBackup(onProgress: OnProgress): Promise<Backup | undefined> {
   const text = await files.pickAndRead();
   if (text === undefined) return undefined;
-  const backup = await inSlices(readBackup(text), onProgress);
+  const backup = await runInChunks(readBackup(text), onProgress);
   await session.load('everything');
   return backup;
 }

@@ -122,7 +122,7 @@ test('version 1 storage and a version 1 export open whole', async () => {
   const { schemaVersion, exportedAt, settings, ...lists } = file;
   const expected = sorted({ ...lists, settings: [settings] });
   const stored = await launched(new MemoryStore(Object.entries(JSON.parse(fixture('v1-storage.json')))));
-  assert.deepEqual([schemaVersion, typeof exportedAt, stateOf(stored).troubles], [1, 'string', []]);
+  assert.deepEqual([schemaVersion, typeof exportedAt, stateOf(stored).damages], [1, 'string', []]);
   assert.deepEqual(shown(stored), expected);
   assert.deepEqual(shown(await sessionWith(JSON.stringify(file))), expected);
   assert.equal((await revertImport(stored)).ok, true);

@@ -2,17 +2,17 @@ import { createStore } from 'zustand/vanilla';
 
 import { CommandQueue, NOT_SAVED, type Outcome } from './commandQueue';
 import { INITIAL_STATE, isLoaded, isWritable, type DiaryState } from './status';
-import type { Command, Moment } from '../domain/commands/command';
-import { createPacer, type OnProgress } from '../domain/lib/scheduler';
+import type { Command, CommandContext } from '../domain/commands/command';
+import { createYielder, type OnProgress } from '../domain/lib/scheduler';
 import { applyPatch, BLANK_DIARY, deviceOf } from '../domain/model/diary';
-import { CORE, monthsAround, type Needs, type Part } from '../domain/model/partitions';
+import { CORE, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
 import { DiaryStorage, type Stores } from '../storage/diaryStorage';
 import { sweepRestorePoints } from '../storage/restorePoint';
 
 interface Connection {
   storage: DiaryStorage;
   queue: CommandQueue;
-  loads: Map<Part, Promise<void>>;
+  loads: Map<Partition, Promise<void>>;
 }
 
 const BLOCKED: Outcome = {
@@ -20,7 +20,7 @@ const BLOCKED: Outcome = {
   problem: 'Часть данных не прочитана. Сначала выберите на главном экране, что с ней делать',
 };
 
-/** The diary in memory: opens storage, loads it part by part, and runs commands once their parts are in. */
+/** The diary in memory: opens storage, loads its partitions, and runs each command once those it needs are in. */
 export class Session {
   readonly state = createStore<DiaryState>(() => INITIAL_STATE);
   private connection?: Connection;
@@ -29,7 +29,7 @@ export class Session {
 
   constructor(
     readonly stores: Stores,
-    readonly moment: () => Moment,
+    readonly context: () => CommandContext,
   ) {}
 
   /** Opens the diary, or reads it anew. It is ready as soon as today's screen can be shown. */
@@ -40,9 +40,12 @@ export class Session {
     }).catch(() => 'unreadable' as const);
     if (typeof storage === 'string') return this.state.setState({ phase: storage });
 
-    const stored = storage.parts();
-    const first = [CORE, ...monthsAround(this.moment().today)];
-    const diary = applyPatch(BLANK_DIARY, (await Promise.all(first.map((part) => storage.load(part)))).flat());
+    const stored = storage.partitions();
+    const first = [CORE, ...monthsAround(this.context().today)];
+    const diary = applyPatch(
+      BLANK_DIARY,
+      (await Promise.all(first.map((partition) => storage.load(partition)))).flat(),
+    );
     const queue = new CommandQueue(
       diary,
       (patch, onProgress) =>
@@ -50,8 +53,8 @@ export class Session {
       (shown) => this.connection?.storage === storage && this.state.setState({ diary: shown }),
     );
     this.connection = { storage, queue, loads: new Map() };
-    const waiting = new Set(stored.filter((part) => !first.includes(part)));
-    this.state.setState({ phase: 'ready', diary, waiting, troubles: storage.troubles, hasAside: storage.hasAside });
+    const waiting = new Set(stored.filter((partition) => !first.includes(partition)));
+    this.state.setState({ phase: 'ready', diary, waiting, damages: storage.damages, hasAside: storage.hasAside });
   }
 
   /** Another tab has taken the diary over. */
@@ -63,14 +66,14 @@ export class Session {
   async load(needs: Needs, onProgress?: OnProgress): Promise<void> {
     const { connection } = this;
     const { waiting } = this.state.getState();
-    const parts = needs === 'everything' ? [...waiting] : needs.filter((part) => waiting.has(part));
-    const pace = createPacer();
-    for (const [index, part] of parts.entries()) {
+    const partitions = needs === 'everything' ? [...waiting] : needs.filter((partition) => waiting.has(partition));
+    const yieldIfDue = createYielder();
+    for (const [index, partition] of partitions.entries()) {
       if (!connection || connection !== this.connection) return;
-      if (!connection.loads.has(part)) connection.loads.set(part, this.loadPart(connection, part));
-      await connection.loads.get(part);
-      onProgress?.((index + 1) / parts.length);
-      await pace();
+      if (!connection.loads.has(partition)) connection.loads.set(partition, this.loadPartition(connection, partition));
+      await connection.loads.get(partition);
+      onProgress?.((index + 1) / partitions.length);
+      await yieldIfDue();
     }
   }
 
@@ -79,17 +82,17 @@ export class Session {
     const { connection } = this;
     await this.load('everything');
     if (!connection || connection !== this.connection) return;
-    await connection.queue.inTurn(() => connection.storage.tidy()).catch(() => undefined);
+    await connection.queue.enqueue(() => connection.storage.tidy()).catch(() => undefined);
     await this.sweep();
   }
 
-  /** Applies a command at once if its parts are in memory, and resolves when it is stored or rolled back. */
+  /** Applies a command at once if its partitions are in memory, and resolves when it is stored or rolled back. */
   async run(command: Command, onProgress?: OnProgress): Promise<Outcome> {
     if (!isLoaded(this.state.getState(), command.needs)) await this.load(command.needs);
     const state = this.state.getState();
     if (!this.connection || !isLoaded(state, command.needs)) return { ok: false, problem: NOT_SAVED };
     if (!isWritable(state, command.needs)) return BLOCKED;
-    const outcome = await this.connection.queue.run(command, this.moment(), onProgress);
+    const outcome = await this.connection.queue.run(command, this.context(), onProgress);
     if (deviceOf(state.diary).beforeImport !== deviceOf(this.state.getState().diary).beforeImport) void this.sweep();
     return outcome;
   }
@@ -108,18 +111,18 @@ export class Session {
     }
   }
 
-  /** Ends the troubles with storage, from the second copy or without it, and reads the diary anew. */
-  async mend(fromCopy: boolean): Promise<Outcome> {
-    const seen = this.state.getState().troubles;
+  /** Ends the damages with storage, from the second copy or without it, and reads the diary anew. */
+  async repair(fromCopy: boolean): Promise<Outcome> {
+    const seen = this.state.getState().damages;
     await this.load('everything');
-    const lost = this.state.getState().troubles.filter(({ shelf, inCopy }) => shelf && !(fromCopy && inCopy));
-    if (lost.some((trouble) => !seen.includes(trouble))) {
+    const lost = this.state.getState().damages.filter(({ group, inCopy }) => group && !(fromCopy && inCopy));
+    if (lost.some((damage) => !seen.includes(damage))) {
       return { ok: false, problem: 'Нашлись и другие повреждения. Посмотрите список и выберите снова' };
     }
     const { connection } = this;
     try {
-      await connection?.queue.inTurn(async () => {
-        await connection.storage.mend(fromCopy);
+      await connection?.queue.enqueue(async () => {
+        await connection.storage.repair(fromCopy);
         this.connection = undefined;
       });
     } catch {
@@ -146,7 +149,7 @@ export class Session {
   /** Resolves when every started change is stored and copied. */
   async idle(): Promise<void> {
     const { connection } = this;
-    await connection?.queue.inTurn(() => connection.storage.close());
+    await connection?.queue.enqueue(() => connection.storage.close());
   }
 
   private async disconnect(): Promise<void> {
@@ -154,19 +157,19 @@ export class Session {
     this.connection = undefined;
   }
 
-  private async loadPart(connection: Connection, part: Part): Promise<void> {
-    const patch = await connection.storage.load(part);
+  private async loadPartition(connection: Connection, partition: Partition): Promise<void> {
+    const patch = await connection.storage.load(partition);
     if (connection !== this.connection) return;
     this.state.setState(({ waiting }) => ({
       diary: connection.queue.addLoaded(patch),
-      waiting: new Set([...waiting].filter((other) => other !== part)),
-      troubles: connection.storage.troubles,
+      waiting: new Set([...waiting].filter((other) => other !== partition)),
+      damages: connection.storage.damages,
     }));
   }
 
   private async sweep(): Promise<void> {
     const { connection } = this;
-    await connection?.queue.inTurn(async () => {
+    await connection?.queue.enqueue(async () => {
       const inDoubt = this.importing || connection.storage.isUnsettled || !isWritable(this.state.getState(), []);
       if (!inDoubt) await sweepRestorePoints(this.stores.main, deviceOf(connection.queue.storedDiary).beforeImport);
     });

@@ -1,6 +1,6 @@
 import { FRESH_DIARY, type Diary } from '../domain/model/diary';
-import { CORE, type Needs, type Part } from '../domain/model/partitions';
-import { partOfTrouble, type Trouble } from '../storage/damage';
+import { CORE, type Needs, type Partition } from '../domain/model/partitions';
+import { partitionOfDamage, type Damage } from '../storage/damage';
 
 export type Phase = 'opening' | 'ready' | 'newer' | 'unreadable' | 'elsewhere';
 
@@ -9,8 +9,8 @@ export interface DiaryState {
   /** What the screens show: the stored diary plus the changes that are still being written. */
   diary: Diary;
   /** Parts that are stored but not in memory yet. */
-  waiting: ReadonlySet<Part>;
-  troubles: readonly Trouble[];
+  waiting: ReadonlySet<Partition>;
+  damages: readonly Damage[];
   /** Some damaged data was set aside earlier. */
   hasAside: boolean;
   copyBehind: boolean;
@@ -20,16 +20,16 @@ export const INITIAL_STATE: DiaryState = {
   phase: 'opening',
   diary: FRESH_DIARY,
   waiting: new Set(),
-  troubles: [],
+  damages: [],
   hasAside: false,
   copyBehind: false,
 };
 
 export const isLoaded = ({ waiting }: DiaryState, needs: Needs): boolean =>
-  needs === 'everything' ? waiting.size === 0 : needs.every((part) => !waiting.has(part));
+  needs === 'everything' ? waiting.size === 0 : needs.every((partition) => !waiting.has(partition));
 
-export const isTroubled = ({ troubles }: DiaryState, needs: Needs): boolean =>
-  troubles.some((trouble) => needs === 'everything' || needs.includes(partOfTrouble(trouble)));
+export const isDamaged = ({ damages }: DiaryState, needs: Needs): boolean =>
+  damages.some((damage) => needs === 'everything' || needs.includes(partitionOfDamage(damage)));
 
 export const isWritable = (state: DiaryState, needs: Needs): boolean =>
-  !isTroubled(state, needs) && !isTroubled(state, [CORE]);
+  !isDamaged(state, needs) && !isDamaged(state, [CORE]);

@@ -42,7 +42,7 @@ test('ten years fit Android’s storage, read back whole, and make an edit no de
   const android = new AndroidStore(2048 * MB);
   await sessionWith(text, android);
   const session = await launched(android);
-  assert.deepEqual(stateOf(session).troubles, []);
+  assert.deepEqual(stateOf(session).damages, []);
   assert.equal(JSON.stringify(shown(session)), JSON.stringify(sorted(contentsIn(text))));
   assert.equal(recordsOf(diaryOf(session), 'entries').length, 3653 * 15);
   const stored = android.total;

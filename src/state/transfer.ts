@@ -6,7 +6,7 @@ import { replacePatch } from '../domain/backup/replace';
 import { writeBackup } from '../domain/backup/write';
 import { rewrite } from '../domain/commands/backups';
 import { messageOf, refuse } from '../domain/lib/refusal';
-import { inSlices, type OnProgress } from '../domain/lib/scheduler';
+import { runInChunks, type OnProgress } from '../domain/lib/scheduler';
 import { deviceOf } from '../domain/model/diary';
 import type { Contents } from '../domain/model/records';
 import { readRestorePoint, writeRestorePoint } from '../storage/restorePoint';
@@ -34,17 +34,17 @@ async function wholeDiary(session: Session, onProgress?: OnProgress) {
 
 export async function backupFile(session: Session, onProgress?: OnProgress): Promise<OutgoingFile> {
   const diary = await wholeDiary(session, share(onProgress, 0, 0.3));
-  const { now, today } = session.moment();
-  return { name: `dnevnik-${today}.json`, text: await inSlices(writeBackup(diary, now), share(onProgress, 0.3, 1)) };
+  const { now, today } = session.context();
+  return { name: `dnevnik-${today}.json`, text: await runInChunks(writeBackup(diary, now), share(onProgress, 0.3, 1)) };
 }
 
 export const limitHistoryFile = (session: Session): OutgoingFile => ({
-  name: `limity-${session.moment().today}.csv`,
+  name: `limity-${session.context().today}.csv`,
   text: limitsCsv(session.state.getState().diary),
 });
 
 export const damagedDataFile = async (session: Session): Promise<OutgoingFile> => ({
-  name: `povrezhdennye-dannye-${session.moment().today}.json`,
+  name: `povrezhdennye-dannye-${session.context().today}.json`,
   text: await session.damagedFile(),
 });
 
@@ -58,8 +58,8 @@ export const importBackup = (session: Session, contents: Contents, mode: ImportM
     .withRestorePoint(async () => {
       onProgress?.(0);
       const from = await wholeDiary(session);
-      const work = mode === 'replace' ? replacePatch(from, contents) : mergePatch(from, contents, session.moment());
-      const patch = await inSlices(work);
+      const work = mode === 'replace' ? replacePatch(from, contents) : mergePatch(from, contents, session.context());
+      const patch = await runInChunks(work);
       if (patch.length === 0)
         return { ok: true, changed: false, notice: 'В файле нет ничего нового, дневник не изменился' };
       const restorePoint = await writeRestorePoint(session.stores.main, from, share(onProgress, 0.05, 0.3));
@@ -73,7 +73,7 @@ export const revertImport = (session: Session, onProgress?: OnProgress) =>
       const from = await wholeDiary(session);
       const point = deviceOf(from).beforeImport ?? refuse('Импорт уже нельзя отменить');
       const earlier = await readRestorePoint(session.stores.main, point, share(onProgress, 0, 0.3));
-      const patch = await inSlices(replacePatch(from, earlier));
+      const patch = await runInChunks(replacePatch(from, earlier));
       return session.run(rewrite({ from, patch, notice: 'Импорт отменён' }), share(onProgress, 0.3, 1));
     })
     .catch(failure);

@@ -1,4 +1,4 @@
-import { collectionOf, monthOfShelf, pageKey, shelfName, type Shelf } from './pageGroups';
+import { collectionOf, groupName, monthOfGroup, pageKey, type PageGroup } from './pageGroups';
 import { parseJson } from './store';
 import { isDate } from '../domain/lib/dates';
 import { isObject } from '../domain/lib/objects';
@@ -8,7 +8,7 @@ import { COLLECTIONS } from '../domain/model/records';
 
 /** Which pages exist, so that a missing page is a loss and not an empty month. */
 export interface Catalog {
-  pageCounts: ReadonlyMap<Shelf, number>;
+  pageCounts: ReadonlyMap<PageGroup, number>;
   /** Keys that hold, or may still hold, damaged data. Nothing is ever written over them. */
   aside: readonly string[];
 }
@@ -19,19 +19,19 @@ export const VERSION_KEY = 'schemaVersion';
 
 export const EMPTY_CATALOG: Catalog = { pageCounts: new Map(), aside: [] };
 
-export const pageKeysOf = (catalog: Catalog, shelf: Shelf): string[] =>
-  Array.from({ length: catalog.pageCounts.get(shelf) ?? 0 }, (_, index) => pageKey(shelf, index)).filter(
+export const pageKeysOf = (catalog: Catalog, group: PageGroup): string[] =>
+  Array.from({ length: catalog.pageCounts.get(group) ?? 0 }, (_, index) => pageKey(group, index)).filter(
     (key) => !catalog.aside.includes(key),
   );
 
 /** A dated collection is twelve counts a year, which keeps ten years under a kilobyte. */
 export function encodeCatalog({ pageCounts, aside }: Catalog): string {
   const pages: Record<string, number | number[]> = {};
-  for (const shelf of [...pageCounts.keys()].sort()) {
-    const count = pageCounts.get(shelf) ?? 0;
-    const [year, month] = monthOfShelf(shelf)?.split('-') ?? [];
-    if (year === undefined) pages[shelf] = count;
-    else ((pages[`${collectionOf(shelf)}/${year}`] ??= Array(12).fill(0)) as number[])[Number(month) - 1] = count;
+  for (const group of [...pageCounts.keys()].sort()) {
+    const count = pageCounts.get(group) ?? 0;
+    const [year, month] = monthOfGroup(group)?.split('-') ?? [];
+    if (year === undefined) pages[group] = count;
+    else ((pages[`${collectionOf(group)}/${year}`] ??= Array(12).fill(0)) as number[])[Number(month) - 1] = count;
   }
   return JSON.stringify({ version: SCHEMA_VERSION, pages, aside });
 }
@@ -40,26 +40,26 @@ const MOST_PAGES = 10_000;
 const isCount = (value: unknown): value is number =>
   Number.isInteger(value) && (value as number) >= 0 && (value as number) <= MOST_PAGES;
 
-function shelfCounts(name: string, counts: unknown): [Shelf, unknown][] | undefined {
+function groupCounts(name: string, counts: unknown): [PageGroup, unknown][] | undefined {
   const collection = COLLECTIONS.find((known) => known === collectionOf(name));
-  const year = monthOfShelf(name);
+  const year = monthOfGroup(name);
   if (!collection) return undefined;
   if (!isDated(collection)) return year === undefined ? [[collection, counts]] : undefined;
   if (!isDate(`${year}-01-01`) || !Array.isArray(counts) || counts.length !== 12) return undefined;
-  return counts.map((count, index) => [shelfName(collection, `${year}-${String(index + 1).padStart(2, '0')}`), count]);
+  return counts.map((count, index) => [groupName(collection, `${year}-${String(index + 1).padStart(2, '0')}`), count]);
 }
 
 export function decodeCatalog(text: string): Catalog | undefined {
   const raw = parseJson(text);
   if (!isObject(raw) || !isObject(raw.pages)) return undefined;
   if (!Array.isArray(raw.aside) || !raw.aside.every((key) => typeof key === 'string')) return undefined;
-  const pageCounts = new Map<Shelf, number>();
+  const pageCounts = new Map<PageGroup, number>();
   for (const [name, counts] of Object.entries(raw.pages)) {
-    const shelves = shelfCounts(name, counts);
-    if (!shelves) return undefined;
-    for (const [shelf, count] of shelves) {
+    const groups = groupCounts(name, counts);
+    if (!groups) return undefined;
+    for (const [group, count] of groups) {
       if (!isCount(count)) return undefined;
-      if (count > 0) pageCounts.set(shelf, count);
+      if (count > 0) pageCounts.set(group, count);
     }
   }
   return pageCounts.size > 0 ? { pageCounts, aside: raw.aside } : undefined;

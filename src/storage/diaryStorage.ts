@@ -1,28 +1,28 @@
 import { CATALOG_KEY, encodeCatalog, pageKeysOf, serviceTexts, type Catalog } from './catalog';
-import { partOfTrouble, troubleWith, type Trouble } from './damage';
+import { damageOf, partitionOfDamage, type Damage } from './damage';
 import { Journal, type Write } from './journal';
 import { openStore, type Opened } from './opening';
-import { collectionOf, pageKey, partOfShelf, shelfOfChange, UNDATED_SHELVES, type Shelf } from './pageGroups';
+import { collectionOf, groupOfChange, pageKey, partitionOfGroup, UNDATED_GROUPS, type PageGroup } from './pageGroups';
 import { encodePage, repack, type Page } from './pages';
-import { copiedPage, damagedFile, mendingWrites, readPage } from './repair';
+import { copiedPage, damagedFile, readPage, repairWrites } from './repair';
 import { SecondCopy, type CopyUpdate } from './secondCopy';
 import { tryGet, type Store } from './store';
 import { groupBy } from '../domain/lib/objects';
-import { createPacer, type OnProgress } from '../domain/lib/scheduler';
+import { createYielder, type OnProgress } from '../domain/lib/scheduler';
 import { absentDefaults, additions, type Change, type Patch } from '../domain/model/diary';
-import { CORE, FOODS, type Part } from '../domain/model/partitions';
+import { CORE, FOODS, type Partition } from '../domain/model/partitions';
 
 export interface Stores {
   main: Store;
   copy: Store;
 }
 
-/** The diary as pages in a store: loads it part by part and commits patches. Commits must not overlap. */
+/** The diary as pages in a store: loads it partition by partition and commits patches. Commits must not overlap. */
 export class DiaryStorage {
-  troubles: readonly Trouble[];
+  damages: readonly Damage[];
   private catalog: Catalog;
   private readonly serviceTexts: Opened['texts'];
-  private readonly shelves = new Map<Shelf, readonly Page[]>();
+  private readonly groups = new Map<PageGroup, readonly Page[]>();
   /** Default records that are in memory but on no page yet. They go out with the next commit. */
   private unsaved: Change[] = [];
 
@@ -34,7 +34,7 @@ export class DiaryStorage {
   ) {
     this.catalog = opened.catalog;
     this.serviceTexts = opened.texts;
-    this.troubles = opened.troubles;
+    this.damages = opened.damages;
   }
 
   static async open(stores: Stores, onCopied: (upToDate: boolean) => void): Promise<DiaryStorage | 'newer'> {
@@ -44,9 +44,9 @@ export class DiaryStorage {
     return opened === 'newer' ? opened : new DiaryStorage(stores.main, journal, copy, opened);
   }
 
-  /** Every part that has something to load: the core, the foods, then the months from the latest back. */
-  parts(): Part[] {
-    const stored = [...this.catalog.pageCounts.keys()].map(partOfShelf).sort().reverse();
+  /** Every partition that has something to load: the core, the foods, then the months from the latest back. */
+  partitions(): Partition[] {
+    const stored = [...this.catalog.pageCounts.keys()].map(partitionOfGroup).sort().reverse();
     return [...new Set([CORE, FOODS, ...stored])];
   }
 
@@ -58,63 +58,63 @@ export class DiaryStorage {
     return this.catalog.aside.length > 0;
   }
 
-  /** Reads a part, once. Never rejects: what cannot be read becomes a trouble. */
-  async load(part: Part): Promise<Patch> {
-    const shelves = [...new Set([...UNDATED_SHELVES, ...this.catalog.pageCounts.keys()])];
+  /** Reads a partition, once. Never rejects: what cannot be read becomes a damage. */
+  async load(partition: Partition): Promise<Patch> {
+    const groups = [...new Set([...UNDATED_GROUPS, ...this.catalog.pageCounts.keys()])];
     const loaded = await Promise.all(
-      shelves.filter((shelf) => partOfShelf(shelf) === part).map((shelf) => this.loadShelf(shelf)),
+      groups.filter((group) => partitionOfGroup(group) === partition).map((group) => this.loadGroup(group)),
     );
     return loaded.flat();
   }
 
   async commit(patch: Patch, onProgress?: OnProgress): Promise<void> {
-    const changes = groupBy(this.unsaved.concat(patch), shelfOfChange);
-    for (const shelf of UNDATED_SHELVES) {
-      if (!this.catalog.pageCounts.has(shelf) && !changes.has(shelf)) changes.set(shelf, []);
+    const changes = groupBy(this.unsaved.concat(patch), groupOfChange);
+    for (const group of UNDATED_GROUPS) {
+      if (!this.catalog.pageCounts.has(group) && !changes.has(group)) changes.set(group, []);
     }
-    const pace = createPacer();
+    const yieldIfDue = createYielder();
     const pageCounts = new Map(this.catalog.pageCounts);
-    const repacked = new Map<Shelf, Page[]>();
+    const repacked = new Map<PageGroup, Page[]>();
     const writes: Write[] = [];
-    for (const [shelf, ofShelf] of changes) {
-      const collection = collectionOf(shelf);
-      const old = this.writablePages(shelf);
+    for (const [group, ofGroup] of changes) {
+      const collection = collectionOf(group);
+      const old = this.writablePages(group);
       const newKey = () => {
-        const index = pageCounts.get(shelf) ?? 0;
-        pageCounts.set(shelf, index + 1);
-        return pageKey(shelf, index);
+        const index = pageCounts.get(group) ?? 0;
+        pageCounts.set(group, index + 1);
+        return pageKey(group, index);
       };
       const pages: Page[] = [];
-      for (const page of repack(collection, old, ofShelf, newKey)) {
+      for (const page of repack(collection, old, ofGroup, newKey)) {
         const was = old[pages.push(page) - 1];
         if (page === was) continue;
         const before = () => (was ? encodePage(collection, was.records) : null);
         writes.push({ key: page.key, before, after: () => encodePage(collection, page.records) });
-        await pace();
+        await yieldIfDue();
       }
-      repacked.set(shelf, pages);
+      repacked.set(group, pages);
     }
     await this.write(writes, { ...this.catalog, pageCounts }, onProgress);
-    for (const [shelf, pages] of repacked) this.shelves.set(shelf, pages);
+    for (const [group, pages] of repacked) this.groups.set(group, pages);
     this.unsaved = [];
     this.updateCopy(writes.map(({ key, after }) => [key, after]));
   }
 
-  /** Ends every trouble, taking pages from the second copy if asked. The diary must then be opened anew. */
-  async mend(fromCopy: boolean): Promise<void> {
-    const { catalog, writes } = await mendingWrites(this.catalog, this.troubles, fromCopy ? this.copy : undefined);
+  /** Ends every damage, taking pages from the second copy if asked. The diary must then be opened anew. */
+  async repair(fromCopy: boolean): Promise<void> {
+    const { catalog, writes } = await repairWrites(this.catalog, this.damages, fromCopy ? this.copy : undefined);
     await this.write(writes, catalog);
   }
 
   /** Once everything is loaded: checks the whole second copy, which the system may have purged. */
   async tidy(): Promise<void> {
     if (this.catalog.pageCounts.size === 0) return;
-    const troubled = new Set(this.troubles.map(({ key }) => key));
+    const damaged = new Set(this.damages.map(({ key }) => key));
     this.updateCopy(
-      [...this.shelves].flatMap(([shelf, pages]) =>
+      [...this.groups].flatMap(([group, pages]) =>
         pages
-          .filter(({ key }) => !troubled.has(key))
-          .map(({ key, records }) => [key, () => encodePage(collectionOf(shelf), records)] as const),
+          .filter(({ key }) => !damaged.has(key))
+          .map(({ key, records }) => [key, () => encodePage(collectionOf(group), records)] as const),
       ),
     );
     await this.journal.settle();
@@ -122,7 +122,7 @@ export class DiaryStorage {
   }
 
   damagedFile(): Promise<string> {
-    return damagedFile(this.store, this.copy, this.catalog, this.troubles);
+    return damagedFile(this.store, this.copy, this.catalog, this.damages);
   }
 
   /** Resolves when nothing more will be written. */
@@ -131,34 +131,34 @@ export class DiaryStorage {
     await this.copy.idle();
   }
 
-  private async loadShelf(shelf: Shelf): Promise<Patch> {
-    const collection = collectionOf(shelf);
-    const reads = pageKeysOf(this.catalog, shelf).map((key) => ({ key, read: tryGet(this.store, key) }));
-    const pace = createPacer();
+  private async loadGroup(group: PageGroup): Promise<Patch> {
+    const collection = collectionOf(group);
+    const reads = pageKeysOf(this.catalog, group).map((key) => ({ key, read: tryGet(this.store, key) }));
+    const yieldIfDue = createYielder();
     const pages: Page[] = [];
-    const troubles: Trouble[] = [];
+    const damages: Damage[] = [];
     for (const { key, read } of reads) {
       const text = await read;
-      const page = readPage(shelf, text);
+      const page = readPage(group, text);
       if (!page || page.dropped > 0) {
-        troubles.push({ ...troubleWith(key, text, shelf), inCopy: !!(await copiedPage(this.copy, shelf, key)) });
+        damages.push({ ...damageOf(key, text, group), inCopy: !!(await copiedPage(this.copy, group, key)) });
       }
       pages.push({ key, records: page?.records ?? [] });
-      await pace();
+      await yieldIfDue();
     }
     const records = pages.flatMap((page) => page.records);
     const defaults = additions(collection, absentDefaults(collection, records));
-    this.shelves.set(shelf, pages);
-    if (troubles.length > 0) this.troubles = [...this.troubles, ...troubles];
+    this.groups.set(group, pages);
+    if (damages.length > 0) this.damages = [...this.damages, ...damages];
     this.unsaved.push(...defaults);
     return additions(collection, records).concat(defaults);
   }
 
-  /** The last line of defence: commands wait for their parts, and are refused where there is trouble. */
-  private writablePages(shelf: Shelf): readonly Page[] {
-    const pages = this.shelves.get(shelf);
-    const troubled = this.troubles.some((trouble) => [CORE, partOfShelf(shelf)].includes(partOfTrouble(trouble)));
-    if (troubled || (!pages && this.catalog.pageCounts.has(shelf))) throw new Error(`${shelf} is not writable`);
+  /** The last line of defence: commands wait for their partitions, and are refused where there is damage. */
+  private writablePages(group: PageGroup): readonly Page[] {
+    const pages = this.groups.get(group);
+    const damaged = this.damages.some((damage) => [CORE, partitionOfGroup(group)].includes(partitionOfDamage(damage)));
+    if (damaged || (!pages && this.catalog.pageCounts.has(group))) throw new Error(`${group} is not writable`);
     return pages ?? [];
   }
 

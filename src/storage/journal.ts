@@ -1,5 +1,5 @@
 import { parseJson, put, sweep, type Store } from './store';
-import { createPacer, type OnProgress } from '../domain/lib/scheduler';
+import { createYielder, type OnProgress } from '../domain/lib/scheduler';
 
 export const JOURNAL_KEY = 'journal';
 const BEFORE = 'before';
@@ -74,11 +74,11 @@ export class Journal {
   }
 
   private async writeMany(writes: readonly Write[], onProgress?: OnProgress): Promise<void> {
-    const pace = createPacer();
+    const yieldIfDue = createYielder();
     let steps = 0;
     const step = () => {
       onProgress?.(++steps / (writes.length * 2));
-      return pace();
+      return yieldIfDue();
     };
 
     const lines: Line[] = [];

@@ -7,7 +7,7 @@ import {
   versionIn,
   type Catalog,
 } from './catalog';
-import { troubleWith, type Trouble } from './damage';
+import { damageOf, type Damage } from './damage';
 import { JOURNAL_KEY, type Journal } from './journal';
 import type { SecondCopy } from './secondCopy';
 import { tryGet, type Store } from './store';
@@ -17,7 +17,7 @@ export interface Opened {
   catalog: Catalog;
   /** What the version key and the catalogs hold now. */
   texts: Map<string, string | null>;
-  troubles: Trouble[];
+  damages: Damage[];
 }
 
 const SERVICE_KEYS = [VERSION_KEY, CATALOG_KEY, SPARE_CATALOG_KEY];
@@ -35,10 +35,10 @@ export async function openStore(store: Store, journal: Journal, copy: SecondCopy
   const [version, ...catalogs] = texts.map((text, index) =>
     index === 0 ? versionIn(text) : decodeCatalog(text ?? ''),
   );
-  const troubles = SERVICE_KEYS.flatMap((key, index) =>
-    [version, ...catalogs][index] ? [] : troubleWith(key, texts[index]),
+  const damages = SERVICE_KEYS.flatMap((key, index) =>
+    [version, ...catalogs][index] ? [] : damageOf(key, texts[index]),
   );
-  if (unfinished !== null) troubles.push(troubleWith(JOURNAL_KEY, unfinished));
+  if (unfinished !== null) damages.push(damageOf(JOURNAL_KEY, unfinished));
   const known = new Map(SERVICE_KEYS.map((key, index) => [key, texts[index] ?? null]));
 
   let catalog = catalogs.find(Boolean) as Catalog | undefined;
@@ -47,9 +47,9 @@ export async function openStore(store: Store, journal: Journal, copy: SecondCopy
     const copied = await copy.get(CATALOG_KEY);
     if (isNewer(copied)) return 'newer';
     if (copied === null && texts.every((text) => text === null))
-      return { catalog: EMPTY_CATALOG, texts: known, troubles: [] };
+      return { catalog: EMPTY_CATALOG, texts: known, damages: [] };
     catalog = decodeCatalog(copied ?? '');
   }
   if (!catalog) throw new Error('No catalog can be read');
-  return { catalog, texts: known, troubles };
+  return { catalog, texts: known, damages };
 }

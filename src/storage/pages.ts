@@ -3,8 +3,8 @@ import { isObject } from '../domain/lib/objects';
 import { keyOf, keyOfChange, type Patch } from '../domain/model/diary';
 import { isVersion, migrate, SCHEMA_VERSION } from '../domain/model/migrations';
 import { COLLECTIONS, type AnyRecord, type Collection } from '../domain/model/records';
-import { readRecord } from '../domain/model/schemas';
-import { Misfit } from '../domain/model/validators';
+import { validateRecord } from '../domain/model/schemas';
+import { SchemaError } from '../domain/model/validators';
 
 export interface Page {
   key: string;
@@ -36,9 +36,9 @@ export function decodePage(text: string): DecodedPage | undefined {
   const records: AnyRecord[] = [];
   for (const record of migrated) {
     try {
-      records.push(readRecord(collection, record));
+      records.push(validateRecord(collection, record));
     } catch (error) {
-      if (!(error instanceof Misfit)) throw error;
+      if (!(error instanceof SchemaError)) throw error;
     }
   }
   return { collection, records, dropped: migrated.length - records.length };
@@ -58,7 +58,7 @@ const sameRecords = (a: readonly AnyRecord[], b: readonly AnyRecord[]) =>
   a.length === b.length && a.every((record, index) => record === b[index]);
 
 /**
- * A shelf's pages after a patch, one at a time. A page that the patch leaves alone keeps its identity. New
+ * A group's pages after a patch, one at a time. A page that the patch leaves alone keeps its identity. New
  * records, and those that no longer fit, go to pages that are rewritten anyway, to the last page or to new ones.
  */
 export function* repack(

@@ -1,7 +1,7 @@
 import { decodePage, encodePage, pageEnd, type DecodedPage } from './pages';
 import { sweep, tryGet, type Store } from './store';
 import { refuse } from '../domain/lib/refusal';
-import { createPacer, type OnProgress } from '../domain/lib/scheduler';
+import { createYielder, type OnProgress } from '../domain/lib/scheduler';
 import { buildContents, deviceOf, recordsOf, type Diary } from '../domain/model/diary';
 import { EXPORTED_COLLECTIONS, type Contents, type RestorePoint } from '../domain/model/records';
 
@@ -14,7 +14,7 @@ export async function writeRestorePoint(store: Store, diary: Diary, onProgress?:
   const slot = deviceOf(diary).beforeImport?.slot === 0 ? 1 : 0;
   const lists = EXPORTED_COLLECTIONS.map((collection) => ({ collection, records: recordsOf(diary, collection) }));
   const total = lists.reduce((sum, { records }) => sum + records.length, 0);
-  const pace = createPacer();
+  const yieldIfDue = createYielder();
   let pages = 0;
   let done = 0;
   for (const { collection, records } of lists) {
@@ -23,20 +23,20 @@ export async function writeRestorePoint(store: Store, diary: Diary, onProgress?:
       await store.set(`${prefixOf(slot)}/${pages++}`, encodePage(collection, page));
       start += page.length;
       onProgress?.((done += page.length) / total);
-      await pace();
+      await yieldIfDue();
     }
   }
   return { slot, pages };
 }
 
 export async function readRestorePoint(store: Store, point: RestorePoint, onProgress?: OnProgress): Promise<Contents> {
-  const pace = createPacer();
+  const yieldIfDue = createYielder();
   const pages: DecodedPage[] = [];
   while (pages.length < point.pages) {
     const page = decodePage((await tryGet(store, `${prefixOf(point.slot)}/${pages.length}`)) ?? '');
     if (!page || page.dropped > 0) refuse('Импорт не отменён: не удалось прочитать прежние данные');
     onProgress?.(pages.push(page) / point.pages);
-    await pace();
+    await yieldIfDue();
   }
   return buildContents(
     (collection) => pages.flatMap((page) => (page.collection === collection ? page.records : [])) as never,

@@ -1,7 +1,7 @@
 import { Journal, JOURNAL_KEY, type Write } from './journal';
 import type { Store } from './store';
-import { createPacer } from '../domain/lib/scheduler';
-import { Turns } from '../domain/lib/serialQueue';
+import { createYielder } from '../domain/lib/scheduler';
+import { SerialQueue } from '../domain/lib/serialQueue';
 
 export type CopyUpdate = readonly (readonly [key: string, text: () => string])[];
 
@@ -13,7 +13,7 @@ export class SecondCopy {
   private readonly journal: Journal;
   private due = new Map<string, () => string>();
   private recovered = false;
-  private readonly turns = new Turns();
+  private readonly serial = new SerialQueue();
 
   constructor(
     private readonly store: Store,
@@ -23,24 +23,24 @@ export class SecondCopy {
   }
 
   get(key: string): Promise<string | null> {
-    return this.inTurn(() => this.store.get(key));
+    return this.enqueue(() => this.store.get(key));
   }
 
   /** Brings these keys up to date where they differ. What fails is tried again with the next update. */
   update(keys: CopyUpdate): void {
     for (const [key, text] of keys) this.due.set(key, text);
-    this.inTurn(() => this.flush()).then(
+    this.enqueue(() => this.flush()).then(
       () => this.onResult(true),
       () => this.onResult(false),
     );
   }
 
   idle(): Promise<unknown> {
-    return this.turns.idle();
+    return this.serial.idle();
   }
 
-  private inTurn<T>(task: () => Promise<T>): Promise<T> {
-    return this.turns.take(() => this.recover().then(task));
+  private enqueue<T>(task: () => Promise<T>): Promise<T> {
+    return this.serial.run(() => this.recover().then(task));
   }
 
   private async recover(): Promise<void> {
@@ -53,12 +53,12 @@ export class SecondCopy {
 
   private async flush(): Promise<void> {
     const batch = [...this.due];
-    const pace = createPacer();
+    const yieldIfDue = createYielder();
     const writes: Write[] = [];
     for (const [key, after] of batch) {
       const old = await this.store.get(key).catch(() => null);
       if (old !== after()) writes.push({ key, before: () => old, after });
-      await pace();
+      await yieldIfDue();
     }
     await this.journal.commit(writes);
     for (const [key, text] of batch) {

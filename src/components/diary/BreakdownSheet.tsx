@@ -8,7 +8,7 @@ import type { Reading, Report } from '../../domain/nutrition/report';
 import { breakdown, portionText } from '../../domain/nutrition/totals';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { detailsText, limitText } from '../../domain/text/readingText';
-import { Words } from '../AppText';
+import { AppText } from '../AppText';
 import { Button } from '../Buttons';
 import { Fact } from '../Rows';
 import { Sheet } from '../sheet/Sheet';
@@ -38,9 +38,9 @@ export function BreakdownSheet(props: Props) {
   return (
     <Sheet title={measure.name}>
       <View className="gap-2 px-1">
-        <Words kind="strong" tone={toneOf(reading)}>
+        <AppText kind="strong" tone={toneOf(reading)}>
           {detailsText(reading)}
-        </Words>
+        </AppText>
         <Note>{originText(props)}</Note>
         {reading.lacking > 0 && (
           <Note icon="help-outline" tone="caution">

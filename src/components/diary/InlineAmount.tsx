@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import type { FieldRule } from '../../domain/forms/fields';
 import { toFieldText } from '../../domain/lib/numbers';
-import { useHeldToday } from '../../hooks/useCurrentDate';
+import { useHeldDate } from '../../hooks/useCurrentDate';
 import { useStable } from '../../hooks/useStable';
 import { Input } from '../form/Input';
 import { holdOpenEdit } from '../form/openEdit';
-import { Problem } from '../Surfaces';
+import { ErrorText } from '../Surfaces';
 
 interface Props {
   label: string;
@@ -23,7 +23,7 @@ export function InlineAmount({ label, initial, rule, onSave, onClose }: Props) {
   const [text, setText] = useState(() => toFieldText(initial));
   const [error, setError] = useState<string>();
   const saving = useRef(false);
-  useHeldToday();
+  useHeldDate();
 
   const finish = useStable(() => {
     if (saving.current) return false;
@@ -63,7 +63,7 @@ export function InlineAmount({ label, initial, rule, onSave, onClose }: Props) {
       />
       {error && (
         <View className="w-full py-2 pl-3">
-          <Problem>{error}</Problem>
+          <ErrorText>{error}</ErrorText>
         </View>
       )}
     </>

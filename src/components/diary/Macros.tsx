@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import type { Portion } from '../../domain/model/records';
 import { KCAL, MACROS } from '../../domain/nutrition/measures';
 import { figureOf } from '../../domain/nutrition/totals';
-import { toneStyle, Words } from '../AppText';
+import { AppText, toneStyle } from '../AppText';
 
 interface Props {
   portions: readonly Portion[];
@@ -13,22 +13,22 @@ interface Props {
 export function MacroLine({ text, lead }: { text: string; lead?: string }) {
   const figures = text.split(' / ');
   return (
-    <Words kind="note" tone="soft">
+    <AppText kind="note" tone="soft">
       {lead && `${lead} · `}
       {MACROS.map(({ id }, index) => (
         <Text key={id} style={toneStyle(id)}>{`${figures[index]?.replace(' ', '\u00a0')}\u00a0\u00a0 `}</Text>
       ))}
-    </Words>
+    </AppText>
   );
 }
 
-const PILLS = { protein: 'bg-protein/10', fat: 'bg-fat/10', carbs: 'bg-carbs/10' };
+const BADGES = { protein: 'bg-protein/10', fat: 'bg-fat/10', carbs: 'bg-carbs/10' };
 
-export function MacroPills({ portions }: Props) {
+export function MacroBadges({ portions }: Props) {
   return MACROS.map(({ id, letter }) => (
-    <Words key={id} kind="tiny" tone={id} className={`overflow-hidden rounded-field px-1.5 py-0.5 ${PILLS[id]}`}>
+    <AppText key={id} kind="tiny" tone={id} className={`overflow-hidden rounded-field px-1.5 py-0.5 ${BADGES[id]}`}>
       {`${letter} ${figureOf(portions, id)}`}
-    </Words>
+    </AppText>
   ));
 }
 
@@ -37,17 +37,17 @@ export function MacroTiles({ portions }: Props) {
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <View accessible className="grow items-center px-1">
-        <Words kind="headline">{figureOf(portions, KCAL)}</Words>
-        <Words kind="tiny" tone="kcal">
+        <AppText kind="headline">{figureOf(portions, KCAL)}</AppText>
+        <AppText kind="tiny" tone="kcal">
           ккал
-        </Words>
+        </AppText>
       </View>
       {MACROS.map(({ id, name }) => (
         <View key={id} accessible className="min-w-16 grow items-center rounded-entry bg-field p-2">
-          <Words kind="strong">{figureOf(portions, id)}</Words>
-          <Words kind="tiny" tone={id}>
+          <AppText kind="strong">{figureOf(portions, id)}</AppText>
+          <AppText kind="tiny" tone={id}>
             {name}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

@@ -9,10 +9,10 @@ import { KCAL } from '../../domain/nutrition/measures';
 import { amountIn, figureOf, gramsText, macrosText } from '../../domain/nutrition/totals';
 import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
-import { Words } from '../AppText';
+import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
 import { SwipeToDelete } from '../SwipeToDelete';
-import { Tap } from '../Touchable';
+import { Touchable } from '../Touchable';
 
 export interface RowActions<P> {
   /** Without it, the row shows a delete button instead. */
@@ -32,9 +32,9 @@ interface Props<P> {
 const DELETE_ACTION = [{ name: 'delete', label: 'Удалить' }];
 const NAME_WIDTH = 130;
 const KCAL_CAPTION = (
-  <Words kind="tiny" tone="hint">
+  <AppText kind="tiny" tone="hint">
     {'\nккал'}
-  </Words>
+  </AppText>
 );
 
 /** Plain values only, so that a row which looks the same on another day is not drawn again. */
@@ -73,7 +73,7 @@ const Face = memo(function Face({
         testID={testID}
         className="flex-row flex-wrap items-center justify-end rounded-entry border border-hair bg-card py-1 pr-2"
       >
-        <Tap
+        <Touchable
           label={[name, macros, remark, `${kcal} ккал`].filter(Boolean).join(', ')}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={onDelete}
@@ -81,32 +81,32 @@ const Face = memo(function Face({
           className="shrink grow justify-center gap-0.5 py-0.5 pl-3 pr-1"
           style={nameWidth}
         >
-          <Words kind="strong" numberOfLines={2}>
+          <AppText kind="strong" numberOfLines={2}>
             {name}
-          </Words>
+          </AppText>
           <MacroLine text={macros} />
           {remark !== undefined && (
-            <Words kind="tiny" tone="hint">
+            <AppText kind="tiny" tone="hint">
               {remark}
-            </Words>
+            </AppText>
           )}
-        </Tap>
+        </Touchable>
         {editor ?? (
           <View className="flex-row items-center">
-            <Tap
+            <Touchable
               label={`Изменить ${grams ? 'вес' : 'калории'}: ${name}, ${amount}`}
               onPress={onEdit}
               className="min-w-14 justify-center"
             >
-              <Words kind="label" className="overflow-hidden rounded-field bg-field p-2 text-center">
+              <AppText kind="label" className="overflow-hidden rounded-field bg-field p-2 text-center">
                 {amount}
-              </Words>
-            </Tap>
+              </AppText>
+            </Touchable>
             {grams !== undefined && (
-              <Words aria-hidden kind="strong" className="min-w-16 pl-2 pr-1 text-right">
+              <AppText aria-hidden kind="strong" className="min-w-16 pl-2 pr-1 text-right">
                 {kcal}
                 {KCAL_CAPTION}
-              </Words>
+              </AppText>
             )}
             {!onOpen && <IconButton icon="delete-outline" label={`Удалить: ${name}`} onPress={onDelete} />}
           </View>

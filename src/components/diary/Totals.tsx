@@ -16,37 +16,41 @@ import {
   spokenReading,
 } from '../../domain/text/readingText';
 import { useTextScale } from '../../hooks/useTextScale';
-import { toneStyle, Words } from '../AppText';
+import { AppText, toneStyle } from '../AppText';
 import { Icon } from '../Icon';
 import { Bar, Ring } from '../Meters';
-import { Tap } from '../Touchable';
+import { Touchable } from '../Touchable';
 
 interface Props {
   reading: Reading;
-  handle: string;
+  testIDPrefix: string;
   onExplain(reading: Reading): void;
 }
 
 /** In a browser a button's name must repeat all of its text, so there the total is a group that holds a button. */
-function TotalTap({
+function TotalButton({
   reading,
-  handle,
+  testIDPrefix,
   onExplain,
   className,
   children,
 }: Props & { className: string; children: ReactNode }) {
   const { id, name } = reading.measure;
   const explain = () => onExplain(reading);
-  const shared = { testID: `${handle}-${id}`, className: `min-h-12 ${className}` };
+  const shared = { testID: `${testIDPrefix}-${id}`, className: `min-h-12 ${className}` };
   return Platform.OS === 'web' ? (
     <View role="group" aria-label={spokenReading(reading)} {...shared}>
       {children}
-      <Tap label={`${name}: подробнее`} onPress={explain} className="absolute inset-0 rounded-field active:bg-card" />
+      <Touchable
+        label={`${name}: подробнее`}
+        onPress={explain}
+        className="absolute inset-0 rounded-field active:bg-card"
+      />
     </View>
   ) : (
-    <Tap label={spokenReading(reading)} onPress={explain} {...shared}>
+    <Touchable label={spokenReading(reading)} onPress={explain} {...shared}>
       {children}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -62,10 +66,10 @@ function Standing({ reading }: { reading: Reading }) {
   return (
     <View className="max-w-full flex-row items-center gap-0.5">
       <VerdictIcon reading={reading} size={14} />
-      <Words kind="label" tone={toneOf(reading)} className="shrink">
+      <AppText kind="label" tone={toneOf(reading)} className="shrink">
         {totalText(reading)}
         <Text style={toneStyle('soft')}>{`${against}\u00a0${reading.measure.unit}`}</Text>
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -75,10 +79,10 @@ function Remarks({ reading, className }: { reading: Reading; className?: string 
   const rest = shortfallText(reading) ?? remainderText(reading);
   const lacking = lackingText(reading);
   return (
-    <Words kind="tiny" tone={toneOf(reading, 'hint')} className={className}>
+    <AppText kind="tiny" tone={toneOf(reading, 'hint')} className={className}>
       {rest ?? (lacking ? '' : '\u00a0')}
       {lacking && <Text style={toneStyle(reading.limit ? 'caution' : 'hint')}>{rest ? `\n${lacking}` : lacking}</Text>}
-    </Words>
+    </AppText>
   );
 }
 
@@ -91,9 +95,9 @@ function Beside({ caption, stacked, children }: { caption: string; stacked: bool
   return (
     <View className={`items-center ${stacked ? '' : 'flex-1'}`}>
       <View className="max-w-full flex-row flex-wrap items-center justify-center">{children}</View>
-      <Words kind="note" tone="soft">
+      <AppText kind="note" tone="soft">
         {caption}
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -107,52 +111,52 @@ export function CalorieTotal(props: Props) {
   const scale = useTextScale();
   const stacked = scale > 1.3;
   return (
-    <TotalTap {...props} className="items-center gap-1 p-1">
+    <TotalButton {...props} className="items-center gap-1 p-1">
       <View className={`w-full items-center justify-center gap-1 ${stacked ? '' : 'flex-row'}`}>
         {limit && (
           <Beside caption="всего, ккал" stacked={stacked}>
             <VerdictIcon reading={reading} size={18} />
-            <Words kind="title" tone={toneOf(reading)}>
+            <AppText kind="title" tone={toneOf(reading)}>
               {totalText(reading)}
-            </Words>
+            </AppText>
           </Beside>
         )}
         <Ring size={RING_SIZE * scale} stroke={7} share={shareOf(reading)} tone={toneOf(reading, 'kcal')}>
-          <Words kind={ringKind(centre.figure)} tone={toneOf(reading)}>
+          <AppText kind={ringKind(centre.figure)} tone={toneOf(reading)}>
             {centre.figure}
-          </Words>
-          <Words kind="tiny" tone="soft">
+          </AppText>
+          <AppText kind="tiny" tone="soft">
             {centre.word}
-          </Words>
+          </AppText>
         </Ring>
         {limit && (
           <Beside caption="лимит" stacked={stacked}>
-            <Words kind="title" className="max-w-full text-center">
+            <AppText kind="title" className="max-w-full text-center">
               {limitText(limit).replace(/^до /, '')}
-            </Words>
+            </AppText>
           </Beside>
         )}
       </View>
       {remarks !== '' && (
-        <Words kind="tiny" tone={reading.lacking > 0 ? 'caution' : toneOf(reading, 'hint')}>
+        <AppText kind="tiny" tone={reading.lacking > 0 ? 'caution' : toneOf(reading, 'hint')}>
           {remarks}
-        </Words>
+        </AppText>
       )}
-    </TotalTap>
+    </TotalButton>
   );
 }
 
 export function MacroTotal({ macro, wide, ...props }: Props & { macro: MacroId; wide: boolean }) {
   const { reading } = props;
   return (
-    <TotalTap {...props} className={`items-center gap-0.5 px-1.5 py-1 ${wide ? 'flex-1' : ''}`}>
-      <Words kind="label" tone={macro}>
+    <TotalButton {...props} className={`items-center gap-0.5 px-1.5 py-1 ${wide ? 'flex-1' : ''}`}>
+      <AppText kind="label" tone={macro}>
         {reading.measure.name}
-      </Words>
+      </AppText>
       <Bar share={shareOf(reading)} tone={toneOf(reading, macro)} />
       <Standing reading={reading} />
       <Remarks reading={reading} className="text-center" />
-    </TotalTap>
+    </TotalButton>
   );
 }
 
@@ -161,12 +165,12 @@ const COLUMNS = { 1: 'w-full', 2: 'w-1/2', 4: 'w-1/4' };
 export function PlainTotal({ columns, ...props }: Props & { columns: keyof typeof COLUMNS }) {
   const { reading } = props;
   return (
-    <TotalTap {...props} className={`px-1.5 py-0.5 ${COLUMNS[columns]}`}>
-      <Words kind="tiny" tone="soft">
+    <TotalButton {...props} className={`px-1.5 py-0.5 ${COLUMNS[columns]}`}>
+      <AppText kind="tiny" tone="soft">
         {reading.measure.name}
-      </Words>
+      </AppText>
       <Standing reading={reading} />
       <Remarks reading={reading} />
-    </TotalTap>
+    </TotalButton>
   );
 }

@@ -4,26 +4,26 @@ import { CalorieTotal, MacroTotal, PlainTotal } from './Totals';
 import { isBasic, isMacro, KCAL } from '../../domain/nutrition/measures';
 import { redReadings, type Reading, type Report } from '../../domain/nutrition/report';
 import { verdictText } from '../../domain/text/readingText';
-import { useRoom } from '../../hooks/useTextScale';
+import { useScaledWidth } from '../../hooks/useTextScale';
 import { Card, Note } from '../Surfaces';
-import { Tap } from '../Touchable';
+import { Touchable } from '../Touchable';
 
 interface Props {
   report: Report;
   /** Each total's testID is this, a dash and the measure's id. */
-  handle: string;
+  testIDPrefix: string;
   /** How many such cards share the window's width. */
   among?: number;
   onExplain(reading: Reading): void;
 }
 
 /** Every displayed measure against its limit. A hidden one is named only when it is red. */
-export function TotalsCard({ report, handle, among = 1, onExplain }: Props) {
-  const room = useRoom() / among;
-  const wide = room >= 300;
-  const columns = room >= 640 ? 4 : wide ? 2 : 1;
+export function TotalsCard({ report, testIDPrefix, among = 1, onExplain }: Props) {
+  const width = useScaledWidth() / among;
+  const wide = width >= 300;
+  const columns = width >= 640 ? 4 : wide ? 2 : 1;
   const shown = report.readings.filter(({ measure }) => measure.visible);
-  const shared = { handle, onExplain };
+  const shared = { testIDPrefix, onExplain };
   return (
     <Card className="p-2">
       {shown.map((reading) => reading.measure.id === KCAL && <CalorieTotal key={KCAL} reading={reading} {...shared} />)}
@@ -44,11 +44,11 @@ export function TotalsCard({ report, handle, among = 1, onExplain }: Props) {
         const text = `Скрытый показатель. ${verdictText(reading)}`;
         return (
           !visible && (
-            <Tap key={id} label={text} onPress={() => onExplain(reading)} className="justify-center px-2">
+            <Touchable key={id} label={text} onPress={() => onExplain(reading)} className="justify-center px-2">
               <Note icon="visibility-off" tone="red">
                 {text}
               </Note>
-            </Tap>
+            </Touchable>
           )
         );
       })}

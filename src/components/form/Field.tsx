@@ -3,10 +3,10 @@ import { Keyboard, View } from 'react-native';
 
 import { Input, type InputProps } from './Input';
 import { useTextScale } from '../../hooks/useTextScale';
-import { Words } from '../AppText';
+import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
 import { Icon } from '../Icon';
-import { Problem } from '../Surfaces';
+import { ErrorText } from '../Surfaces';
 
 interface Props extends InputProps {
   error?: string;
@@ -34,9 +34,9 @@ export function Field({
   return (
     <View className="gap-1" style={share ? { flexBasis: share * scale, flexGrow: 1, flexShrink: 1 } : undefined}>
       {caption !== '' && (
-        <Words aria-hidden kind="label" tone="soft" className="px-1">
+        <AppText aria-hidden kind="label" tone="soft" className="px-1">
           {caption ?? input.label}
-        </Words>
+        </AppText>
       )}
       <Input
         aria-invalid={invalid}
@@ -45,10 +45,10 @@ export function Field({
       />
       {unit !== undefined && (
         <View aria-hidden pointerEvents="none" className="absolute inset-y-0 right-3 justify-center">
-          <Words tone="soft">{unit}</Words>
+          <AppText tone="soft">{unit}</AppText>
         </View>
       )}
-      <Problem>{error}</Problem>
+      <ErrorText>{error}</ErrorText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { View, type DimensionValue } from 'react-native';
 
-import { Words } from '../AppText';
-import { Tap } from '../Touchable';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
 
 interface Props<T> {
   label: string;
@@ -35,7 +35,7 @@ export function Segments<T extends string | number>({
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tap
+          <Touchable
             key={option.value}
             label={option.label ?? option.text}
             {...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
@@ -45,11 +45,11 @@ export function Segments<T extends string | number>({
             style={width}
           >
             <View className={`grow justify-center rounded-card px-2 py-1 ${chosen ? 'bg-action' : 'bg-transparent'}`}>
-              <Words kind="label" tone={chosen ? 'onAction' : 'soft'} className="text-center">
+              <AppText kind="label" tone={chosen ? 'onAction' : 'soft'} className="text-center">
                 {option.text}
-              </Words>
+              </AppText>
             </View>
-          </Tap>
+          </Touchable>
         );
       })}
     </View>

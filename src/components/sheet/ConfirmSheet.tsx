@@ -1,7 +1,7 @@
 import { Sheet } from './Sheet';
 import { closeSheet, closingSheet } from './SheetHost';
 import { useOnce } from '../../hooks/useOnce';
-import { Words } from '../AppText';
+import { AppText } from '../AppText';
 import { Button } from '../Buttons';
 
 interface Props {
@@ -17,9 +17,9 @@ export function ConfirmSheet({ title, text, yes, no = 'Отмена', onYes }: P
   const confirm = useOnce(() => closingSheet(onYes()));
   return (
     <Sheet title={title}>
-      <Words tone="soft" className="px-1 pb-2">
+      <AppText tone="soft" className="px-1 pb-2">
         {text}
-      </Words>
+      </AppText>
       <Button label={yes} onPress={confirm} />
       <Button main label={no} onPress={closeSheet} />
     </Sheet>

@@ -4,14 +4,14 @@ import { test } from 'node:test';
 import { parse } from 'papaparse';
 
 import { limitsCsv } from './limitsCsv';
-import { Desk, sampleDiary } from '../../../testing/diaries';
+import { sampleDiary, TestDiary } from '../../../testing/diaries';
 import { addNutrient, deleteNutrient } from '../commands/nutrients';
 
 test('the history opens in a Russian Excel', () => {
   process.env.TZ = 'Europe/Moscow';
-  const desk = new Desk(sampleDiary());
-  desk.limits({ regular: { leucine: { min: 2.25, max: 12000 } } });
-  const lines = limitsCsv(desk.diary).split('\r\n');
+  const subject = new TestDiary(sampleDiary());
+  subject.limits({ regular: { leucine: { min: 2.25, max: 12000 } } });
+  const lines = limitsCsv(subject.diary).split('\r\n');
   assert.equal(lines[0], '\ufeffСнимок;Сохранён;Действует с;День недели;Тип дня;Показатель;Единица;Минимум;Максимум');
   assert.equal(lines[1], '1;04.01.2027 09:30:00;04.01.2027;;Обычный;Калории;ккал;;2000');
   assert.ok(lines.includes('2;06.01.2027 09:00:00;06.01.2027;Понедельник;Тренировка;;;;'));
@@ -20,9 +20,9 @@ test('the history opens in a Russian Excel', () => {
 });
 
 test('a snapshot with no limits still has its weekday rows', () => {
-  const desk = new Desk();
-  desk.limits();
-  assert.equal(limitsCsv(desk.diary).trim().split('\r\n').length, 8);
+  const subject = new TestDiary();
+  subject.limits();
+  assert.equal(limitsCsv(subject.diary).trim().split('\r\n').length, 8);
 });
 
 test('a name stays text, also after its nutrient is deleted', () => {
@@ -35,11 +35,11 @@ test('a name stays text, also after its nutrient is deleted', () => {
     'a;"b"\n🍎<i>': 'a;"b"\n🍎<i>',
   };
   for (const [name, cell] of Object.entries(names)) {
-    const desk = new Desk();
-    desk.run(addNutrient(name, 'mg'));
-    const { id } = desk.edit.patch[0].after;
-    desk.limits({ regular: { [id]: { max: 1 } } });
-    desk.run(deleteNutrient(id));
-    assert.deepEqual(parse(limitsCsv(desk.diary), { delimiter: ';' }).data[1].slice(5), [cell, 'мг', '', '1']);
+    const subject = new TestDiary();
+    subject.run(addNutrient(name, 'mg'));
+    const { id } = subject.edit.patch[0].after;
+    subject.limits({ regular: { [id]: { max: 1 } } });
+    subject.run(deleteNutrient(id));
+    assert.deepEqual(parse(limitsCsv(subject.diary), { delimiter: ';' }).data[1].slice(5), [cell, 'мг', '', '1']);
   }
 });

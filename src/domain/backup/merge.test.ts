@@ -2,8 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { mergePatch } from './merge';
-import { contentsIn, Desk, diaryFrom, fileOf, finished, momentOn, plain, sampleDiary } from '../../../testing/diaries';
-import { deskAfter, holds, steps } from '../../../testing/randomCommands';
+import {
+  contentsIn,
+  contextOn,
+  diaryFrom,
+  fileOf,
+  finished,
+  plain,
+  sampleDiary,
+  TestDiary,
+} from '../../../testing/diaries';
+import { diaryAfter, holds, steps } from '../../../testing/randomCommands';
 import { setDayType } from '../commands/days';
 import { deleteEntry, moveEntry, setEntryAmount } from '../commands/entries';
 import { deleteFood, saveFood } from '../commands/foods';
@@ -13,11 +22,11 @@ import { saveSection } from '../commands/sections';
 import { applyPatch, entriesOn, FRESH_DIARY, keyOf, recordsOf } from '../model/diary';
 import { historyInOrder } from '../nutrition/limits';
 
-const patchOf = (local, incoming) => finished(mergePatch(local, contentsIn(fileOf(incoming)), momentOn()));
+const patchOf = (local, incoming) => finished(mergePatch(local, contentsIn(fileOf(incoming)), contextOn()));
 const merged = (local, incoming) => applyPatch(local, patchOf(local, incoming));
 
 /** Two phones that start from one backup. */
-const diverged = () => [new Desk(sampleDiary()), new Desk(sampleDiary())];
+const diverged = () => [new TestDiary(sampleDiary()), new TestDiary(sampleDiary())];
 const entry = (diary, id) => recordsOf(diary, 'entries').find((row) => row.id === id);
 
 test('the newer record wins, whichever side has it', () => {
@@ -33,7 +42,7 @@ test('the newer record wins, whichever side has it', () => {
 
 test('on a tie the local record stays', () => {
   const incoming = contentsIn(fileOf(sampleDiary()).replace('"grams":60', '"grams":61'));
-  assert.deepEqual(finished(mergePatch(sampleDiary(), incoming, momentOn())), []);
+  assert.deepEqual(finished(mergePatch(sampleDiary(), incoming, contextOn())), []);
 });
 
 test('an entry moved to another month is not doubled', () => {
@@ -58,25 +67,25 @@ test('a merge deletes nothing, so deleted records come back', () => {
 
 test('custom nutrients with one name and unit become one, as do sections with one name', () => {
   const phones = diverged();
-  const ids = phones.map((desk, index) => {
-    desk.run(addNutrient(['Цинк', 'цинк'][index], 'mg'));
-    const zinc = desk.edit.patch[0].after.id;
-    desk.run(saveSection('Полдник'));
-    const section = desk.edit.patch[0].after.id;
-    desk.food(`Орехи ${index}`, { [zinc]: 5 });
-    desk.log(`Орехи ${index}`, 100, desk.today, section);
-    desk.limits({ regular: { [zinc]: { max: 8 + index } } });
+  const ids = phones.map((subject, index) => {
+    subject.run(addNutrient(['Цинк', 'цинк'][index], 'mg'));
+    const zinc = subject.edit.patch[0].after.id;
+    subject.run(saveSection('Полдник'));
+    const section = subject.edit.patch[0].after.id;
+    subject.food(`Орехи ${index}`, { [zinc]: 5 });
+    subject.log(`Орехи ${index}`, 100, subject.today, section);
+    subject.limits({ regular: { [zinc]: { max: 8 + index } } });
     return { zinc, section };
   });
   phones[1].run(addNutrient('Цинк', 'µg'));
-  const desk = new Desk(merged(phones[0].diary, phones[1].diary));
-  assert.deepEqual([desk.diary.nutrients.size, desk.diary.sections.size], [12, 6]);
-  assert.deepEqual([desk.reading(ids[0].zinc).total, desk.reading(ids[0].zinc).limit.max], [10, 9]);
+  const subject = new TestDiary(merged(phones[0].diary, phones[1].diary));
+  assert.deepEqual([subject.diary.nutrients.size, subject.diary.sections.size], [12, 6]);
+  assert.deepEqual([subject.reading(ids[0].zinc).total, subject.reading(ids[0].zinc).limit.max], [10, 9]);
   assert.deepEqual(
-    entriesOn(desk.diary, desk.today).map((row) => row.sectionId),
+    entriesOn(subject.diary, subject.today).map((row) => row.sectionId),
     [ids[0].section, ids[0].section],
   );
-  assert.equal(fileOf(desk.diary).includes(`"${ids[1].zinc}"`), false);
+  assert.equal(fileOf(subject.diary).includes(`"${ids[1].zinc}"`), false);
 });
 
 test('two different foods with one name are both kept, the incoming one renamed', () => {
@@ -91,7 +100,7 @@ test('two different foods with one name are both kept, the incoming one renamed'
 
 test('a day auto-filled on two phones is not doubled', () => {
   const [a, b] = diverged();
-  for (const desk of [a, b]) desk.run(autoFill('2027-01-12'));
+  for (const subject of [a, b]) subject.run(autoFill('2027-01-12'));
   assert.equal(entriesOn(merged(a.diary, b.diary), '2027-01-12').length, 1);
 });
 
@@ -116,7 +125,7 @@ test('merged limits that differ from the latest history row get a new row', () =
 
 test('merging twice equals merging once, keeps every local record, and can be exported again', () => {
   holds(steps(), steps(), (mine, theirs) => {
-    const [local, incoming] = [deskAfter(mine).diary, deskAfter(theirs).diary];
+    const [local, incoming] = [diaryAfter(mine).diary, diaryAfter(theirs).diary];
     const once = merged(local, incoming);
     assert.deepEqual(patchOf(once, incoming), []);
     for (const [collection, records] of Object.entries(plain(local))) {

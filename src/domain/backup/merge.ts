@@ -1,6 +1,6 @@
 import { replacePatch } from './replace';
 import { byName, withUniqueNames } from './uniqueNames';
-import type { Moment } from '../commands/command';
+import type { CommandContext } from '../commands/command';
 import { historyRow } from '../commands/limits';
 import { nutrientIdentity } from '../commands/nutrients';
 import { nextOrder, own, sameData } from '../lib/objects';
@@ -23,7 +23,7 @@ import {
   type Records,
   type Stamped,
 } from '../model/records';
-import { readRecord } from '../model/schemas';
+import { validateRecord } from '../model/schemas';
 import { currentLimits, historyInOrder, isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
 import { measuresOf } from '../nutrition/measures';
 
@@ -117,14 +117,14 @@ function meaning(diary: Diary, set: LimitSet) {
   ];
 }
 
-function historyPatch(merged: Diary, moment: Moment): Patch {
+function historyPatch(merged: Diary, context: CommandContext): Patch {
   const limits = currentLimits(merged);
   const latest = historyInOrder(merged.limitHistory).at(-1) ?? DEFAULTS;
   if (sameData(meaning(merged, limits), meaning(merged, latest))) return [];
-  return [{ collection: 'limitHistory', after: readRecord('limitHistory', historyRow(merged, limits, moment)) }];
+  return [{ collection: 'limitHistory', after: validateRecord('limitHistory', historyRow(merged, limits, context)) }];
 }
 
-export function* mergePatch(diary: Diary, file: Contents, moment: Moment): Work<Patch> {
+export function* mergePatch(diary: Diary, file: Contents, context: CommandContext): Work<Patch> {
   const local = contentsOf(diary);
   const nutrients = yield* mergeAlike('nutrients', local.nutrients, file.nutrients, nutrientIdentity);
   const sections = yield* mergeAlike('sections', local.sections, file.sections, byName);
@@ -148,5 +148,5 @@ export function* mergePatch(diary: Diary, file: Contents, moment: Moment): Work<
     settings: yield* merge('settings'),
   });
   const ofLimits = patch.filter(({ collection }) => collection !== 'entries' && collection !== 'foods');
-  return patch.concat(historyPatch(applyPatch(diary, ofLimits), moment));
+  return patch.concat(historyPatch(applyPatch(diary, ofLimits), context));
 }

@@ -2,8 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { importPreview } from './preview';
-import { contentsIn, Desk, diaryFrom, fileOf, fixture, plain, sampleDiary, sorted } from '../../../testing/diaries';
-import { deskAfter, holds, steps } from '../../../testing/randomCommands';
+import {
+  contentsIn,
+  diaryFrom,
+  fileOf,
+  fixture,
+  plain,
+  sampleDiary,
+  sorted,
+  TestDiary,
+} from '../../../testing/diaries';
+import { diaryAfter, holds, steps } from '../../../testing/randomCommands';
 import { readText } from '../../services/fileGateway';
 import { deleteNutrient } from '../commands/nutrients';
 import { Refusal } from '../lib/refusal';
@@ -23,8 +32,8 @@ test('the sample imports and exports again with every record equal', () => {
 });
 
 test('the sample’s days stand as they should', () => {
-  const desk = new Desk(sampleDiary());
-  const label = (id, date) => spokenReading(desk.reading(id, date));
+  const subject = new TestDiary(sampleDiary());
+  const label = (id, date) => spokenReading(subject.reading(id, date));
   assert.equal(label('kcal', '2027-01-04'), 'Калории: 716,5 из 2500 ккал, осталось 1783,5');
   assert.match(label('protein', '2027-01-04'), /недобор$/);
   assert.match(label('kcal', '2027-01-05'), /^Калории: 644,1 из 700 ккал.*в норме$/);
@@ -130,20 +139,20 @@ for (const id of ['__proto__', 'constructor', 'toString']) {
       '"protein": {"min": 120}',
       `"${id}": {"max": 9}`,
     );
-    const desk = new Desk(diaryFrom(contentsIn(text)));
-    assert.deepEqual([desk.reading(id, '2027-01-05').total, desk.reading(id, '2027-01-05').lacking], [346.5, 1]);
-    assert.deepEqual(desk.reading(id, '2027-01-11').limit, { max: 9, from: 'dayType' });
-    assert.deepEqual(plain(desk.diary), sorted(contentsIn(fileOf(desk.diary))));
-    desk.run(deleteNutrient(id));
+    const subject = new TestDiary(diaryFrom(contentsIn(text)));
+    assert.deepEqual([subject.reading(id, '2027-01-05').total, subject.reading(id, '2027-01-05').lacking], [346.5, 1]);
+    assert.deepEqual(subject.reading(id, '2027-01-11').limit, { max: 9, from: 'dayType' });
+    assert.deepEqual(plain(subject.diary), sorted(contentsIn(fileOf(subject.diary))));
+    subject.run(deleteNutrient(id));
     assert.deepEqual([{}.max, Object.keys(Object.prototype)], [undefined, []]);
   });
 }
 
 test('the preview counts what Replace would remove', () => {
-  const desk = new Desk(sampleDiary());
-  desk.food('Рис');
-  desk.log('Рис', 50);
-  assert.deepEqual(importPreview(desk.diary, contentsIn(SAMPLE)).slice(0, 2), [
+  const subject = new TestDiary(sampleDiary());
+  subject.food('Рис');
+  subject.log('Рис', 50);
+  assert.deepEqual(importPreview(subject.diary, contentsIn(SAMPLE)).slice(0, 2), [
     { name: 'Записи', inFile: 5, here: 6, removed: 1 },
     { name: 'Продукты', inFile: 5, here: 6, removed: 1 },
   ]);
@@ -151,8 +160,8 @@ test('the preview counts what Replace would remove', () => {
 
 test('whatever the app lets one store, export and Replace bring back, over any other diary', () => {
   holds(steps(), steps(), (mine, theirs) => {
-    const { diary } = deskAfter(mine);
-    const other = deskAfter(theirs).diary;
+    const { diary } = diaryAfter(mine);
+    const other = diaryAfter(theirs).diary;
     assert.deepEqual(plain(diaryFrom(contentsIn(fileOf(diary)), other)), plain(diary));
   });
 });

@@ -1,5 +1,5 @@
 import { openEnvelope } from './envelope';
-import { misfitText } from './schemaErrorText';
+import { schemaErrorText } from './schemaErrorText';
 import { byName, withUniqueNames } from './uniqueNames';
 import { asTimestamp, localDateOf } from '../lib/dates';
 import { isObject } from '../lib/objects';
@@ -16,8 +16,8 @@ import {
   type ExportedCollection,
   type Timestamp,
 } from '../model/records';
-import { readRecord } from '../model/schemas';
-import { Misfit } from '../model/validators';
+import { validateRecord } from '../model/schemas';
+import { SchemaError } from '../model/validators';
 
 export interface Backup {
   exportedAt?: Timestamp;
@@ -44,12 +44,13 @@ function completed(collection: ExportedCollection, records: unknown[]): unknown[
 function recordReader(collection: ExportedCollection, sectionIds: ReadonlySet<string>) {
   const keys = new Set<string>();
   return (raw: unknown, index: number): AnyRecord => {
-    const fail = (path: readonly string[], cause: string) => refuse(misfitText(collection, index, raw, path, cause));
+    const fail = (path: readonly string[], cause: string) =>
+      refuse(schemaErrorText(collection, index, raw, path, cause));
     let record: AnyRecord;
     try {
-      record = readRecord(collection, raw);
+      record = validateRecord(collection, raw);
     } catch (error) {
-      if (error instanceof Misfit) fail(error.path, error.message);
+      if (error instanceof SchemaError) fail(error.path, error.message);
       throw error;
     }
     const key = keyOf(collection, record);

@@ -33,7 +33,7 @@ const FIELD_NAMES = {
 const short = (text: string) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
 /** Names the record and the field, in words and by the key that a text editor would find. */
-export function misfitText(
+export function schemaErrorText(
   collection: Collection,
   index: number,
   raw: unknown,

@@ -35,7 +35,7 @@ export function closeImportUndo(edit: Edit): void {
 export const noteExport = (): Command => ({
   needs: [],
   automatic: true,
-  run: (edit) => edit.put('device', { ...deviceOf(edit.diary), lastExportAt: edit.moment.now }),
+  run: (edit) => edit.put('device', { ...deviceOf(edit.diary), lastExportAt: edit.context.now }),
 });
 
 export const replay = (patch: Patch): Command => ({ needs: [], automatic: true, run: (edit) => edit.include(patch) });

@@ -4,10 +4,10 @@ import { refuse } from '../lib/refusal';
 import { counterpart, inverse, type Change, type Diary, type Patch } from '../model/diary';
 import type { Needs } from '../model/partitions';
 import type { Collection, IsoDate, Records, Stamped, Timestamp } from '../model/records';
-import { readRecord } from '../model/schemas';
-import { Misfit } from '../model/validators';
+import { validateRecord } from '../model/schemas';
+import { SchemaError } from '../model/validators';
 
-export interface Moment {
+export interface CommandContext {
   now: Timestamp;
   today: IsoDate;
   newId(): string;
@@ -32,14 +32,14 @@ export class Edit {
 
   constructor(
     readonly diary: Diary,
-    readonly moment: Moment,
+    readonly context: CommandContext,
   ) {}
 
   /** Adds or replaces a record, checked and stamped. A `lasting` change is not taken back by undo. */
   put<C extends Collection>(collection: C, record: Records[C], { lasting = false } = {}): void {
     const before = counterpart(this.diary, collection, record);
     if (sameData(before, { ...record, updatedAt: (before as Stamped | undefined)?.updatedAt })) return;
-    const updatedAt = stampAfter(this.moment.now, ((before ?? record) as Stamped).updatedAt);
+    const updatedAt = stampAfter(this.context.now, ((before ?? record) as Stamped).updatedAt);
     const change = { collection, before, after: checked(collection, { ...record, updatedAt }) };
     this.patch.push(change);
     if (lasting) this.lasting.add(change);
@@ -62,9 +62,9 @@ export class Edit {
 /** Nothing is stored that a backup file could not bring back. */
 function checked<C extends Collection>(collection: C, record: unknown): Records[C] {
   try {
-    return readRecord(collection, record);
+    return validateRecord(collection, record);
   } catch (error) {
-    if (error instanceof Misfit) refuse(`Не сохранено: ${error.message}`);
+    if (error instanceof SchemaError) refuse(`Не сохранено: ${error.message}`);
     throw error;
   }
 }

@@ -23,13 +23,13 @@ export interface Place {
 export function append(edit: Edit, place: Place, portions: readonly (Portion & { id?: string })[]): void {
   const first = nextOrder(inSection(entriesOn(edit.diary, place.date), place.sectionId));
   portions.forEach((portion, index) => {
-    edit.put('entries', { ...portion, ...place, id: portion.id ?? edit.moment.newId(), order: first + index });
+    edit.put('entries', { ...portion, ...place, id: portion.id ?? edit.context.newId(), order: first + index });
   });
 }
 
 function placeText(edit: Edit, { date, sectionId }: Place): string {
   const section = sectionNamed(edit, sectionId);
-  return date === edit.moment.today ? section : `${section}, ${formatDate(date)}`;
+  return date === edit.context.today ? section : `${section}, ${formatDate(date)}`;
 }
 
 const current = (edit: Edit, entry: Entry): Entry =>

@@ -13,7 +13,7 @@ export const saveFood = (food: Food): Command => ({
   run(edit) {
     if (isNameTaken(edit.diary, { foodId: food.id }, food.name)) refuse(FOOD_NAME_TAKEN);
     const stored = edit.diary.foods.get(food.id);
-    edit.put('foods', { ...food, createdAt: stored ? stored.createdAt : edit.moment.now });
+    edit.put('foods', { ...food, createdAt: stored ? stored.createdAt : edit.context.now });
     return `Сохранено: ${food.name}`;
   },
 });

@@ -1,4 +1,4 @@
-import type { Command, Moment } from './command';
+import type { Command, CommandContext } from './command';
 import { stampAfter } from '../lib/dates';
 import type { Diary } from '../model/diary';
 import type { LimitHistoryRow, LimitSet } from '../model/records';
@@ -6,11 +6,11 @@ import { historyInOrder } from '../nutrition/limits';
 import { orderedNutrients } from '../nutrition/measures';
 
 /** The row that records a set of limits as the latest. */
-export function historyRow(diary: Diary, set: LimitSet, moment: Moment): LimitHistoryRow {
+export function historyRow(diary: Diary, set: LimitSet, context: CommandContext): LimitHistoryRow {
   return {
-    id: moment.newId(),
-    savedAt: stampAfter(moment.now, historyInOrder(diary.limitHistory).at(-1)?.savedAt),
-    effectiveFrom: moment.today,
+    id: context.newId(),
+    savedAt: stampAfter(context.now, historyInOrder(diary.limitHistory).at(-1)?.savedAt),
+    effectiveFrom: context.today,
     dayTypeLimits: set.dayTypeLimits.map(({ dayType, limits }) => ({ dayType, limits })),
     weekdayRules: set.weekdayRules.map(({ weekday, dayType, override }) => ({ weekday, dayType, override })),
     nutrients: orderedNutrients(diary.nutrients).map(({ id, name, unit }) => ({ id, name, unit })),
@@ -22,7 +22,7 @@ export const saveLimits = (set: LimitSet): Command => ({
   run(edit) {
     for (const row of set.dayTypeLimits) edit.put('dayTypeLimits', row);
     for (const rule of set.weekdayRules) edit.put('weekdayRules', rule);
-    edit.put('limitHistory', historyRow(edit.diary, set, edit.moment));
+    edit.put('limitHistory', historyRow(edit.diary, set, edit.context));
     return 'Лимиты сохранены';
   },
 });

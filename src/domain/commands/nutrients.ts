@@ -26,7 +26,7 @@ export const addNutrient = (name: string, unit: Unit): Command => ({
     if (isNutrientTaken(nutrients, name, unit)) refuse(NUTRIENT_TAKEN);
     if (nutrients.length >= BOUNDS.nutrients) refuse(`Нутриентов может быть не больше ${BOUNDS.nutrients}`);
     const order = nextOrder(nutrients);
-    edit.put('nutrients', { id: edit.moment.newId(), name, unit, builtin: false, visible: true, order });
+    edit.put('nutrients', { id: edit.context.newId(), name, unit, builtin: false, visible: true, order });
     return `Добавлено: ${name}`;
   },
 });

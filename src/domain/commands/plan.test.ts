@@ -4,94 +4,97 @@ import { test } from 'node:test';
 import { deleteEntry, moveEntry } from './entries';
 import { deleteFood } from './foods';
 import { addToPlan, applyPlan, applyPlanToRange, autoFill, setAutoFill } from './plan';
-import { Desk } from '../../../testing/diaries';
+import { TestDiary } from '../../../testing/diaries';
 import { datesFrom } from '../lib/dates';
 import { entriesOn } from '../model/diary';
 import { WEEKDAYS } from '../model/records';
 
 function planned(weekdays = WEEKDAYS) {
-  const desk = new Desk();
-  desk.food('Овсянка', { kcal: 366 });
-  desk.food('Банан', { kcal: 89 });
-  for (const weekday of weekdays) desk.run(addToPlan(weekday, 'breakfast', { foodId: 'Овсянка', grams: 200 }));
-  desk.run(setAutoFill(true));
-  return desk;
+  const subject = new TestDiary();
+  subject.food('Овсянка', { kcal: 366 });
+  subject.food('Банан', { kcal: 89 });
+  for (const weekday of weekdays) subject.run(addToPlan(weekday, 'breakfast', { foodId: 'Овсянка', grams: 200 }));
+  subject.run(setAutoFill(true));
+  return subject;
 }
 
-const count = (desk, date = desk.today) => entriesOn(desk.diary, date).length;
+const count = (subject, date = subject.today) => entriesOn(subject.diary, date).length;
 
-function countAfterOpening(desk, date = desk.today) {
-  desk.run(autoFill(date));
-  return count(desk, date);
+function countAfterOpening(subject, date = subject.today) {
+  subject.run(autoFill(date));
+  return count(subject, date);
 }
 
 test('a planned day is filled once, with ordinary snapshots', () => {
-  const desk = planned();
-  assert.deepEqual([countAfterOpening(desk), countAfterOpening(desk)], [1, 1]);
-  desk.food('Овсянка', { kcal: 1 });
-  assert.equal(desk.reading('kcal').total, 732);
-  assert.equal(desk.diary.days.get(desk.today).filledFromPlan, true);
+  const subject = planned();
+  assert.deepEqual([countAfterOpening(subject), countAfterOpening(subject)], [1, 1]);
+  subject.food('Овсянка', { kcal: 1 });
+  assert.equal(subject.reading('kcal').total, 732);
+  assert.equal(subject.diary.days.get(subject.today).filledFromPlan, true);
 });
 
 test('days more than a week old are never auto-filled', () => {
-  const desk = planned();
+  const subject = planned();
   assert.deepEqual(
-    ['2026-12-29', '2026-12-30', '2027-03-01'].map((date) => countAfterOpening(desk, date)),
+    ['2026-12-29', '2026-12-30', '2027-03-01'].map((date) => countAfterOpening(subject, date)),
     [0, 1, 1],
   );
 });
 
 test('nothing is filled or marked with the switch off, or with no plan for the weekday', () => {
-  const desk = planned([2]);
-  assert.equal(countAfterOpening(desk), 0);
-  desk.run(setAutoFill(false));
-  assert.equal(countAfterOpening(desk, '2027-01-12'), 0);
-  assert.equal(desk.diary.days.size, 0);
+  const subject = planned([2]);
+  assert.equal(countAfterOpening(subject), 0);
+  subject.run(setAutoFill(false));
+  assert.equal(countAfterOpening(subject, '2027-01-12'), 0);
+  assert.equal(subject.diary.days.size, 0);
 });
 
 test('a day that has ever held an entry is not filled, nor one whose fill was undone', () => {
-  const desk = planned();
-  desk.run(deleteEntry(desk.log('Банан', 100, '2027-01-07')));
-  desk.run(moveEntry(desk.log('Банан', 100, '2027-01-08'), { date: '2027-01-09', sectionId: 'lunch' }));
-  desk.run(autoFill('2027-01-10'));
-  desk.undo();
+  const subject = planned();
+  subject.run(deleteEntry(subject.log('Банан', 100, '2027-01-07')));
+  subject.run(moveEntry(subject.log('Банан', 100, '2027-01-08'), { date: '2027-01-09', sectionId: 'lunch' }));
+  subject.run(autoFill('2027-01-10'));
+  subject.undo();
   assert.deepEqual(
-    datesFrom('2027-01-07', 4).map((date) => countAfterOpening(desk, date)),
+    datesFrom('2027-01-07', 4).map((date) => countAfterOpening(subject, date)),
     [0, 0, 1, 0],
   );
 });
 
 test('a deleted food is skipped with a notice', () => {
-  const desk = planned([3]);
-  desk.run(addToPlan(3, 'snack', { foodId: 'Банан', grams: 100 }));
-  desk.run(deleteFood('Банан'));
-  assert.match(desk.run(autoFill(desk.today)), /заполнен по плану\. Пропущено, потому что удалено из базы: 1 запись/);
-  assert.equal(count(desk), 1);
+  const subject = planned([3]);
+  subject.run(addToPlan(3, 'snack', { foodId: 'Банан', grams: 100 }));
+  subject.run(deleteFood('Банан'));
+  assert.match(
+    subject.run(autoFill(subject.today)),
+    /заполнен по плану\. Пропущено, потому что удалено из базы: 1 запись/,
+  );
+  assert.equal(count(subject), 1);
 });
 
 test('applying the plan to one day appends', () => {
-  const desk = planned();
-  desk.log('Банан', 100, desk.today, 'breakfast');
-  desk.run(applyPlan(desk.today));
+  const subject = planned();
+  subject.log('Банан', 100, subject.today, 'breakfast');
+  subject.run(applyPlan(subject.today));
   assert.deepEqual(
-    entriesOn(desk.diary, desk.today).map(({ name }) => name),
+    entriesOn(subject.diary, subject.today).map(({ name }) => name),
     ['Банан', 'Овсянка'],
   );
 });
 
 test('a range fills empty days only, past ones too, and says how many', () => {
-  const desk = planned([1, 2, 3, 4, 5]);
-  desk.log('Банан', 100, '2026-06-02');
-  assert.equal(desk.run(applyPlanToRange('2026-06-01', '2026-06-07')), 'Заполнено дней: 4, пропущено: 3');
+  const subject = planned([1, 2, 3, 4, 5]);
+  subject.log('Банан', 100, '2026-06-02');
+  assert.equal(subject.run(applyPlanToRange('2026-06-01', '2026-06-07')), 'Заполнено дней: 4, пропущено: 3');
   assert.deepEqual(
-    datesFrom('2026-06-01', 7).map((date) => count(desk, date)),
+    datesFrom('2026-06-01', 7).map((date) => count(subject, date)),
     [1, 1, 1, 1, 1, 0, 0],
   );
 });
 
 test('a range is at most 366 days, in order', () => {
-  const desk = planned();
-  assert.match(desk.run(applyPlanToRange('2028-01-01', '2028-12-31')), /дней: 366/);
-  assert.throws(() => desk.run(applyPlanToRange('2028-01-01', '2029-01-01')), /не больше 366/);
-  assert.throws(() => desk.run(applyPlanToRange('2028-01-02', '2028-01-01')), /раньше/);
+  const subject = planned();
+  assert.match(subject.run(applyPlanToRange('2028-01-01', '2028-12-31')), /дней: 366/);
+  assert.throws(() => subject.run(applyPlanToRange('2028-01-01', '2029-01-01')), /не больше 366/);
+  assert.throws(() => subject.run(applyPlanToRange('2028-01-02', '2028-01-01')), /раньше/);
 });

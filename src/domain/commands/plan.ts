@@ -22,7 +22,7 @@ export const addToPlan = (weekday: Weekday, sectionId: string, portion: Portion)
   needs: [],
   run(edit) {
     const order = nextOrder(inSection(planOf(edit.diary, weekday), sectionId));
-    const id = edit.moment.newId();
+    const id = edit.context.newId();
     edit.put('planEntries', { ...sourceOf(portion), id, weekday, sectionId, grams: portion.grams, order });
     return `${weekdayName(weekday)}, ${sectionNamed(edit, sectionId)}: ${portionText(portion)}`;
   },
@@ -71,7 +71,7 @@ export const autoFill = (date: IsoDate): Command => ({
   needs: [FOODS, monthOf(date)],
   automatic: true,
   run(edit) {
-    if (!isDueForAutoFill(edit.diary, date, edit.moment.today)) return;
+    if (!isDueForAutoFill(edit.diary, date, edit.context.today)) return;
     const { added, skipped } = fill(edit, date, (planned) => `plan:${date}:${planned.id}`);
     markFilled(edit, date, true);
     return (added > 0 ? 'День заполнен по плану' : 'День не заполнен по плану') + skippedText(skipped.length);

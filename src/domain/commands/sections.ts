@@ -21,7 +21,7 @@ export const saveSection = (name: string, id?: string): Command => ({
     if (isSectionNameTaken(sections, name, id)) refuse(SECTION_NAME_TAKEN);
     if (id !== undefined) return edit.put('sections', { ...stored(edit, id), name });
     if (sections.length >= BOUNDS.sections) refuse(`Разделов может быть не больше ${BOUNDS.sections}`);
-    edit.put('sections', { id: edit.moment.newId(), name, order: nextOrder(sections) });
+    edit.put('sections', { id: edit.context.newId(), name, order: nextOrder(sections) });
   },
 });
 
@@ -46,22 +46,22 @@ function movedAfter<R extends Placed>(rows: readonly R[], sameDay: readonly R[],
   return rows.map((row, index) => ({ ...row, sectionId, order: first + index }));
 }
 
-/** A section that holds anything is deleted only by moving that to `heirId`. */
-export const deleteSection = (id: string, heirId?: string): Command => ({
+/** A section that holds anything is deleted only by moving that to `targetId`. */
+export const deleteSection = (id: string, targetId?: string): Command => ({
   needs: 'everything',
   run(edit) {
     const section = stored(edit, id);
     if (edit.diary.sections.size === 1) refuse('Последний раздел удалить нельзя');
     const { entries, planEntries } = sectionUse(edit.diary, id);
     if (entries.length + planEntries.length > 0) {
-      if (heirId === undefined || heirId === id) refuse('В разделе есть записи. Выберите, куда их перенести');
-      const heir = stored(edit, heirId);
+      if (targetId === undefined || targetId === id) refuse('В разделе есть записи. Выберите, куда их перенести');
+      const target = stored(edit, targetId);
       for (const [date, rows] of groupBy(entries, (entry) => entry.date)) {
-        for (const row of movedAfter(rows, entriesOn(edit.diary, date), heir.id)) edit.put('entries', row);
+        for (const row of movedAfter(rows, entriesOn(edit.diary, date), target.id)) edit.put('entries', row);
       }
       for (const weekday of new Set(planEntries.map((entry) => entry.weekday))) {
         const day = planOf(edit.diary, weekday);
-        for (const row of movedAfter(inSection(day, id), day, heir.id)) edit.put('planEntries', row);
+        for (const row of movedAfter(inSection(day, id), day, target.id)) edit.put('planEntries', row);
       }
     }
     edit.remove('sections', section);

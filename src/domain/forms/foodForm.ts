@@ -5,7 +5,7 @@ import { NOISE } from '../model/bounds';
 import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Food } from '../model/records';
 import { KCAL, MACROS } from '../nutrition/measures';
-import type { Base } from '../nutrition/snapshots';
+import type { FoodBase } from '../nutrition/snapshots';
 import { isNameTaken } from '../search/search';
 
 export const PRICE = 'price';
@@ -20,7 +20,7 @@ export function foodTexts(food: Food | undefined, name = ''): Texts {
   ]);
 }
 
-export function readFood(texts: Texts, id: string, base: Base, nutrientIds: readonly string[]): FormResult<Food> {
+export function readFood(texts: Texts, id: string, base: FoodBase, nutrientIds: readonly string[]): FormResult<Food> {
   const form = new FormReader(texts);
   const name = uniqueName((typed) => isNameTaken(base, { foodId: id }, typed), FOOD_NAME_TAKEN);
   const held = Object.keys(base.foods.get(id)?.per100 ?? {});

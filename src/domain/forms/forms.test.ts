@@ -6,7 +6,7 @@ import { FIELDS } from './fields';
 import { energyHint, foodTexts, readFood } from './foodForm';
 import { limitTexts, readLimits } from './limitsForm';
 import { recipeFrom } from './mealForm';
-import { Desk, limitSet, sampleDiary } from '../../../testing/diaries';
+import { limitSet, sampleDiary, TestDiary } from '../../../testing/diaries';
 import { entriesOn } from '../model/diary';
 import { measuresOf } from '../nutrition/measures';
 import { mealGrams, mealSnapshot } from '../nutrition/snapshots';
@@ -43,9 +43,9 @@ test('servings become grams within the same bounds', () => {
 });
 
 test('a food’s messages stand by their fields', () => {
-  const desk = new Desk();
-  desk.food('Свёкла');
-  const errors = (values) => Object.fromEntries(readFood(texts(values), 'new', desk.diary, ['kcal']).errors);
+  const subject = new TestDiary();
+  subject.food('Свёкла');
+  const errors = (values) => Object.fromEntries(readFood(texts(values), 'new', subject.diary, ['kcal']).errors);
   assert.deepEqual(errors({ name: ' ', 'value:kcal': '-5' }), {
     name: 'Введите название',
     'value:kcal': 'Значение не может быть отрицательным',
@@ -56,11 +56,11 @@ test('a food’s messages stand by their fields', () => {
 });
 
 test('a food survives open and save: 0,046 stays, blank stays unknown and zero stays zero', () => {
-  const desk = new Desk();
-  desk.food('Чай', { kcal: 0, leucine: 0.046 }, { pricePer100: 1.005 });
-  const { createdAt, updatedAt, ...food } = desk.diary.foods.get('Чай');
+  const subject = new TestDiary();
+  subject.food('Чай', { kcal: 0, leucine: 0.046 }, { pricePer100: 1.005 });
+  const { createdAt, updatedAt, ...food } = subject.diary.foods.get('Чай');
   assert.equal(createdAt, updatedAt);
-  assert.deepEqual(readFood(foodTexts(food), 'Чай', desk.diary, ['kcal', 'fat']).value, food);
+  assert.deepEqual(readFood(foodTexts(food), 'Чай', subject.diary, ['kcal', 'fat']).value, food);
 });
 
 test('the 4/9/4 hint appears beyond 20%', () => {
@@ -71,7 +71,7 @@ test('the 4/9/4 hint appears beyond 20%', () => {
 });
 
 test('zero is a limit, blank is none, and a minimum above its maximum is refused', () => {
-  const measures = measuresOf(new Desk().diary.nutrients);
+  const measures = measuresOf(new TestDiary().diary.nutrients);
   const read = (values) => readLimits(new Map([...limitTexts(limitSet()), ...texts(values)]), measures);
   const { value } = read({ 'regular:max:addedSugar': '0', 'regular:max:fat': ' ' });
   assert.deepEqual(JSON.parse(JSON.stringify(value)), limitSet({ regular: { addedSugar: { max: 0 } } }));

@@ -3,7 +3,7 @@ import { MEAL_NAME_TAKEN } from '../commands/foods';
 import { dropNoise, toFieldText } from '../lib/numbers';
 import { BOUNDS } from '../model/bounds';
 import type { Ingredient, MealTemplate, Portion } from '../model/records';
-import { clampGrams, mealGrams, mealOf, rawGrams, type Base } from '../nutrition/snapshots';
+import { clampGrams, mealGrams, mealOf, rawGrams, type FoodBase } from '../nutrition/snapshots';
 import { isNameTaken } from '../search/search';
 
 export const SERVINGS = 'servings';
@@ -38,7 +38,12 @@ export function itemsProblem(items: readonly Ingredient[]): string | undefined {
   if (items.length > BOUNDS.ingredients) return `В блюде может быть не больше ${BOUNDS.ingredients} продуктов`;
 }
 
-export function readMeal(texts: Texts, id: string, items: readonly Ingredient[], base: Base): FormResult<MealTemplate> {
+export function readMeal(
+  texts: Texts,
+  id: string,
+  items: readonly Ingredient[],
+  base: FoodBase,
+): FormResult<MealTemplate> {
   const form = new FormReader(texts);
   const name = uniqueName((typed) => isNameTaken(base, { templateId: id }, typed), MEAL_NAME_TAKEN);
   const meal = { id, name: form.read(NAME, name) ?? '', ...readRecipe(form, items) };
@@ -51,7 +56,7 @@ export function readMeal(texts: Texts, id: string, items: readonly Ingredient[],
  * A logged section as a recipe. A meal in it is expanded into its ingredients; what has no food in the base
  * cannot be an ingredient, and is named in `left`.
  */
-export function recipeFrom(base: Base, portions: readonly Portion[]): { draft: MealDraft; left: string[] } {
+export function recipeFrom(base: FoodBase, portions: readonly Portion[]): { draft: MealDraft; left: string[] } {
   const items: Ingredient[] = [];
   const left: string[] = [];
   let weight = 0;

@@ -4,7 +4,7 @@ export type Work<T> = Generator<number, T, void>;
 const SLICE_MS = 8;
 
 /** Returns a function to await inside long loops. It lets input and painting through every few milliseconds. */
-export function createPacer(): () => Promise<void> {
+export function createYielder(): () => Promise<void> {
   let since = performance.now();
   return async () => {
     if (performance.now() - since < SLICE_MS) return;
@@ -15,13 +15,13 @@ export function createPacer(): () => Promise<void> {
 
 export type OnProgress = (fraction: number) => void;
 
-export async function inSlices<T>(work: Work<T>, onProgress?: OnProgress): Promise<T> {
-  const pace = createPacer();
+export async function runInChunks<T>(work: Work<T>, onProgress?: OnProgress): Promise<T> {
+  const yieldIfDue = createYielder();
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await pace();
+    await yieldIfDue();
   }
 }
 

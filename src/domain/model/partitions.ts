@@ -2,22 +2,22 @@ import type { AnyRecord, Collection, IsoDate, IsoMonth } from './records';
 import { addMonths, monthOf } from '../lib/dates';
 
 /**
- * The diary loads in parts, so that today's screen waits for neither the food base nor old months.
- * A part is the small collections, the foods, or one month of entries and days.
+ * The diary loads in partitions, so that today's screen waits for neither the food base nor old months.
+ * A partition is the small collections, the foods, or one month of entries and days.
  */
-export type Part = typeof CORE | typeof FOODS | IsoMonth;
+export type Partition = typeof CORE | typeof FOODS | IsoMonth;
 export const CORE = 'core';
 export const FOODS = 'foods';
 
 /** What something must have in memory before it may run. The core is always implied. */
-export type Needs = readonly Part[] | 'everything';
+export type Needs = readonly Partition[] | 'everything';
 
 export const isDated = (collection: Collection): boolean => collection === 'entries' || collection === 'days';
 
 export const monthOfRecord = (collection: Collection, record: AnyRecord): IsoMonth | undefined =>
   isDated(collection) ? monthOf((record as { date: IsoDate }).date) : undefined;
 
-export const partOf = (collection: Collection, month?: IsoMonth): Part =>
+export const partitionOf = (collection: Collection, month?: IsoMonth): Partition =>
   month ?? (collection === 'foods' ? FOODS : CORE);
 
 /** The months that a day's screen reads: its own, and the one before it for suggestions. */

@@ -4,18 +4,18 @@ import { SCHEMA_VERSION } from './migrations';
 import type * as R from './records';
 import { DAY_TYPES, UNITS, WEEKDAYS } from './records';
 import {
+  boolean,
   check,
-  flag,
+  invalid,
   listOf,
   mapOf,
-  misfit,
   numberIn,
+  objectOf,
   oneOf,
   optional,
   orElse,
-  shape,
   where,
-  type Reader,
+  type Validator,
 } from './validators';
 import { asTimestamp, isDate } from '../lib/dates';
 import { COST, WEIGHT } from '../nutrition/measures';
@@ -37,7 +37,7 @@ const name = check<string>(
   `нужно название длиной от 1 до ${BOUNDS.nameLength} знаков`,
 );
 const date = check<R.IsoDate>(isDate, 'такой даты нет или она не в виде ГГГГ-ММ-ДД');
-const instant: Reader<R.Timestamp> = (raw) => asTimestamp(raw) ?? misfit(raw, 'нужны дата и время');
+const instant: Validator<R.Timestamp> = (raw) => asTimestamp(raw) ?? invalid(raw, 'нужны дата и время');
 const updatedAt = optional(instant);
 const order = orElse(check<number>(Number.isFinite, 'нужно число'), 0);
 const grams = numberIn(BOUNDS.grams);
@@ -52,22 +52,22 @@ const values = mapOf(id, value, MEASURES);
 export const isOrdered = ({ min, max }: R.Limit): boolean => min === undefined || max === undefined || min <= max;
 export const MIN_ABOVE_MAX = 'минимум больше максимума';
 
-const limit = where(shape<R.Limit>({ min: optional(value), max: optional(value) }), isOrdered, MIN_ABOVE_MAX);
+const limit = where(objectOf<R.Limit>({ min: optional(value), max: optional(value) }), isOrdered, MIN_ABOVE_MAX);
 const limits = mapOf(id, limit, MEASURES);
-const dayTypeLimits = shape<R.DayTypeLimits>({ dayType, limits, updatedAt });
-const weekdayRules = shape<R.WeekdayRule>({ weekday, dayType, override: optional(limits), updatedAt });
+const dayTypeLimits = objectOf<R.DayTypeLimits>({ dayType, limits, updatedAt });
+const weekdayRules = objectOf<R.WeekdayRule>({ weekday, dayType, override: optional(limits), updatedAt });
 
-const SHAPES: { [C in R.Collection]: Reader<R.Records[C]> } = {
-  nutrients: shape<R.Nutrient>({
+const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
+  nutrients: objectOf<R.Nutrient>({
     id: where(id, (taken) => taken !== WEIGHT && taken !== COST, 'этот идентификатор занят'),
     name,
     unit,
-    builtin: orElse(flag, false),
-    visible: orElse(flag, true),
+    builtin: orElse(boolean, false),
+    visible: orElse(boolean, true),
     order,
     updatedAt,
   }),
-  foods: shape<R.Food>({
+  foods: objectOf<R.Food>({
     id,
     name,
     per100: values,
@@ -76,11 +76,11 @@ const SHAPES: { [C in R.Collection]: Reader<R.Records[C]> } = {
     createdAt: optional(instant),
     updatedAt,
   }),
-  templates: shape<R.MealTemplate>({
+  templates: objectOf<R.MealTemplate>({
     id,
     name,
     items: where(
-      listOf(shape<R.Ingredient>({ foodId: id, grams }), BOUNDS.ingredients),
+      listOf(objectOf<R.Ingredient>({ foodId: id, grams }), BOUNDS.ingredients),
       (items) => items.length > 0,
       'в блюде нет продуктов',
     ),
@@ -88,15 +88,15 @@ const SHAPES: { [C in R.Collection]: Reader<R.Records[C]> } = {
     cookedGrams: optional(numberIn(BOUNDS.cookedGrams)),
     updatedAt,
   }),
-  sections: shape<R.Section>({ id, name, order, updatedAt }),
-  days: shape<R.DiaryDay>({
+  sections: objectOf<R.Section>({ id, name, order, updatedAt }),
+  days: objectOf<R.DiaryDay>({
     date,
     dayType: optional(dayType),
-    filledFromPlan: orElse(flag, false),
-    emptied: optional(flag),
+    filledFromPlan: orElse(boolean, false),
+    emptied: optional(boolean),
     updatedAt,
   }),
-  entries: shape<R.Entry>({
+  entries: objectOf<R.Entry>({
     id: entryId,
     date,
     sectionId: id,
@@ -107,22 +107,22 @@ const SHAPES: { [C in R.Collection]: Reader<R.Records[C]> } = {
     nutrients: values,
     price: optional(value),
     partial: optional(listOf(id, MEASURES)),
-    weightUnknown: optional(flag),
+    weightUnknown: optional(boolean),
     order,
     updatedAt,
   }),
   dayTypeLimits,
   weekdayRules,
-  limitHistory: shape<R.LimitHistoryRow>({
+  limitHistory: objectOf<R.LimitHistoryRow>({
     id,
     savedAt: instant,
     effectiveFrom: date,
     dayTypeLimits: listOf(dayTypeLimits, DAY_TYPES.length),
     weekdayRules: listOf(weekdayRules, WEEKDAYS.length),
-    nutrients: optional(listOf(shape<R.NutrientLabel>({ id, name, unit }), BOUNDS.nutrients)),
+    nutrients: optional(listOf(objectOf<R.NutrientLabel>({ id, name, unit }), BOUNDS.nutrients)),
   }),
   planEntries: where(
-    shape<R.PlanEntry>({
+    objectOf<R.PlanEntry>({
       id: planEntryId,
       weekday,
       sectionId: id,
@@ -135,15 +135,15 @@ const SHAPES: { [C in R.Collection]: Reader<R.Records[C]> } = {
     (entry) => (entry.foodId === undefined) !== (entry.templateId === undefined),
     'нужен либо продукт, либо блюдо',
   ),
-  settings: shape<R.Settings>({ autoFill: orElse(flag, false), schemaVersion: () => SCHEMA_VERSION, updatedAt }),
-  device: shape<R.Device>({
+  settings: objectOf<R.Settings>({ autoFill: orElse(boolean, false), schemaVersion: () => SCHEMA_VERSION, updatedAt }),
+  device: objectOf<R.Device>({
     lastExportAt: optional(instant),
     beforeImport: optional(
-      shape<R.RestorePoint>({ slot: oneOf([0, 1] as const), pages: numberIn({ min: 0, max: 100_000 }) }),
+      objectOf<R.RestorePoint>({ slot: oneOf([0, 1] as const), pages: numberIn({ min: 0, max: 100_000 }) }),
     ),
   }),
 };
 
 /** The one test of a record, whether it comes from a command, from storage or from a file. */
-export const readRecord = <C extends R.Collection>(collection: C, raw: unknown): R.Records[C] =>
-  SHAPES[collection](raw);
+export const validateRecord = <C extends R.Collection>(collection: C, raw: unknown): R.Records[C] =>
+  SCHEMAS[collection](raw);

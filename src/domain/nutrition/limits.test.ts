@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { inForceSince, saveReachesPast } from './limits';
 import { markOf } from './report';
-import { Desk, limitSet } from '../../../testing/diaries';
-import { deskAfter, holds, play, steps } from '../../../testing/randomCommands';
+import { limitSet, TestDiary } from '../../../testing/diaries';
+import { diaryAfter, holds, play, steps } from '../../../testing/randomCommands';
 import { setDayType } from '../commands/days';
 import { addNutrient, deleteNutrient, showNutrient } from '../commands/nutrients';
 import { addDays, datesFrom } from '../lib/dates';
@@ -14,13 +14,13 @@ import { spokenReading } from '../text/readingText';
 const kcal = (max) => ({ regular: { kcal: { max } } });
 
 function savedOn(saves) {
-  const desk = new Desk();
+  const subject = new TestDiary();
   for (const [date, ...limits] of saves) {
-    desk.today = date;
-    desk.limits(...limits);
+    subject.today = date;
+    subject.limits(...limits);
   }
-  desk.today = '2027-01-20';
-  return desk;
+  subject.today = '2027-01-20';
+  return subject;
 }
 
 test('each save writes one history row, effective from its local date', () => {
@@ -36,7 +36,7 @@ test('each save writes one history row, effective from its local date', () => {
 });
 
 test('a past date uses the latest save not after it, and earlier dates the first day’s last save', () => {
-  const desk = savedOn([
+  const subject = savedOn([
     ['2027-01-06', kcal(1000)],
     ['2027-01-06', kcal(1100)],
     ['2027-01-10', kcal(2000)],
@@ -44,14 +44,14 @@ test('a past date uses the latest save not after it, and earlier dates the first
   ]);
   const dates = ['2020-01-01', '2027-01-06', '2027-01-09', '2027-01-10', '2027-01-19', '2027-01-20', '2027-02-01'];
   assert.deepEqual(
-    dates.map((date) => desk.reading('kcal', date).limit.max),
+    dates.map((date) => subject.reading('kcal', date).limit.max),
     [1100, 1100, 1100, 2000, 2000, 3000, 3000],
   );
 });
 
 test('with no history the current limits apply to the past', () => {
-  const desk = new Desk(applyPatch(FRESH_DIARY, additions('dayTypeLimits', limitSet(kcal(700)).dayTypeLimits)));
-  assert.equal(desk.reading('kcal', '2020-01-01').limit.max, 700);
+  const subject = new TestDiary(applyPatch(FRESH_DIARY, additions('dayTypeLimits', limitSet(kcal(700)).dayTypeLimits)));
+  assert.equal(subject.reading('kcal', '2020-01-01').limit.max, 700);
 });
 
 test('a save reaches the past only on the first day of limits', () => {
@@ -62,45 +62,45 @@ test('a save reaches the past only on the first day of limits', () => {
 });
 
 test('a day’s type is the chosen one, else the mapping then in force; logging does not fix it', () => {
-  const desk = savedOn([['2027-01-01', {}, { 1: { dayType: 'training' } }]]);
-  desk.food('Гречка');
-  desk.log('Гречка', 100, '2027-01-25');
-  desk.limits({}, { 1: { dayType: 'activeRest' } });
+  const subject = savedOn([['2027-01-01', {}, { 1: { dayType: 'training' } }]]);
+  subject.food('Гречка');
+  subject.log('Гречка', 100, '2027-01-25');
+  subject.limits({}, { 1: { dayType: 'activeRest' } });
   assert.deepEqual(
-    ['2027-01-18', '2027-01-25'].map((date) => desk.report(date).dayType),
+    ['2027-01-18', '2027-01-25'].map((date) => subject.report(date).dayType),
     ['training', 'activeRest'],
   );
-  desk.run(setDayType('2027-01-25', 'postTraining'));
+  subject.run(setDayType('2027-01-25', 'postTraining'));
   assert.deepEqual(
-    ['2027-01-25', '2027-02-01'].map((date) => desk.report(date).dayType),
+    ['2027-01-25', '2027-02-01'].map((date) => subject.report(date).dayType),
     ['postTraining', 'activeRest'],
   );
-  desk.run(setDayType('2027-01-25', undefined));
-  assert.equal(desk.report('2027-01-25').dayType, 'activeRest');
+  subject.run(setDayType('2027-01-25', undefined));
+  assert.equal(subject.report('2027-01-25').dayType, 'activeRest');
 });
 
 test('an override replaces the pair for its measure alone, whatever the type', () => {
-  const desk = new Desk();
-  desk.limits(
+  const subject = new TestDiary();
+  subject.limits(
     { regular: { kcal: { min: 1500, max: 2000 }, fat: { max: 70 } }, training: { kcal: { max: 2500 } } },
     { 3: { override: { kcal: { min: 1800 }, fat: {}, addedSugar: { max: 0 } } } },
   );
-  assert.deepEqual(desk.reading('kcal').limit, { min: 1800, from: 'weekday' });
-  assert.deepEqual(desk.reading('fat').limit, { max: 70, from: 'dayType' });
-  assert.deepEqual(desk.reading('addedSugar').limit, { max: 0, from: 'weekday' });
-  desk.run(setDayType(desk.today, 'training'));
-  assert.deepEqual(desk.reading('kcal').limit, { min: 1800, from: 'weekday' });
-  assert.equal(desk.reading('fat').limit, undefined);
+  assert.deepEqual(subject.reading('kcal').limit, { min: 1800, from: 'weekday' });
+  assert.deepEqual(subject.reading('fat').limit, { max: 70, from: 'dayType' });
+  assert.deepEqual(subject.reading('addedSugar').limit, { max: 0, from: 'weekday' });
+  subject.run(setDayType(subject.today, 'training'));
+  assert.deepEqual(subject.reading('kcal').limit, { min: 1800, from: 'weekday' });
+  assert.equal(subject.reading('fat').limit, undefined);
 });
 
 test('a limit is in force since it last changed, not since the last save', () => {
-  const desk = savedOn([
+  const subject = savedOn([
     ['2027-01-01', kcal(1)],
     ['2027-01-05', kcal(2)],
     ['2027-01-10', { regular: { kcal: { max: 2 }, fat: { max: 9 } } }],
   ]);
   const since = (id, date) =>
-    inForceSince(desk.diary.limitHistory, desk.report(date), id, desk.reading(id, date).limit);
+    inForceSince(subject.diary.limitHistory, subject.report(date), id, subject.reading(id, date).limit);
   assert.deepEqual(
     [since('kcal'), since('fat'), since('kcal', '2027-01-03')],
     ['2027-01-05', '2027-01-10', '2027-01-01'],
@@ -108,13 +108,13 @@ test('a limit is in force since it last changed, not since the last save', () =>
 });
 
 test('weight and cost carry limits, and a label ends with the verdict', () => {
-  const desk = new Desk();
-  desk.food('Гречка', undefined, { pricePer100: 10 });
-  desk.limits({ regular: { kcal: { max: 500 }, weight: { max: 160 }, cost: { max: 14 }, protein: { min: 120 } } });
-  desk.log('Гречка', 150);
-  desk.today = addDays(desk.today, 1);
+  const subject = new TestDiary();
+  subject.food('Гречка', undefined, { pricePer100: 10 });
+  subject.limits({ regular: { kcal: { max: 500 }, weight: { max: 160 }, cost: { max: 14 }, protein: { min: 120 } } });
+  subject.log('Гречка', 150);
+  subject.today = addDays(subject.today, 1);
   assert.deepEqual(
-    ['kcal', 'weight', 'cost', 'protein', 'potassium'].map((id) => spokenReading(desk.reading(id, '2027-01-06'))),
+    ['kcal', 'weight', 'cost', 'protein', 'potassium'].map((id) => spokenReading(subject.reading(id, '2027-01-06'))),
     [
       'Калории: 514,5 из 500 ккал, осталось −14,5, превышено',
       'Вес: 150 из 160 г, осталось 10, в норме',
@@ -126,29 +126,29 @@ test('weight and cost carry limits, and a label ends with the verdict', () => {
 });
 
 test('a day’s dot is red for a hidden value too, and ignores a deleted nutrient', () => {
-  const desk = new Desk();
-  desk.run(addNutrient('Магний', 'mg'));
-  const { id } = desk.edit.patch[0].after;
-  desk.food('Гречка', { [id]: 200 });
-  desk.limits({ regular: { [id]: { min: 400 } } });
-  desk.log('Гречка', 100, '2027-01-05');
-  desk.run(showNutrient(id, false));
+  const subject = new TestDiary();
+  subject.run(addNutrient('Магний', 'mg'));
+  const { id } = subject.edit.patch[0].after;
+  subject.food('Гречка', { [id]: 200 });
+  subject.limits({ regular: { [id]: { min: 400 } } });
+  subject.log('Гречка', 100, '2027-01-05');
+  subject.run(showNutrient(id, false));
   assert.deepEqual(
-    ['2027-01-05', '2027-01-04'].map((date) => markOf(desk.report(date))),
+    ['2027-01-05', '2027-01-04'].map((date) => markOf(subject.report(date))),
     ['red', undefined],
   );
-  desk.run(deleteNutrient(id));
-  assert.equal(markOf(desk.report('2027-01-05')), 'green');
-  assert.deepEqual([...desk.diary.limitHistory.values()][0].nutrients.at(-1), { id, name: 'Магний', unit: 'mg' });
+  subject.run(deleteNutrient(id));
+  assert.equal(markOf(subject.report('2027-01-05')), 'green');
+  assert.deepEqual([...subject.diary.limitHistory.values()][0].nutrients.at(-1), { id, name: 'Магний', unit: 'mg' });
 });
 
 test('no limit save after the first day of limits alters a past day', () => {
   holds(steps(), steps(['saveLimits'], 4), (past, saves) => {
-    const desk = deskAfter(past);
-    desk.today = addDays(desk.today, 1);
-    const standings = () => datesFrom(addDays(desk.today, -45), 45).map((date) => desk.report(date).readings);
+    const subject = diaryAfter(past);
+    subject.today = addDays(subject.today, 1);
+    const standings = () => datesFrom(addDays(subject.today, -45), 45).map((date) => subject.report(date).readings);
     const before = standings();
-    play(desk, saves);
+    play(subject, saves);
     assert.deepEqual(standings(), before);
   });
 });

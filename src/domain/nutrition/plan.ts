@@ -1,4 +1,4 @@
-import { freshPortion, GONE_FOOD, type Base } from './snapshots';
+import { freshPortion, GONE_FOOD, type FoodBase } from './snapshots';
 import { addDays, weekdayOf } from '../lib/dates';
 import { byOrder } from '../lib/objects';
 import { entriesOn, settingsOf, type Diary } from '../model/diary';
@@ -14,7 +14,7 @@ export interface PlannedPortion extends PlanEntry, Portion {
   gone: boolean;
 }
 
-export function plannedPortions(diary: Base & Pick<Diary, 'planEntries'>, weekday: Weekday): PlannedPortion[] {
+export function plannedPortions(diary: FoodBase & Pick<Diary, 'planEntries'>, weekday: Weekday): PlannedPortion[] {
   return planOf(diary, weekday).map((entry) => {
     const fresh = freshPortion(diary, entry, entry.grams);
     const name = entry.foodId === undefined ? 'Удалённое блюдо' : GONE_FOOD;

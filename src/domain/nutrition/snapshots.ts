@@ -5,7 +5,7 @@ import { BOUNDS, NOISE } from '../model/bounds';
 import type { Diary } from '../model/diary';
 import type { Food, Ingredient, MealTemplate, Portion, Snapshot, Source } from '../model/records';
 
-export type Base = Pick<Diary, 'foods' | 'templates'>;
+export type FoodBase = Pick<Diary, 'foods' | 'templates'>;
 type Recipe = Omit<MealTemplate, 'id'>;
 
 /** Tells a food from a meal with the same id. Empty for a calories-only entry. */
@@ -49,14 +49,14 @@ export function mealSnapshot(meal: Recipe, foods: Diary['foods']): Snapshot {
   };
 }
 
-export const foodOf = (base: Base, { foodId }: Source): Food | undefined =>
+export const foodOf = (base: FoodBase, { foodId }: Source): Food | undefined =>
   foodId === undefined ? undefined : base.foods.get(foodId);
 
-export const mealOf = (base: Base, { templateId }: Source): MealTemplate | undefined =>
+export const mealOf = (base: FoodBase, { templateId }: Source): MealTemplate | undefined =>
   templateId === undefined ? undefined : base.templates.get(templateId);
 
 /** A portion made from the base as it is now, or `undefined` if its food or meal is gone. */
-export function freshPortion(base: Base, source: Source, grams: number): Portion | undefined {
+export function freshPortion(base: FoodBase, source: Source, grams: number): Portion | undefined {
   const food = foodOf(base, source);
   const meal = mealOf(base, source);
   const snapshot = food ? foodSnapshot(food) : meal && mealSnapshot(meal, base.foods);
@@ -64,7 +64,7 @@ export function freshPortion(base: Base, source: Source, grams: number): Portion
 }
 
 /** Logging again takes a fresh snapshot; where the food is gone, the old one. */
-export function portionAgain(base: Base, earlier: Portion): Portion {
+export function portionAgain(base: FoodBase, earlier: Portion): Portion {
   const { name, nutrients, price, partial, weightUnknown, grams } = earlier;
   const kept = { ...sourceOf(earlier), name, nutrients, price, partial, weightUnknown, grams };
   return freshPortion(base, earlier, grams) ?? kept;
@@ -81,7 +81,7 @@ export function changedMeasures(measures: readonly Measure[], old: Portion, fres
 }
 
 /** The entry's food is still in the base, and has changed since it was logged. */
-export function isOutdated(base: Base, measures: readonly Measure[], entry: Portion): boolean {
+export function isOutdated(base: FoodBase, measures: readonly Measure[], entry: Portion): boolean {
   const fresh = freshPortion(base, entry, entry.grams);
   return !!fresh && (fresh.name !== entry.name || changedMeasures(measures, entry, fresh).length > 0);
 }

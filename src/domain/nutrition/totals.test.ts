@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { forecast, gramsThatFit } from './forecast';
 import { redReadings, withPortion } from './report';
 import { basicsText, breakdown, totalOf } from './totals';
-import { Desk } from '../../../testing/diaries';
+import { TestDiary } from '../../../testing/diaries';
 import { holds } from '../../../testing/randomCommands';
 import { setDayType } from '../commands/days';
 import { logPortions } from '../commands/entries';
@@ -16,7 +16,7 @@ import { formatFigure } from '../lib/numbers';
 import { orderedSections } from '../model/diary';
 import { dayText } from '../text/dayText';
 
-const textOf = (desk) => dayText(desk.report(), orderedSections(desk.diary.sections));
+const textOf = (subject) => dayText(subject.report(), orderedSections(subject.diary.sections));
 
 test('totals agree with exact arithmetic, to the shown digit', () => {
   const rows = fc.array(
@@ -43,11 +43,11 @@ test('totals agree with exact arithmetic, to the shown digit', () => {
 });
 
 test('a blank is unknown: it adds nothing and is counted, and so is a partly known meal', () => {
-  const desk = new Desk();
-  desk.food('Банан', { potassium: 350 });
-  desk.food('Масло', { potassium: 0 });
-  desk.food('Хлеб', { kcal: 200 });
-  desk.run(
+  const subject = new TestDiary();
+  subject.food('Банан', { potassium: 350 });
+  subject.food('Масло', { potassium: 0 });
+  subject.food('Хлеб', { kcal: 200 });
+  subject.run(
     saveMeal({
       id: 'm',
       name: 'Тост',
@@ -57,10 +57,10 @@ test('a blank is unknown: it adds nothing and is counted, and so is a partly kno
       ],
     }),
   );
-  for (const source of ['Масло', 'Банан', 'Хлеб']) desk.log(source, 100);
-  desk.log({ templateId: 'm' }, 400);
-  assert.deepEqual([desk.reading('potassium').total, desk.reading('potassium').lacking], [1050, 2]);
-  const { known, unknown } = breakdown(desk.report().portions, 'potassium');
+  for (const source of ['Масло', 'Банан', 'Хлеб']) subject.log(source, 100);
+  subject.log({ templateId: 'm' }, 400);
+  assert.deepEqual([subject.reading('potassium').total, subject.reading('potassium').lacking], [1050, 2]);
+  const { known, unknown } = breakdown(subject.report().portions, 'potassium');
   assert.deepEqual(
     known.map(({ portion, amount, partial }) => [portion.name, amount, partial]),
     [
@@ -77,12 +77,12 @@ test('a blank is unknown: it adds nothing and is counted, and so is a partly kno
 });
 
 test('the copied text', () => {
-  const desk = new Desk();
-  desk.food('Гречка');
-  desk.log('Гречка', 150);
-  desk.run(setDayType(desk.today, 'training'));
+  const subject = new TestDiary();
+  subject.food('Гречка');
+  subject.log('Гречка', 150);
+  subject.run(setDayType(subject.today, 'training'));
   assert.equal(
-    textOf(desk),
+    textOf(subject),
     [
       '06.01.2027 (Тренировка)',
       'Обед — 514,5 ккал, Б 19,5 / Ж 5,1 / У 108',
@@ -93,48 +93,48 @@ test('the copied text', () => {
 });
 
 test('the copied text ends with displayed nutrients that are not zero, then cost', () => {
-  const desk = new Desk();
-  desk.food('Гречка', { kcal: 343, fiber: 10, potassium: 460, addedSugar: 0, leucine: 1 }, { pricePer100: 9.5 });
-  desk.run(showNutrient('leucine', false));
-  desk.log('Гречка', 100);
-  assert.deepEqual(textOf(desk).split('\n').slice(4), ['Клетчатка — 10 г', 'Калий — 460 мг', 'Стоимость — 9,5 ₽']);
+  const subject = new TestDiary();
+  subject.food('Гречка', { kcal: 343, fiber: 10, potassium: 460, addedSugar: 0, leucine: 1 }, { pricePer100: 9.5 });
+  subject.run(showNutrient('leucine', false));
+  subject.log('Гречка', 100);
+  assert.deepEqual(textOf(subject).split('\n').slice(4), ['Клетчатка — 10 г', 'Калий — 460 мг', 'Стоимость — 9,5 ₽']);
 });
 
 test('a name with a line break stays on its line, and a calories-only entry shows no weight', () => {
-  const desk = new Desk();
-  desk.run(
-    logPortions({ date: desk.today, sectionId: 'dinner' }, [
+  const subject = new TestDiary();
+  subject.run(
+    logPortions({ date: subject.today, sectionId: 'dinner' }, [
       { name: 'Кафе\r\nИтого', grams: 100, weightUnknown: true, nutrients: { kcal: 650 } },
     ]),
   );
-  assert.deepEqual(textOf(desk).split('\n').slice(2), [
+  assert.deepEqual(textOf(subject).split('\n').slice(2), [
     'Кафе Итого — 650 ккал, Б – / Ж – / У –',
     'Итого — 650 ккал, Б – / Ж – / У –, вес 0 г',
   ]);
 });
 
 test('the forecast names the limits that an amount breaks, and those it cannot speak for', () => {
-  const desk = new Desk();
-  desk.limits({ regular: { kcal: { max: 500 }, fat: { max: 50 }, potassium: { max: 2000 } } });
+  const subject = new TestDiary();
+  subject.limits({ regular: { kcal: { max: 500 }, fat: { max: 50 }, potassium: { max: 2000 } } });
   const snapshot = { name: 'Гречка', nutrients: { kcal: 343, fat: 3.4 } };
-  const { broken, unknown } = forecast(desk.report(), { ...snapshot, grams: 150 });
+  const { broken, unknown } = forecast(subject.report(), { ...snapshot, grams: 150 });
   assert.deepEqual(
     [broken, unknown].map((readings) => readings.map(({ measure }) => measure.id)),
     [['kcal'], ['potassium']],
   );
-  assert.equal(gramsThatFit(desk.report(), snapshot), 145);
-  assert.equal(gramsThatFit(desk.report(), { name: 'Вода', nutrients: { kcal: 0 } }), undefined);
+  assert.equal(gramsThatFit(subject.report(), snapshot), 145);
+  assert.equal(gramsThatFit(subject.report(), { name: 'Вода', nutrients: { kcal: 0 } }), undefined);
 });
 
 test('the amount that fits never turns a value red, and a step more does', () => {
   const value = fc.integer({ min: 0, max: 9000 }).map((n) => n / 10);
   const pair = fc.record({ kcal: value, potassium: value });
   holds(pair, pair, pair, (maxima, eaten, nutrients) => {
-    const desk = new Desk();
-    desk.limits({ regular: { kcal: { max: maxima.kcal }, potassium: { max: maxima.potassium } } });
-    desk.food('Съедено', eaten);
-    desk.log('Съедено', 10);
-    const day = desk.report();
+    const subject = new TestDiary();
+    subject.limits({ regular: { kcal: { max: maxima.kcal }, potassium: { max: maxima.potassium } } });
+    subject.food('Съедено', eaten);
+    subject.log('Съедено', 10);
+    const day = subject.report();
     const grams = gramsThatFit(day, { nutrients });
     fc.pre(grams > 0);
     const reds = (amount) => redReadings(withPortion(day, { nutrients, grams: amount })).length;

@@ -3,68 +3,69 @@ import { test } from 'node:test';
 
 import { habitDates, habitsFrom, recentEntries, sectionAtHour, usualToOffer } from './habits';
 import { allItems, byKcal, recentItems, search } from './search';
-import { Desk } from '../../../testing/diaries';
+import { TestDiary } from '../../../testing/diaries';
 import { deleteFood } from '../commands/foods';
 import { entriesOn } from '../model/diary';
 
-function deskOf(names) {
-  const desk = new Desk();
-  for (const name of names) desk.food(name);
-  return desk;
+function diaryWith(names) {
+  const subject = new TestDiary();
+  for (const name of names) subject.food(name);
+  return subject;
 }
 
 const recentOf = ({ diary, today }) => recentItems(diary, recentEntries(diary, today), { keepGone: true });
-const found = (desk, query) => search(allItems(desk.diary), recentOf(desk), query).map((item) => item.snapshot.name);
+const found = (subject, query) =>
+  search(allItems(subject.diary), recentOf(subject), query).map((item) => item.snapshot.name);
 
 test('search folds case and ё, and takes words in any order', () => {
-  const desk = deskOf(['Гречка', 'Свёкла', 'Творог 5%', 'Творог 9%', 'Чай']);
-  assert.deepEqual(found(desk, 'ГРЕЧ'), ['Гречка']);
-  assert.deepEqual(found(desk, 'свекла'), ['Свёкла']);
-  assert.deepEqual(found(desk, ' 5%  творог'), ['Творог 5%']);
-  assert.deepEqual(found(desk, 'чаи\u0306'), ['Чай']);
-  assert.deepEqual(found(desk, 'чаи'), []);
-  assert.deepEqual(found(desk, '.*('), []);
+  const subject = diaryWith(['Гречка', 'Свёкла', 'Творог 5%', 'Творог 9%', 'Чай']);
+  assert.deepEqual(found(subject, 'ГРЕЧ'), ['Гречка']);
+  assert.deepEqual(found(subject, 'свекла'), ['Свёкла']);
+  assert.deepEqual(found(subject, ' 5%  творог'), ['Творог 5%']);
+  assert.deepEqual(found(subject, 'чаи\u0306'), ['Чай']);
+  assert.deepEqual(found(subject, 'чаи'), []);
+  assert.deepEqual(found(subject, '.*('), []);
 });
 
 test('recent items rank first, then name starts, then word starts, then the rest', () => {
-  const desk = deskOf(['Барбарис', 'Бурый рис', 'Ирис', 'Рис', 'Рисовая каша', 'Хлеб']);
-  desk.log('Ирис', 10);
-  assert.deepEqual(found(desk, 'рис'), ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис', 'Барбарис']);
+  const subject = diaryWith(['Барбарис', 'Бурый рис', 'Ирис', 'Рис', 'Рисовая каша', 'Хлеб']);
+  subject.log('Ирис', 10);
+  assert.deepEqual(found(subject, 'рис'), ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис', 'Барбарис']);
   assert.deepEqual(
-    search(allItems(desk.diary), recentOf(desk), 'рис', 4).map((item) => item.key),
+    search(allItems(subject.diary), recentOf(subject), 'рис', 4).map((item) => item.key),
     ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис'].map((id) => `food:${id}`),
   );
-  assert.deepEqual(found(desk, '').slice(0, 2), ['Ирис', 'Барбарис']);
+  assert.deepEqual(found(subject, '').slice(0, 2), ['Ирис', 'Барбарис']);
 });
 
 test('a name is taken whatever its case, spaces, ё or Unicode form, but й is not и', () => {
-  const desk = deskOf(['Свёкла варёная', 'Чай']);
+  const subject = diaryWith(['Свёкла варёная', 'Чай']);
   for (const name of [' СВЕКЛА   вареная ', 'Све\u0308кла\u00a0варёная'])
-    assert.throws(() => desk.food(name), /уже есть/);
-  desk.food('Чаи');
-  assert.equal(desk.diary.foods.size, 3);
+    assert.throws(() => subject.food(name), /уже есть/);
+  subject.food('Чаи');
+  assert.equal(subject.diary.foods.size, 3);
 });
 
 test('sorting by calories puts the highest first and the unknown last', () => {
-  const desk = new Desk();
-  desk.food('Без калорий', {});
-  desk.food('Вода', { kcal: 0 });
-  desk.food('Масло', { kcal: 900 });
+  const subject = new TestDiary();
+  subject.food('Без калорий', {});
+  subject.food('Вода', { kcal: 0 });
+  subject.food('Масло', { kcal: 900 });
   assert.deepEqual(
-    byKcal(allItems(desk.diary)).map((item) => item.snapshot.name),
+    byKcal(allItems(subject.diary)).map((item) => item.snapshot.name),
     ['Масло', 'Вода', 'Без калорий'],
   );
 });
 
 test('recents carry the last amount, outlive a long break and a deleted food, and leave out the future', () => {
-  const desk = deskOf(['Гречка', 'Рис', 'Торт']);
-  desk.log('Гречка', 80, '2025-03-01');
-  desk.log('Рис', 60, '2025-03-02');
-  desk.log('Гречка', 95, '2025-03-03');
-  desk.log('Торт', 100, '2027-02-01');
-  desk.run(deleteFood('Рис'));
+  const subject = diaryWith(['Гречка', 'Рис', 'Торт']);
+  subject.log('Гречка', 80, '2025-03-01');
+  subject.log('Рис', 60, '2025-03-02');
+  subject.log('Гречка', 95, '2025-03-03');
+  subject.log('Торт', 100, '2027-02-01');
+  subject.run(deleteFood('Рис'));
   assert.deepEqual(
-    recentOf(desk).map((item) => [item.snapshot.name, item.grams]),
+    recentOf(subject).map((item) => [item.snapshot.name, item.grams]),
     [
       ['Гречка', 95],
       ['Рис', 60],
@@ -73,17 +74,17 @@ test('recents carry the last amount, outlive a long break and a deleted food, an
 });
 
 test('a section’s usual foods come at their usual amounts, without what is logged already', () => {
-  const desk = deskOf(['Овсянка', 'Кофе', 'Торт']);
+  const subject = diaryWith(['Овсянка', 'Кофе', 'Торт']);
   for (const [day, grams] of [
     [1, 60],
     [2, 60],
     [3, 60],
     [4, 75],
   ])
-    desk.log('Овсянка', grams, `2027-01-0${day}`, 'breakfast');
-  for (const day of [3, 4]) desk.log('Кофе', 200, `2027-01-0${day}`, 'breakfast');
-  desk.log('Торт', 100, '2027-01-02', 'breakfast');
-  const habits = habitsFrom(habitDates(desk.today).map((date) => entriesOn(desk.diary, date)));
+    subject.log('Овсянка', grams, `2027-01-0${day}`, 'breakfast');
+  for (const day of [3, 4]) subject.log('Кофе', 200, `2027-01-0${day}`, 'breakfast');
+  subject.log('Торт', 100, '2027-01-02', 'breakfast');
+  const habits = habitsFrom(habitDates(subject.today).map((date) => entriesOn(subject.diary, date)));
   const brief = (entries) => entries.map(({ name, grams }) => `${name} ${grams}`);
   const { usual, lastMeal } = habits.get('breakfast');
   assert.deepEqual(brief(usualToOffer(usual, [])), ['Овсянка 60', 'Кофе 200']);

@@ -13,7 +13,7 @@ import {
   servingGrams,
   sourceKey,
   sourceOf,
-  type Base,
+  type FoodBase,
 } from '../nutrition/snapshots';
 
 /** A food or a meal, ready to be listed, searched and logged. */
@@ -53,16 +53,16 @@ const itemsOf = cached((foods: Diary['foods']) =>
 );
 
 /** Foods and meals by name. Built once for each version of the base. */
-export const allItems = (base: Base): readonly Item[] => itemsOf(base.foods)(base.templates);
+export const allItems = (base: FoodBase): readonly Item[] => itemsOf(base.foods)(base.templates);
 
-export function itemOf(base: Base, source: Source): Item | undefined {
+export function itemOf(base: FoodBase, source: Source): Item | undefined {
   const food = foodOf(base, source);
   const meal = mealOf(base, source);
   return food ? foodItem(food) : meal && mealItem(meal, base.foods);
 }
 
 /** Entries as items at their last amounts. One whose food is gone can still be logged from its snapshot. */
-export function recentItems(base: Base, entries: readonly Portion[], { keepGone }: { keepGone: boolean }): Item[] {
+export function recentItems(base: FoodBase, entries: readonly Portion[], { keepGone }: { keepGone: boolean }): Item[] {
   return entries.flatMap((entry) => {
     const known = itemOf(base, entry);
     if (known) return { ...known, grams: entry.grams, recent: true };
@@ -118,7 +118,7 @@ export function search(items: readonly Item[], recent: readonly Item[], query: s
 }
 
 /** Whether another food, or another meal, already has this name. */
-export function isNameTaken(base: Base, owner: Source, name: string): boolean {
+export function isNameTaken(base: FoodBase, owner: Source, name: string): boolean {
   const folded = foldName(name);
   return owner.foodId !== undefined
     ? foodItems(base.foods).some((other) => other.folded === folded && other.source.foodId !== owner.foodId)

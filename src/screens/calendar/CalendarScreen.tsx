@@ -8,16 +8,16 @@ import { Body, Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Card, Loading, Note } from '../../components/Surfaces';
 import { addMonths, formatMonth, isDate, monthOf } from '../../domain/lib/dates';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useLoaded, useSession } from '../../hooks/useDiary';
-import { isTroubled } from '../../state/status';
+import { isDamaged } from '../../state/status';
 import type { ScreenProps } from '../routes';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
-  const today = useToday();
+  const today = useCurrentDate();
   const [month, setMonth] = useState(route.params?.month ?? monthOf(today));
   const loaded = useLoaded([month]);
-  const troubled = useSession((state) => isTroubled(state, [month]));
+  const damaged = useSession((state) => isDamaged(state, [month]));
   const step = (months: number) => {
     const next = addMonths(month, months);
     return { disabled: !isDate(`${next}-01`), onPress: () => setMonth(next) };
@@ -39,7 +39,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         <Card className="-mx-2 py-2">
           {loaded ? <MonthGrid month={month} onOpen={(date) => navigation.popTo('Day', { date })} /> : <Loading />}
         </Card>
-        {troubled && (
+        {damaged && (
           <Note icon="error-outline" tone="caution">
             Часть записей за этот месяц не прочитана.
           </Note>

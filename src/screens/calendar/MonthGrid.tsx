@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { Words } from '../../components/AppText';
-import { Tap } from '../../components/Touchable';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
 import { cellName, monthGrid, weekdayShortName } from '../../domain/lib/dates';
 import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/model/records';
 import { markOf, type DayMark } from '../../domain/nutrition/report';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 
@@ -21,20 +21,20 @@ interface CellProps {
 }
 
 function Cell({ date, onOpen }: CellProps) {
-  const today = useToday();
+  const today = useCurrentDate();
   const mark = markOf(useDayReport(date));
   return (
-    <Tap
+    <Touchable
       testID={`calendar-${date}`}
       label={[cellName(date), date === today && 'сегодня', mark && MARK_NAMES[mark]].filter(Boolean).join(', ')}
       onPress={() => onOpen(date)}
       className={`min-h-14 flex-1 items-center justify-center gap-1 rounded-entry ${date === today ? 'bg-field' : 'bg-transparent'}`}
     >
-      <Words kind="strong" tone={date === today ? 'kcal' : 'ink'}>
+      <AppText kind="strong" tone={date === today ? 'kcal' : 'ink'}>
         {Number(date.slice(8))}
-      </Words>
+      </AppText>
       <Dot mark={mark} />
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -45,9 +45,9 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
     <>
       <View aria-hidden className="flex-row py-2">
         {WEEKDAYS.map((weekday) => (
-          <Words key={weekday} kind="label" tone="soft" className="flex-1 text-center">
+          <AppText key={weekday} kind="label" tone="soft" className="flex-1 text-center">
             {weekdayShortName(weekday)}
-          </Words>
+          </AppText>
         ))}
       </View>
       {grid.map((week, row) => (
@@ -62,15 +62,15 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
           (['green', 'red'] as const).map((mark) => (
             <View key={mark} className="max-w-full flex-row items-center gap-2">
               <Dot mark={mark} />
-              <Words kind="note" tone="soft" className="shrink">
+              <AppText kind="note" tone="soft" className="shrink">
                 {MARK_NAMES[mark]}
-              </Words>
+              </AppText>
             </View>
           ))
         ) : (
-          <Words kind="note" tone="soft">
+          <AppText kind="note" tone="soft">
             В этом месяце нет записей
-          </Words>
+          </AppText>
         )}
       </View>
     </>

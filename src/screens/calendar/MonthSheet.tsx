@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Buttons';
 import { Segments } from '../../components/form/Segments';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -9,7 +9,7 @@ import { closeSheet } from '../../components/sheet/SheetHost';
 import { addMonths, monthName } from '../../domain/lib/dates';
 import { BOUNDS, within } from '../../domain/model/bounds';
 import type { IsoMonth } from '../../domain/model/records';
-import { useRoom } from '../../hooks/useTextScale';
+import { useScaledWidth } from '../../hooks/useTextScale';
 
 const YEARS_SHOWN = 12;
 
@@ -17,7 +17,7 @@ const YEARS_SHOWN = 12;
 export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(month: IsoMonth): void }) {
   const [year, setYear] = useState(Number(month.slice(0, 4)));
   const [first, setFirst] = useState(year - YEARS_SHOWN + 2);
-  const columns = useRoom() >= 300 ? 3 : 2;
+  const columns = useScaledWidth() >= 300 ? 3 : 2;
   const last = first + YEARS_SHOWN - 1;
   const years = Array.from({ length: YEARS_SHOWN }, (_, index) => first + index).filter((value) =>
     within(value, BOUNDS.years),
@@ -32,7 +32,7 @@ export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(mont
           disabled={first <= BOUNDS.years.min}
           onPress={() => setFirst(first - YEARS_SHOWN)}
         />
-        <Words kind="strong">{`${first}–${last}`}</Words>
+        <AppText kind="strong">{`${first}–${last}`}</AppText>
         <IconButton
           icon="chevron-right"
           label="Более поздние годы"

@@ -1,23 +1,23 @@
 import { ImportPreview } from './ImportPreview';
 import { useImport } from './useImport';
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/Meters';
 import { Row } from '../../components/Rows';
 import { Body, Header, Screen } from '../../components/Screen';
-import { Card, Heading, Note, Problem } from '../../components/Surfaces';
+import { Card, ErrorText, Heading, Note } from '../../components/Surfaces';
 import { deviceOf } from '../../domain/model/diary';
 import { lastExportText } from '../../domain/text/exportAge';
 import { counted, NOUNS } from '../../domain/text/labels';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
 import { exportBackup, exportDamagedData, exportLimitHistory } from '../../state/fileActions';
 
 export function DataScreen() {
-  const today = useToday();
+  const today = useCurrentDate();
   const device = useDiary(deviceOf);
   const saves = useDiary((diary) => diary.limitHistory.size);
-  const hasDamaged = useSession((state) => state.hasAside || state.troubles.length > 0);
+  const hasDamaged = useSession((state) => state.hasAside || state.damages.length > 0);
   const copyBehind = useSession((state) => state.copyBehind);
   const { progress, track } = useProgress();
   const { backup, outcome, pick, cancel, apply, undo } = useImport(track);
@@ -34,10 +34,10 @@ export function DataScreen() {
   return (
     <Screen header={<Header title="Данные" />}>
       <Body>
-        <Words tone="soft" className="px-1">
+        <AppText tone="soft" className="px-1">
           Дневник хранится только на этом устройстве и не попадает в облачные копии. Если оно потеряется, вернуть записи
           можно будет только из файла экспорта.
-        </Words>
+        </AppText>
         {progress && <ProgressBar {...progress} />}
         {outcome && (
           <Card className="p-4">
@@ -46,7 +46,7 @@ export function DataScreen() {
                 {outcome.notice ?? 'Готово'}
               </Note>
             ) : (
-              <Problem testID="import-error">{`${outcome.problem}. Данные остались прежними.`}</Problem>
+              <ErrorText testID="import-error">{`${outcome.problem}. Данные остались прежними.`}</ErrorText>
             )}
           </Card>
         )}
@@ -99,11 +99,11 @@ export function DataScreen() {
             />
           )}
         </Card>
-        <Problem>
+        <ErrorText>
           {copyBehind
             ? 'Не удалось обновить запасную копию на устройстве. Освободите место и сделайте экспорт.'
             : undefined}
-        </Problem>
+        </ErrorText>
       </Body>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
 import { Fact } from '../../components/Rows';
 import { Card, Heading, Note } from '../../components/Surfaces';
@@ -26,14 +26,14 @@ export function ImportPreview({ backup, onApply }: { backup: Backup; onApply(mod
         ))}
       </Card>
       <Card className="gap-3 p-4">
-        <Words tone="soft">
+        <AppText tone="soft">
           При объединении ничего не удаляется, поэтому вернётся и то, что вы удалили после создания файла. Из двух
           версий одной записи остаётся более новая.
-        </Words>
+        </AppText>
         <Button main testID="import-merge" label="Объединить" onPress={() => onApply('merge')} />
       </Card>
       <Card className="gap-3 p-4">
-        <Words tone="soft">При замене дневник, лимиты и настройки станут точно такими, как в файле.</Words>
+        <AppText tone="soft">При замене дневник, лимиты и настройки станут точно такими, как в файле.</AppText>
         {removed.length > 0 ? (
           <Note
             icon="error-outline"

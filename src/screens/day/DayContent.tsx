@@ -6,7 +6,7 @@ import { DaySection } from './DaySection';
 import { DayTools } from './DayTools';
 import { FirstSteps } from './FirstSteps';
 import { useHabits } from './useHabits';
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Buttons';
 import { BreakdownSheet } from '../../components/diary/BreakdownSheet';
 import { TotalsCard } from '../../components/diary/TotalsCard';
@@ -18,7 +18,7 @@ import { readingOf, redReadings, type DayReport, type Reading } from '../../doma
 import { sectionAtHour } from '../../domain/search/habits';
 import { counted, NOUNS } from '../../domain/text/labels';
 import { verdictText } from '../../domain/text/readingText';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSections } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 import { speak } from '../../services/speech';
@@ -38,7 +38,7 @@ function useRedAnnouncements(report: DayReport): void {
 
 export function DayContent({ date, onGo }: DayProps) {
   const stack = useStack();
-  const today = useToday();
+  const today = useCurrentDate();
   const report = useDayReport(date);
   const sections = withLostSections(useSections(), report.portions);
   const history = useDiary((diary) => diary.limitHistory);
@@ -60,10 +60,10 @@ export function DayContent({ date, onGo }: DayProps) {
   return (
     <View>
       <DayTools report={report} onGo={onGo} />
-      <TotalsCard report={report} handle="total" onExplain={explain} />
+      <TotalsCard report={report} testIDPrefix="total" onExplain={explain} />
       <FirstSteps />
       <Wrap className="items-center justify-between pl-1">
-        <Words tone="soft">{count === 0 ? 'Нет записей' : counted(count, NOUNS.entry)}</Words>
+        <AppText tone="soft">{count === 0 ? 'Нет записей' : counted(count, NOUNS.entry)}</AppText>
         <Chip icon="add" text="Добавить" onPress={() => add(sectionAtHour(sections, new Date().getHours()))} />
       </Wrap>
       {sections.map((section) => (

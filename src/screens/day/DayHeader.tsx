@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import { MenuSheet } from './MenuSheet';
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Buttons';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { Tap } from '../../components/Touchable';
+import { Touchable } from '../../components/Touchable';
 import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
-import { useToday } from '../../hooks/useCurrentDate';
-import { useRoom } from '../../hooks/useTextScale';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useScaledWidth } from '../../hooks/useTextScale';
 import { useStack } from '../routes';
 
 export interface DayProps {
@@ -18,25 +18,25 @@ export interface DayProps {
 
 export function DayHeader({ date, onGo }: DayProps) {
   const stack = useStack();
-  const narrow = useRoom() < 300;
-  const near = nearName(date, useToday());
+  const narrow = useScaledWidth() < 300;
+  const near = nearName(date, useCurrentDate());
   const weekday = weekdayName(weekdayOf(date));
   const name = near ? `${near}, ${weekday.toLowerCase()}` : weekday;
   const [previous, next] = [addDays(date, -1), addDays(date, 1)];
   return (
     <>
-      <Tap
+      <Touchable
         label={`${name}, ${formatDate(date)}. Открыть календарь`}
         onPress={() => stack.navigate('Calendar', { month: monthOf(date) })}
         className="min-w-[6.5rem] flex-1 justify-center pl-4"
       >
-        <Words kind="note" tone="soft">
+        <AppText kind="note" tone="soft">
           {name}
-        </Words>
-        <Words role="heading" kind={narrow ? 'title' : 'headline'}>
+        </AppText>
+        <AppText role="heading" kind={narrow ? 'title' : 'headline'}>
           {formatDate(date)}
-        </Words>
-      </Tap>
+        </AppText>
+      </Touchable>
       <View className="ml-auto flex-row">
         <IconButton
           icon="chevron-left"

@@ -1,22 +1,22 @@
 import { useCallback, useEffect } from 'react';
 
-import { TroubleCard } from './DamageCard';
+import { DamageCard } from './DamageCard';
 import { DayContent } from './DayContent';
 import { DayHeader } from './DayHeader';
 import { useAutoFill } from './useAutoFill';
-import { WeekStrip } from './WeekNavigator';
+import { WeekNavigator } from './WeekNavigator';
 import { Body, Screen } from '../../components/Screen';
 import { EmptyState, Loading } from '../../components/Surfaces';
 import { monthOf } from '../../domain/lib/dates';
 import { entriesOn } from '../../domain/model/diary';
 import type { IsoDate } from '../../domain/model/records';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useLoaded, useSession } from '../../hooks/useDiary';
-import { isTroubled } from '../../state/status';
+import { isDamaged } from '../../state/status';
 import type { ScreenProps } from '../routes';
 
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
-  const today = useToday();
+  const today = useCurrentDate();
   const pinned = route.params?.date;
   const date = pinned ?? today;
   const goTo = useCallback(
@@ -30,16 +30,14 @@ export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
   }, [navigation, pinned, today]);
 
   const loaded = useLoaded([monthOf(date)]);
-  const unknown = useSession(
-    (state) => isTroubled(state, [monthOf(date)]) && entriesOn(state.diary, date).length === 0,
-  );
+  const unknown = useSession((state) => isDamaged(state, [monthOf(date)]) && entriesOn(state.diary, date).length === 0);
   useAutoFill(date);
 
   return (
     <Screen header={<DayHeader date={date} onGo={goTo} />}>
       <Body width="reading">
-        <TroubleCard />
-        <WeekStrip date={date} onGo={goTo} />
+        <DamageCard />
+        <WeekNavigator date={date} onGo={goTo} />
         {!loaded ? (
           <Loading />
         ) : unknown ? (

@@ -10,7 +10,7 @@ import { deleteEntry, setEntryAmount } from '../../domain/commands/entries';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
 import { isOutdated } from '../../domain/nutrition/snapshots';
 import type { SectionHabits } from '../../domain/search/habits';
-import { useBase, useMeasures } from '../../hooks/useDiary';
+import { useFoodBase, useMeasures } from '../../hooks/useDiary';
 import { perform } from '../../state/perform';
 import { useStack } from '../routes';
 
@@ -30,14 +30,14 @@ interface Props {
 
 export function DaySection({ date, section, entries, habits, onAdd }: Props) {
   const stack = useStack();
-  const base = useBase();
+  const base = useFoodBase();
   const measures = useMeasures();
   return (
     <View className="gap-1 pb-2">
       <SectionHeader
         section={section}
         portions={entries}
-        handle="add"
+        testIDPrefix="add"
         onAdd={onAdd}
         onMore={() => openSheet(<SectionSheet stack={stack} date={date} section={section} entries={entries} />)}
       />

@@ -10,7 +10,7 @@ import { planOf } from '../../domain/nutrition/plan';
 import type { DayReport } from '../../domain/nutrition/report';
 import { dayText } from '../../domain/text/dayText';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSections } from '../../hooks/useDiary';
 import { copyText } from '../../services/clipboard';
 import { perform } from '../../state/perform';
@@ -18,7 +18,7 @@ import { showError, showToast } from '../../state/toasts';
 
 /** The day-type chip, and what can be done with the day as a whole. */
 export function DayTools({ report, onGo }: Pick<DayProps, 'onGo'> & { report: DayReport }) {
-  const today = useToday();
+  const today = useCurrentDate();
   const sections = useSections();
   const planned = useDiary((diary) => planOf(diary, report.weekday).length > 0);
   const type = DAY_TYPE_NAMES[report.dayType];

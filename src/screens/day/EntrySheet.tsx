@@ -1,5 +1,5 @@
 import { PlaceSheet } from './PlaceSheet';
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
 import { MacroTiles } from '../../components/diary/Macros';
 import { Fact, Row } from '../../components/Rows';
@@ -12,13 +12,13 @@ import type { Entry } from '../../domain/model/records';
 import { titleOf } from '../../domain/nutrition/measures';
 import { changedMeasures, freshPortion, isOutdated } from '../../domain/nutrition/snapshots';
 import { gramsText, valueText } from '../../domain/nutrition/totals';
-import { useBase, useLoaded, useMeasures } from '../../hooks/useDiary';
+import { useFoodBase, useLoaded, useMeasures } from '../../hooks/useDiary';
 import { useOnce } from '../../hooks/useOnce';
 import { perform } from '../../state/perform';
 
 /** Before and after for "Update from base", or why there is nothing to update. */
 function BaseUpdate({ entry }: { entry: Entry }) {
-  const base = useBase();
+  const base = useFoodBase();
   const measures = useMeasures();
   const update = useOnce(() => closingSheet(perform(updateFromBase(entry))));
   const fresh = freshPortion(base, entry, entry.grams);
@@ -38,7 +38,7 @@ function BaseUpdate({ entry }: { entry: Entry }) {
   if (!isOutdated(base, measures, entry)) return <Note icon="check">Значения совпадают с базой.</Note>;
   return (
     <Card className="gap-2 p-4">
-      <Words kind="strong">Сейчас в записи → станет</Words>
+      <AppText kind="strong">Сейчас в записи → станет</AppText>
       {fresh.name !== entry.name && <Fact name="Название">{`${entry.name} → ${fresh.name}`}</Fact>}
       {changedMeasures(measures, entry, fresh).map((measure) => (
         <Fact key={measure.id} name={titleOf(measure)}>

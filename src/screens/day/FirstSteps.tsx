@@ -1,4 +1,4 @@
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Buttons';
 import { Card, Wrap } from '../../components/Surfaces';
 import { FOODS } from '../../domain/model/partitions';
@@ -11,13 +11,13 @@ const SETTLED_IN_DAYS = 3;
 
 export function FirstSteps() {
   const stack = useStack();
-  const isNew = useSession((state) => state.troubles.length === 0 && state.diary.entries.size < SETTLED_IN_DAYS);
+  const isNew = useSession((state) => state.damages.length === 0 && state.diary.entries.size < SETTLED_IN_DAYS);
   const noFoods = useSession((state) => isLoaded(state, [FOODS]) && state.diary.foods.size === 0);
   const noLimits = useSession((state) => state.diary.limitHistory.size === 0);
   if (!isNew || !(noFoods || noLimits)) return null;
   return (
     <Card className="mt-2 px-4 pb-1 pt-3">
-      <Words kind="strong">С чего начать</Words>
+      <AppText kind="strong">С чего начать</AppText>
       <Wrap>
         {noFoods && <Chip icon="restaurant" text="Создать продукт" onPress={() => stack.navigate('Food', {})} />}
         {noLimits && <Chip icon="tune" text="Задать лимиты" onPress={() => stack.navigate('Limits')} />}

@@ -8,14 +8,14 @@ import { FOODS } from '../../domain/model/partitions';
 import type { IsoMonth } from '../../domain/model/records';
 import { lastExportText } from '../../domain/text/exportAge';
 import { counted, NOUNS } from '../../domain/text/labels';
-import { useToday } from '../../hooks/useCurrentDate';
-import { useBase, useDiary, useLoaded } from '../../hooks/useDiary';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useDiary, useFoodBase, useLoaded } from '../../hooks/useDiary';
 import type { Stack } from '../routes';
 
 export function MenuSheet({ stack, month }: { stack: Stack; month: IsoMonth }) {
-  const { foods, templates } = useBase();
+  const { foods, templates } = useFoodBase();
   const autoFill = useDiary((diary) => settingsOf(diary).autoFill);
-  const lastExport = lastExportText(useDiary(deviceOf), useToday());
+  const lastExport = lastExportText(useDiary(deviceOf), useCurrentDate());
   const base = useLoaded([FOODS]) ? `${counted(foods.size, NOUNS.food)}, ${counted(templates.size, NOUNS.meal)}` : '…';
   return (
     <Sheet title="Меню">

@@ -9,7 +9,7 @@ import { Wrap } from '../../components/Surfaces';
 import type { Place } from '../../domain/commands/entries';
 import { addDays, datesFrom, nearName } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useOnce } from '../../hooks/useOnce';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 
 /** Chooses a date and a section, for moving an entry or copying a section. */
 export function PlaceSheet({ title, detail, from, onConfirm }: Props) {
-  const today = useToday();
+  const today = useCurrentDate();
   const [date, setDate] = useState<IsoDate | undefined>(from.date);
   const [sectionId, setSectionId] = useState(from.sectionId);
   const confirm = useOnce(async () => !!date && closingSheet(onConfirm({ date, sectionId })));

@@ -9,8 +9,8 @@ import { addDays } from '../../domain/lib/dates';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
 import { basicsText } from '../../domain/nutrition/totals';
-import { useToday } from '../../hooks/useCurrentDate';
-import { useBase, useLoaded } from '../../hooks/useDiary';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useFoodBase, useLoaded } from '../../hooks/useDiary';
 import { perform } from '../../state/perform';
 import type { Stack } from '../routes';
 
@@ -23,9 +23,9 @@ interface Props {
 
 /** What can be done with a section's entries together. */
 export function SectionSheet({ stack, date, section, entries }: Props) {
-  const today = useToday();
+  const today = useCurrentDate();
   const loaded = useLoaded([FOODS]);
-  const { draft, left } = recipeFrom(useBase(), entries);
+  const { draft, left } = recipeFrom(useFoodBase(), entries);
   const copy = () =>
     openSheet(
       <PlaceSheet

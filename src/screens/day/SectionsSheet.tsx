@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Buttons';
 import { Field } from '../../components/form/Field';
 import { Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Card, Loading, Note } from '../../components/Surfaces';
-import { Tap } from '../../components/Touchable';
+import { Touchable } from '../../components/Touchable';
 import type { Command } from '../../domain/commands/command';
 import {
   deleteSection,
@@ -52,7 +52,7 @@ function Deleting({ section, run }: StepProps<Section>) {
   const loaded = useLoaded('everything');
   const diary = useDiary((whole) => whole);
   const use = useMemo(() => (loaded ? sectionUse(diary, section.id) : undefined), [diary, loaded, section.id]);
-  const remove = useOnce((heirId?: string) => run(deleteSection(section.id, heirId)));
+  const remove = useOnce((targetId?: string) => run(deleteSection(section.id, targetId)));
 
   if (!use) return <Loading />;
   if (use.entries.length + use.planEntries.length === 0) {
@@ -93,13 +93,13 @@ export function SectionsSheet() {
               const { id, name } = section;
               return (
                 <View key={id} className="flex-row flex-wrap items-center justify-end pr-1">
-                  <Tap
+                  <Touchable
                     label={`Переименовать: ${name}`}
                     onPress={() => setStep({ kind: 'name', section })}
                     className="min-h-14 min-w-[7rem] flex-1 justify-center py-1 pl-4"
                   >
-                    <Words kind="strong">{name}</Words>
-                  </Tap>
+                    <AppText kind="strong">{name}</AppText>
+                  </Touchable>
                   <View className="flex-row">
                     <IconButton
                       icon="arrow-upward"

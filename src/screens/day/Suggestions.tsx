@@ -8,8 +8,8 @@ import { formatDate, nearName } from '../../domain/lib/dates';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
 import { portionAgain, sourceKey } from '../../domain/nutrition/snapshots';
 import { usualToOffer, type SectionHabits } from '../../domain/search/habits';
-import { useToday } from '../../hooks/useCurrentDate';
-import { useBase } from '../../hooks/useDiary';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useFoodBase } from '../../hooks/useDiary';
 import { perform } from '../../state/perform';
 
 /** After a tap the offers keep their places this long, so that nothing slides under the finger. */
@@ -31,8 +31,8 @@ interface Props {
 
 /** One-tap logging: the section's usual foods and, while it is empty, its last meal. */
 export function Suggestions({ date, section, habits, entries }: Props) {
-  const today = useToday();
-  const base = useBase();
+  const today = useCurrentDate();
+  const base = useFoodBase();
   const [held, hold] = useState<Held>();
   useEffect(() => {
     const timer = held && setTimeout(() => hold(undefined), HOLD_MS);

@@ -1,5 +1,5 @@
-import { Words } from '../../components/AppText';
-import { Tap } from '../../components/Touchable';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
 import type { Portion, Section } from '../../domain/model/records';
 import { gramsText, portionText } from '../../domain/nutrition/totals';
 import { useTextScale } from '../../hooks/useTextScale';
@@ -17,7 +17,7 @@ interface Props {
 export function UsualTile({ section, portion, taken, onPress }: Props) {
   const width = LEAST_WIDTH * useTextScale();
   return (
-    <Tap
+    <Touchable
       testID="usual"
       label={`${section.name}: добавить ${portionText(portion)}`}
       disabled={taken}
@@ -25,12 +25,12 @@ export function UsualTile({ section, portion, taken, onPress }: Props) {
       className="shrink grow justify-center rounded-entry border border-dashed border-line px-2 py-1"
       style={{ flexBasis: width, maxWidth: width * 2 }}
     >
-      <Words kind="label" tone="soft" numberOfLines={2} className="text-center">
+      <AppText kind="label" tone="soft" numberOfLines={2} className="text-center">
         {portion.name}
-      </Words>
-      <Words kind="tiny" tone="kcal" className="text-center">
+      </AppText>
+      <AppText kind="tiny" tone="kcal" className="text-center">
         {taken ? 'добавлено' : `+ ${gramsText(portion.grams)}`}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }

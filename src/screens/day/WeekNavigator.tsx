@@ -2,16 +2,16 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { DayProps } from './DayHeader';
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { shareOf, toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
 import { Icon } from '../../components/Icon';
 import { Ring } from '../../components/Meters';
-import { Tap } from '../../components/Touchable';
+import { Touchable } from '../../components/Touchable';
 import { cellName, isDate, monthOf, weekdayShortName, weekOf } from '../../domain/lib/dates';
 import { KCAL } from '../../domain/nutrition/measures';
 import { readingOf } from '../../domain/nutrition/report';
 import { spokenReading } from '../../domain/text/readingText';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 import { useTextScale } from '../../hooks/useTextScale';
@@ -20,14 +20,14 @@ import { useTextScale } from '../../hooks/useTextScale';
 const MOST_SCALE = 1.3;
 const RING_SIZE = 36;
 
-const StripDay = memo(function StripDay({ date, onGo, chosen }: DayProps & { chosen: boolean }) {
+const WeekDay = memo(function WeekDay({ date, onGo, chosen }: DayProps & { chosen: boolean }) {
   const report = useDayReport(date);
-  const isToday = useToday() === date;
+  const isToday = useCurrentDate() === date;
   const loaded = useLoaded([monthOf(date)]);
   const kcal = loaded && report.portions.length > 0 ? readingOf(report, KCAL) : undefined;
   const look = kcal && VERDICT_LOOKS[kcal.verdict];
   return (
-    <Tap
+    <Touchable
       label={`${cellName(date)}${kcal ? `. ${spokenReading(kcal)}` : ''}`}
       aria-current={chosen ? 'date' : undefined}
       accessibilityState={{ selected: chosen }}
@@ -36,9 +36,9 @@ const StripDay = memo(function StripDay({ date, onGo, chosen }: DayProps & { cho
       className={`flex-1 items-center gap-0.5 rounded-entry py-1 ${chosen ? 'bg-field' : 'bg-transparent'}`}
     >
       <View className="flex-row items-center">
-        <Words kind="tiny" tone={isToday ? 'kcal' : 'soft'} maxFontSizeMultiplier={MOST_SCALE}>
+        <AppText kind="tiny" tone={isToday ? 'kcal' : 'soft'} maxFontSizeMultiplier={MOST_SCALE}>
           {weekdayShortName(report.weekday)}
-        </Words>
+        </AppText>
         {look && <Icon name={look.icon} tone={look.tone} size={11} />}
       </View>
       <Ring
@@ -47,19 +47,19 @@ const StripDay = memo(function StripDay({ date, onGo, chosen }: DayProps & { cho
         share={!kcal ? 0 : kcal.limit ? shareOf(kcal) : 1}
         tone={kcal ? toneOf(kcal, 'kcal') : 'kcal'}
       >
-        <Words kind="label" tone={isToday ? 'kcal' : 'ink'} maxFontSizeMultiplier={MOST_SCALE}>
+        <AppText kind="label" tone={isToday ? 'kcal' : 'ink'} maxFontSizeMultiplier={MOST_SCALE}>
           {Number(date.slice(8))}
-        </Words>
+        </AppText>
       </Ring>
-    </Tap>
+    </Touchable>
   );
 });
 
-export function WeekStrip({ date, onGo }: DayProps) {
+export function WeekNavigator({ date, onGo }: DayProps) {
   return (
     <View className="-mx-3 -mb-3 flex-row">
       {weekOf(date).map((day, index) => (
-        <StripDay key={index} date={day} chosen={day === date} onGo={onGo} />
+        <WeekDay key={index} date={day} chosen={day === date} onGo={onGo} />
       ))}
     </View>
   );

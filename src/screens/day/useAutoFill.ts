@@ -16,7 +16,7 @@ export function useAutoFill(date: IsoDate): void {
   const writable = useSession((state) => isWritable(state, autoFill(date).needs));
   useFocusEffect(
     useCallback(() => {
-      const due = loaded && writable && isDueForAutoFill(session.state.getState().diary, date, session.moment().today);
+      const due = loaded && writable && isDueForAutoFill(session.state.getState().diary, date, session.context().today);
       if (due) void perform(autoFill(date));
     }, [date, loaded, writable]),
   );

@@ -11,7 +11,7 @@ import { NAME, valueKey } from '../../domain/forms/fields';
 import { energyHint, foodTexts, PRICE, readFood, SERVING } from '../../domain/forms/foodForm';
 import { FOODS } from '../../domain/model/partitions';
 import { isBasic, isNutrient, titleOf, type Measure } from '../../domain/nutrition/measures';
-import { useBase, useMeasures } from '../../hooks/useDiary';
+import { useFoodBase, useMeasures } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import { newId } from '../../services/ids';
@@ -23,7 +23,7 @@ function FoodForm({ route, navigation }: ScreenProps<'Food'>) {
   const { forPicker } = route.params;
   const isNew = route.params.id === undefined;
   const [id] = useState(() => route.params.id ?? newId());
-  const base = useBase();
+  const base = useFoodBase();
   const nutrients = useMeasures().filter(isNutrient);
   const form = useForm(() => foodTexts(base.foods.get(id), route.params.name));
   const finishWith = useLeaveGuard(form.dirty);

@@ -9,7 +9,7 @@ import { Header, Screen } from '../../components/Screen';
 import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
 import { FOODS } from '../../domain/model/partitions';
 import { allItems, byKcal, matching, type Item } from '../../domain/search/search';
-import { useBase, useLoaded } from '../../hooks/useDiary';
+import { useFoodBase, useLoaded } from '../../hooks/useDiary';
 import type { ScreenProps } from '../routes';
 
 const ORDERS = [
@@ -18,7 +18,7 @@ const ORDERS = [
 ] as const;
 
 export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
-  const base = useBase();
+  const base = useFoodBase();
   const loaded = useLoaded([FOODS]);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<(typeof ORDERS)[number]['value']>('name');

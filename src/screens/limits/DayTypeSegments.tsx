@@ -1,7 +1,7 @@
 import { Segments } from '../../components/form/Segments';
 import { DAY_TYPES, type DayType } from '../../domain/model/records';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
-import { useRoom } from '../../hooks/useTextScale';
+import { useScaledWidth } from '../../hooks/useTextScale';
 
 const OPTIONS = DAY_TYPES.map((value) => ({ value, text: DAY_TYPE_NAMES[value] }));
 
@@ -14,6 +14,6 @@ interface Props {
 
 /** The four types in one line on a tablet, two by two on a phone. */
 export function DayTypeSegments(props: Props) {
-  const room = useRoom();
-  return <Segments options={OPTIONS} columns={room >= 640 ? 4 : room >= 260 ? 2 : 1} {...props} />;
+  const width = useScaledWidth();
+  return <Segments options={OPTIONS} columns={width >= 640 ? 4 : width >= 260 ? 2 : 1} {...props} />;
 }

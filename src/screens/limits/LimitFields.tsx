@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Field } from '../../components/form/Field';
-import { Problem } from '../../components/Surfaces';
+import { ErrorText } from '../../components/Surfaces';
 import { limitKey, SIDES, type Scope } from '../../domain/forms/limitsForm';
 import type { Measure } from '../../domain/nutrition/measures';
 import type { Form } from '../../hooks/useForm';
@@ -29,7 +29,7 @@ export function LimitFields({ form, scope, measures, owner }: Props) {
       <View key={measure.id} className="gap-1">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View aria-hidden className="shrink grow" style={{ flexBasis: 84 * scale }}>
-            <Words kind="label" tone="soft">{`${measure.name},\u00a0${measure.unit}`}</Words>
+            <AppText kind="label" tone="soft">{`${measure.name},\u00a0${measure.unit}`}</AppText>
           </View>
           <View className="shrink grow flex-row gap-2" style={{ flexBasis: 160 * scale }}>
             {pair.map(({ side, error, ...props }) => (
@@ -46,7 +46,7 @@ export function LimitFields({ form, scope, measures, owner }: Props) {
             ))}
           </View>
         </View>
-        <Problem>{pair.find(({ error }) => error)?.error}</Problem>
+        <ErrorText>{pair.find(({ error }) => error)?.error}</ErrorText>
       </View>
     );
   });

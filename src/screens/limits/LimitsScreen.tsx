@@ -12,7 +12,7 @@ import { copiedTexts, limitTexts, readLimits, scopeOfKey } from '../../domain/fo
 import { DAY_TYPES, type DayType, type Weekday } from '../../domain/model/records';
 import { currentLimits, limitsOfType, saveReachesPast } from '../../domain/nutrition/limits';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useMeasures } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
@@ -20,7 +20,7 @@ import { useDayReport } from '../../hooks/useReports';
 import { session } from '../../state/app';
 
 export function LimitsScreen() {
-  const today = useToday();
+  const today = useCurrentDate();
   const measures = useMeasures();
   const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today));
   const form = useForm(() => limitTexts(currentLimits(session.state.getState().diary)));

@@ -8,7 +8,7 @@ import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
 import { Field, FieldGrid } from '../../components/form/Field';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Body, Header, Screen } from '../../components/Screen';
-import { Heading, Note, Problem } from '../../components/Surfaces';
+import { ErrorText, Heading, Note } from '../../components/Surfaces';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { deleteMeal, saveMeal } from '../../domain/commands/foods';
 import { NAME } from '../../domain/forms/fields';
@@ -18,7 +18,7 @@ import { sameData } from '../../domain/lib/objects';
 import { FOODS } from '../../domain/model/partitions';
 import type { Portion } from '../../domain/model/records';
 import { ingredientPortion, rawGrams } from '../../domain/nutrition/snapshots';
-import { useBase } from '../../hooks/useDiary';
+import { useFoodBase } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import { newId } from '../../services/ids';
@@ -28,7 +28,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
   const { draft, picked } = route.params;
   const isNew = route.params.id === undefined;
   const [id] = useState(() => route.params.id ?? newId());
-  const base = useBase();
+  const base = useFoodBase();
   const [stored] = useState(() => base.templates.get(id));
   const form = useForm(() => mealTexts(stored ?? draft));
   const ingredients = useIngredients((stored ?? draft)?.items ?? [], picked);
@@ -71,7 +71,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
             />
           ))}
         </View>
-        <Problem>{form.errors.has(ITEMS) ? itemsProblem(items) : undefined}</Problem>
+        <ErrorText>{form.errors.has(ITEMS) ? itemsProblem(items) : undefined}</ErrorText>
         <Button
           icon="add"
           label="Добавить продукт"

@@ -20,15 +20,15 @@ export function MealTotals({ meal }: { meal: MealDraft }) {
     ({ id, visible }) => visible && !isBasic(id) && id !== WEIGHT && amountIn(whole, id) !== undefined,
   );
   const amounts = [
-    { handle: 'meal-whole', title: `Всё блюдо, ${gramsText(whole.grams)}`, grams: whole.grams },
-    { handle: 'meal-per100', title: 'На 100 г', grams: 100 },
+    { testID: 'meal-whole', title: `Всё блюдо, ${gramsText(whole.grams)}`, grams: whole.grams },
+    { testID: 'meal-per100', title: 'На 100 г', grams: 100 },
     ...((meal.servings ?? 1) === 1
       ? []
-      : [{ handle: 'meal-serving', title: `Порция, ${gramsText(servingGrams(meal))}`, grams: servingGrams(meal) }]),
+      : [{ testID: 'meal-serving', title: `Порция, ${gramsText(servingGrams(meal))}`, grams: servingGrams(meal) }]),
   ];
-  return amounts.map(({ handle, title, grams }) => {
+  return amounts.map(({ testID, title, grams }) => {
     return (
-      <View key={handle} testID={handle} className="gap-2">
+      <View key={testID} testID={testID} className="gap-2">
         <Heading>{title}</Heading>
         <Card className="gap-2 p-3">
           <MacroTiles portions={[{ ...snapshot, grams }]} />

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { Outlook } from './ForecastView';
+import { ForecastView } from './ForecastView';
 import { useConfirm } from './useConfirm';
 import { sectionOf, useDestination } from './useDestination';
 import { Button, Chip, IconButton } from '../../components/Buttons';
@@ -10,7 +10,7 @@ import { SectionSwitch } from '../../components/diary/SectionSwitch';
 import { Field } from '../../components/form/Field';
 import { Segments } from '../../components/form/Segments';
 import { Sheet } from '../../components/sheet/Sheet';
-import { Problem, Wrap } from '../../components/Surfaces';
+import { ErrorText, Wrap } from '../../components/Surfaces';
 import { asServings, readAmount, withSign } from '../../domain/forms/amountForm';
 import { toFieldText } from '../../domain/lib/numbers';
 import { gramsThatFit } from '../../domain/nutrition/forecast';
@@ -18,7 +18,7 @@ import { KCAL } from '../../domain/nutrition/measures';
 import { mealOf, servingGrams } from '../../domain/nutrition/snapshots';
 import { figureOf, gramsText } from '../../domain/nutrition/totals';
 import { itemOf, type Item } from '../../domain/search/search';
-import { useBase } from '../../hooks/useDiary';
+import { useFoodBase } from '../../hooks/useDiary';
 import type { Stack, Target } from '../routes';
 
 const UNITS = [
@@ -36,7 +36,7 @@ interface Amount {
 const inGrams = (grams: number): Amount => ({ text: toFieldText(grams), unit: 'grams' });
 
 export function AmountSheet({ stack, target, item }: { stack: Stack; target: Target; item: Item }) {
-  const base = useBase();
+  const base = useFoodBase();
   const destination = useDestination(stack, target);
   const meal = mealOf(base, item.source);
   const serving = meal && servingGrams(meal);
@@ -112,9 +112,9 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
         </View>
         <IconButton disc icon="add" label="Прибавить" keepsKeyboard onPress={() => addSign('+')} />
       </View>
-      <Problem>{refused ? error : undefined}</Problem>
+      <ErrorText>{refused ? error : undefined}</ErrorText>
       <MacroTiles portions={[portionOf(grams ?? 0)]} />
-      {report && <Outlook report={report} portion={portionOf(grams ?? 0)} nothingFits={fits === 0} />}
+      {report && <ForecastView report={report} portion={portionOf(grams ?? 0)} nothingFits={fits === 0} />}
       {report && <SectionSwitch value={sectionId} onChange={setSectionId} />}
       <Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />
     </Sheet>

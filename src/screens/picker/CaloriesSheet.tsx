@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Outlook } from './ForecastView';
+import { ForecastView } from './ForecastView';
 import { useConfirm } from './useConfirm';
 import { sectionOf, useDestination } from './useDestination';
 import { Button } from '../../components/Buttons';
@@ -34,7 +34,7 @@ export function CaloriesSheet({ stack, target, name }: { stack: Stack; target: T
           <Field key={id} numeric label={`${macro}, г`} share={84} {...field(valueKey(id))} />
         ))}
       </FieldGrid>
-      {destination.report && result.value && <Outlook report={destination.report} portion={result.value} />}
+      {destination.report && result.value && <ForecastView report={destination.report} portion={result.value} />}
       <SectionSwitch value={sectionId} onChange={setSectionId} />
       <Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />
     </Sheet>

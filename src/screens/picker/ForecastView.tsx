@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** What the day becomes with this portion, before it is logged. */
-export function Outlook({ report, portion, nothingFits }: Props) {
+export function ForecastView({ report, portion, nothingFits }: Props) {
   const { after, broken, unknown } = forecast(report, portion);
   const kcal = readingOf(after, KCAL);
   return (

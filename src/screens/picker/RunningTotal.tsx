@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Words } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { toneOf } from '../../components/diary/verdictLook';
 import { KCAL } from '../../domain/nutrition/measures';
 import { readingOf, type Report } from '../../domain/nutrition/report';
@@ -19,14 +19,14 @@ export function RunningTotal({ report }: { report: Report }) {
   return (
     <View accessible testID="running-total" className="min-w-[8rem] flex-1 px-1">
       {kcal && (
-        <Words kind="label" tone={toneOf(kcal, 'soft')}>
+        <AppText kind="label" tone={toneOf(kcal, 'soft')}>
           {standingText(kcal)}
-        </Words>
+        </AppText>
       )}
       {remark && (
-        <Words kind="tiny" tone={over.length > 0 ? 'red' : 'soft'} numberOfLines={1}>
+        <AppText kind="tiny" tone={over.length > 0 ? 'red' : 'soft'} numberOfLines={1}>
           {capitalized(remark)}
-        </Words>
+        </AppText>
       )}
     </View>
   );

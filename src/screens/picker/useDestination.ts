@@ -4,7 +4,7 @@ import { formatDate, monthOf, nearName, weekdayName } from '../../domain/lib/dat
 import { FOODS } from '../../domain/model/partitions';
 import type { Portion } from '../../domain/model/records';
 import type { Report } from '../../domain/nutrition/report';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport, usePlanReport } from '../../hooks/useReports';
 import { performOrOfferRetry } from '../../state/perform';
@@ -23,7 +23,7 @@ export interface Destination {
 
 /** The one place that knows how the picker differs for a day, a plan and a meal. */
 export function useDestination(stack: Stack, target: Target): Destination {
-  const today = useToday();
+  const today = useCurrentDate();
   const date = (target.kind === 'diary' && target.date) || today;
   const day = useDayReport(date);
   const plan = usePlanReport(target.kind === 'plan' ? target.weekday : 1);

@@ -2,15 +2,15 @@ import { useMemo, useState } from 'react';
 
 import { recentEntries } from '../../domain/search/habits';
 import { allItems, foodItems, recentItems, search } from '../../domain/search/search';
-import { useBase } from '../../hooks/useDiary';
+import { useFoodBase } from '../../hooks/useDiary';
 import { session } from '../../state/app';
 import type { Target } from '../routes';
 
 /** Finds the rows for a query. Recents are taken once, so that rows keep their places while the plus is tapped. */
 export function usePickerItems(target: Target, query: string) {
-  const base = useBase();
+  const base = useFoodBase();
   const [eaten] = useState(() => {
-    const { today } = session.moment();
+    const { today } = session.context();
     const date = (target.kind === 'diary' && target.date) || today;
     return recentEntries(session.state.getState().diary, date > today ? date : today);
   });

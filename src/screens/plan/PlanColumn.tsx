@@ -40,7 +40,7 @@ export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number
         const add = () => stack.navigate('Picker', { target: { kind: 'plan', weekday, sectionId: section.id } });
         return (
           <View key={section.id} className="gap-1">
-            <SectionHeader section={section} portions={portions} handle="plan-add" onAdd={add} />
+            <SectionHeader section={section} portions={portions} testIDPrefix="plan-add" onAdd={add} />
             {portions.map((portion) => (
               <PortionRow
                 key={portion.id}
@@ -53,7 +53,7 @@ export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number
           </View>
         );
       })}
-      <TotalsCard report={report} handle="plan-total" among={among} onExplain={explain} />
+      <TotalsCard report={report} testIDPrefix="plan-total" among={among} onExplain={explain} />
     </View>
   );
 }

@@ -13,9 +13,9 @@ import { weekdayName, weekdayOf, weekdayShortName } from '../../domain/lib/dates
 import { settingsOf } from '../../domain/model/diary';
 import { FOODS } from '../../domain/model/partitions';
 import { WEEKDAYS } from '../../domain/model/records';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useLoaded } from '../../hooks/useDiary';
-import { useRoom } from '../../hooks/useTextScale';
+import { useScaledWidth } from '../../hooks/useTextScale';
 import { perform } from '../../state/perform';
 
 const COLUMN_WIDTH = 360;
@@ -26,11 +26,11 @@ const TABS = WEEKDAYS.map((value) => ({
 }));
 
 export function PlanScreen() {
-  const [weekday, setWeekday] = useState(weekdayOf(useToday()));
+  const [weekday, setWeekday] = useState(weekdayOf(useCurrentDate()));
   const autoFill = useDiary((diary) => settingsOf(diary).autoFill);
   const loaded = useLoaded([FOODS]);
-  const room = useRoom();
-  const count = Math.min(WEEKDAYS.length, Math.max(1, Math.floor(room / COLUMN_WIDTH)));
+  const width = useScaledWidth();
+  const count = Math.min(WEEKDAYS.length, Math.max(1, Math.floor(width / COLUMN_WIDTH)));
   const first = Math.min(weekday - 1, WEEKDAYS.length - count);
 
   return (
@@ -55,7 +55,7 @@ export function PlanScreen() {
           tabs
           label="День недели"
           options={TABS}
-          columns={room >= 300 ? 7 : 4}
+          columns={width >= 300 ? 7 : 4}
           value={weekday}
           onChange={setWeekday}
         />

@@ -4,16 +4,16 @@ import { Button } from '../../components/Buttons';
 import { DateField } from '../../components/form/DateField';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet } from '../../components/sheet/SheetHost';
-import { Problem } from '../../components/Surfaces';
+import { ErrorText } from '../../components/Surfaces';
 import { applyPlanToRange, rangeProblem } from '../../domain/commands/plan';
 import { addDays } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
-import { useToday } from '../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useOnce } from '../../hooks/useOnce';
 import { perform } from '../../state/perform';
 
 export function RangeSheet() {
-  const today = useToday();
+  const today = useCurrentDate();
   const [from, setFrom] = useState<IsoDate | undefined>(today);
   const [to, setTo] = useState<IsoDate | undefined>(addDays(today, 6));
   const problem = from && to && rangeProblem(from, to);
@@ -22,7 +22,7 @@ export function RangeSheet() {
     <Sheet title="Применить к периоду" detail="Дни, в которых уже есть записи, не изменятся">
       <DateField label="Первый день" value={from} onChange={setFrom} />
       <DateField label="Последний день" value={to} onChange={setTo} />
-      <Problem>{problem}</Problem>
+      <ErrorText>{problem}</ErrorText>
       <Button main label="Заполнить" onPress={apply} />
     </Sheet>
   );
