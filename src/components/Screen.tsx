@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Buttons';
 import { closeSheet } from './sheet/SheetHost';
-import { Title, type TitleProps } from './Surfaces';
+import { Title, type TitleProps } from './Title';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 
 /** The full window, clear of the status bar and notches. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { Loading } from './Loading';
 import { Header, Screen } from './Screen';
-import { Loading } from './Surfaces';
 import type { Needs } from '../domain/model/partitions';
 import { useLoaded } from '../hooks/useDiary';
 

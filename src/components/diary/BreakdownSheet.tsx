@@ -10,9 +10,11 @@ import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { detailsText, limitText } from '../../domain/text/readingText';
 import { AppText } from '../AppText';
 import { Button } from '../Buttons';
+import { Card } from '../Card';
+import { Note } from '../Note';
 import { Fact } from '../Rows';
 import { Sheet } from '../sheet/Sheet';
-import { Card, Heading, Note } from '../Surfaces';
+import { Heading } from '../Title';
 
 interface Props {
   report: Report;

@@ -7,7 +7,7 @@ import { useHeldDate } from '../../hooks/useCurrentDate';
 import { useStable } from '../../hooks/useStable';
 import { Input } from '../form/Input';
 import { holdOpenEdit } from '../form/openEdit';
-import { ErrorText } from '../Surfaces';
+import { ErrorText } from '../Note';
 
 interface Props {
   label: string;

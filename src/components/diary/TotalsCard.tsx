@@ -5,7 +5,8 @@ import { isBasic, isMacro, KCAL } from '../../domain/nutrition/measures';
 import { redReadings, type Reading, type Report } from '../../domain/nutrition/report';
 import { verdictText } from '../../domain/text/readingText';
 import { useScaledWidth } from '../../hooks/useTextScale';
-import { Card, Note } from '../Surfaces';
+import { Card } from '../Card';
+import { Note } from '../Note';
 import { Touchable } from '../Touchable';
 
 interface Props {

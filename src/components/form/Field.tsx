@@ -6,7 +6,7 @@ import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
 import { Icon } from '../Icon';
-import { ErrorText } from '../Surfaces';
+import { ErrorText } from '../Note';
 
 interface Props extends InputProps {
   error?: string;

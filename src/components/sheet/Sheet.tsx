@@ -12,7 +12,7 @@ import { closeSheet } from './SheetHost';
 import { MOTION_MS } from '../../theme';
 import { IconButton } from '../Buttons';
 import { InputKind } from '../form/Input';
-import { Title, type TitleProps } from '../Surfaces';
+import { Title, type TitleProps } from '../Title';
 
 // The library's input throws on blur in a browser, where there is no keyboard to avoid.
 const SHEET_INPUT = {

@@ -2,8 +2,10 @@ import { useMemo } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
+import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
 import { Fact } from '../../components/Rows';
-import { Card, Heading, Note } from '../../components/Surfaces';
+import { Heading } from '../../components/Title';
 import { importPreview } from '../../domain/backup/preview';
 import type { Backup } from '../../domain/backup/read';
 import { formatInstant } from '../../domain/lib/dates';

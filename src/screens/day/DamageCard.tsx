@@ -1,8 +1,10 @@
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
+import { Card } from '../../components/Card';
+import { Loading } from '../../components/Loading';
+import { Note } from '../../components/Note';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { Card, Loading, Note } from '../../components/Surfaces';
 import { useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
 import { session } from '../../state/app';

@@ -11,7 +11,7 @@ import { Chip } from '../../components/Buttons';
 import { BreakdownSheet } from '../../components/diary/BreakdownSheet';
 import { TotalsCard } from '../../components/diary/TotalsCard';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { Wrap } from '../../components/Surfaces';
+import { Wrap } from '../../components/Wrap';
 import { inSection, withLostSections } from '../../domain/model/sections';
 import { inForceSince } from '../../domain/nutrition/limits';
 import { readingOf, redReadings, type DayReport, type Reading } from '../../domain/nutrition/report';

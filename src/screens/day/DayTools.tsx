@@ -4,7 +4,7 @@ import type { DayProps } from './DayHeader';
 import { DayTypeSheet } from './DayTypeSheet';
 import { Chip, IconButton } from '../../components/Buttons';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { Wrap } from '../../components/Surfaces';
+import { Wrap } from '../../components/Wrap';
 import { applyPlan } from '../../domain/commands/plan';
 import { planOf } from '../../domain/nutrition/plan';
 import type { DayReport } from '../../domain/nutrition/report';

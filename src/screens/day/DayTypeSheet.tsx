@@ -1,8 +1,9 @@
 import { Button } from '../../components/Buttons';
+import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
 import { ChoiceRow } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closeSheet } from '../../components/sheet/SheetHost';
-import { Card, Note } from '../../components/Surfaces';
 import { setDayType } from '../../domain/commands/days';
 import { formatDate } from '../../domain/lib/dates';
 import { DAY_TYPES, type DayType } from '../../domain/model/records';

@@ -1,11 +1,13 @@
 import { PlaceSheet } from './PlaceSheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
+import { Card } from '../../components/Card';
 import { MacroTiles } from '../../components/diary/Macros';
+import { Loading } from '../../components/Loading';
+import { Note } from '../../components/Note';
 import { Fact, Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
-import { Card, Loading, Note } from '../../components/Surfaces';
 import { deleteEntry, moveEntry, updateFromBase } from '../../domain/commands/entries';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry } from '../../domain/model/records';

@@ -1,6 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Buttons';
-import { Card, Wrap } from '../../components/Surfaces';
+import { Card } from '../../components/Card';
+import { Wrap } from '../../components/Wrap';
 import { FOODS } from '../../domain/model/partitions';
 import { useSession } from '../../hooks/useDiary';
 import { isLoaded } from '../../state/status';

@@ -1,8 +1,8 @@
 import { SectionsSheet } from './SectionsSheet';
+import { Card } from '../../components/Card';
 import { Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { Card } from '../../components/Surfaces';
 import { deviceOf, settingsOf } from '../../domain/model/diary';
 import { FOODS } from '../../domain/model/partitions';
 import type { IsoMonth } from '../../domain/model/records';

@@ -5,7 +5,7 @@ import { SectionSwitch } from '../../components/diary/SectionSwitch';
 import { DateField } from '../../components/form/DateField';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet } from '../../components/sheet/SheetHost';
-import { Wrap } from '../../components/Surfaces';
+import { Wrap } from '../../components/Wrap';
 import type { Place } from '../../domain/commands/entries';
 import { addDays, datesFrom, nearName } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';

@@ -1,8 +1,9 @@
 import { PlaceSheet } from './PlaceSheet';
+import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
 import { Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { Card, Note } from '../../components/Surfaces';
 import { logPortions } from '../../domain/commands/entries';
 import { recipeFrom } from '../../domain/forms/mealForm';
 import { addDays } from '../../domain/lib/dates';

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Buttons';
+import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
+import { Loading } from '../../components/Loading';
+import { Note } from '../../components/Note';
 import { Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
-import { Card, Loading, Note } from '../../components/Surfaces';
 import { Touchable } from '../../components/Touchable';
 import type { Command } from '../../domain/commands/command';
 import {

@@ -2,11 +2,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Chip } from '../../components/Buttons';
+import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/Field';
 import { Segments } from '../../components/form/Segments';
 import { ItemList } from '../../components/ItemList';
+import { Loading } from '../../components/Loading';
 import { Header, Screen } from '../../components/Screen';
-import { EmptyState, Loading, Wrap } from '../../components/Surfaces';
+import { Wrap } from '../../components/Wrap';
 import { FOODS } from '../../domain/model/partitions';
 import { allItems, byKcal, matching, type Item } from '../../domain/search/search';
 import { useFoodBase, useLoaded } from '../../hooks/useDiary';

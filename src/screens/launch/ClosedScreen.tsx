@@ -1,6 +1,6 @@
 import { Button } from '../../components/Buttons';
+import { EmptyState } from '../../components/EmptyState';
 import { Body, Page } from '../../components/Screen';
-import { EmptyState } from '../../components/Surfaces';
 import { launch } from '../../state/app';
 
 const REASONS = {

@@ -1,9 +1,9 @@
 import type { FallbackProps } from 'react-error-boundary';
 
 import { Button } from '../../components/Buttons';
+import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/Meters';
 import { Body, Page } from '../../components/Screen';
-import { EmptyState } from '../../components/Surfaces';
 import { useProgress } from '../../hooks/useProgress';
 import { exportBackup } from '../../state/fileActions';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Field } from '../../components/form/Field';
-import { ErrorText } from '../../components/Surfaces';
+import { ErrorText } from '../../components/Note';
 import { limitKey, SIDES, type Scope } from '../../domain/forms/limitsForm';
 import type { Measure } from '../../domain/nutrition/measures';
 import type { Form } from '../../hooks/useForm';

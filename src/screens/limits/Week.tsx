@@ -2,9 +2,10 @@ import { View } from 'react-native';
 
 import { DayTypeSegments } from './DayTypeSegments';
 import { LimitFields } from './LimitFields';
+import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Note } from '../../components/Note';
 import { Row } from '../../components/Rows';
-import { Card, Note } from '../../components/Surfaces';
 import { typeKey } from '../../domain/forms/limitsForm';
 import { weekdayName } from '../../domain/lib/dates';
 import { WEEKDAYS, type LimitSet, type Weekday } from '../../domain/model/records';

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
+import { Card } from '../../components/Card';
 import { MacroTiles } from '../../components/diary/Macros';
 import { Fact } from '../../components/Rows';
-import { Card, Heading } from '../../components/Surfaces';
+import { Heading } from '../../components/Title';
 import type { MealDraft } from '../../domain/forms/mealForm';
 import { isBasic, titleOf, WEIGHT } from '../../domain/nutrition/measures';
 import { mealGrams, mealSnapshot, servingGrams } from '../../domain/nutrition/snapshots';

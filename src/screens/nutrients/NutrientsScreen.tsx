@@ -2,14 +2,17 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '../../components/Buttons';
+import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { Segments } from '../../components/form/Segments';
+import { Loading } from '../../components/Loading';
+import { Note } from '../../components/Note';
 import { SwitchRow } from '../../components/Rows';
 import { Body, Header, Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
-import { Card, Heading, Loading, Note } from '../../components/Surfaces';
+import { Heading } from '../../components/Title';
 import {
   addNutrient,
   deleteNutrient,

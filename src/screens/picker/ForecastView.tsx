@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
-import { Note } from '../../components/Surfaces';
+import { Note } from '../../components/Note';
 import type { Portion } from '../../domain/model/records';
 import { forecast } from '../../domain/nutrition/forecast';
 import { KCAL } from '../../domain/nutrition/measures';

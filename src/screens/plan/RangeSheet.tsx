@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Buttons';
 import { DateField } from '../../components/form/DateField';
+import { ErrorText } from '../../components/Note';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet } from '../../components/sheet/SheetHost';
-import { ErrorText } from '../../components/Surfaces';
 import { applyPlanToRange, rangeProblem } from '../../domain/commands/plan';
 import { addDays } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+
+export interface TitleProps {
+  title: string;
+  detail?: string;
+}
+
+/** A screen's or a sheet's name, over an optional line of detail. */
+export function Title({ title, detail, lines }: TitleProps & { lines?: number }) {
+  return (
+    <View className="min-w-[7rem] flex-1 py-1.5">
+      <AppText role="heading" kind="title" numberOfLines={lines}>
+        {title}
+      </AppText>
+      {detail !== undefined && (
+        <AppText kind="note" tone="soft">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function Heading({ children }: { children: string }) {
+  return (
+    <AppText role="heading" aria-level={2} kind="strong" tone="soft" className="mt-2 px-1">
+      {children}
+    </AppText>
+  );
+}
