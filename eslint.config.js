@@ -12,6 +12,12 @@ const zones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
 }));
 
+zones.push({
+  target: ['./src/screens', './src/components'],
+  from: ['./src/state/app.ts', './src/state/session.ts', './src/state/status.ts'],
+  message: 'Screens read state through hooks.',
+});
+
 const NO_NETWORK = 'The diary sends nothing anywhere.';
 const NETWORK_GLOBALS = [
   'fetch',

@@ -6,8 +6,9 @@ import { IconButton } from './Buttons';
 import { MacroLine } from './diary/Macros';
 import { useBottomRoom } from './Screen';
 import { Touchable } from './Touchable';
+import { kindOf } from '../domain/model/source';
 import { KCAL } from '../domain/nutrition/measures';
-import { figureOf, gramsText, macrosText } from '../domain/nutrition/totals';
+import { figureOf, gramsText, macroFigures, macrosText } from '../domain/nutrition/totals';
 import type { Item } from '../domain/search/search';
 
 interface RowProps {
@@ -23,19 +24,19 @@ const ItemRow = memo(function ItemRow({ item, per100, onPick, onPlus }: RowProps
   const portions = [{ ...item.snapshot, grams: per100 ? 100 : item.grams }];
   const amount = per100 ? 'на 100 г' : gramsText(item.grams);
   const kcal = `${figureOf(portions, KCAL)} ккал`;
-  const macros = macrosText(portions);
-  const kind = item.source.templateId === undefined ? undefined : 'Блюдо';
+  const macros = macroFigures(portions);
+  const kind = kindOf(item.source) === 'meal' ? 'Блюдо' : undefined;
   return (
     <View className="flex-row items-center border-b border-hair">
       <Touchable
         testID="pick"
-        label={[name, kind, macros, kcal, amount].filter(Boolean).join(', ')}
+        label={[name, kind, macrosText(macros), kcal, amount].filter(Boolean).join(', ')}
         onPress={() => onPick(item)}
         className="min-h-16 flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-1 py-2"
       >
         <View className="min-w-[7rem] flex-1 gap-0.5">
           <AppText kind="strong">{name}</AppText>
-          <MacroLine text={macros} lead={kind} />
+          <MacroLine {...macros} lead={kind} />
         </View>
         <View className="items-end gap-0.5">
           <AppText kind="label">{kcal}</AppText>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useScaledWidth } from '../hooks/useTextScale';
+import { useScreenSize } from '../hooks/useScreenSize';
 
 interface RowProps extends Omit<TouchableProps, 'label' | 'children'> {
   icon?: IconName;
@@ -16,7 +16,7 @@ interface RowProps extends Omit<TouchableProps, 'label' | 'children'> {
 
 /** A row of a group: an icon disc, a title over its current value, and a chevron. */
 export function Row({ icon, title, detail, end, className = '', ...rest }: RowProps) {
-  const roomy = useScaledWidth() >= 300;
+  const roomy = useScreenSize() !== 'narrow';
   return (
     <Touchable
       label={detail ? `${title}. ${detail}` : title}

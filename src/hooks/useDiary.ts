@@ -1,13 +1,13 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { orderedSections, type Diary } from '../domain/model/diary';
 import type { Needs } from '../domain/model/partitions';
+import type { FoodBase } from '../domain/model/source';
 import { measuresOf } from '../domain/nutrition/measures';
-import type { FoodBase } from '../domain/nutrition/snapshots';
 import { session } from '../state/app';
-import { isLoaded, type DiaryState } from '../state/status';
+import { isDamaged, isLoaded, type DiaryState } from '../state/status';
 
 export const useSession = <T>(select: (state: DiaryState) => T): T => useStore(session.state, select);
 
@@ -29,3 +29,10 @@ export function useLoaded(needs: Needs): boolean {
   });
   return loaded;
 }
+
+/** Whether some of these partitions could not be read whole. */
+export const useDamaged = (needs: Needs): boolean => useSession((state) => isDamaged(state, needs));
+
+/** Reads the diary once, when the component mounts, and does not follow it after that. */
+export const useDiaryOnce = <T>(read: (diary: Diary) => T): T =>
+  useState(() => read(session.state.getState().diary))[0];

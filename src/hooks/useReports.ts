@@ -1,15 +1,21 @@
 import { useMemo } from 'react';
 
 import { useCurrentDate } from './useCurrentDate';
-import { useDiarySlices } from './useDiary';
+import { useDamaged, useDiarySlices, useLoaded } from './useDiary';
+import { monthOf } from '../domain/lib/dates';
 import type { IsoDate, Weekday } from '../domain/model/records';
 import { plannedPortions } from '../domain/nutrition/plan';
-import { dayReport, weekdayReport } from '../domain/nutrition/report';
+import { dayReport, weekdayReport, type DayReport } from '../domain/nutrition/report';
 
 const only = <T>(date: IsoDate, value: T | undefined) => new Map(value === undefined ? [] : [[date, value]]);
 
-/** Recomputed only when this date or the limits change, not when another month loads. */
-export function useDayReport(date: IsoDate) {
+/**
+ * How a date stands, or `undefined` while that is not known: its month is still loading, or is damaged and shows
+ * no entry for it. Recomputed only when this date or the limits change, not when another month loads.
+ */
+export function useDayReport(date: IsoDate): DayReport | undefined {
+  const loaded = useLoaded([monthOf(date)]);
+  const damaged = useDamaged([monthOf(date)]);
   const today = useCurrentDate();
   const slices = useDiarySlices(({ nutrients, dayTypeLimits, weekdayRules, limitHistory, days, entries }) => ({
     nutrients,
@@ -19,10 +25,11 @@ export function useDayReport(date: IsoDate) {
     day: days.get(date),
     ofDay: entries.get(date),
   }));
-  return useMemo(
-    () => dayReport({ ...slices, days: only(date, slices.day), entries: only(date, slices.ofDay) }, date, today),
-    [slices, date, today],
-  );
+  return useMemo(() => {
+    const { day, ofDay } = slices;
+    if (!loaded || (damaged && !ofDay)) return undefined;
+    return dayReport({ ...slices, days: only(date, day), entries: only(date, ofDay) }, date, today);
+  }, [slices, loaded, damaged, date, today]);
 }
 
 export function usePlanReport(weekday: Weekday) {

@@ -5,6 +5,3 @@ const browserScale = Platform.OS === 'web' ? parseFloat(getComputedStyle(documen
 
 /** How much larger than normal the user's text is. */
 export const useTextScale = (): number => useWindowDimensions().fontScale * browserScale;
-
-/** The window's width in units that shrink as text grows: what decides how many columns fit. */
-export const useScaledWidth = (): number => useWindowDimensions().width / useTextScale();

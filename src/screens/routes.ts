@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MealDraft } from '../domain/forms/mealForm';
-import type { Ingredient, IsoDate, IsoMonth, Weekday } from '../domain/model/records';
+import type { Ingredient, IsoDate, IsoMonth, Source, Weekday } from '../domain/model/records';
+import { refOf } from '../domain/model/source';
 
 /** Where a picked food goes. A diary target with no date follows today. */
 export type Target =
@@ -28,3 +29,9 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 export type Stack = NativeStackNavigationProp<Routes>;
 
 export const useStack = () => useNavigation<Stack>();
+
+/** Opens the editor of a food or a meal. */
+export function openEditor(stack: Stack, source: Source): void {
+  const ref = refOf(source);
+  if (ref) stack.navigate(ref.kind === 'food' ? 'Food' : 'Meal', { id: ref.id });
+}

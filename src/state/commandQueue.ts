@@ -1,14 +1,10 @@
+import { NOT_SAVED, type Outcome } from './outcome';
 import { closeImportUndo, replay } from '../domain/commands/backups';
 import { Edit, type Command, type CommandContext } from '../domain/commands/command';
 import { messageOf } from '../domain/lib/refusal';
 import type { OnProgress } from '../domain/lib/scheduler';
 import { SerialQueue } from '../domain/lib/serialQueue';
 import { applyPatch, type Diary, type Patch } from '../domain/model/diary';
-
-export type Outcome =
-  { ok: true; changed: boolean; notice?: string; undo?: () => Promise<Outcome> } | { ok: false; problem: string };
-
-export const NOT_SAVED = 'Не удалось сохранить, изменение отменено. Проверьте, есть ли свободное место';
 
 interface Job {
   command: Command;
@@ -92,7 +88,7 @@ export class CommandQueue {
       this.queue = [];
       this.shown = this.stored;
       this.latest = undefined;
-      job.finish({ ok: false, problem: NOT_SAVED });
+      job.finish(NOT_SAVED);
       for (const waiting of later) this.prepare(waiting);
       return this.show(this.shown);
     }

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { revertImport } from './transfer';
+import { repairDiary } from './repair';
+import { damagedDataFile, revertImport } from './transfer';
 import { contentsIn, fileOf, fixture, sorted } from '../../testing/diaries';
 import { MemoryStore } from '../../testing/memoryStore';
 import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
@@ -59,20 +60,20 @@ for (const [kind, damage] of Object.entries(DAMAGE)) {
 
       // The second copy brings everything back.
       const restoring = await launch();
-      assert.equal((await restoring.session.repair(true)).ok, true);
+      assert.equal((await repairDiary(restoring.session, true)).ok, true);
       const restored = await relaunched(restoring.session);
       assert.deepEqual([stateOf(restored).damages, shown(restored)], [[], whole], key);
 
       // Going on without it keeps what might be recovered, and gives a diary that works and exports.
       const going = await launch();
-      await going.session.repair(false);
+      await repairDiary(going.session, false);
       going.main.unreadable.clear();
       await going.session.reopen();
       for (const command of [RICE, logOn('2027-01-04')]) assert.equal((await going.session.run(command)).ok, true, key);
       assert.deepEqual(stateOf(going.session).damages, []);
       assert.ok(contentsIn(fileOf(diaryOf(going.session))).foods.length > 0);
       if (going.damaged && (damages[0].group || damages[0].text)) {
-        assert.deepEqual(JSON.parse(await going.session.damagedFile()), [{ key, text: going.damaged }]);
+        assert.deepEqual(JSON.parse((await damagedDataFile(going.session)).text), [{ key, text: going.damaged }]);
       }
     }
   });
@@ -89,9 +90,9 @@ test('one bad record costs that record', async () => {
     ['e-2', 'e-3', 'e-4', 'e-5'],
   );
   assert.equal(stateOf(session).damages[0].inCopy, false);
-  await session.repair(false);
+  await repairDiary(session, false);
   assert.equal(shown(await relaunched(session)).entries.length, 5);
-  assert.match(await session.damagedFile(), /Овсяные хлопья/);
+  assert.match((await damagedDataFile(session)).text, /Овсяные хлопья/);
 });
 
 test('a damaged month leaves other months writable, and a retry can end the damage', async () => {
@@ -110,7 +111,7 @@ test('damage that the user has not seen yet is not given up with the rest', asyn
   main.values.delete('catalog');
   main.values.set('entries/2025-05', 'x');
   const session = await opened(main, copy);
-  assert.match((await session.repair(false)).problem, /другие повреждения/);
+  assert.match((await repairDiary(session, false)).problem, /другие повреждения/);
   assert.deepEqual([stateOf(session).damages.length, main.values.get('entries/2025-05')], [2, 'x']);
 });
 
@@ -118,7 +119,7 @@ test('a restore says so when the copy lacks a page', async () => {
   const { main, copy } = (await settled()).stores;
   for (const key of ['foods', 'templates']) main.values.delete(key);
   copy.values.delete('foods');
-  assert.match((await (await launched(main, copy)).repair(true)).notice, /Восстановлено не всё/);
+  assert.match((await repairDiary(await launched(main, copy), true)).notice, /Восстановлено не всё/);
 });
 
 test('storage that wiped itself is not taken for a fresh install: the copy is offered first', async () => {
@@ -128,7 +129,7 @@ test('storage that wiped itself is not taken for a fresh install: the copy is of
   assert.ok(stateOf(session).damages.some((damage) => damage.inCopy));
   assert.equal((await session.run(RICE)).ok, false);
   assert.deepEqual([main.values.size, session.stores.copy.values], [0, start.stores.copy.values]);
-  await session.repair(true);
+  await repairDiary(session, true);
   assert.deepEqual(shown(await relaunched(session)), shown(start));
 });
 
@@ -138,9 +139,9 @@ test('a restore that is cut short at any write can be done again', async () => {
     const main = new MemoryStore();
     const session = await launched(main, start.stores.copy.clone());
     main.fault = (index) => index === write && 'land-then-die';
-    died = await Promise.race([session.repair(true).then(() => false), main.death.then(() => true)]);
+    died = await Promise.race([repairDiary(session, true).then(() => false), main.death.then(() => true)]);
     const again = await relaunched(session);
-    await again.repair(true);
+    await repairDiary(again, true);
     assert.deepEqual(shown(again), shown(start));
   }
 });
@@ -156,7 +157,7 @@ test('a copy that is cut short at any write holds one whole state', async () => 
     await session.run(logOn('2024-02-02'));
     died = await Promise.race([session.idle().then(() => false), copy.death.then(() => true)]);
     const wiped = await launched(new MemoryStore(), copy.clone());
-    await wiped.repair(true);
+    await repairDiary(wiped, true);
     assert.deepEqual(
       shown(wiped),
       shown(wiped).entries.length === before.entries.length && died ? before : shown(session),

@@ -1,6 +1,14 @@
 import { session } from './app';
 import { showError, showToast } from './toasts';
-import { backupFile, damagedDataFile, limitHistoryFile, type OutgoingFile } from './transfer';
+import {
+  backupFile,
+  damagedDataFile,
+  importBackup,
+  limitHistoryFile,
+  revertImport,
+  type ImportMode,
+  type OutgoingFile,
+} from './transfer';
 import { readBackup, type Backup } from '../domain/backup/read';
 import { noteExport } from '../domain/commands/backups';
 import { messageOf } from '../domain/lib/refusal';
@@ -37,3 +45,8 @@ export async function pickBackup(onProgress: OnProgress): Promise<Backup | undef
   await session.load('everything');
   return backup;
 }
+
+export const applyBackup = (backup: Backup, mode: ImportMode, onProgress: OnProgress) =>
+  importBackup(session, backup.contents, mode, onProgress);
+
+export const undoImport = (onProgress: OnProgress) => revertImport(session, onProgress);

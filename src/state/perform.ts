@@ -1,5 +1,5 @@
 import { session } from './app';
-import { NOT_SAVED, type Outcome } from './commandQueue';
+import type { Outcome } from './outcome';
 import { hideNotice, showToast, toastStore } from './toasts';
 import type { Command } from '../domain/commands/command';
 import { tick } from '../services/haptics';
@@ -7,7 +7,7 @@ import { tick } from '../services/haptics';
 /** Tells the user how something ended, and returns whether it succeeded. */
 export function announceOutcome(outcome: Outcome, retry?: () => void): boolean {
   if (!outcome.ok) {
-    const action = retry && outcome.problem === NOT_SAVED ? { label: 'Повторить', run: retry } : undefined;
+    const action = retry && outcome.canRetry ? { label: 'Повторить', run: retry } : undefined;
     showToast({ text: outcome.problem, isError: true, action });
     return false;
   }

@@ -1,13 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-import { CommandQueue, NOT_SAVED, type Outcome } from './commandQueue';
+import { CommandQueue } from './commandQueue';
+import { NOT_SAVED, READ_ONLY, type Outcome } from './outcome';
+import { RestorePoints } from './restorePoints';
 import { INITIAL_STATE, isLoaded, isWritable, type DiaryState } from './status';
 import type { Command, CommandContext } from '../domain/commands/command';
 import { createYielder, type OnProgress } from '../domain/lib/scheduler';
-import { applyPatch, BLANK_DIARY, deviceOf } from '../domain/model/diary';
+import { applyPatch, BLANK_DIARY, deviceOf, type Diary } from '../domain/model/diary';
 import { CORE, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
 import { DiaryStorage, type Stores } from '../storage/diaryStorage';
-import { sweepRestorePoints } from '../storage/restorePoint';
 
 interface Connection {
   storage: DiaryStorage;
@@ -15,17 +16,11 @@ interface Connection {
   loads: Map<Partition, Promise<void>>;
 }
 
-const BLOCKED: Outcome = {
-  ok: false,
-  problem: 'Часть данных не прочитана. Сначала выберите на главном экране, что с ней делать',
-};
-
 /** The diary in memory: opens storage, loads its partitions, and runs each command once those it needs are in. */
 export class Session {
   readonly state = createStore<DiaryState>(() => INITIAL_STATE);
+  readonly restorePoints = new RestorePoints(this);
   private connection?: Connection;
-  /** An import is under way, whose restore point is not recorded yet. */
-  private importing = false;
 
   constructor(
     readonly stores: Stores,
@@ -83,58 +78,25 @@ export class Session {
     await this.load('everything');
     if (!connection || connection !== this.connection) return;
     await connection.queue.enqueue(() => connection.storage.tidy()).catch(() => undefined);
-    await this.sweep();
+    await this.restorePoints.sweep();
   }
 
   /** Applies a command at once if its partitions are in memory, and resolves when it is stored or rolled back. */
   async run(command: Command, onProgress?: OnProgress): Promise<Outcome> {
     if (!isLoaded(this.state.getState(), command.needs)) await this.load(command.needs);
     const state = this.state.getState();
-    if (!this.connection || !isLoaded(state, command.needs)) return { ok: false, problem: NOT_SAVED };
-    if (!isWritable(state, command.needs)) return BLOCKED;
+    if (!this.connection || !isLoaded(state, command.needs)) return NOT_SAVED;
+    if (!isWritable(state, command.needs)) return READ_ONLY;
     const outcome = await this.connection.queue.run(command, this.context(), onProgress);
-    if (deviceOf(state.diary).beforeImport !== deviceOf(this.state.getState().diary).beforeImport) void this.sweep();
+    if (deviceOf(state.diary).beforeImport !== deviceOf(this.state.getState().diary).beforeImport)
+      void this.restorePoints.sweep();
     return outcome;
   }
 
-  /** Runs work that writes a restore point and then records it, keeping sweeps away from it meanwhile. */
-  async withRestorePoint(work: () => Promise<Outcome>): Promise<Outcome> {
-    if (this.importing) return { ok: false, problem: 'Дождитесь окончания предыдущего импорта' };
-    this.importing = true;
-    try {
-      await this.load('everything');
-      if (!isWritable(this.state.getState(), 'everything')) return BLOCKED;
-      return await work();
-    } finally {
-      this.importing = false;
-      void this.sweep();
-    }
-  }
-
-  /** Ends the damages with storage, from the second copy or without it, and reads the diary anew. */
-  async repair(fromCopy: boolean): Promise<Outcome> {
-    const seen = this.state.getState().damages;
-    await this.load('everything');
-    const lost = this.state.getState().damages.filter(({ group, inCopy }) => group && !(fromCopy && inCopy));
-    if (lost.some((damage) => !seen.includes(damage))) {
-      return { ok: false, problem: 'Нашлись и другие повреждения. Посмотрите список и выберите снова' };
-    }
+  /** Runs storage work between commits. It does nothing while the diary is closed. */
+  async withStorage<T>(work: (storage: DiaryStorage, stored: Diary) => Promise<T>): Promise<T | undefined> {
     const { connection } = this;
-    try {
-      await connection?.queue.enqueue(async () => {
-        await connection.storage.repair(fromCopy);
-        this.connection = undefined;
-      });
-    } catch {
-      return { ok: false, problem: NOT_SAVED };
-    }
-    await connection?.storage.close();
-    await this.reopen();
-    const notice =
-      lost.length > 0
-        ? 'Восстановлено не всё: части данных в запасной копии нет'
-        : 'Данные восстановлены из запасной копии';
-    return { ok: true, changed: true, notice: fromCopy ? notice : undefined };
+    return connection?.queue.enqueue(() => work(connection.storage, connection.queue.storedDiary));
   }
 
   async reopen(): Promise<void> {
@@ -142,14 +104,9 @@ export class Session {
     await this.loadTheRest();
   }
 
-  damagedFile(): Promise<string> {
-    return this.connection?.storage.damagedFile() ?? Promise.resolve('[]');
-  }
-
   /** Resolves when every started change is stored and copied. */
   async idle(): Promise<void> {
-    const { connection } = this;
-    await connection?.queue.enqueue(() => connection.storage.close());
+    await this.withStorage((storage) => storage.close());
   }
 
   private async disconnect(): Promise<void> {
@@ -165,13 +122,5 @@ export class Session {
       waiting: new Set([...waiting].filter((other) => other !== partition)),
       damages: connection.storage.damages,
     }));
-  }
-
-  private async sweep(): Promise<void> {
-    const { connection } = this;
-    await connection?.queue.enqueue(async () => {
-      const inDoubt = this.importing || connection.storage.isUnsettled || !isWritable(this.state.getState(), []);
-      if (!inDoubt) await sweepRestorePoints(this.stores.main, deviceOf(connection.queue.storedDiary).beforeImport);
-    });
   }
 }

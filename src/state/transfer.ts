@@ -1,11 +1,12 @@
-import { NOT_SAVED, type Outcome } from './commandQueue';
+import { NOT_SAVED, READ_ONLY, type Outcome } from './outcome';
 import type { Session } from './session';
+import { isWritable } from './status';
 import { limitsCsv } from '../domain/backup/limitsCsv';
 import { mergePatch } from '../domain/backup/merge';
 import { replacePatch } from '../domain/backup/replace';
 import { writeBackup } from '../domain/backup/write';
 import { rewrite } from '../domain/commands/backups';
-import { messageOf, refuse } from '../domain/lib/refusal';
+import { Refusal, refuse } from '../domain/lib/refusal';
 import { runInChunks, type OnProgress } from '../domain/lib/scheduler';
 import { deviceOf } from '../domain/model/diary';
 import type { Contents } from '../domain/model/records';
@@ -22,7 +23,8 @@ const share =
   (fraction) =>
     onProgress?.(from + fraction * (to - from));
 
-const failure = (error: unknown): Outcome => ({ ok: false, problem: messageOf(error, NOT_SAVED) });
+const failure = (error: unknown): Outcome =>
+  error instanceof Refusal ? { ok: false, problem: error.message } : NOT_SAVED;
 
 async function wholeDiary(session: Session, onProgress?: OnProgress) {
   await session.load('everything', onProgress);
@@ -45,7 +47,7 @@ export const limitHistoryFile = (session: Session): OutgoingFile => ({
 
 export const damagedDataFile = async (session: Session): Promise<OutgoingFile> => ({
   name: `povrezhdennye-dannye-${session.context().today}.json`,
-  text: await session.damagedFile(),
+  text: (await session.withStorage((storage) => storage.damagedFile())) ?? '[]',
 });
 
 export type ImportMode = 'replace' | 'merge';
@@ -54,10 +56,11 @@ const IMPORTED = { replace: 'Данные заменены данными из �
 
 /** Saves the diary aside, then imports in one commit that also records where it was saved. */
 export const importBackup = (session: Session, contents: Contents, mode: ImportMode, onProgress?: OnProgress) =>
-  session
-    .withRestorePoint(async () => {
+  session.restorePoints
+    .protect(async () => {
       onProgress?.(0);
       const from = await wholeDiary(session);
+      if (!isWritable(session.state.getState(), 'everything')) return READ_ONLY;
       const work = mode === 'replace' ? replacePatch(from, contents) : mergePatch(from, contents, session.context());
       const patch = await runInChunks(work);
       if (patch.length === 0)
@@ -68,9 +71,10 @@ export const importBackup = (session: Session, contents: Contents, mode: ImportM
     .catch(failure);
 
 export const revertImport = (session: Session, onProgress?: OnProgress) =>
-  session
-    .withRestorePoint(async () => {
+  session.restorePoints
+    .protect(async () => {
       const from = await wholeDiary(session);
+      if (!isWritable(session.state.getState(), 'everything')) return READ_ONLY;
       const point = deviceOf(from).beforeImport ?? refuse('Импорт уже нельзя отменить');
       const earlier = await readRestorePoint(session.stores.main, point, share(onProgress, 0, 0.3));
       const patch = await runInChunks(replacePatch(from, earlier));

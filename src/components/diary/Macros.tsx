@@ -2,21 +2,20 @@ import { Text, View } from 'react-native';
 
 import type { Portion } from '../../domain/model/records';
 import { KCAL, MACROS } from '../../domain/nutrition/measures';
-import { figureOf } from '../../domain/nutrition/totals';
+import { figureOf, type MacroFigures } from '../../domain/nutrition/totals';
 import { AppText, toneStyle } from '../AppText';
 
 interface Props {
   portions: readonly Portion[];
 }
 
-/** A `macrosText` in the macros' colours. It takes text, so that equal figures are not drawn again. */
-export function MacroLine({ text, lead }: { text: string; lead?: string }) {
-  const figures = text.split(' / ');
+/** Б/Ж/У in the macros' colours. It takes plain figures, so that equal ones are not drawn again. */
+export function MacroLine({ lead, ...figures }: MacroFigures & { lead?: string }) {
   return (
     <AppText kind="note" tone="soft">
       {lead && `${lead} · `}
-      {MACROS.map(({ id }, index) => (
-        <Text key={id} style={toneStyle(id)}>{`${figures[index]?.replace(' ', '\u00a0')}\u00a0\u00a0 `}</Text>
+      {MACROS.map(({ id, letter }) => (
+        <Text key={id} style={toneStyle(id)}>{`${letter}\u00a0${figures[id]}\u00a0\u00a0 `}</Text>
       ))}
     </AppText>
   );

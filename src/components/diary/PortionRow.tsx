@@ -6,7 +6,14 @@ import { MacroLine } from './Macros';
 import { FIELDS } from '../../domain/forms/fields';
 import type { Portion } from '../../domain/model/records';
 import { KCAL } from '../../domain/nutrition/measures';
-import { amountIn, figureOf, gramsText, macrosText } from '../../domain/nutrition/totals';
+import {
+  amountIn,
+  figureOf,
+  gramsText,
+  macroFigures,
+  macrosText,
+  type MacroFigures,
+} from '../../domain/nutrition/totals';
 import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../AppText';
@@ -38,10 +45,9 @@ const KCAL_CAPTION = (
 );
 
 /** Plain values only, so that a row which looks the same on another day is not drawn again. */
-interface FaceProps {
+interface FaceProps extends MacroFigures {
   testID: string;
   name: string;
-  macros: string;
   remark?: string;
   kcal: string;
   /** Absent where the weight is unknown. */
@@ -56,7 +62,6 @@ interface FaceProps {
 const Face = memo(function Face({
   testID,
   name,
-  macros,
   remark,
   kcal,
   grams,
@@ -64,6 +69,7 @@ const Face = memo(function Face({
   onOpen,
   onEdit,
   onDelete,
+  ...macros
 }: FaceProps) {
   const nameWidth = { flexBasis: NAME_WIDTH * useTextScale() };
   const amount = grams ?? `${kcal} ккал`;
@@ -74,7 +80,7 @@ const Face = memo(function Face({
         className="flex-row flex-wrap items-center justify-end rounded-entry border border-hair bg-card py-1 pr-2"
       >
         <Touchable
-          label={[name, macros, remark, `${kcal} ккал`].filter(Boolean).join(', ')}
+          label={[name, macrosText(macros), remark, `${kcal} ккал`].filter(Boolean).join(', ')}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={onDelete}
           onPress={onOpen ?? onEdit}
@@ -84,7 +90,7 @@ const Face = memo(function Face({
           <AppText kind="strong" numberOfLines={2}>
             {name}
           </AppText>
-          <MacroLine text={macros} />
+          <MacroLine {...macros} />
           {remark !== undefined && (
             <AppText kind="tiny" tone="hint">
               {remark}
@@ -138,7 +144,7 @@ export function PortionRow<P extends Portion & { id: string }>({ portion, action
     <Face
       testID={testID}
       name={name}
-      macros={macrosText([portion])}
+      {...macroFigures([portion])}
       remark={remark}
       kcal={figureOf([portion], KCAL)}
       grams={weightUnknown ? undefined : gramsText(grams)}

@@ -15,6 +15,7 @@ import {
   shortfallText,
   spokenReading,
 } from '../../domain/text/readingText';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText, toneStyle } from '../AppText';
 import { Icon } from '../Icon';
@@ -109,7 +110,7 @@ export function CalorieTotal(props: Props) {
   const centre = remainder(reading) ?? { figure: totalText(reading), word: 'ккал' };
   const remarks = [shortfallText(reading), lackingText(reading)].filter(Boolean).join(' · ');
   const scale = useTextScale();
-  const stacked = scale > 1.3;
+  const stacked = useScreenSize() === 'narrow';
   return (
     <TotalButton {...props} className="items-center gap-1 p-1">
       <View className={`w-full items-center justify-center gap-1 ${stacked ? '' : 'flex-row'}`}>
@@ -132,7 +133,7 @@ export function CalorieTotal(props: Props) {
         {limit && (
           <Beside caption="лимит" stacked={stacked}>
             <AppText kind="title" className="max-w-full text-center">
-              {limitText(limit).replace(/^до /, '')}
+              {limit.min === undefined ? formatExact(limit.max ?? 0) : limitText(limit)}
             </AppText>
           </Beside>
         )}

@@ -4,7 +4,7 @@ import { CalorieTotal, MacroTotal, PlainTotal } from './Totals';
 import { isBasic, isMacro, KCAL } from '../../domain/nutrition/measures';
 import { redReadings, type Reading, type Report } from '../../domain/nutrition/report';
 import { verdictText } from '../../domain/text/readingText';
-import { useScaledWidth } from '../../hooks/useTextScale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { Card } from '../Card';
 import { Note } from '../Note';
 import { Touchable } from '../Touchable';
@@ -20,9 +20,9 @@ interface Props {
 
 /** Every displayed measure against its limit. A hidden one is named only when it is red. */
 export function TotalsCard({ report, testIDPrefix, among = 1, onExplain }: Props) {
-  const width = useScaledWidth() / among;
-  const wide = width >= 300;
-  const columns = width >= 640 ? 4 : wide ? 2 : 1;
+  const size = useScreenSize(among);
+  const wide = size !== 'narrow';
+  const columns = ({ narrow: 1, regular: 2, wide: 4 } as const)[size];
   const shown = report.readings.filter(({ measure }) => measure.visible);
   const shared = { testIDPrefix, onExplain };
   return (

@@ -7,7 +7,7 @@ import { nextOrder } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { counterpart, entriesOn } from '../model/diary';
 import { FOODS } from '../model/partitions';
-import type { Entry, IsoDate, Portion } from '../model/records';
+import type { Complete, Entry, IsoDate, Portion } from '../model/records';
 import { inSection } from '../model/sections';
 import { KCAL } from '../nutrition/measures';
 import { freshPortion, portionAgain } from '../nutrition/snapshots';
@@ -19,11 +19,16 @@ export interface Place {
   sectionId: string;
 }
 
-/** Puts portions at the end of a section. One that brings no id gets a new one. */
-export function append(edit: Edit, place: Place, portions: readonly (Portion & { id?: string })[]): void {
-  const first = nextOrder(inSection(entriesOn(edit.diary, place.date), place.sectionId));
+const endOf = (edit: Edit, { date, sectionId }: Place): number =>
+  nextOrder(inSection(entriesOn(edit.diary, date), sectionId));
+
+/** Puts new entries at the end of a section. A portion that brings no id gets a new one. */
+export function append(edit: Edit, place: Place, portions: readonly (Complete<Portion> & { id?: string })[]): void {
+  const first = endOf(edit, place);
   portions.forEach((portion, index) => {
-    edit.put('entries', { ...portion, ...place, id: portion.id ?? edit.context.newId(), order: first + index });
+    const id = portion.id ?? edit.context.newId();
+    const entry: Complete<Entry> = { ...portion, ...place, id, order: first + index };
+    edit.put('entries', entry);
   });
 }
 
@@ -81,7 +86,7 @@ export const moveEntry = (entry: Entry, place: Place): Command => ({
     const stored = current(edit, entry);
     if (stored.date !== place.date) takeOut(edit, stored);
     else if (stored.sectionId === place.sectionId) return;
-    append(edit, place, [stored]);
+    edit.put('entries', { ...stored, ...place, order: endOf(edit, place) });
     return `Перенесено: ${placeText(edit, place)}`;
   },
 });
@@ -91,8 +96,7 @@ export const updateFromBase = (entry: Entry): Command => ({
   run(edit) {
     const stored = current(edit, entry);
     const fresh = freshPortion(edit.diary, stored, stored.grams) ?? refuse('В базе этого больше нет');
-    const { id, date, sectionId, order } = stored;
-    edit.put('entries', { ...fresh, id, date, sectionId, order });
+    edit.put('entries', { ...stored, ...fresh });
     return `Обновлено из базы: ${fresh.name}`;
   },
 });

@@ -2,13 +2,15 @@ import type { Command } from './command';
 import { refuse } from '../lib/refusal';
 import { recordsOf } from '../model/diary';
 import { FOODS } from '../model/partitions';
-import type { Food, MealTemplate } from '../model/records';
+import type { Complete, Food, MealTemplate } from '../model/records';
 import { isNameTaken } from '../search/search';
 
 export const FOOD_NAME_TAKEN = 'Продукт с таким названием уже есть. Выберите другое';
 export const MEAL_NAME_TAKEN = 'Блюдо с таким названием уже есть. Выберите другое';
 
-export const saveFood = (food: Food): Command => ({
+export type FoodDraft = Complete<Omit<Food, 'createdAt'>>;
+
+export const saveFood = (food: FoodDraft): Command => ({
   needs: [FOODS],
   run(edit) {
     if (isNameTaken(edit.diary, { foodId: food.id }, food.name)) refuse(FOOD_NAME_TAKEN);
@@ -33,7 +35,7 @@ export const deleteFood = (id: string): Command => ({
   },
 });
 
-export const saveMeal = (meal: MealTemplate): Command => ({
+export const saveMeal = (meal: Complete<MealTemplate>): Command => ({
   needs: [FOODS],
   run(edit) {
     if (isNameTaken(edit.diary, { templateId: meal.id }, meal.name)) refuse(MEAL_NAME_TAKEN);

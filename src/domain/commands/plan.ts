@@ -10,8 +10,9 @@ import { entriesOn, settingsOf } from '../model/diary';
 import { FOODS } from '../model/partitions';
 import type { IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
 import { inSection } from '../model/sections';
+import { sourceOf } from '../model/source';
 import { isDueForAutoFill, plannedPortions, planOf, type PlannedPortion } from '../nutrition/plan';
-import { portionAgain, sourceOf } from '../nutrition/snapshots';
+import { portionAgain } from '../nutrition/snapshots';
 import { portionText } from '../nutrition/totals';
 import { counted, NOUNS } from '../text/labels';
 

@@ -1,11 +1,11 @@
 import { FIELDS, FormReader, NAME, readValues, uniqueName, valueKey, type FormResult, type Texts } from './fields';
-import { FOOD_NAME_TAKEN } from '../commands/foods';
+import { FOOD_NAME_TAKEN, type FoodDraft } from '../commands/foods';
 import { formatFigure, toFieldText } from '../lib/numbers';
 import { NOISE } from '../model/bounds';
 import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Food } from '../model/records';
+import type { FoodBase } from '../model/source';
 import { KCAL, MACROS } from '../nutrition/measures';
-import type { FoodBase } from '../nutrition/snapshots';
 import { isNameTaken } from '../search/search';
 
 export const PRICE = 'price';
@@ -20,7 +20,12 @@ export function foodTexts(food: Food | undefined, name = ''): Texts {
   ]);
 }
 
-export function readFood(texts: Texts, id: string, base: FoodBase, nutrientIds: readonly string[]): FormResult<Food> {
+export function readFood(
+  texts: Texts,
+  id: string,
+  base: FoodBase,
+  nutrientIds: readonly string[],
+): FormResult<FoodDraft> {
   const form = new FormReader(texts);
   const name = uniqueName((typed) => isNameTaken(base, { foodId: id }, typed), FOOD_NAME_TAKEN);
   const held = Object.keys(base.foods.get(id)?.per100 ?? {});

@@ -4,10 +4,13 @@ import {
   DAY_TYPES,
   WEEKDAYS,
   type ById,
+  type Complete,
   type DayType,
+  type DayTypeLimits,
   type Limit,
   type LimitSet,
   type Weekday,
+  type WeekdayRule,
 } from '../model/records';
 import { isOrdered, MIN_ABOVE_MAX } from '../model/schemas';
 import { isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
@@ -46,7 +49,7 @@ function readScope(form: FormReader, scope: Scope, measures: readonly Measure[])
   const pairs = measures.map(({ id }) => {
     const [min, max] = SIDES.map((side) => form.read(limitKey(scope, id, side), FIELDS.value));
     if (!isOrdered({ min, max })) form.errors.set(limitKey(scope, id, 'min'), capitalized(MIN_ABOVE_MAX));
-    return [id, { min, max }] as const;
+    return [id, { min, max } satisfies Complete<Limit>] as const;
   });
   return Object.fromEntries(pairs.filter(([, limit]) => isSet(limit)));
 }
@@ -55,8 +58,11 @@ function readScope(form: FormReader, scope: Scope, measures: readonly Measure[])
 export function readLimits(texts: Texts, measures: readonly Measure[]): FormResult<LimitSet> & { soFar: LimitSet } {
   const form = new FormReader(texts);
   const soFar = {
-    dayTypeLimits: DAY_TYPES.map((dayType) => ({ dayType, limits: readScope(form, dayType, measures) })),
-    weekdayRules: WEEKDAYS.map((weekday) => {
+    dayTypeLimits: DAY_TYPES.map((dayType): Complete<DayTypeLimits> => ({
+      dayType,
+      limits: readScope(form, dayType, measures),
+    })),
+    weekdayRules: WEEKDAYS.map((weekday): Complete<WeekdayRule> => {
       const override = readScope(form, weekday, measures);
       const dayType = texts.get(typeKey(weekday)) as DayType;
       return { weekday, dayType, override: Object.keys(override).length > 0 ? override : undefined };

@@ -2,8 +2,9 @@ import { FIELDS, FormReader, NAME, uniqueName, type FormResult, type Texts } fro
 import { MEAL_NAME_TAKEN } from '../commands/foods';
 import { dropNoise, toFieldText } from '../lib/numbers';
 import { BOUNDS } from '../model/bounds';
-import type { Ingredient, MealTemplate, Portion } from '../model/records';
-import { clampGrams, mealGrams, mealOf, rawGrams, type FoodBase } from '../nutrition/snapshots';
+import type { Complete, Ingredient, MealTemplate, Portion } from '../model/records';
+import { foodOf, mealOf, type FoodBase } from '../model/source';
+import { clampGrams, mealGrams, rawGrams } from '../nutrition/snapshots';
 import { isNameTaken } from '../search/search';
 
 export const SERVINGS = 'servings';
@@ -43,7 +44,7 @@ export function readMeal(
   id: string,
   items: readonly Ingredient[],
   base: FoodBase,
-): FormResult<MealTemplate> {
+): FormResult<Complete<MealTemplate>> {
   const form = new FormReader(texts);
   const name = uniqueName((typed) => isNameTaken(base, { templateId: id }, typed), MEAL_NAME_TAKEN);
   const meal = { id, name: form.read(NAME, name) ?? '', ...readRecipe(form, items) };
@@ -57,16 +58,17 @@ export function readMeal(
  * cannot be an ingredient, and is named in `left`.
  */
 export function recipeFrom(base: FoodBase, portions: readonly Portion[]): { draft: MealDraft; left: string[] } {
-  const items: Ingredient[] = [];
+  const items: Complete<Ingredient>[] = [];
   const left: string[] = [];
   let weight = 0;
   for (const portion of portions) {
     const meal = mealOf(base, portion);
+    const food = foodOf(base, portion);
     if (meal) {
       const share = portion.grams / mealGrams(meal);
       items.push(...meal.items.map(({ foodId, grams }) => ({ foodId, grams: clampGrams(grams * share) })));
-    } else if (portion.foodId !== undefined && base.foods.has(portion.foodId)) {
-      items.push({ foodId: portion.foodId, grams: portion.grams });
+    } else if (food) {
+      items.push({ foodId: food.id, grams: portion.grams });
     } else {
       left.push(portion.name);
       continue;

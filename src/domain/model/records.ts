@@ -18,6 +18,12 @@ export type Weekday = (typeof WEEKDAYS)[number];
 /** Keyed by nutrient or measure id. Ids are opaque, so read it with `own`, never by index. */
 export type ById<T> = Readonly<Record<string, T>>;
 
+/**
+ * A record with every field spelt out, though an optional one may be `undefined`. Whatever builds a record
+ * field by field returns this, so that a new field is a type error there until it is carried over.
+ */
+export type Complete<T> = { [K in Exclude<keyof T, 'updatedAt'>]: T[K] };
+
 /** Untouched defaults carry no `updatedAt`. */
 export interface Stamped {
   updatedAt?: Timestamp;

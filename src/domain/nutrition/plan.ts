@@ -1,8 +1,9 @@
-import { freshPortion, GONE_FOOD, type FoodBase } from './snapshots';
+import { freshPortion, GONE_FOOD } from './snapshots';
 import { addDays, weekdayOf } from '../lib/dates';
 import { byOrder } from '../lib/objects';
 import { entriesOn, settingsOf, type Diary } from '../model/diary';
 import type { IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
+import { kindOf, type FoodBase } from '../model/source';
 
 const AUTO_FILL_DAYS_BACK = 7;
 
@@ -17,7 +18,7 @@ export interface PlannedPortion extends PlanEntry, Portion {
 export function plannedPortions(diary: FoodBase & Pick<Diary, 'planEntries'>, weekday: Weekday): PlannedPortion[] {
   return planOf(diary, weekday).map((entry) => {
     const fresh = freshPortion(diary, entry, entry.grams);
-    const name = entry.foodId === undefined ? 'Удалённое блюдо' : GONE_FOOD;
+    const name = kindOf(entry) === 'meal' ? 'Удалённое блюдо' : GONE_FOOD;
     return { ...entry, ...(fresh ?? { name, nutrients: {} }), gone: !fresh };
   });
 }

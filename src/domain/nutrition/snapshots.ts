@@ -3,21 +3,17 @@ import { amountIn, isPartial, totalOf } from './totals';
 import { dropNoise } from '../lib/numbers';
 import { BOUNDS, NOISE } from '../model/bounds';
 import type { Diary } from '../model/diary';
-import type { Food, Ingredient, MealTemplate, Portion, Snapshot, Source } from '../model/records';
+import type { Complete, Food, Ingredient, MealTemplate, Portion, Snapshot, Source } from '../model/records';
+import { foodOf, mealOf, sourceOf, type FoodBase } from '../model/source';
 
-export type FoodBase = Pick<Diary, 'foods' | 'templates'>;
 type Recipe = Omit<MealTemplate, 'id'>;
 
-/** Tells a food from a meal with the same id. Empty for a calories-only entry. */
-export const sourceKey = ({ foodId, templateId }: Source): string =>
-  foodId !== undefined ? `food:${foodId}` : templateId !== undefined ? `meal:${templateId}` : '';
-
-export const sourceOf = ({ foodId, templateId }: Source): Source => ({ foodId, templateId });
-
-export const foodSnapshot = (food: Food): Snapshot => ({
+export const foodSnapshot = (food: Food): Complete<Snapshot> => ({
   name: food.name,
   nutrients: food.per100,
   price: food.pricePer100,
+  partial: undefined,
+  weightUnknown: undefined,
 });
 
 export const rawGrams = (meal: Pick<Recipe, 'items'>): number =>
@@ -34,7 +30,7 @@ export function ingredientPortion({ foodId, grams }: Ingredient, foods: Diary['f
   return { ...(food ? foodSnapshot(food) : { name: GONE_FOOD, nutrients: {} }), grams };
 }
 
-export function mealSnapshot(meal: Recipe, foods: Diary['foods']): Snapshot {
+export function mealSnapshot(meal: Recipe, foods: Diary['foods']): Complete<Snapshot> {
   const portions = meal.items.map((item) => ingredientPortion(item, foods));
   const weight = mealGrams(meal);
   const per100 = (id: string) => (totalOf(portions, id).total * 100) / weight;
@@ -46,29 +42,37 @@ export function mealSnapshot(meal: Recipe, foods: Diary['foods']): Snapshot {
     nutrients: Object.fromEntries(ids.map((id) => [id, per100(id)])),
     price: priced ? per100(COST) : undefined,
     partial: partial.length > 0 ? partial : undefined,
+    weightUnknown: undefined,
   };
 }
 
-export const foodOf = (base: FoodBase, { foodId }: Source): Food | undefined =>
-  foodId === undefined ? undefined : base.foods.get(foodId);
+const keptSnapshot = ({ name, nutrients, price, partial, weightUnknown }: Snapshot): Complete<Snapshot> => ({
+  name,
+  nutrients,
+  price,
+  partial,
+  weightUnknown,
+});
 
-export const mealOf = (base: FoodBase, { templateId }: Source): MealTemplate | undefined =>
-  templateId === undefined ? undefined : base.templates.get(templateId);
-
-/** A portion made from the base as it is now, or `undefined` if its food or meal is gone. */
-export function freshPortion(base: FoodBase, source: Source, grams: number): Portion | undefined {
+/** A snapshot of the base as it is now, or `undefined` if the food or meal is gone. */
+export function freshSnapshot(base: FoodBase, source: Source): Complete<Snapshot> | undefined {
   const food = foodOf(base, source);
   const meal = mealOf(base, source);
-  const snapshot = food ? foodSnapshot(food) : meal && mealSnapshot(meal, base.foods);
+  return food ? foodSnapshot(food) : meal && mealSnapshot(meal, base.foods);
+}
+
+export function freshPortion(base: FoodBase, source: Source, grams: number): Complete<Portion> | undefined {
+  const snapshot = freshSnapshot(base, source);
   return snapshot && { ...sourceOf(source), ...snapshot, grams };
 }
 
 /** Logging again takes a fresh snapshot; where the food is gone, the old one. */
-export function portionAgain(base: FoodBase, earlier: Portion): Portion {
-  const { name, nutrients, price, partial, weightUnknown, grams } = earlier;
-  const kept = { ...sourceOf(earlier), name, nutrients, price, partial, weightUnknown, grams };
-  return freshPortion(base, earlier, grams) ?? kept;
-}
+export const portionAgain = (base: FoodBase, earlier: Portion): Complete<Portion> =>
+  freshPortion(base, earlier, earlier.grams) ?? {
+    ...sourceOf(earlier),
+    ...keptSnapshot(earlier),
+    grams: earlier.grams,
+  };
 
 /** The measures in which two portions of the same weight differ. */
 export function changedMeasures(measures: readonly Measure[], old: Portion, fresh: Portion): Measure[] {

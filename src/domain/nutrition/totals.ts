@@ -1,4 +1,4 @@
-import { COST, KCAL, MACROS, WEIGHT } from './measures';
+import { COST, KCAL, MACROS, WEIGHT, type MacroId } from './measures';
 import { formatFigure } from '../lib/numbers';
 import { own } from '../lib/objects';
 import type { Portion } from '../model/records';
@@ -56,13 +56,21 @@ export const figureOf = (portions: readonly Portion[], measureId: string): strin
 export const valueText = (portion: Portion, measureId: string): string =>
   figureOf([portion], measureId) + (isPartial(portion, measureId) ? ' (неполно)' : '');
 
+export type MacroFigures = Record<MacroId, string>;
+
+export const macroFigures = (portions: readonly Portion[]): MacroFigures => ({
+  protein: figureOf(portions, 'protein'),
+  fat: figureOf(portions, 'fat'),
+  carbs: figureOf(portions, 'carbs'),
+});
+
 /** «Б 19,5 / Ж 5,1 / У 108» */
-export const macrosText = (portions: readonly Portion[]): string =>
-  MACROS.map(({ id, letter }) => `${letter} ${figureOf(portions, id)}`).join(' / ');
+export const macrosText = (figures: MacroFigures): string =>
+  MACROS.map(({ id, letter }) => `${letter} ${figures[id]}`).join(' / ');
 
 /** «514,5 ккал, Б 19,5 / Ж 5,1 / У 108» */
 export const basicsText = (portions: readonly Portion[]): string =>
-  `${figureOf(portions, KCAL)} ккал, ${macrosText(portions)}`;
+  `${figureOf(portions, KCAL)} ккал, ${macrosText(macroFigures(portions))}`;
 
 export const gramsText = (grams: number): string => `${formatFigure(grams)} г`;
 

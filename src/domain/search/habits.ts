@@ -2,7 +2,7 @@ import { addDays, datesFrom } from '../lib/dates';
 import { compareText, groupBy } from '../lib/objects';
 import { entriesOn, type Diary } from '../model/diary';
 import type { Entry, IsoDate } from '../model/records';
-import { sourceKey } from '../nutrition/snapshots';
+import { sourceKey } from '../model/source';
 
 const HABIT_DAYS = 28;
 const USUAL_FROM_DAYS = 2;

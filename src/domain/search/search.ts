@@ -2,19 +2,9 @@ import { foldName } from './names';
 import { cached, compareText, own } from '../lib/objects';
 import type { Diary } from '../model/diary';
 import type { Food, MealTemplate, Portion, Snapshot, Source } from '../model/records';
+import { foodOf, kindOf, mealOf, sourceKey, sourceOf, type FoodBase } from '../model/source';
 import { KCAL } from '../nutrition/measures';
-import {
-  clampGrams,
-  foodOf,
-  foodSnapshot,
-  mealOf,
-  mealSnapshot,
-  portionAgain,
-  servingGrams,
-  sourceKey,
-  sourceOf,
-  type FoodBase,
-} from '../nutrition/snapshots';
+import { clampGrams, foodSnapshot, mealSnapshot, portionAgain, servingGrams } from '../nutrition/snapshots';
 
 /** A food or a meal, ready to be listed, searched and logged. */
 export interface Item {
@@ -120,7 +110,7 @@ export function search(items: readonly Item[], recent: readonly Item[], query: s
 /** Whether another food, or another meal, already has this name. */
 export function isNameTaken(base: FoodBase, owner: Source, name: string): boolean {
   const folded = foldName(name);
-  return owner.foodId !== undefined
+  return kindOf(owner) === 'food'
     ? foodItems(base.foods).some((other) => other.folded === folded && other.source.foodId !== owner.foodId)
     : [...base.templates.values()].some((meal) => meal.id !== owner.templateId && foldName(meal.name) === folded);
 }

@@ -11,15 +11,14 @@ import { Body, Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { addMonths, formatMonth, isDate, monthOf } from '../../domain/lib/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useLoaded, useSession } from '../../hooks/useDiary';
-import { isDamaged } from '../../state/status';
+import { useDamaged, useLoaded } from '../../hooks/useDiary';
 import type { ScreenProps } from '../routes';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const today = useCurrentDate();
   const [month, setMonth] = useState(route.params?.month ?? monthOf(today));
   const loaded = useLoaded([month]);
-  const damaged = useSession((state) => isDamaged(state, [month]));
+  const damaged = useDamaged([month]);
   const step = (months: number) => {
     const next = addMonths(month, months);
     return { disabled: !isDate(`${next}-01`), onPress: () => setMonth(next) };

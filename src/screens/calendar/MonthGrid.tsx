@@ -22,7 +22,8 @@ interface CellProps {
 
 function Cell({ date, onOpen }: CellProps) {
   const today = useCurrentDate();
-  const mark = markOf(useDayReport(date));
+  const report = useDayReport(date);
+  const mark = report && markOf(report);
   return (
     <Touchable
       testID={`calendar-${date}`}

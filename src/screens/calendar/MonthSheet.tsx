@@ -9,7 +9,7 @@ import { closeSheet } from '../../components/sheet/SheetHost';
 import { addMonths, monthName } from '../../domain/lib/dates';
 import { BOUNDS, within } from '../../domain/model/bounds';
 import type { IsoMonth } from '../../domain/model/records';
-import { useScaledWidth } from '../../hooks/useTextScale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 
 const YEARS_SHOWN = 12;
 
@@ -17,7 +17,7 @@ const YEARS_SHOWN = 12;
 export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(month: IsoMonth): void }) {
   const [year, setYear] = useState(Number(month.slice(0, 4)));
   const [first, setFirst] = useState(year - YEARS_SHOWN + 2);
-  const columns = useScaledWidth() >= 300 ? 3 : 2;
+  const columns = useScreenSize() === 'narrow' ? 2 : 3;
   const last = first + YEARS_SHOWN - 1;
   const years = Array.from({ length: YEARS_SHOWN }, (_, index) => first + index).filter((value) =>
     within(value, BOUNDS.years),

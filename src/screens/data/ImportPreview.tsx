@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
 import { Card } from '../../components/Card';
@@ -10,12 +8,12 @@ import { importPreview } from '../../domain/backup/preview';
 import type { Backup } from '../../domain/backup/read';
 import { formatInstant } from '../../domain/lib/dates';
 import { formatFigure } from '../../domain/lib/numbers';
-import { session } from '../../state/app';
+import { useDiaryOnce } from '../../hooks/useDiary';
 import type { ImportMode } from '../../state/transfer';
 
 /** What the file holds and what each choice would do. This is the confirmation, so the buttons act at once. */
 export function ImportPreview({ backup, onApply }: { backup: Backup; onApply(mode: ImportMode): void }) {
-  const rows = useMemo(() => importPreview(session.state.getState().diary, backup.contents), [backup]);
+  const rows = useDiaryOnce((diary) => importPreview(diary, backup.contents));
   const removed = rows
     .filter((row) => row.removed > 0)
     .map((row) => `${row.name.toLowerCase()} — ${formatFigure(row.removed)}`);

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import type { Backup } from '../../domain/backup/read';
 import { messageOf } from '../../domain/lib/refusal';
 import type { useProgress } from '../../hooks/useProgress';
-import { session } from '../../state/app';
-import type { Outcome } from '../../state/commandQueue';
-import { pickBackup } from '../../state/fileActions';
+import { applyBackup, pickBackup, undoImport } from '../../state/fileActions';
+import type { Outcome } from '../../state/outcome';
 import { announceOutcome } from '../../state/perform';
 import { hideNotice } from '../../state/toasts';
-import { importBackup, revertImport, type ImportMode } from '../../state/transfer';
+import type { ImportMode } from '../../state/transfer';
 import { useStack } from '../routes';
 
 /** The steps of an import: pick, preview, apply, and undo. */
@@ -41,8 +40,7 @@ export function useImport(track: ReturnType<typeof useProgress>['track']) {
     pick: () => void pick(),
     cancel: () => setBackup(undefined),
     apply: (mode: ImportMode) =>
-      backup &&
-      void track('Импорт', (onProgress) => importBackup(session, backup.contents, mode, onProgress)).then(finish),
-    undo: () => void track('Отмена импорта', (onProgress) => revertImport(session, onProgress)).then(finish),
+      backup && void track('Импорт', (onProgress) => applyBackup(backup, mode, onProgress)).then(finish),
+    undo: () => void track('Отмена импорта', undoImport).then(finish),
   };
 }

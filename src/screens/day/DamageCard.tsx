@@ -7,13 +7,10 @@ import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
-import { session } from '../../state/app';
-import { announceOutcome } from '../../state/perform';
+import { readAgain, repairDamage } from '../../state/recoveryActions';
 import { damageText, type Damage } from '../../storage/damage';
 
 const LISTED = 4;
-
-const repair = async (fromCopy: boolean) => announceOutcome(await session.repair(fromCopy));
 
 function askToGoOn(damages: readonly Damage[]) {
   const offered = damages.some(({ inCopy }) => inCopy) ? ' Запасная копия использована не будет.' : '';
@@ -22,7 +19,7 @@ function askToGoOn(damages: readonly Damage[]) {
       title="Продолжить без этих данных?"
       text={`В дневнике их не будет.${offered} То, что от них осталось, можно выгрузить на экране «Данные».`}
       yes="Продолжить без них"
-      onYes={() => repair(false)}
+      onYes={() => repairDamage(false)}
     />,
   );
 }
@@ -58,11 +55,11 @@ export function DamageCard() {
         <Loading />
       ) : (
         <>
-          {pages.length === 0 && <Button main label="Исправить" onPress={busy(() => repair(false))} />}
+          {pages.length === 0 && <Button main label="Исправить" onPress={busy(() => repairDamage(false))} />}
           {pages.some(({ inCopy }) => inCopy) && (
-            <Button main label="Восстановить из запасной копии" onPress={busy(() => repair(true))} />
+            <Button main label="Восстановить из запасной копии" onPress={busy(() => repairDamage(true))} />
           )}
-          <Button label="Повторить чтение" onPress={busy(() => session.reopen())} />
+          <Button label="Повторить чтение" onPress={busy(readAgain)} />
           {pages.length > 0 && <Button label="Продолжить без этих данных" onPress={() => askToGoOn(pages)} />}
         </>
       )}

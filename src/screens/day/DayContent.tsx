@@ -20,7 +20,6 @@ import { counted, NOUNS } from '../../domain/text/labels';
 import { verdictText } from '../../domain/text/readingText';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSections } from '../../hooks/useDiary';
-import { useDayReport } from '../../hooks/useReports';
 import { speak } from '../../services/speech';
 import { useStack } from '../routes';
 
@@ -36,10 +35,10 @@ function useRedAnnouncements(report: DayReport): void {
   }, [report]);
 }
 
-export function DayContent({ date, onGo }: DayProps) {
+export function DayContent({ report, onGo }: Pick<DayProps, 'onGo'> & { report: DayReport }) {
+  const { date } = report;
   const stack = useStack();
   const today = useCurrentDate();
-  const report = useDayReport(date);
   const sections = withLostSections(useSections(), report.portions);
   const history = useDiary((diary) => diary.limitHistory);
   const habits = useHabits(date);

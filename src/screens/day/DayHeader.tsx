@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useScaledWidth } from '../../hooks/useTextScale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useStack } from '../routes';
 
 export interface DayProps {
@@ -18,7 +18,7 @@ export interface DayProps {
 
 export function DayHeader({ date, onGo }: DayProps) {
   const stack = useStack();
-  const narrow = useScaledWidth() < 300;
+  const narrow = useScreenSize() === 'narrow';
   const near = nearName(date, useCurrentDate());
   const weekday = weekdayName(weekdayOf(date));
   const name = near ? `${near}, ${weekday.toLowerCase()}` : weekday;

@@ -3,17 +3,16 @@ import { useCallback, useEffect } from 'react';
 import { DamageCard } from './DamageCard';
 import { DayContent } from './DayContent';
 import { DayHeader } from './DayHeader';
-import { useAutoFill } from './useAutoFill';
 import { WeekNavigator } from './WeekNavigator';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { Body, Screen } from '../../components/Screen';
 import { monthOf } from '../../domain/lib/dates';
-import { entriesOn } from '../../domain/model/diary';
 import type { IsoDate } from '../../domain/model/records';
+import { useAutoFill } from '../../hooks/useAutoFill';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useLoaded, useSession } from '../../hooks/useDiary';
-import { isDamaged } from '../../state/status';
+import { useLoaded } from '../../hooks/useDiary';
+import { useDayReport } from '../../hooks/useReports';
 import type { ScreenProps } from '../routes';
 
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
@@ -31,7 +30,7 @@ export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
   }, [navigation, pinned, today]);
 
   const loaded = useLoaded([monthOf(date)]);
-  const unknown = useSession((state) => isDamaged(state, [monthOf(date)]) && entriesOn(state.diary, date).length === 0);
+  const report = useDayReport(date);
   useAutoFill(date);
 
   return (
@@ -41,10 +40,10 @@ export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
         <WeekNavigator date={date} onGo={goTo} />
         {!loaded ? (
           <Loading />
-        ) : unknown ? (
+        ) : !report ? (
           <EmptyState icon="help-outline" title="День не прочитан" text="Возможно, за этот день есть записи." />
         ) : (
-          <DayContent date={date} onGo={goTo} />
+          <DayContent report={report} onGo={goTo} />
         )}
       </Body>
     </Screen>

@@ -11,12 +11,19 @@ import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
 import { deleteEntry, moveEntry, updateFromBase } from '../../domain/commands/entries';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry } from '../../domain/model/records';
+import { kindOf } from '../../domain/model/source';
 import { titleOf } from '../../domain/nutrition/measures';
 import { changedMeasures, freshPortion, isOutdated } from '../../domain/nutrition/snapshots';
 import { gramsText, valueText } from '../../domain/nutrition/totals';
 import { useFoodBase, useLoaded, useMeasures } from '../../hooks/useDiary';
 import { useOnce } from '../../hooks/useOnce';
 import { perform } from '../../state/perform';
+
+const NO_SOURCE = {
+  food: 'Обновить из базы нельзя: продукт удалён. Запись хранит прежние значения.',
+  meal: 'Обновить из базы нельзя: блюдо удалено. Запись хранит прежние значения.',
+  none: 'Запись не связана с продуктом из базы.',
+};
 
 /** Before and after for "Update from base", or why there is nothing to update. */
 function BaseUpdate({ entry }: { entry: Entry }) {
@@ -26,17 +33,7 @@ function BaseUpdate({ entry }: { entry: Entry }) {
   const fresh = freshPortion(base, entry, entry.grams);
 
   if (!useLoaded([FOODS])) return <Loading />;
-  if (!fresh) {
-    const gone = entry.templateId === undefined ? 'продукт удалён' : 'блюдо удалено';
-    const unlinked = entry.foodId === undefined && entry.templateId === undefined;
-    return (
-      <Note>
-        {unlinked
-          ? 'Запись не связана с продуктом из базы.'
-          : `Обновить из базы нельзя: ${gone}. Запись хранит прежние значения.`}
-      </Note>
-    );
-  }
+  if (!fresh) return <Note>{NO_SOURCE[kindOf(entry) ?? 'none']}</Note>;
   if (!isOutdated(base, measures, entry)) return <Note icon="check">Значения совпадают с базой.</Note>;
   return (
     <Card className="gap-2 p-4">

@@ -4,7 +4,6 @@ import { Card } from '../../components/Card';
 import { Wrap } from '../../components/Wrap';
 import { FOODS } from '../../domain/model/partitions';
 import { useSession } from '../../hooks/useDiary';
-import { isLoaded } from '../../state/status';
 import { useStack } from '../routes';
 
 /** Whoever has logged this many days without limits does not want to be reminded of them. */
@@ -13,7 +12,7 @@ const SETTLED_IN_DAYS = 3;
 export function FirstSteps() {
   const stack = useStack();
   const isNew = useSession((state) => state.damages.length === 0 && state.diary.entries.size < SETTLED_IN_DAYS);
-  const noFoods = useSession((state) => isLoaded(state, [FOODS]) && state.diary.foods.size === 0);
+  const noFoods = useSession((state) => !state.waiting.has(FOODS) && state.diary.foods.size === 0);
   const noLimits = useSession((state) => state.diary.limitHistory.size === 0);
   if (!isNew || !(noFoods || noLimits)) return null;
   return (

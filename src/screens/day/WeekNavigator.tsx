@@ -7,12 +7,11 @@ import { shareOf, toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLo
 import { Icon } from '../../components/Icon';
 import { Ring } from '../../components/Meters';
 import { Touchable } from '../../components/Touchable';
-import { cellName, isDate, monthOf, weekdayShortName, weekOf } from '../../domain/lib/dates';
+import { cellName, isDate, weekdayOf, weekdayShortName, weekOf } from '../../domain/lib/dates';
 import { KCAL } from '../../domain/nutrition/measures';
 import { readingOf } from '../../domain/nutrition/report';
 import { spokenReading } from '../../domain/text/readingText';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 import { useTextScale } from '../../hooks/useTextScale';
 
@@ -23,8 +22,7 @@ const RING_SIZE = 36;
 const WeekDay = memo(function WeekDay({ date, onGo, chosen }: DayProps & { chosen: boolean }) {
   const report = useDayReport(date);
   const isToday = useCurrentDate() === date;
-  const loaded = useLoaded([monthOf(date)]);
-  const kcal = loaded && report.portions.length > 0 ? readingOf(report, KCAL) : undefined;
+  const kcal = report && report.portions.length > 0 ? readingOf(report, KCAL) : undefined;
   const look = kcal && VERDICT_LOOKS[kcal.verdict];
   return (
     <Touchable
@@ -37,7 +35,7 @@ const WeekDay = memo(function WeekDay({ date, onGo, chosen }: DayProps & { chose
     >
       <View className="flex-row items-center">
         <AppText kind="tiny" tone={isToday ? 'kcal' : 'soft'} maxFontSizeMultiplier={MOST_SCALE}>
-          {weekdayShortName(report.weekday)}
+          {weekdayShortName(weekdayOf(date))}
         </AppText>
         {look && <Icon name={look.icon} tone={look.tone} size={11} />}
       </View>

@@ -12,7 +12,7 @@ import { Wrap } from '../../components/Wrap';
 import { FOODS } from '../../domain/model/partitions';
 import { allItems, byKcal, matching, type Item } from '../../domain/search/search';
 import { useFoodBase, useLoaded } from '../../hooks/useDiary';
-import type { ScreenProps } from '../routes';
+import { openEditor, useStack, type ScreenProps } from '../routes';
 
 const ORDERS = [
   { value: 'name', text: 'По названию' },
@@ -27,13 +27,8 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
   const all = allItems(base);
   const items = useMemo(() => matching(order === 'kcal' ? byKcal(all) : all, query), [all, order, query]);
 
-  const edit = useCallback(
-    ({ source }: Item) =>
-      source.foodId === undefined
-        ? navigation.navigate('Meal', { id: source.templateId })
-        : navigation.navigate('Food', { id: source.foodId }),
-    [navigation],
-  );
+  const stack = useStack();
+  const edit = useCallback(({ source }: Item) => openEditor(stack, source), [stack]);
   const create = () => navigation.navigate('Food', { name: items.length === 0 ? query : '' });
 
   return (

@@ -1,7 +1,7 @@
 import { Button } from '../../components/Buttons';
 import { EmptyState } from '../../components/EmptyState';
 import { Body, Page } from '../../components/Screen';
-import { launch } from '../../state/app';
+import { openAgain } from '../../state/recoveryActions';
 
 const REASONS = {
   newer: {
@@ -31,7 +31,7 @@ export function ClosedScreen({ reason }: { reason: keyof typeof REASONS }) {
     <Page>
       <Body>
         <EmptyState {...message}>
-          <Button main label={action} onPress={() => void launch()} />
+          <Button main label={action} onPress={() => void openAgain()} />
         </EmptyState>
       </Body>
     </Page>

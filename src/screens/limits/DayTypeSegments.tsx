@@ -1,9 +1,11 @@
 import { Segments } from '../../components/form/Segments';
 import { DAY_TYPES, type DayType } from '../../domain/model/records';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
-import { useScaledWidth } from '../../hooks/useTextScale';
+import { useScreenSize } from '../../hooks/useScreenSize';
 
 const OPTIONS = DAY_TYPES.map((value) => ({ value, text: DAY_TYPE_NAMES[value] }));
+
+const COLUMNS = { narrow: 1, regular: 2, wide: 4 };
 
 interface Props {
   label: string;
@@ -14,6 +16,5 @@ interface Props {
 
 /** The four types in one line on a tablet, two by two on a phone. */
 export function DayTypeSegments(props: Props) {
-  const width = useScaledWidth();
-  return <Segments options={OPTIONS} columns={width >= 640 ? 4 : width >= 260 ? 2 : 1} {...props} />;
+  return <Segments options={OPTIONS} columns={COLUMNS[useScreenSize()]} {...props} />;
 }

@@ -16,19 +16,19 @@ import { DAY_TYPES, type DayType, type Weekday } from '../../domain/model/record
 import { currentLimits, limitsOfType, saveReachesPast } from '../../domain/nutrition/limits';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useDiary, useMeasures } from '../../hooks/useDiary';
+import { useDiary, useDiaryOnce, useMeasures } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import { useDayReport } from '../../hooks/useReports';
-import { session } from '../../state/app';
 
 export function LimitsScreen() {
   const today = useCurrentDate();
   const measures = useMeasures();
   const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today));
-  const form = useForm(() => limitTexts(currentLimits(session.state.getState().diary)));
+  const saved = useDiaryOnce(currentLimits);
+  const form = useForm(() => limitTexts(saved));
   const finishWith = useLeaveGuard(form.dirty);
-  const [dayType, setDayType] = useState<DayType>(useDayReport(today).dayType);
+  const [dayType, setDayType] = useState<DayType>(useDayReport(today)?.dayType ?? 'regular');
   const [openWeekday, setOpenWeekday] = useState<Weekday>();
   const result = readLimits(form.texts, measures);
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Ingredient } from '../../domain/model/records';
+import type { Complete, Ingredient } from '../../domain/model/records';
 import { newId } from '../../services/ids';
 
 const withId = (item: Ingredient) => ({ ...item, id: newId() });
@@ -15,7 +15,7 @@ export function useIngredients(initial: readonly Ingredient[], picked: Ingredien
   }
   return {
     rows,
-    items: rows.map(({ foodId, grams }): Ingredient => ({ foodId, grams })),
+    items: rows.map(({ foodId, grams }): Complete<Ingredient> => ({ foodId, grams })),
     setGrams: (id: string, grams: number) =>
       setRows((old) => old.map((row) => (row.id === id ? { ...row, grams } : row))),
     remove: (id: string) => setRows((old) => old.filter((row) => row.id !== id)),

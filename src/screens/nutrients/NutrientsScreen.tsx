@@ -28,7 +28,6 @@ import { counted, NOUNS, UNIT_NAMES } from '../../domain/text/labels';
 import { useDiary, useLoaded } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
-import { session } from '../../state/app';
 import { perform } from '../../state/perform';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, text: UNIT_NAMES[value] }));
@@ -54,7 +53,8 @@ function NewNutrientSheet() {
 
 function DeleteNutrientSheet({ nutrient: { id, name } }: { nutrient: Nutrient }) {
   const loaded = useLoaded('everything');
-  const use = useMemo(() => (loaded ? nutrientUse(session.state.getState().diary, id) : undefined), [id, loaded]);
+  const diary = useDiary((whole) => whole);
+  const use = useMemo(() => (loaded ? nutrientUse(diary, id) : undefined), [diary, id, loaded]);
   const title = `Удалить «${name}»?`;
   if (!use) {
     return (

@@ -3,7 +3,7 @@ import { View, type TextInput } from 'react-native';
 
 import { ForecastView } from './ForecastView';
 import { useConfirm } from './useConfirm';
-import { sectionOf, useDestination } from './useDestination';
+import { useDestination } from './useDestination';
 import { Button, Chip, IconButton } from '../../components/Buttons';
 import { MacroTiles } from '../../components/diary/Macros';
 import { SectionSwitch } from '../../components/diary/SectionSwitch';
@@ -14,9 +14,10 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Wrap } from '../../components/Wrap';
 import { asServings, readAmount, withSign } from '../../domain/forms/amountForm';
 import { toFieldText } from '../../domain/lib/numbers';
+import { mealOf } from '../../domain/model/source';
 import { gramsThatFit } from '../../domain/nutrition/forecast';
 import { KCAL } from '../../domain/nutrition/measures';
-import { mealOf, servingGrams } from '../../domain/nutrition/snapshots';
+import { servingGrams } from '../../domain/nutrition/snapshots';
 import { figureOf, gramsText } from '../../domain/nutrition/totals';
 import { itemOf, type Item } from '../../domain/search/search';
 import { useFoodBase } from '../../hooks/useDiary';
@@ -42,7 +43,7 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
   const meal = mealOf(base, item.source);
   const serving = meal && servingGrams(meal);
   const input = useRef<TextInput>(null);
-  const [sectionId, setSectionId] = useState(sectionOf(target));
+  const [sectionId, setSectionId] = useState(destination.sectionId);
   const [refused, setRefused] = useState(false);
   const [{ text, unit, selection }, setAmount] = useState<Amount>(() => {
     const servings = asServings(item.grams, serving);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ForecastView } from './ForecastView';
 import { useConfirm } from './useConfirm';
-import { sectionOf, useDestination } from './useDestination';
+import { useDestination } from './useDestination';
 import { Button } from '../../components/Buttons';
 import { SectionSwitch } from '../../components/diary/SectionSwitch';
 import { Field, FieldGrid } from '../../components/form/Field';
@@ -19,7 +19,7 @@ const ORDER = [valueKey(KCAL), NAME, ...MACROS.map(({ id }) => valueKey(id))];
 export function CaloriesSheet({ stack, target, name }: { stack: Stack; target: Target; name: string }) {
   const destination = useDestination(stack, target);
   const form = useForm(() => new Map([[NAME, name]]));
-  const [sectionId, setSectionId] = useState(sectionOf(target));
+  const [sectionId, setSectionId] = useState(destination.sectionId);
   const result = readCalories(form.texts);
   const confirm = useConfirm(destination, sectionId, () => form.check(result));
   const field = form.fields(ORDER, confirm);

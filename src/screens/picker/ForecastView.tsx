@@ -6,7 +6,7 @@ import type { Portion } from '../../domain/model/records';
 import { forecast } from '../../domain/nutrition/forecast';
 import { KCAL } from '../../domain/nutrition/measures';
 import { readingOf, type Report } from '../../domain/nutrition/report';
-import { macrosText } from '../../domain/nutrition/totals';
+import { macroFigures, macrosText } from '../../domain/nutrition/totals';
 import { detailsText, standingText } from '../../domain/text/readingText';
 
 interface Props {
@@ -23,7 +23,7 @@ export function ForecastView({ report, portion, nothingFits }: Props) {
     <View testID="outlook" className="gap-1 px-1">
       {kcal && !broken.includes(kcal) && (
         <Note icon={VERDICT_LOOKS[kcal.verdict]?.icon ?? 'trending-flat'} tone={toneOf(kcal, 'soft')}>
-          {`За день выйдет ${detailsText(kcal)}\n${macrosText(after.portions)}`}
+          {`За день выйдет ${detailsText(kcal)}\n${macrosText(macroFigures(after.portions))}`}
         </Note>
       )}
       {broken.map((reading) => (

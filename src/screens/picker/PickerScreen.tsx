@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AmountSheet } from './AmountSheet';
 import { CaloriesSheet } from './CaloriesSheet';
 import { RunningTotal } from './RunningTotal';
-import { sectionOf, useDestination, type Destination } from './useDestination';
+import { useDestination, type Destination } from './useDestination';
 import { usePickerItems } from './usePickerItems';
 import { Button, Chip } from '../../components/Buttons';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,25 +15,26 @@ import { Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Wrap';
 import { itemOf, type Item } from '../../domain/search/search';
-import { useDiary } from '../../hooks/useDiary';
-import { session } from '../../state/app';
+import { useDiary, useFoodBase } from '../../hooks/useDiary';
+import { useStable } from '../../hooks/useStable';
 import { useStack, type ScreenProps, type Target } from '../routes';
 
 interface ResultsProps {
   target: Target;
   query: string;
-  add: Destination['add'];
+  destination: Destination;
   onCreate(): void;
 }
 
-function Results({ target, query, add, onCreate }: ResultsProps) {
+function Results({ target, query, destination, onCreate }: ResultsProps) {
   const stack = useStack();
-  const find = usePickerItems(target, query);
+  const find = usePickerItems(destination, query);
   const pick = useCallback(
     (item: Item) => openSheet(<AmountSheet stack={stack} target={target} item={item} />),
     [stack, target],
   );
-  const plus = ({ source, snapshot, grams }: Item) => add({ ...snapshot, ...source, grams }, sectionOf(target));
+  const plus = ({ source, snapshot, grams }: Item) =>
+    destination.add({ ...snapshot, ...source, grams }, destination.sectionId);
   const create = (main: boolean) => (
     <Button main={main} icon="add" label="Создать продукт" onPress={onCreate} className="mt-3" />
   );
@@ -42,7 +43,7 @@ function Results({ target, query, add, onCreate }: ResultsProps) {
       find={find}
       query={query}
       onPick={pick}
-      onPlus={target.kind === 'meal' ? undefined : plus}
+      onPlus={destination.report && plus}
       footer={create(false)}
       empty={
         <EmptyState
@@ -61,13 +62,16 @@ export function PickerScreen({ route }: ScreenProps<'Picker'>) {
   const { target, createdFoodId } = route.params;
   const stack = useStack();
   const [query, setQuery] = useState('');
-  const { loaded, name, report, add } = useDestination(stack, target);
-  const section = useDiary((diary) => diary.sections.get(sectionOf(target))?.name);
+  const destination = useDestination(stack, target);
+  const { loaded, name, report, sectionId } = destination;
+  const section = useDiary((diary) => diary.sections.get(sectionId)?.name);
 
-  useEffect(() => {
-    const item = itemOf(session.state.getState().diary, { foodId: createdFoodId });
+  const base = useFoodBase();
+  const askAmount = useStable((foodId?: string) => {
+    const item = itemOf(base, { foodId });
     if (item) openSheet(<AmountSheet stack={stack} target={target} item={item} />);
-  }, [createdFoodId, stack, target]);
+  });
+  useEffect(() => askAmount(createdFoodId), [askAmount, createdFoodId]);
 
   return (
     <Screen
@@ -82,7 +86,7 @@ export function PickerScreen({ route }: ScreenProps<'Picker'>) {
         {report && loaded && (
           <Wrap className="min-h-12 content-center items-center justify-between">
             <RunningTotal report={report} />
-            {target.kind === 'diary' && (
+            {destination.accepts.entriesWithoutFood && (
               <Chip
                 icon="bolt"
                 text="Только калории"
@@ -96,7 +100,7 @@ export function PickerScreen({ route }: ScreenProps<'Picker'>) {
         <Results
           target={target}
           query={query}
-          add={add}
+          destination={destination}
           onCreate={() => stack.navigate('Food', { name: query, forPicker: target })}
         />
       ) : (

@@ -2,7 +2,7 @@ import { logPortions } from '../../domain/commands/entries';
 import { addToPlan } from '../../domain/commands/plan';
 import { formatDate, monthOf, nearName, weekdayName } from '../../domain/lib/dates';
 import { FOODS } from '../../domain/model/partitions';
-import type { Portion } from '../../domain/model/records';
+import type { IsoDate, Portion } from '../../domain/model/records';
 import type { Report } from '../../domain/nutrition/report';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useLoaded } from '../../hooks/useDiary';
@@ -12,6 +12,12 @@ import type { Stack, Target } from '../routes';
 
 export interface Destination {
   loaded: boolean;
+  /** The section that is chosen at first. Empty for an ingredient. */
+  sectionId: string;
+  /** What can be put there besides foods. */
+  accepts: { meals: boolean; entriesWithoutFood: boolean };
+  /** Recent foods are those eaten up to this date. */
+  recentUpTo: IsoDate;
   /** Which day this is, in words. */
   name?: string;
   /** How the day stands. An ingredient goes to no day. */
@@ -34,6 +40,9 @@ export function useDestination(stack: Stack, target: Target): Destination {
     case 'diary':
       return {
         loaded,
+        sectionId: target.sectionId,
+        accepts: { meals: true, entriesWithoutFood: true },
+        recentUpTo: date > today ? date : today,
         name: nearName(date, today) ?? formatDate(date),
         report: day,
         add: (portion, sectionId) => performOrOfferRetry(logPortions({ date, sectionId }, [portion])),
@@ -42,6 +51,9 @@ export function useDestination(stack: Stack, target: Target): Destination {
     case 'plan':
       return {
         loaded,
+        sectionId: target.sectionId,
+        accepts: { meals: true, entriesWithoutFood: false },
+        recentUpTo: today,
         name: `План, ${weekdayName(target.weekday).toLowerCase()}`,
         report: plan,
         add: (portion, sectionId) => performOrOfferRetry(addToPlan(target.weekday, sectionId, portion)),
@@ -50,10 +62,11 @@ export function useDestination(stack: Stack, target: Target): Destination {
     case 'meal':
       return {
         loaded,
+        sectionId: '',
+        accepts: { meals: false, entriesWithoutFood: false },
+        recentUpTo: today,
         add: () => undefined,
         finish: ({ foodId = '', grams }) => stack.popTo('Meal', { picked: { foodId, grams } }, { merge: true }),
       };
   }
 }
-
-export const sectionOf = (target: Target): string => (target.kind === 'meal' ? '' : target.sectionId);

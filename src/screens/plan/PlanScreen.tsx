@@ -16,10 +16,9 @@ import { FOODS } from '../../domain/model/partitions';
 import { WEEKDAYS } from '../../domain/model/records';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useLoaded } from '../../hooks/useDiary';
-import { useScaledWidth } from '../../hooks/useTextScale';
+import { useColumnCount, useScreenSize } from '../../hooks/useScreenSize';
 import { perform } from '../../state/perform';
 
-const COLUMN_WIDTH = 360;
 const TABS = WEEKDAYS.map((value) => ({
   value,
   text: weekdayShortName(value),
@@ -30,8 +29,8 @@ export function PlanScreen() {
   const [weekday, setWeekday] = useState(weekdayOf(useCurrentDate()));
   const autoFill = useDiary((diary) => settingsOf(diary).autoFill);
   const loaded = useLoaded([FOODS]);
-  const width = useScaledWidth();
-  const count = Math.min(WEEKDAYS.length, Math.max(1, Math.floor(width / COLUMN_WIDTH)));
+  const narrow = useScreenSize() === 'narrow';
+  const count = Math.min(WEEKDAYS.length, useColumnCount());
   const first = Math.min(weekday - 1, WEEKDAYS.length - count);
 
   return (
@@ -56,7 +55,7 @@ export function PlanScreen() {
           tabs
           label="День недели"
           options={TABS}
-          columns={width >= 300 ? 7 : 4}
+          columns={narrow ? 4 : 7}
           value={weekday}
           onChange={setWeekday}
         />

@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { autoFill } from '../../domain/commands/plan';
-import { monthOf } from '../../domain/lib/dates';
-import type { IsoDate } from '../../domain/model/records';
-import { isDueForAutoFill } from '../../domain/nutrition/plan';
-import { useLoaded, useSession } from '../../hooks/useDiary';
-import { session } from '../../state/app';
-import { perform } from '../../state/perform';
-import { isWritable } from '../../state/status';
+import { autoFill } from '../domain/commands/plan';
+import { monthOf } from '../domain/lib/dates';
+import type { IsoDate } from '../domain/model/records';
+import { isDueForAutoFill } from '../domain/nutrition/plan';
+import { useLoaded, useSession } from '../hooks/useDiary';
+import { session } from '../state/app';
+import { perform } from '../state/perform';
+import { isWritable } from '../state/status';
 
 /** Fills the day from the plan when it is opened or returned to. */
 export function useAutoFill(date: IsoDate): void {

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useTextScale } from './useTextScale';
+
+/** In units that shrink as text grows, so that large text gets the layout of a smaller screen. */
+const BREAKPOINTS = { regular: 300, wide: 640, column: 360 };
+
+export type ScreenSize = 'narrow' | 'regular' | 'wide';
+
+const useScaledWidth = (): number => useWindowDimensions().width / useTextScale();
+
+/** The size class of the window, or of one of several equal columns in it. */
+export function useScreenSize(columns = 1): ScreenSize {
+  const width = useScaledWidth() / columns;
+  if (width >= BREAKPOINTS.wide) return 'wide';
+  return width >= BREAKPOINTS.regular ? 'regular' : 'narrow';
+}
+
+/** How many phone-wide columns fit side by side. */
+export const useColumnCount = (): number => Math.max(1, Math.floor(useScaledWidth() / BREAKPOINTS.column));
