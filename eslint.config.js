@@ -86,5 +86,20 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: SOURCE,
+    ignores: [...TESTS, 'src/domain/lib/dates.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=1], MemberExpression[object.name='Date'][property.name='parse']",
+          message: 'Engines parse dates differently. Use domain/lib/dates.',
+        },
+      ],
+    },
+  },
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['phone-tests/**'], languageOptions: { globals: { jest: 'readonly' } } },
 ]);

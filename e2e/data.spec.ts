@@ -1,6 +1,6 @@
 import { App, expect, test } from './app';
 import { copyIsCurrent, tamper } from './storage';
-import { fixture } from '../testing/diaries';
+import { fixture } from '../testing/fixtures';
 
 const TEXT = fixture('sample-backup.json');
 const SAMPLE = JSON.parse(TEXT);

@@ -1,5 +1,5 @@
 import { expect, test } from './app';
-import { fixture } from '../testing/diaries';
+import { fixture } from '../testing/fixtures';
 
 test.beforeEach(({ app }) => app.startWith(JSON.parse(fixture('sample-backup.json'))));
 

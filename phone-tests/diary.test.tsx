@@ -8,7 +8,7 @@ import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native
 import { byId, fill, importBackup, launch, menu, pass, quit, shows, tap } from './phone';
 import { compiled } from './styles';
 import { colors } from '../src/theme';
-import { fixture } from '../testing/diaries';
+import { fixture } from '../testing/fixtures';
 
 async function launchWithSample() {
   await launch();

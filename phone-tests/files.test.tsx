@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 
 import { byId, importBackup, launch, menu, quit, shows, tap, willPick } from './phone';
 import { fileStore } from '../src/services/fileStore';
-import { fixture } from '../testing/diaries';
+import { fixture } from '../testing/fixtures';
 
 const SAMPLE = fixture('sample-backup.json');
 const namesIn = (directory) => directory.list().map(({ name }) => name);

@@ -11,6 +11,10 @@ const testsIn = (folder) =>
 
 const KINDS = {
   core: () => run('tsx', ['--test', '--test-reporter=spec', ...['src', 'plugins', 'testing'].flatMap(testsIn)]),
+  hermes() {
+    installDependencies('hermes-tests');
+    run('tsx', ['--test', '--test-reporter=spec', 'hermes-tests/core.test.ts']);
+  },
   phones: () => run('jest', []),
   browser() {
     installChromium();

@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
+import { fixture } from './fixtures';
 import { readBackup } from '../src/domain/backup/read';
 import { replacePatch } from '../src/domain/backup/replace';
 import { writeBackup } from '../src/domain/backup/write';
@@ -15,8 +13,6 @@ import { freshPortion } from '../src/domain/nutrition/snapshots';
 
 /** A Wednesday. */
 export const TODAY = '2027-01-06';
-
-export const fixture = (name) => readFileSync(join(__dirname, 'fixtures', name), 'utf8');
 
 let ticks = 0;
 let ids = 0;

@@ -20,6 +20,9 @@ const FORBIDDEN = [
     "import { NOUNS } from '../text/labels';\nexport const all = NOUNS;",
     'import/no-cycle',
   ],
+  ['src/screens/routes.ts', "export { session } from '../state/app';", 'import/no-restricted-paths'],
+  ['src/screens/routes.ts', "export { addresses } from '../navigation/addresses';", 'import/no-restricted-paths'],
+  ['src/domain/nutrition/plan.ts', "Date.parse('2026-13-01');", 'no-restricted-syntax'],
 ];
 
 for (const [filePath, code, rule] of FORBIDDEN) {

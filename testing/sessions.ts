@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { contentsIn, contextOn, fixture, plain } from './diaries';
+import { contentsIn, contextOn, plain } from './diaries';
+import { fixture } from './fixtures';
 import { MemoryStore } from './memoryStore';
 import { Session } from '../src/state/session';
 import { importBackup } from '../src/state/transfer';

@@ -3,11 +3,12 @@ import { test } from 'node:test';
 
 import { repairDiary } from './repair';
 import { damagedDataFile, revertImport } from './transfer';
-import { contentsIn, fileOf, fixture, sorted } from '../../testing/diaries';
+import { contentsIn, fileOf, sorted } from '../../testing/diaries';
+import { fixture } from '../../testing/fixtures';
 import { MemoryStore } from '../../testing/memoryStore';
 import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
 import { setDayType } from '../domain/commands/days';
-import { logPortions } from '../domain/commands/entries';
+import { logPortions, setEntryAmount } from '../domain/commands/entries';
 import { saveFood } from '../domain/commands/foods';
 import { damageText } from '../storage/damage';
 
@@ -205,4 +206,15 @@ test('a damaged restore point refuses the undo and changes nothing', async () =>
   session.stores.main.values.set('beforeImport/0/1', 'x');
   assert.match((await revertImport(session)).problem, /не отменён/);
   assert.deepEqual(shown(session), sorted(contentsIn(fixture('sample-backup.json'))));
+});
+
+test('what can be salvaged from a page beats an older copy of it', async () => {
+  const session = await settled();
+  const stale = session.stores.copy.clone();
+  await session.run(setEntryAmount(shown(session).entries[1], 77));
+  const { main } = session.stores;
+  main.values.set('entries/2027-01', main.values.get('entries/2027-01').replace('"grams":60', '"grams":"x"'));
+  const again = await launched(main, stale);
+  await repairDiary(again, true);
+  assert.deepEqual(shown(again), shown(session));
 });

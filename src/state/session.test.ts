@@ -3,7 +3,8 @@ import { test } from 'node:test';
 
 import { isLoaded } from './status';
 import { backupFile, importBackup, revertImport } from './transfer';
-import { contentsIn, fixture, plain, sorted, TODAY } from '../../testing/diaries';
+import { contentsIn, fileOf, plain, sorted, TODAY } from '../../testing/diaries';
+import { fixture } from '../../testing/fixtures';
 import { MemoryStore } from '../../testing/memoryStore';
 import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
 import { logPortions, setEntryAmount } from '../domain/commands/entries';
@@ -127,4 +128,30 @@ test('version 1 storage and a version 1 export open whole', async () => {
   assert.deepEqual(shown(await sessionWith(JSON.stringify(file))), expected);
   assert.equal((await revertImport(stored)).ok, true);
   assert.deepEqual(shown(stored), sorted(SAMPLE));
+});
+
+test('an import that fails leaves the previous import’s undo whole', async () => {
+  const session = await launched();
+  await session.run(log('Своё'));
+  const before = shown(session);
+  await importBackup(session, SAMPLE, 'replace');
+  session.stores.main.fault = (_, key) => key === 'foods' && session.stores.main.faults === 0 && 'reject';
+  assert.equal((await importBackup(session, contentsIn(fileOf(FRESH_DIARY)), 'replace')).ok, false);
+  assert.equal((await revertImport(session)).ok, true);
+  assert.deepEqual(shown(session), before);
+});
+
+test('a restore point is not swept while the record of it cannot be read', async () => {
+  const { main, copy } = (await sessionWith()).stores;
+  main.unreadable.add('device');
+  await launched(main, copy);
+  main.unreadable.clear();
+  assert.equal((await revertImport(await launched(main, copy))).ok, true);
+});
+
+test('a restore point with a bad record refuses the undo', async () => {
+  const session = await sessionWith();
+  const { values } = session.stores.main;
+  values.set('beforeImport/0/0', values.get('beforeImport/0/0').replace('"unit":"mg"', '"unit":7'));
+  assert.match((await revertImport(session)).problem, /не отменён/);
 });

@@ -32,16 +32,17 @@ export async function openStore(store: Store, journal: Journal, copy: SecondCopy
   if (texts.some(isNewer)) return 'newer';
   if (unfinished !== null && (await journal.recover(unfinished))) return openStore(store, journal, copy);
 
-  const [version, ...catalogs] = texts.map((text, index) =>
-    index === 0 ? versionIn(text) : decodeCatalog(text ?? ''),
-  );
-  const damages = SERVICE_KEYS.flatMap((key, index) =>
-    [version, ...catalogs][index] ? [] : damageOf(key, texts[index]),
-  );
+  const [versionText, catalogText, spareText] = texts;
+  const mainCatalog = decodeCatalog(catalogText ?? '');
+  const spareCatalog = decodeCatalog(spareText ?? '');
+  const damages: Damage[] = [];
+  if (!versionIn(versionText)) damages.push(damageOf(VERSION_KEY, versionText));
+  if (!mainCatalog) damages.push(damageOf(CATALOG_KEY, catalogText));
+  if (!spareCatalog) damages.push(damageOf(SPARE_CATALOG_KEY, spareText));
   if (unfinished !== null) damages.push(damageOf(JOURNAL_KEY, unfinished));
   const known = new Map(SERVICE_KEYS.map((key, index) => [key, texts[index] ?? null]));
 
-  let catalog = catalogs.find(Boolean) as Catalog | undefined;
+  let catalog = mainCatalog ?? spareCatalog;
   if (!catalog) {
     // After a wipe only the second copy knows what there was, and every page then turns out to be missing.
     const copied = await copy.get(CATALOG_KEY);

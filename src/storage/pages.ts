@@ -54,8 +54,32 @@ export function pageEnd(records: readonly AnyRecord[], start: number): number {
   return records.length;
 }
 
+/** By key, what a record becomes: `undefined` if it is removed. */
+type Changes = ReadonlyMap<string, AnyRecord | undefined>;
+
 const sameRecords = (a: readonly AnyRecord[], b: readonly AnyRecord[]) =>
   a.length === b.length && a.every((record, index) => record === b[index]);
+
+/** A page's records with a patch's replacements and removals. The same list if it has none of them. */
+function patched(collection: Collection, records: readonly AnyRecord[], changes: Changes): readonly AnyRecord[] {
+  if (!records.some((record) => changes.has(keyOf(collection, record)))) return records;
+  const result: AnyRecord[] = [];
+  for (const record of records) {
+    const key = keyOf(collection, record);
+    const next = changes.has(key) ? changes.get(key) : record;
+    if (next) result.push(next);
+  }
+  return result;
+}
+
+/** The patch's records that no page holds yet. */
+function newRecords(collection: Collection, pages: readonly Page[], changes: Changes): AnyRecord[] {
+  const unplaced = new Map(changes);
+  for (const page of pages) {
+    for (const record of page.records) unplaced.delete(keyOf(collection, record));
+  }
+  return [...unplaced.values()].filter((record) => record !== undefined);
+}
 
 /**
  * A group's pages after a patch, one at a time. A page that the patch leaves alone keeps its identity. New
@@ -67,30 +91,24 @@ export function* repack(
   patch: Patch,
   newKey: () => string,
 ): Generator<Page> {
-  const changes = new Map(patch.map((change) => [keyOfChange(change), change.after]));
-  const unplaced = new Map(changes);
-  const kept = pages.map(({ records }) => {
-    if (!records.some((record) => changes.has(keyOf(collection, record)))) return records;
-    return records.flatMap((record) => {
-      const key = keyOf(collection, record);
-      unplaced.delete(key);
-      return changes.has(key) ? (changes.get(key) ?? []) : record;
-    });
-  });
+  const changes: Changes = new Map(patch.map((change) => [keyOfChange(change), change.after]));
+  let waiting = newRecords(collection, pages, changes);
 
-  let loose = [...unplaced.values()].filter((record) => record !== undefined);
-  const take = (own: readonly AnyRecord[]) => {
-    const candidates = own.concat(loose);
+  /** Fills one page with its own records and then with waiting ones. What does not fit goes on waiting. */
+  function fillPage(own: readonly AnyRecord[]): AnyRecord[] {
+    const candidates = own.concat(waiting);
     const end = pageEnd(candidates, 0);
-    loose = candidates.slice(end);
+    waiting = candidates.slice(end);
     return candidates.slice(0, end);
-  };
-  for (const [index, page] of pages.entries()) {
-    const own = kept[index] ?? [];
-    const hasRoom = loose.length > 0 && (own.length === 0 || index === pages.length - 1);
-    const records = own !== page.records || hasRoom ? take(own) : own;
-    yield records === page.records || sameRecords(records, page.records) ? page : { key: page.key, records };
   }
-  if (pages.length === 0) yield { key: newKey(), records: take([]) };
-  while (loose.length > 0) yield { key: newKey(), records: take([]) };
+
+  for (const page of pages) {
+    const own = patched(collection, page.records, changes);
+    const isRewritten = own !== page.records;
+    const mayHaveRoom = own.length === 0 || page === pages.at(-1);
+    const records = isRewritten || (mayHaveRoom && waiting.length > 0) ? fillPage(own) : own;
+    yield sameRecords(records, page.records) ? page : { key: page.key, records };
+  }
+  if (pages.length === 0) yield { key: newKey(), records: fillPage([]) };
+  while (waiting.length > 0) yield { key: newKey(), records: fillPage([]) };
 }

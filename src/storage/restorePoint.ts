@@ -2,8 +2,8 @@ import { decodePage, encodePage, pageEnd, type DecodedPage } from './pages';
 import { sweep, tryGet, type Store } from './store';
 import { refuse } from '../domain/lib/refusal';
 import { createYielder, type OnProgress } from '../domain/lib/scheduler';
-import { buildContents, deviceOf, recordsOf, type Diary } from '../domain/model/diary';
-import { EXPORTED_COLLECTIONS, type Contents, type RestorePoint } from '../domain/model/records';
+import { absentDefaults, buildContents, deviceOf, recordsOf, type Diary } from '../domain/model/diary';
+import { EXPORTED_COLLECTIONS, type Collection, type Contents, type RestorePoint } from '../domain/model/records';
 
 // There are two slots, so that an import which fails leaves the previous one's restore point whole.
 const SLOTS = [0, 1] as const;
@@ -38,9 +38,10 @@ export async function readRestorePoint(store: Store, point: RestorePoint, onProg
     onProgress?.(pages.push(page) / point.pages);
     await yieldIfDue();
   }
-  return buildContents(
-    (collection) => pages.flatMap((page) => (page.collection === collection ? page.records : [])) as never,
-  );
+  return buildContents((collection) => {
+    const records = pages.flatMap((page) => (page.collection === collection ? page.records : []));
+    return records.concat(absentDefaults<Collection>(collection, records)) as never;
+  });
 }
 
 export async function sweepRestorePoints(store: Store, keep: RestorePoint | undefined): Promise<void> {

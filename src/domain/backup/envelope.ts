@@ -4,7 +4,7 @@ import { asTimestamp } from '../lib/dates';
 import { isObject } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
-import { SCHEMA_VERSION } from '../model/migrations';
+import { existedIn, SCHEMA_VERSION } from '../model/migrations';
 import { EXPORTED_COLLECTIONS, type ExportedCollection, type Timestamp } from '../model/records';
 import { COLLECTION_NAMES } from '../text/labels';
 
@@ -37,6 +37,15 @@ const version = number().strict().integer().min(1).required();
 const list = array().strict().required();
 const settings = object().strict().required();
 
+/** A file must have every collection of its own version, and need not have those that came later. */
+function listIn(file: Record<string, unknown>, fileVersion: number, collection: ExportedCollection): unknown[] {
+  if (!existedIn(fileVersion, collection)) return [];
+  const value = file[collection];
+  if (collection === 'settings' && settings.isValidSync(value)) return [value];
+  if (collection !== 'settings' && list.isValidSync(value)) return value;
+  return refuse(`${NOT_A_BACKUP}: в файле нет части «${COLLECTION_NAMES[collection]}»`);
+}
+
 /** Checks a file's outer shape and version, leaving its records unread. */
 export function openEnvelope(text: string): Envelope {
   const file = parsed(text);
@@ -44,16 +53,7 @@ export function openEnvelope(text: string): Envelope {
     refuse(`${NOT_A_BACKUP}: в файле нет числа с версией формата`);
   if (file.schemaVersion > SCHEMA_VERSION) refuse('Файл создан в более новой версии');
 
-  const lists = EXPORTED_COLLECTIONS.map((collection) => {
-    const single = collection === 'settings';
-    if (!(single ? settings : list).isValidSync(file[collection])) {
-      refuse(`${NOT_A_BACKUP}: в файле нет части «${COLLECTION_NAMES[collection]}»`);
-    }
-    return [collection, single ? [file[collection]] : file[collection]];
-  });
-  return {
-    version: file.schemaVersion,
-    exportedAt: asTimestamp(file.exportedAt),
-    lists: Object.fromEntries(lists) as Envelope['lists'],
-  };
+  const fileVersion = file.schemaVersion;
+  const lists = EXPORTED_COLLECTIONS.map((collection) => [collection, listIn(file, fileVersion, collection)]);
+  return { version: fileVersion, exportedAt: asTimestamp(file.exportedAt), lists: Object.fromEntries(lists) };
 }

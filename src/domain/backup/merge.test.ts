@@ -135,3 +135,26 @@ test('merging twice equals merging once, keeps every local record, and can be ex
     assert.deepEqual(plain(diaryFrom(contentsIn(fileOf(once)))), plain(once));
   });
 });
+
+test('a day that either phone filled or emptied stays so marked, whichever record is newer', () => {
+  const [a, b] = diverged();
+  a.run(autoFill('2027-01-12'));
+  a.run(deleteEntry(a.log('f-beet', 50, '2027-01-19')));
+  for (const date of ['2027-01-12', '2027-01-19']) b.run(setDayType(date, 'training'));
+  for (const { days } of [merged(a.diary, b.diary), merged(b.diary, a.diary)]) {
+    assert.deepEqual([days.get('2027-01-12').filledFromPlan, days.get('2027-01-19').emptied], [true, true]);
+  }
+});
+
+test('a merge that would pass the bound on nutrients or sections is refused', () => {
+  for (const [make, each, message] of [
+    [(name) => addNutrient(name, 'mg'), 46, /больше 100 нутриентов/],
+    [saveSection, 23, /больше 50 разделов/],
+  ]) {
+    const phones = diverged();
+    phones.forEach((phone, side) => {
+      for (let added = 0; added < each; added++) phone.run(make(`${side}-${added}`));
+    });
+    assert.throws(() => merged(phones[0].diary, phones[1].diary), message);
+  }
+});

@@ -3,6 +3,7 @@ import { byName, withUniqueNames } from './uniqueNames';
 import type { CommandContext } from '../commands/command';
 import { historyRow } from '../commands/limits';
 import { nutrientIdentity } from '../commands/nutrients';
+import { timeOf } from '../lib/dates';
 import { nextOrder, own, sameData } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { forEach, type Work } from '../lib/scheduler';
@@ -30,7 +31,7 @@ import { measuresOf } from '../nutrition/measures';
 /** Untouched defaults lose to everything, and a record with no stamp to any that has one. */
 function age<C extends ExportedCollection>(collection: C, record: Records[C]): number {
   const { updatedAt } = record as Stamped;
-  if (updatedAt) return Date.parse(updatedAt);
+  if (updatedAt) return timeOf(updatedAt);
   return DEFAULTS[collection].some((preset) => sameData(preset, record)) ? -Infinity : -Number.MAX_VALUE;
 }
 

@@ -3,13 +3,14 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { noteExport } from './backups';
 import { deleteEntry, logPortions, moveEntry, setEntryAmount, updateFromBase } from './entries';
 import { deleteFood, saveMeal } from './foods';
 import { showNutrient } from './nutrients';
 import { BUCKWHEAT, plain, TestDiary } from '../../../testing/diaries';
 import { COMMAND_NAMES, diaryAfter, holds, play, steps } from '../../../testing/randomCommands';
 import { formatFigure } from '../lib/numbers';
-import { entriesOn } from '../model/diary';
+import { deviceOf, entriesOn } from '../model/diary';
 import { measuresOf } from '../nutrition/measures';
 import { isOutdated, mealSnapshot, servingGrams } from '../nutrition/snapshots';
 
@@ -122,8 +123,8 @@ test('no change to foods or meals alters a logged day', () => {
   });
 });
 
-// Undoing an auto-fill leaves its mark on the day, so that the day is not filled again.
-for (const name of COMMAND_NAMES.filter((other) => other !== 'autoFill')) {
+// Undoing an auto-fill leaves its mark on the day, and an export changes nothing that a backup holds.
+for (const name of COMMAND_NAMES.filter((other) => other !== 'autoFill' && other !== 'noteExport')) {
   test(`${name} followed by its undo restores the state`, () => {
     holds(steps(undefined, 6), fc.nat(), (past, seed) => {
       const subject = diaryAfter(past);
@@ -134,3 +135,27 @@ for (const name of COMMAND_NAMES.filter((other) => other !== 'autoFill')) {
     });
   });
 }
+
+test('noteExport followed by its undo restores the date of the last export', () => {
+  const subject = new TestDiary();
+  subject.run(noteExport());
+  const first = deviceOf(subject.diary);
+  subject.today = '2027-01-09';
+  subject.run(noteExport());
+  assert.match(deviceOf(subject.diary).lastExportAt, /^2027-01-09/);
+  subject.undo();
+  assert.deepEqual(deviceOf(subject.diary), first);
+});
+
+test('a meal’s price is its ingredients’ cost over its weight', () => {
+  const subject = new TestDiary();
+  subject.food('Рис', {}, { pricePer100: 10 });
+  subject.food('Мясо', {}, { pricePer100: 50 });
+  const items = [
+    { foodId: 'Рис', grams: 100 },
+    { foodId: 'Мясо', grams: 300 },
+  ];
+  subject.run(saveMeal({ id: 'm', name: 'Плов', items, cookedGrams: 800 }));
+  assert.equal(subject.log({ templateId: 'm' }, 200).price, 20);
+  assert.equal(subject.reading('cost').total, 40);
+});

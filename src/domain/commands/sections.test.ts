@@ -33,3 +33,9 @@ test('the last section stays', () => {
   for (const id of ['breakfast', 'lunch', 'dinner']) subject.run(deleteSection(id));
   assert.throws(() => subject.run(deleteSection('snack')), /Последний/);
 });
+
+test('there are at most 50 sections', () => {
+  const subject = new TestDiary();
+  for (let added = 0; added < 46; added++) subject.run(saveSection(`Раздел ${added}`));
+  assert.throws(() => subject.run(saveSection('Лишний')), /не больше 50/);
+});

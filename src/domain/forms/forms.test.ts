@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { asServings, readAmount, withSign } from './amountForm';
+import { readCalories } from './caloriesForm';
 import { FIELDS } from './fields';
 import { energyHint, foodTexts, readFood } from './foodForm';
 import { limitTexts, readLimits } from './limitsForm';
@@ -86,4 +87,9 @@ test('a section saved as a meal keeps its weight and totals, and names what it l
   const whole = { ...mealSnapshot(draft, diary.foods), grams: mealGrams(draft) };
   assert.deepEqual([whole.grams, left], [260, ['Пастила']]);
   assert.ok(Math.abs(totalOf([whole], 'kcal').total - totalOf(eaten, 'kcal').total) < 1e-9);
+});
+
+test('a calories-only entry keeps the Б/Ж/У that were typed, and leaves the rest unknown', () => {
+  const { value } = readCalories(texts({ 'value:kcal': '650', 'value:protein': '30', 'value:carbs': '0' }));
+  assert.deepEqual([value.name, value.nutrients], ['Без названия', { kcal: 650, protein: 30, carbs: 0 }]);
 });

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import {
   addDays,
   addMonths,
+  asTimestamp,
   datesFrom,
   formatDate,
   formatMonth,
@@ -18,6 +19,7 @@ import {
   weekdayOf,
   weekOf,
 } from './dates';
+import { DATES, INSTANTS, TYPED_DATES } from '../../../testing/tables/dates';
 
 // Half past midnight on 6 January 2027 in each zone.
 const ZONES = {
@@ -64,20 +66,10 @@ for (const [zone, halfPastMidnight] of Object.entries(ZONES)) {
   });
 }
 
-test('only dates that exist are dates', () => {
-  assert.deepEqual(['2028-02-29', '2027-02-29', '2027-13-01', '2027-1-6', '0001-01-01'].map(isDate), [
-    true,
-    false,
-    false,
-    false,
-    false,
-  ]);
-  assert.deepEqual(['06.01.2027', ' 6,1,2027', '31.02.2027', '06.01.27'].map(parseShownDate), [
-    '2027-01-06',
-    '2027-01-06',
-    undefined,
-    undefined,
-  ]);
+test('only dates and times that exist are read', () => {
+  for (const [text, expected] of DATES) assert.equal(isDate(text), expected, text);
+  for (const [text, expected] of INSTANTS) assert.equal(asTimestamp(text), expected, text);
+  for (const [text, expected] of TYPED_DATES) assert.equal(parseShownDate(text), expected, text);
 });
 
 test('a later change is stamped later even if the clock went back', () => {

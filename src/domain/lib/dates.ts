@@ -7,29 +7,45 @@ import { capitalized } from '../text/labels';
 
 const ISO = 'YYYY-MM-DD';
 const SHOWN = 'DD.MM.YYYY';
-const INSTANT = /^(.{10})[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?Z?)(?:([+-]\d\d):?(\d\d))?$/;
+const DATE = /^(\d{4})-(\d\d)-(\d\d)$/;
+const TIME = /(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?|24:00(?::00(?:\.0{1,9})?)?/;
+const OFFSET = /([+-](?:[01]\d|2[0-3])):?([0-5]\d)/;
+const INSTANT = new RegExp(`^(.{10})[T ](${TIME.source})(?:(Z)|${OFFSET.source})?$`);
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 /** Calendar arithmetic runs in UTC, where no day is skipped, doubled or shifted. */
 const calendar = (date: IsoDate | IsoMonth) => moment.utc(new Date(date)).locale('ru');
 
-/** Checked for every stored record at launch, which is too often for moment. */
+const isLeapYear = (year: number) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+
+/** Plain arithmetic, because engines disagree: Hermes rolls month 13 and hour 25 over where others refuse them. */
 export function isDate(value: unknown): value is IsoDate {
-  if (typeof value !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(value)) return false;
-  return within(Number(value.slice(0, 4)), BOUNDS.years) && new Date(value).getUTCDate() === Number(value.slice(8));
+  const match = typeof value === 'string' && DATE.exec(value);
+  if (!match) return false;
+  const year = Number(match[1]);
+  const month = Number(match[2]);
+  const day = Number(match[3]);
+  const monthLength = month === 2 && isLeapYear(year) ? 29 : (MONTH_LENGTHS[month - 1] ?? 0);
+  return within(year, BOUNDS.years) && day >= 1 && day <= monthLength;
 }
 
 /** An instant in ISO 8601, which may be spelt with a space for `T` or with no colon in its offset. */
 export function asTimestamp(value: unknown): Timestamp | undefined {
-  if (typeof value !== 'string') return undefined;
-  const [, date, time, hours = '', minutes] = INSTANT.exec(value) ?? [];
-  const stamp = !minutes && value[10] === 'T' ? value : `${date}T${time}${hours}${minutes ? `:${minutes}` : ''}`;
-  return isDate(date) && !Number.isNaN(Date.parse(stamp)) ? stamp : undefined;
+  const match = typeof value === 'string' && INSTANT.exec(value);
+  if (!match) return undefined;
+  const [, date, time, utc = '', offsetHours, offsetMinutes] = match;
+  if (!isDate(date)) return undefined;
+  if (offsetHours) return `${date}T${time}${offsetHours}:${offsetMinutes}`;
+  return value[10] === 'T' ? value : `${date}T${time}${utc}`;
 }
+
+/** Milliseconds, for ordering checked timestamps. No timestamp is earlier than any. */
+export const timeOf = (stamp: Timestamp | undefined): number => (stamp ? Date.parse(stamp) : Number.MIN_SAFE_INTEGER);
 
 /** `now`, or just after `previous` if the clock is behind it, so that a later change always sorts later. */
 export function stampAfter(now: Timestamp, previous: Timestamp | undefined): Timestamp {
-  if (!previous || Date.parse(now) > Date.parse(previous)) return now;
-  const next = new Date(Date.parse(previous) + 1).toISOString();
+  if (!previous || timeOf(now) > timeOf(previous)) return now;
+  const next = new Date(timeOf(previous) + 1).toISOString();
   return asTimestamp(next) ?? previous;
 }
 

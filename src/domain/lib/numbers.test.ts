@@ -5,30 +5,11 @@ import fc from 'fast-check';
 
 import { formatExact, formatFigure, parseNumber, toFieldText } from './numbers';
 import { holds } from '../../../testing/randomCommands';
+import { FIGURES, NOT_NUMBERS, TYPED_NUMBERS, TYPED_SUMS } from '../../../testing/tables/numbers';
 import { counted, NOUNS } from '../text/labels';
 
 test('figures round half up to one decimal, in Russian notation', () => {
-  const examples = [
-    [514.5, '514,5'],
-    [108, '108'],
-    [2500, '2500'],
-    [-14.5, '−14,5'],
-    [9999.94, '9999,9'],
-    [9999.96, '10\u00a0000'],
-    [1234567.25, '1\u00a0234\u00a0567,3'],
-    [(141 * 65) / 100, '91,7'],
-    [0.1 + 0.2, '0,3'],
-    [1.15, '1,2'],
-    [0.05, '0,1'],
-    [0.04, '0,04'],
-    [-0.04, '−0,04'],
-    [0.00000031, '0,0000003'],
-    [0.3 - (0.1 + 0.2), '0'],
-    [-0, '0'],
-    [NaN, '0'],
-    [Infinity, '0'],
-  ];
-  for (const [value, text] of examples) assert.equal(formatFigure(value), text);
+  for (const [value, text] of FIGURES) assert.equal(formatFigure(value), text);
 });
 
 test('a limit and a field show every digit', () => {
@@ -43,49 +24,18 @@ test('any stored value survives opening and saving a field', () => {
 });
 
 test('numbers read the same however they are typed', () => {
-  const examples = [
-    ['1,51', 1.51],
-    ['1.51', 1.51],
-    [' 1 200,5 ', 1200.5],
-    ['1\u00a0200,5', 1200.5],
-    ['1\u202f200.5', 1200.5],
-    ['1\u2009432.00', 1432],
-    [',5', 0.5],
-    ['5,', 5],
-    ['12, 5', 12.5],
-    ['−3', -3],
-    ['-0', 0],
-  ];
-  for (const [text, value] of examples) assert.equal(parseNumber(text), value, text);
+  for (const [text, value] of TYPED_NUMBERS) assert.equal(parseNumber(text), value, text);
 });
 
 test('only amount fields take sums', () => {
-  for (const [text, value] of [
-    ['420-180', 240],
-    ['120+35', 155],
-    ['420 − 180 + 0,5', 240.5],
-    ['0,1+0,2', 0.3],
-  ]) {
+  for (const [text, value] of TYPED_SUMS) {
     assert.equal(parseNumber(text, { sums: true }), value);
     assert.equal(parseNumber(text), NaN);
   }
 });
 
 test('anything else is not a number', () => {
-  for (const text of [
-    '1,2,3',
-    '1e3',
-    'abc',
-    '',
-    ',',
-    '1 20',
-    '420-',
-    '1--2',
-    '0x10',
-    'Infinity',
-    '1,200.5',
-    '9'.repeat(1e6),
-  ]) {
+  for (const text of NOT_NUMBERS) {
     assert.equal(parseNumber(text, { sums: true }), NaN, text.slice(0, 20));
   }
 });

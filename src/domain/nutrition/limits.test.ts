@@ -152,3 +152,11 @@ test('no limit save after the first day of limits alters a past day', () => {
     assert.deepEqual(standings(), before);
   });
 });
+
+test('with both bounds set, the label says how much is missing up to the minimum', () => {
+  const subject = new TestDiary();
+  subject.food('Гречка');
+  subject.limits({ regular: { kcal: { min: 1500, max: 2000 } } });
+  subject.log('Гречка', 100);
+  assert.match(spokenReading(subject.reading('kcal')), /до минимума 1157$/);
+});

@@ -1,3 +1,4 @@
+import { timeOf } from '../lib/dates';
 import { cached, compareText, own, sameData } from '../lib/objects';
 import type { Diary } from '../model/diary';
 import type { ById, DayType, IsoDate, Limit, LimitHistoryRow, LimitSet, Weekday } from '../model/records';
@@ -9,7 +10,7 @@ export interface AppliedLimit extends Limit {
 }
 
 export const historyInOrder = cached((history: Diary['limitHistory']): readonly LimitHistoryRow[] =>
-  [...history.values()].sort((a, b) => Date.parse(a.savedAt) - Date.parse(b.savedAt) || compareText(a.id, b.id)),
+  [...history.values()].sort((a, b) => timeOf(a.savedAt) - timeOf(b.savedAt) || compareText(a.id, b.id)),
 );
 
 const firstEffectiveDate = cached(

@@ -1,4 +1,4 @@
-import { addDays, datesFrom } from '../lib/dates';
+import { addDays, datesFrom, timeOf } from '../lib/dates';
 import { compareText, groupBy } from '../lib/objects';
 import { entriesOn, type Diary } from '../model/diary';
 import type { Entry, IsoDate } from '../model/records';
@@ -55,12 +55,7 @@ export function recentEntries(diary: Pick<Diary, 'entries'>, upTo: IsoDate): Ent
     .slice(-RECENT_LOGGED_DAYS)
     .flatMap((date) => entriesOn(diary, date))
     .filter((entry) => sourceKey(entry) !== '')
-    .sort(
-      (a, b) =>
-        compareText(b.date, a.date) ||
-        Date.parse(b.updatedAt ?? '') - Date.parse(a.updatedAt ?? '') ||
-        b.order - a.order,
-    );
+    .sort((a, b) => compareText(b.date, a.date) || timeOf(b.updatedAt) - timeOf(a.updatedAt) || b.order - a.order);
   return [...groupBy(latestFirst, sourceKey).values()].map((eaten) => eaten[0] as Entry);
 }
 

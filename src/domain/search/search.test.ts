@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { habitDates, habitsFrom, recentEntries, sectionAtHour, usualToOffer } from './habits';
 import { allItems, byKcal, recentItems, search } from './search';
 import { TestDiary } from '../../../testing/diaries';
+import { FOOD_NAMES, QUERIES } from '../../../testing/tables/search';
 import { deleteFood } from '../commands/foods';
 import { entriesOn } from '../model/diary';
 
@@ -18,13 +19,8 @@ const found = (subject, query) =>
   search(allItems(subject.diary), recentOf(subject), query).map((item) => item.snapshot.name);
 
 test('search folds case and ё, and takes words in any order', () => {
-  const subject = diaryWith(['Гречка', 'Свёкла', 'Творог 5%', 'Творог 9%', 'Чай']);
-  assert.deepEqual(found(subject, 'ГРЕЧ'), ['Гречка']);
-  assert.deepEqual(found(subject, 'свекла'), ['Свёкла']);
-  assert.deepEqual(found(subject, ' 5%  творог'), ['Творог 5%']);
-  assert.deepEqual(found(subject, 'чаи\u0306'), ['Чай']);
-  assert.deepEqual(found(subject, 'чаи'), []);
-  assert.deepEqual(found(subject, '.*('), []);
+  const subject = diaryWith(FOOD_NAMES);
+  for (const [query, names] of QUERIES) assert.deepEqual(found(subject, query), names, query);
 });
 
 test('recent items rank first, then name starts, then word starts, then the rest', () => {
@@ -98,5 +94,21 @@ test('the hour suggests a section, or the first one if that is gone', () => {
   assert.deepEqual(
     [8, 13, 19].map((hour) => sectionAtHour(sections, hour)),
     ['breakfast', 'lunch', 'breakfast'],
+  );
+});
+
+test('a food is usual only if it fills a fifth of the section’s days', () => {
+  const subject = diaryWith(['Овсянка', 'Кофе', 'Торт']);
+  habitDates(subject.today)
+    .slice(0, 15)
+    .forEach((date, index) => {
+      subject.log('Овсянка', 60, date);
+      if (index < 3) subject.log('Кофе', 200, date);
+      if (index < 2) subject.log('Торт', 100, date);
+    });
+  const habits = habitsFrom(habitDates(subject.today).map((date) => entriesOn(subject.diary, date)));
+  assert.deepEqual(
+    habits.get('lunch').usual.map(({ name }) => name),
+    ['Овсянка', 'Кофе'],
   );
 });

@@ -1,0 +1,13 @@
+import type { Collection } from './records';
+
+type RawRecord = Record<string, unknown>;
+
+export interface MigrationStep {
+  /** Collections that older data does not have. They start with their defaults. */
+  adds?: readonly Collection[];
+  /** How a record of each collection changes. It has not been validated yet. */
+  upgrades?: Partial<Record<Collection, (record: RawRecord) => RawRecord>>;
+}
+
+/** The first step turns version 1 into version 2, and so on. Adding a step raises the version. */
+export const MIGRATION_STEPS: readonly MigrationStep[] = [];
