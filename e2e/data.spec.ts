@@ -1,10 +1,11 @@
 import { App, expect, test } from './app';
 import { copyIsCurrent, tamper } from './storage';
+import { expectedOf } from '../testing/diaries';
 import { fixture } from '../testing/fixtures';
 
 const TEXT = fixture('sample-backup.json');
 const SAMPLE = JSON.parse(TEXT);
-const { exportedAt: _, ...CONTENTS } = SAMPLE;
+const CONTENTS = expectedOf(TEXT);
 
 async function startWithSample(app) {
   await app.startWith(SAMPLE);
@@ -16,19 +17,21 @@ test('the preview says what Replace removes, and an import is undone after a res
   await app.createFood('Своё');
   await app.menu('Данные');
   const before = await app.exported();
-  await expect(app.id('export-json')).toContainText('Последний экспорт: 06.01.2027, сегодня');
+  await expect(app.id('export-json')).toContainText('Файл подготовлен 06.01.2027, сегодня; сохранён ли он, неизвестно');
 
   await app.chooseFile(Buffer.from(`\ufeff${TEXT.replace(/\n/g, '\r\n')}`));
-  await expect(app.text('Будет удалено то, чего в файле нет: продукты — 1.')).toBeVisible();
-  await expect(app.text('вернётся и то, что вы удалили')).toBeVisible();
+  await expect(app.text('Будет удалено: продукты — 1.')).toBeVisible();
+  await expect(app.text('Вернётся и то, что вы удалили')).toBeVisible();
   await app.tap(app.id('import-replace'));
   await expect(app.id('import-done')).toBeVisible();
   expect(await app.exported()).toEqual(CONTENTS);
 
   await app.open();
   await app.tap('Меню');
-  await app.tap(/^Данные\. Последний экспорт: 06\.01\.2027/);
+  await app.tap(/^Данные\. Файл подготовлен 06\.01\.2027/);
   await app.tap(app.id('import-undo'));
+  await expect(app.sheet()).toContainText(/Будет удалено: .*записи — 5/);
+  await app.tap(app.sheet().getByRole('button', { name: 'Отменить импорт' }));
   await expect(app.id('import-done')).toContainText('Импорт отменён');
   expect(await app.exported()).toEqual(before);
 
@@ -46,7 +49,7 @@ test('a wrong file is refused with its cause, and nothing changes', async ({ app
     [Buffer.from(TEXT.slice(0, 2000)), 'обрезан'],
     [{ name: 'другое' }, 'не резервная копия'],
     [Buffer.from(`\ufeff${TEXT}`, 'utf16le'), 'не в кодировке UTF-8'],
-    [{ ...SAMPLE, schemaVersion: 2 }, 'Файл создан в более новой версии'],
+    [{ ...SAMPLE, schemaVersion: 99 }, 'Файл создан в более новой версии'],
     [
       Buffer.from(TEXT.replace('"date": "2027-01-05", "sectionId"', '"date": "2027-02-30", "sectionId"')),
       'такой даты нет',
@@ -64,7 +67,7 @@ test('after storage wipes itself, the second copy is offered and restores everyt
   await tamper(page);
   await app.open();
   await expect(app.id('trouble')).toContainText('данные пропали');
-  await app.tap('Восстановить из запасной копии');
+  await app.tap('Восстановить из дубликата');
   await app.saved('Данные восстановлены');
   await app.open('/data');
   expect(await app.exported()).toEqual(CONTENTS);
@@ -81,15 +84,18 @@ test('a malformed month is not shown as empty, and its text can be exported', as
   await expect(app.id('trouble')).toBeHidden();
   await app.menu('Данные');
   expect(JSON.parse(await app.download(/^Повреждённые данные/))).toEqual([
-    { key: 'entries/2027-01', text: '{"records": [оборвано' },
+    { key: 'entries/2027-01', text: '{"records": [оборвано', copied: expect.stringContaining('Пастила') },
   ]);
 });
 
 test('data from a newer version gets a message', async ({ app, page }) => {
   await startWithSample(app);
-  await tamper(page, 'schemaVersion', '2');
+  await tamper(page, 'schemaVersion', '99');
   await page.reload();
   await expect(app.text('Данные созданы в более новой версии')).toBeVisible();
+  await app.tap('Открыть то, что читается');
+  await app.tap('Сохранить или загрузить файл');
+  expect(await app.exported()).toEqual(CONTENTS);
 });
 
 test('a second tab takes the diary over, and neither overwrites the other', async ({ app, context }) => {
@@ -105,6 +111,27 @@ test('a second tab takes the diary over, and neither overwrites the other', asyn
   await expect(app.id('entry')).toHaveText([/11 г/, /22 г/]);
 });
 
+test('of tabs opened at once, exactly one is live', async ({ context }) => {
+  const tabs = await Promise.all([1, 2, 3].map(async () => new App(await context.newPage())));
+  await Promise.all(tabs.map(({ page }) => page.goto('/')));
+  const visible = (find) => Promise.all(tabs.map((tab) => find(tab).count())).then((counts) => counts.sort());
+  await expect.poll(() => visible((tab) => tab.button('Открыть здесь'))).toEqual([0, 1, 1]);
+  await expect.poll(() => visible((tab) => tab.id('day-next'))).toEqual([0, 0, 1]);
+});
+
+test('with a malformed journal one can start afresh, and the old data stays aside', async ({ app, page }) => {
+  await startWithSample(app);
+  await tamper(page, 'journal', '[["foods"');
+  await app.open();
+  await expect(app.id('trouble')).toContainText('могут быть неполными');
+  await app.tap('Начать заново');
+  await app.tap('Начать с пустого дневника');
+  await app.saved('Дневник начат заново');
+  await app.open('/data');
+  expect((await app.exported()).entries).toEqual([]);
+  expect(await app.download(/^Повреждённые данные/)).toContain('Пастила');
+});
+
 test('a tab that never hears of the second one still cannot write', async ({ app, context, page }) => {
   await page.addInitScript(() => Object.defineProperty(BroadcastChannel.prototype, 'onmessage', { set() {} }));
   await startWithSample(app);
@@ -113,7 +140,8 @@ test('a tab that never hears of the second one still cannot write', async ({ app
   await second.log('свекла', '22');
   await second.saved('22 г');
   await app.log('свекла', '11');
-  await app.saved('Не удалось сохранить');
+  await app.saved('дневник открыт в другой вкладке');
+  await expect(app.button('Открыть здесь')).toBeVisible();
   await app.open();
   await expect(app.id('entry')).toHaveText([/22 г/]);
 });

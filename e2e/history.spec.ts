@@ -52,7 +52,9 @@ test('the plan is applied to a day and to a range, and a deleted food is skipped
   await expect(app.sheet().getByRole('alert')).toContainText('не больше 366 дней');
   await app.fill({ 'Последний день': '06.01.2027' });
   await app.tap('Заполнить');
-  await app.saved('Заполнено дней: 5, пропущено: 32. Пропущено, потому что удалено из базы: 1 запись');
+  await app.saved(
+    'Заполнено дней: 5 из 37. Уже с записями: 2. Без плана: 30. Пропущено, потому что удалено из базы: Свёкла',
+  );
   await app.open('/day/2026-12-01');
   await expect(app.id('entry')).toHaveText([/Овсяные хлопья.*50 г/]);
 });

@@ -89,3 +89,20 @@ test('with a potassium maximum, missing data never passes for a low total', asyn
   await expect(app.id('total-potassium')).toBeHidden();
   await expect(app.text('Скрытый показатель. Калий: 1200 из 1000 мг, превышено')).toBeVisible();
 });
+
+test('limits saved on a clock a year ahead stay with the day that showed them', async ({ app, context }) => {
+  const openOn = async (date, path) => {
+    await context.clock.setSystemTime(`${date}T13:00:00+03:00`);
+    await app.open(path);
+  };
+  await app.setLimits({ Обычный: { 'Калории, максимум': '900' } });
+  await openOn('2028-01-08');
+  await app.setLimits({ Обычный: { 'Калории, максимум': '1800' } });
+  await openOn('2027-01-08', '/data');
+  await expect(app.id('export-limits')).toContainText('3 сохранения');
+  await app.exported();
+  await openOn('2027-01-09', '/day/2027-01-08');
+  await app.total('kcal', /из 1800/);
+  await app.tap(app.id('day-previous'));
+  await app.total('kcal', /из 900/);
+});

@@ -1,6 +1,5 @@
 // What the phones have and this older, bare VM lacks. Nothing here replaces a thing that it has.
 /* eslint-disable no-extend-native */
-/* global print */
 globalThis.console = { log: print, warn: print };
 globalThis.performance = { now: () => Date.now() };
 Object.defineProperty(Array.prototype, 'at', {

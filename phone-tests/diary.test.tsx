@@ -145,7 +145,7 @@ test('the system’s date picker gives a local date, even just after midnight', 
   await tap(/^Последний день/);
   act(() => screen.UNSAFE_getByProps({ locale: 'ru-RU' }).props.onValueChange({}, new Date(2027, 0, 19, 0, 30)));
   await tap('Заполнить');
-  await shows('Заполнено дней: 2, пропущено: 12');
+  await shows('Заполнено дней: 2 из 14. Без плана: 12');
 });
 
 test('the other screens and sheets open without a complaint', async () => {

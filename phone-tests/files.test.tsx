@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 
 import { byId, importBackup, launch, menu, quit, shows, tap, willPick } from './phone';
 import { fileStore } from '../src/services/fileStore';
+import { expectedOf } from '../testing/diaries';
 import { fixture } from '../testing/fixtures';
 
 const SAMPLE = fixture('sample-backup.json');
@@ -22,7 +23,7 @@ test('a picked backup imports and exports again, and no file piles up in the cac
 
   await tap(byId('export-json'));
   const exported = JSON.parse(await new File(shareAsync.mock.lastCall[0]).text());
-  expect({ ...exported, exportedAt: 0 }).toEqual({ ...JSON.parse(SAMPLE), exportedAt: 0 });
+  expect({ ...exported, exportedAt: 0 }).toEqual({ ...expectedOf(SAMPLE), exportedAt: 0 });
   await tap(byId('export-limits'));
   expect(shareAsync.mock.lastCall[1].mimeType).toBe('text/csv');
   expect(namesIn(new Directory(Paths.cache, 'exports'))).toEqual(['limity-2027-01-06.csv']);
@@ -55,6 +56,32 @@ test('a refused share shows a toast and does not count as an export', async () =
   await shows('Экспорта ещё не было');
 });
 
+test('on Android a backup is saved to a folder, and only that is called saved', async () => {
+  await launch();
+  await importBackup(SAMPLE);
+  expect(screen.queryAllByTestId('export-folder')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  if (Platform.OS !== 'android') return;
+
+  const folder = new Directory(Paths.document, 'picked');
+  folder.create();
+  const pick = jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
+  pick.mockRejectedValueOnce(Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' }));
+  await tap(byId('export-folder'));
+  expect(screen.queryByTestId('toast')).not.toBeOnTheScreen();
+
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left');
+  });
+  await tap(byId('export-folder'));
+  expect(byId('toast')).toHaveTextContent(/Не удалось/);
+  expect(namesIn(folder)).toEqual([]);
+  await shows('Экспорта ещё не было');
+
+  await tap(byId('export-folder'));
+  await shows('Сохранена в папку 06.01.2027, сегодня');
+  expect(JSON.parse(await new File(folder, 'dnevnik-2027-01-06.json').text())).toMatchObject(expectedOf(SAMPLE));
+});
+
 test('the second copy lies outside system backups, and is offered when storage comes back empty', async () => {
   await launch();
   await importBackup(SAMPLE);
@@ -66,8 +93,8 @@ test('the second copy lies outside system backups, and is offered when storage c
   await AsyncStorage.clear();
   await launch();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  await tap('Восстановить из запасной копии');
-  await shows('Данные восстановлены из запасной копии');
+  await tap('Восстановить из дубликата');
+  await shows('Данные восстановлены из дубликата от 06.01.2027, сегодня');
   await tap(byId('day-previous'));
   expect(byId('total-kcal')).toHaveAccessibleName(/^Калории: 644,1/);
 });
@@ -75,7 +102,9 @@ test('the second copy lies outside system backups, and is offered when storage c
 test('on iOS no value is short enough to live in AsyncStorage’s shared manifest', async () => {
   await launch();
   await importBackup(SAMPLE);
-  const shortest = Math.min(...AsyncStorage.setItem.mock.calls.map(([, value]) => value.length));
+  const shortest = Math.min(
+    ...AsyncStorage.multiSet.mock.calls.flatMap(([pairs]) => pairs.map(([, value]) => value.length)),
+  );
   expect(shortest).toBe(Platform.OS === 'ios' ? 1025 : 1);
 });
 

@@ -7,6 +7,7 @@ import { logPortions } from '../src/domain/commands/entries';
 import { saveFood } from '../src/domain/commands/foods';
 import { saveLimits } from '../src/domain/commands/limits';
 import { applyPatch, contentsOf, FRESH_DIARY, keyOf } from '../src/domain/model/diary';
+import { SCHEMA_VERSION } from '../src/domain/model/migrations';
 import { DAY_TYPES, WEEKDAYS } from '../src/domain/model/records';
 import { dayReport, readingOf } from '../src/domain/nutrition/report';
 import { freshPortion } from '../src/domain/nutrition/snapshots';
@@ -85,7 +86,7 @@ export class TestDiary {
   }
 
   limits(types, weekdays) {
-    this.run(saveLimits(limitSet(types, weekdays)));
+    this.run(saveLimits(limitSet(types, weekdays), this.today));
   }
 
   report(date = this.today) {
@@ -95,4 +96,18 @@ export class TestDiary {
   reading(measureId, date) {
     return readingOf(this.report(date), measureId);
   }
+}
+
+/** What a backup file of any version holds, as today's release should export it. */
+export function expectedOf(text) {
+  const { schemaVersion, exportedAt: _, ...file } = JSON.parse(text);
+  const days = file.days.map((day) =>
+    schemaVersion === 1 && day.dayType ? { ...day, typeChangedAt: day.updatedAt } : day,
+  );
+  return {
+    ...file,
+    days,
+    schemaVersion: SCHEMA_VERSION,
+    settings: { ...file.settings, schemaVersion: SCHEMA_VERSION },
+  };
 }

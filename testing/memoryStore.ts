@@ -1,11 +1,14 @@
 /** A `Store` on a Map that can be told to fail. */
 export class MemoryStore {
+  reads = 0;
   writes = 0;
   bytesWritten = 0;
   faults = 0;
   unreadable = new Set();
   /** Asked before each write. It may answer 'reject', 'land-then-reject' or 'land-then-die'. */
   fault = (_write, _key) => undefined;
+  /** Asked before each read or listing. It may answer 'reject', or 'reject-then-lose', as iOS does. */
+  readFault = (_read, _key) => undefined;
   /** Awaited before each read. */
   gate = async (_key) => {};
   /** Resolves when the app has "died": from then on no call ever returns. */
@@ -28,8 +31,16 @@ export class MemoryStore {
   async get(key) {
     await this.gate(key);
     if (this.dead) await new Promise(() => {});
-    if (this.unreadable.has(key)) throw new Error('Read failed');
+    const fault = this.readFault(this.reads++, key);
+    if (fault === 'reject-then-lose') this.values.delete(key);
+    if (fault) this.faults++;
+    if (fault || this.unreadable.has(key)) throw new Error('Read failed');
     return this.values.get(key) ?? null;
+  }
+
+  async keys() {
+    await this.get('*');
+    return [...this.values.keys()];
   }
 
   set(key, value) {
@@ -44,7 +55,10 @@ export class MemoryStore {
   async write(key, land) {
     if (this.dead) await new Promise(() => {});
     const fault = this.fault(this.writes++, key);
-    if (fault !== 'reject') land();
+    if (fault !== 'reject') {
+      land();
+      this.unreadable.delete(key);
+    }
     if (!fault) return;
     this.faults++;
     if (fault !== 'land-then-die') throw new Error('Write failed');

@@ -93,6 +93,7 @@ const MAKERS = {
         { regular: d.limits(), training: d.limits() },
         { [d.one(WEEKDAYS)]: { dayType: d.one(DAY_TYPES), override: d.limits() } },
       ),
+      TODAY,
     ),
   addNutrient: (d) => addNutrient(d.name(), d.one(UNITS)),
   showNutrient: (d) => showNutrient(d.any('nutrients').id, d.one([true, false])),
@@ -107,7 +108,7 @@ const MAKERS = {
   autoFill: (d) => plan.autoFill(d.date()),
   applyPlan: (d) => plan.applyPlan(d.date()),
   applyPlanToRange: (d) => given(d.date(), (from) => plan.applyPlanToRange(from, addDays(from, 40))),
-  noteExport,
+  noteExport: (d) => noteExport(d.one(['shared', 'saved'])),
 };
 
 export const COMMAND_NAMES = Object.keys(MAKERS);

@@ -2,7 +2,9 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { useCurrentDate } from './useCurrentDate';
 import { useSession } from './useDiary';
+import { hasSaveDatedAhead, redateLimits } from '../domain/commands/limits';
 import { allItems } from '../domain/search/search';
 import { clearFileCache } from '../services/files';
 import { launch, session } from '../state/app';
@@ -34,6 +36,15 @@ function keepSearchReady(): () => void {
   };
 }
 
+/** Once the clock is right, gives a true date to limits that were saved while it was wrong. */
+function useRedatedLimits(): void {
+  const today = useCurrentDate();
+  const due = useSession((state) => state.damages.length === 0 && hasSaveDatedAhead(state.diary, today));
+  useEffect(() => {
+    if (due) void session.run(redateLimits(today));
+  }, [due, today]);
+}
+
 /** Opens the diary and loads the fonts behind the splash, then reads the rest in the background. */
 export function useLaunch(): Phase {
   const [fontsLoaded, fontError] = useFonts(FONTS);
@@ -42,6 +53,7 @@ export function useLaunch(): Phase {
 
   useEffect(() => void launch(), []);
   useEffect(followClock, []);
+  useRedatedLimits();
   useEffect(keepSearchReady, []);
   useEffect(() => {
     if (phase !== 'opening') hide();

@@ -1,10 +1,16 @@
-import { checkFileSize } from '../domain/backup/envelope';
+import { checkFileSize, NOT_A_BACKUP } from '../domain/backup/envelope';
 import { refuse } from '../domain/lib/refusal';
 import { runInChunks, type Work } from '../domain/lib/scheduler';
+import { BOUNDS } from '../domain/model/bounds';
 
 export interface FileGateway {
   /** Resolves alike whether the user shares the file or cancels. Rejects if sharing is refused. */
   writeAndShare(name: string, text: string): Promise<void>;
+  /**
+   * Asks for a folder, and returns what writes a file there, or `undefined` if the user cancels. Absent where
+   * the share sheet or the browser can always save a file.
+   */
+  pickFolder?(): Promise<((name: string, text: string) => Promise<void>) | undefined>;
   /** `undefined` if the user cancels. */
   pickAndRead(): Promise<string | undefined>;
 }
@@ -31,7 +37,8 @@ function* decode(bytes: Uint8Array): Work<string> {
       yield start / bytes.length;
     }
   } catch {
-    refuse('Файл не в кодировке UTF-8. Выберите резервную копию дневника или пересохраните файл в UTF-8');
+    const opensLikeJson = bytes.subarray(0, 4).includes('{'.charCodeAt(0));
+    refuse(opensLikeJson ? 'Файл не в кодировке UTF-8. Пересохраните его в UTF-8' : NOT_A_BACKUP);
   }
   return pieces.join('');
 }
@@ -40,4 +47,14 @@ function* decode(bytes: Uint8Array): Work<string> {
 export async function readText(file: { size: number; arrayBuffer(): Promise<ArrayBuffer> }): Promise<string> {
   checkFileSize(file.size);
   return runInChunks(decode(new Uint8Array(await file.arrayBuffer())));
+}
+
+/** Whether a file of this text would be refused on import for its size. */
+export async function isTooLargeToImport(text: string): Promise<boolean> {
+  // A character takes at most three bytes, so most texts need no counting.
+  if (text.length * 3 <= BOUNDS.fileBytes) return false;
+  const encoder = new TextEncoder();
+  let bytes = 0;
+  await runInChunks(inPieces(text, (piece) => (bytes += encoder.encode(piece).length)));
+  return bytes > BOUNDS.fileBytes;
 }

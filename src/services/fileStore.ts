@@ -25,6 +25,15 @@ export function fileStore(directory: () => Directory): Store {
       fileOf(key, '.part').moveSync(fileOf(key, '.next'));
       promote(key);
     },
+    async keys() {
+      const names = directory().exists
+        ? directory()
+            .list()
+            .map(({ name }) => name)
+        : [];
+      const keys = names.flatMap((name) => /^(.+)\.json(?:\.next)?$/.exec(name)?.[1]?.replace(/_/g, '/') ?? []);
+      return [...new Set(keys)];
+    },
     async remove(key) {
       drop(fileOf(key));
       drop(fileOf(key, '.next'));

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { inPieces, mimeTypeOf, readText, type FileGateway } from './fileGateway';
+import { isObject } from '../domain/lib/objects';
 import { runInChunks } from '../domain/lib/scheduler';
 
 const outgoing = () => new Directory(Paths.cache, 'exports');
@@ -23,7 +25,29 @@ export function clearFileCache(): void {
   clear(picked());
 }
 
+async function pickFolder() {
+  try {
+    const folder = await Directory.pickDirectoryAsync();
+    return async (name: string, text: string) => {
+      const file = folder.createFile(name, mimeTypeOf(name));
+      try {
+        // In one go: not every provider of folders can append.
+        file.write(text);
+      } catch (error) {
+        file.delete();
+        throw error;
+      }
+    };
+  } catch (error) {
+    if (isObject(error) && error.code === 'ERR_PICKER_CANCELLED') return undefined;
+    throw error;
+  }
+}
+
 export const files: FileGateway = {
+  // Android's share sheet often has no target that saves a file.
+  pickFolder: Platform.OS === 'android' ? pickFolder : undefined,
+
   async writeAndShare(name, text) {
     clear(outgoing());
     outgoing().create({ idempotent: true });

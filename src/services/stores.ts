@@ -10,10 +10,19 @@ import type { Store } from '../storage/store';
 // manifest is saved when the value shrinks. Padding gives every value a file that is replaced atomically.
 const IOS_INLINE_LENGTH = 1024;
 
+const padded = (value: string) => (Platform.OS === 'ios' ? value.padEnd(IOS_INLINE_LENGTH + 1) : value);
+
 const main: Store = {
   get: async (key) => (await AsyncStorage.getItem(key))?.trimEnd() ?? null,
-  set: (key, value) => AsyncStorage.setItem(key, Platform.OS === 'ios' ? value.padEnd(IOS_INLINE_LENGTH + 1) : value),
+  set: (key, value) => AsyncStorage.setItem(key, padded(value)),
   remove: (key) => AsyncStorage.removeItem(key),
+  keys: () => AsyncStorage.getAllKeys(),
+  async putMany(puts) {
+    const removed = puts.filter(([, value]) => value === null).map(([key]) => key);
+    const set = puts.flatMap(([key, value]): [string, string][] => (value === null ? [] : [[key, padded(value)]]));
+    if (removed.length > 0) await AsyncStorage.multiRemove(removed);
+    if (set.length > 0) await AsyncStorage.multiSet(set);
+  },
 };
 
 // iCloud backs up Documents but not Caches. On Android the manifest keeps every folder out of backups.

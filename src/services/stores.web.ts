@@ -1,7 +1,7 @@
 import { openDB } from 'idb';
 
 import type { Stores } from '../storage/diaryStorage';
-import type { Store } from '../storage/store';
+import type { Put, Store } from '../storage/store';
 
 const OWNER = 'owner';
 const connect = () =>
@@ -13,16 +13,31 @@ let database: ReturnType<typeof connect> | undefined;
 const connected = () => (database ??= connect());
 
 /** Only the tab that claimed the diary last may write. Each write checks that in its own transaction. */
-let claim: number | undefined;
+let claim: { number: number; onLost(): void } | undefined;
+let latestHeard = 0;
+
+/** Another tab's claim can be heard before this tab's own has been answered, so each is checked against both. */
+function hear(number: number): void {
+  latestHeard = Math.max(latestHeard, number);
+  if (claim && latestHeard > claim.number) claim.onLost();
+}
+
 const tabs = new BroadcastChannel('diary');
+tabs.onmessage = ({ data }: MessageEvent<number>) => hear(data);
 
 function objectStore(name: string, durability: IDBTransactionDurability): Store {
-  async function write(key: string, value?: string) {
+  async function putMany(puts: readonly Put[]) {
     const transaction = (await connected()).transaction([name, OWNER], 'readwrite', { durability });
     const change = async () => {
-      if ((await transaction.objectStore(OWNER).get(OWNER)) !== claim) throw new Error('Another tab has the diary');
+      const owner = Number(await transaction.objectStore(OWNER).get(OWNER));
+      if (owner !== claim?.number) {
+        hear(owner || 0);
+        throw new Error('Another tab has the diary');
+      }
       const values = transaction.objectStore(name);
-      await (value === undefined ? values.delete(key) : values.put(value, key));
+      await Promise.all(
+        puts.map(async ([key, value]) => (value === null ? values.delete(key) : values.put(value, key))),
+      );
     };
     await Promise.all([change(), transaction.done]);
   }
@@ -31,8 +46,10 @@ function objectStore(name: string, durability: IDBTransactionDurability): Store 
       const value: unknown = await (await connected()).get(name, key);
       return value === undefined ? null : typeof value === 'string' ? value : JSON.stringify(value);
     },
-    set: write,
-    remove: write,
+    set: (key, value) => putMany([[key, value]]),
+    remove: (key) => putMany([[key, null]]),
+    keys: async () => (await (await connected()).getAllKeys(name)).map(String),
+    putMany,
   };
 }
 
@@ -41,11 +58,13 @@ export const stores: Stores = { main: objectStore('main', 'strict'), copy: objec
 /** Takes the diary for this tab. `onLost` is called when another tab takes it in turn. */
 export async function claimStores(onLost: () => void): Promise<void> {
   database = undefined;
+  claim = undefined;
+  latestHeard = 0;
   const transaction = (await connected()).transaction(OWNER, 'readwrite');
   const mine = Number((await transaction.store.get(OWNER)) ?? 0) + 1;
   await Promise.all([transaction.store.put(mine, OWNER), transaction.done]);
-  claim = mine;
-  tabs.onmessage = ({ data }: MessageEvent<number>) => data > mine && onLost();
+  claim = { number: mine, onLost };
+  hear(mine);
   tabs.postMessage(mine);
   void navigator.storage?.persist?.();
 }

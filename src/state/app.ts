@@ -10,11 +10,9 @@ export const session = new Session(stores, () => {
 });
 
 /** Takes the diary for this window and opens it. */
-export async function launch(): Promise<void> {
-  try {
-    await claimStores(() => session.yieldToOtherTab());
-  } catch {
-    return session.state.setState({ phase: 'unreadable' });
-  }
-  await session.open();
+export async function launch(options?: { evenIfNewer: boolean }): Promise<void> {
+  session.setElsewhere(false);
+  // A store that cannot be claimed cannot be read either, which opening reports as damage.
+  await claimStores(() => session.setElsewhere(true)).catch(() => undefined);
+  await session.open(options);
 }

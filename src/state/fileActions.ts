@@ -5,48 +5,94 @@ import {
   damagedDataFile,
   importBackup,
   limitHistoryFile,
+  lossesFromReverting,
   revertImport,
   type ImportMode,
   type OutgoingFile,
 } from './transfer';
+import { FILE_BOUND_TEXT } from '../domain/backup/envelope';
+import { lossesFromReplacing, type Loss } from '../domain/backup/preview';
 import { readBackup, type Backup } from '../domain/backup/read';
-import { noteExport } from '../domain/commands/backups';
+import { noteExport, type ExportResult } from '../domain/commands/backups';
 import { messageOf } from '../domain/lib/refusal';
 import { runInChunks, type OnProgress } from '../domain/lib/scheduler';
+import { isTooLargeToImport } from '../services/fileGateway';
 import { files } from '../services/files';
 
-/** The share sheet does not say whether the user went through with it, so the toast is true either way. */
-async function share(make: () => OutgoingFile | Promise<OutgoingFile>): Promise<boolean> {
+/** A way out of the app for a file, and what is known of the file after it. */
+interface Outlet {
+  write(name: string, text: string): Promise<void>;
+  result: ExportResult;
+}
+
+const SHARE: Outlet = { write: (name, text) => files.writeAndShare(name, text), result: 'shared' };
+
+/** The share sheet does not say whether the user went through with it, so its notice is true either way. */
+const NOTICES: Record<ExportResult, (name: string) => string> = {
+  shared: (name) => `Файл ${name} подготовлен. Проверьте, что он сохранился`,
+  saved: (name) => `Файл ${name} сохранён в выбранную папку`,
+};
+
+const NOT_EXPORTED = 'Не удалось передать файл. Данные в дневнике не изменились';
+
+async function send(
+  make: () => OutgoingFile | Promise<OutgoingFile>,
+  outlet = SHARE,
+): Promise<OutgoingFile | undefined> {
   try {
-    const { name, text } = await make();
-    await files.writeAndShare(name, text);
-    showToast({ text: `Файл ${name} подготовлен. Проверьте, что он сохранился` });
-    return true;
+    const file = await make();
+    await outlet.write(file.name, file.text);
+    showToast({ text: NOTICES[outlet.result](file.name) });
+    return file;
   } catch (error) {
-    showError(messageOf(error, 'Не удалось передать файл. Данные в дневнике не изменились'));
-    return false;
+    showError(messageOf(error, NOT_EXPORTED));
+    return undefined;
   }
 }
 
-export async function exportBackup(onProgress?: OnProgress): Promise<void> {
-  if (!(await share(() => backupFile(session, onProgress)))) return;
-  if (session.state.getState().damages.length === 0) await session.run(noteExport());
-  else showError('В файл попало только то, что удалось прочитать. Не удаляйте прежние копии');
+/** A file counts as a backup only if it has everything and can be loaded again. */
+export async function exportBackup(onProgress?: OnProgress, outlet = SHARE): Promise<void> {
+  const file = await send(() => backupFile(session, onProgress), outlet);
+  if (!file) return;
+  if (await isTooLargeToImport(file.text)) {
+    showError(`Файл вышел больше ${FILE_BOUND_TEXT}, и загрузить его обратно не получится. Не удаляйте прежние копии`);
+  } else if (session.state.getState().damages.length > 0) {
+    showError('В файл попало только то, что удалось прочитать. Не удаляйте прежние копии');
+  } else {
+    await session.run(noteExport(outlet.result));
+  }
 }
 
-export const exportLimitHistory = () => share(() => limitHistoryFile(session));
-export const exportDamagedData = () => share(() => damagedDataFile(session));
+export const canSaveToFolder = files.pickFolder !== undefined;
+
+export async function saveBackupToFolder(onProgress: OnProgress): Promise<void> {
+  try {
+    const write = await files.pickFolder?.();
+    if (write) await exportBackup(onProgress, { write, result: 'saved' });
+  } catch {
+    showError(NOT_EXPORTED);
+  }
+}
+
+export const exportLimitHistory = () => send(() => limitHistoryFile(session));
+export const exportDamagedData = () => send(() => damagedDataFile(session));
+
+export interface PickedBackup extends Backup {
+  /** What Replace would take away. */
+  losses: readonly Loss[];
+}
 
 /** Lets the user pick a backup and reads it. `undefined` if they cancel; a `Refusal` if the file is wrong. */
-export async function pickBackup(onProgress: OnProgress): Promise<Backup | undefined> {
+export async function pickBackup(onProgress: OnProgress): Promise<PickedBackup | undefined> {
   const text = await files.pickAndRead();
   if (text === undefined) return undefined;
   const backup = await runInChunks(readBackup(text), onProgress);
   await session.load('everything');
-  return backup;
+  return { ...backup, losses: await runInChunks(lossesFromReplacing(session.state.getState().diary, backup.contents)) };
 }
 
 export const applyBackup = (backup: Backup, mode: ImportMode, onProgress: OnProgress) =>
   importBackup(session, backup.contents, mode, onProgress);
 
+export const previewImportUndo = (onProgress: OnProgress) => lossesFromReverting(session, onProgress);
 export const undoImport = (onProgress: OnProgress) => revertImport(session, onProgress);

@@ -25,3 +25,5 @@ export const READ_ONLY: Failure = {
   ok: false,
   problem: 'Часть данных не прочитана. Сначала выберите на главном экране, что с ней делать',
 };
+
+export const ELSEWHERE: Failure = { ok: false, problem: 'Изменение не сохранено: дневник открыт в другой вкладке' };

@@ -1,23 +1,43 @@
-import { NOT_SAVED, type Outcome } from './outcome';
+import type { Failure, Outcome } from './outcome';
 import { Session } from './session';
+import { own } from '../domain/lib/objects';
+import type { IsoDate } from '../domain/model/records';
+import { ageText } from '../domain/text/exportAge';
+import { isBeyondCopy, type RepairMode } from '../storage/repair';
+import type { CopyInfo } from '../storage/secondCopy';
 
-/** Ends the damage, from the second copy or without it, and reads the diary anew. */
-export async function repairDiary(session: Session, fromCopy: boolean): Promise<Outcome> {
+const NOT_REPAIRED: Failure = {
+  ok: false,
+  problem: 'Не получилось: хранилище не отвечает или в нём нет места. То, что читается, можно сохранить в файл',
+};
+
+/** «от 07.11.2026, 60 дней назад» */
+export const copyAgeText = ({ savedAt }: CopyInfo, today: IsoDate): string =>
+  savedAt ? `от ${ageText(savedAt, today)}` : 'неизвестной давности';
+
+/** Ends all damage, and reads the diary anew. */
+export async function repairDiary(session: Session, mode: RepairMode): Promise<Outcome> {
   const seen = session.state.getState().damages;
   await session.load('everything');
-  const lost = session.state.getState().damages.filter(({ group, inCopy }) => group && !(fromCopy && inCopy));
-  if (lost.some((damage) => !seen.includes(damage))) {
+  const { damages, copy } = session.state.getState();
+  const givenUp = damages.filter((damage) =>
+    mode === 'copy' ? isBeyondCopy(damage) : mode === 'without' && damage.group,
+  );
+  if (givenUp.some((damage) => !seen.includes(damage))) {
     return { ok: false, problem: 'Нашлись и другие повреждения. Посмотрите список и выберите снова' };
   }
   try {
-    await session.withStorage((storage) => storage.repair(fromCopy));
+    await session.reopenAfter((storage) => storage.repair(mode));
   } catch {
-    return NOT_SAVED;
+    return NOT_REPAIRED;
   }
-  await session.reopen();
-  const notice =
-    lost.length > 0
-      ? 'Восстановлено не всё: части данных в запасной копии нет'
-      : 'Данные восстановлены из запасной копии';
-  return { ok: true, changed: true, notice: fromCopy ? notice : undefined };
+  if (session.state.getState().damages.length > 0) return NOT_REPAIRED;
+
+  const age = copyAgeText(copy, session.context().today);
+  const restored =
+    givenUp.length > 0 || !copy.isWhole
+      ? `Восстановлено не всё: дубликат ${age} неполон`
+      : `Данные восстановлены из дубликата ${age}`;
+  const notices = { copy: restored, afresh: 'Дневник начат заново. Прежние данные отложены' };
+  return { ok: true, changed: true, notice: own(notices, mode) };
 }

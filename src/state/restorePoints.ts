@@ -30,7 +30,7 @@ export class RestorePoints {
 
   async sweep(): Promise<void> {
     await this.host.withStorage(async (storage, stored) => {
-      const inDoubt = this.importing || storage.isUnsettled || storage.damages.length > 0;
+      const inDoubt = this.importing || storage.isInDoubt;
       if (!inDoubt) await sweepRestorePoints(this.host.stores.main, deviceOf(stored).beforeImport);
     });
   }

@@ -1,16 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { Session } from './session';
 import { isLoaded } from './status';
-import { backupFile, importBackup, revertImport } from './transfer';
-import { contentsIn, fileOf, plain, sorted, TODAY } from '../../testing/diaries';
+import { backupFile, importBackup, lossesFromReverting, revertImport } from './transfer';
+import { contentsIn, contextOn, expectedOf, fileOf, plain, sorted, TODAY } from '../../testing/diaries';
 import { fixture } from '../../testing/fixtures';
 import { MemoryStore } from '../../testing/memoryStore';
 import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
+import { lossSentences } from '../domain/backup/preview';
 import { logPortions, setEntryAmount } from '../domain/commands/entries';
 import { saveFood } from '../domain/commands/foods';
 import { autoFill } from '../domain/commands/plan';
 import { entriesOn, FRESH_DIARY } from '../domain/model/diary';
+import { SCHEMA_VERSION } from '../domain/model/migrations';
 
 const food = (name) => saveFood({ id: name, name, per100: {}, defaultGrams: 100 });
 const log = (name, date = TODAY) => logPortions({ date, sectionId: 'lunch' }, [{ name, grams: 100, nutrients: {} }]);
@@ -118,16 +121,38 @@ test('a change made during an import is not lost to it', async () => {
   assert.deepEqual([outcome.ok, (await change).ok, namesOn(session)], [false, true, ['Между делом']]);
 });
 
-test('version 1 storage and a version 1 export open whole', async () => {
-  const file = JSON.parse(fixture('v1-export.json'));
-  const { schemaVersion, exportedAt, settings, ...lists } = file;
-  const expected = sorted({ ...lists, settings: [settings] });
-  const stored = await launched(new MemoryStore(Object.entries(JSON.parse(fixture('v1-storage.json')))));
-  assert.deepEqual([schemaVersion, typeof exportedAt, stateOf(stored).damages], [1, 'string', []]);
-  assert.deepEqual(shown(stored), expected);
-  assert.deepEqual(shown(await sessionWith(JSON.stringify(file))), expected);
-  assert.equal((await revertImport(stored)).ok, true);
-  assert.deepEqual(shown(stored), sorted(SAMPLE));
+for (let version = 1; version <= SCHEMA_VERSION; version++) {
+  test(`version ${version} storage and a version ${version} export open whole`, async () => {
+    const text = fixture(`v${version}-export.json`);
+    const { schemaVersion: _, settings, ...lists } = expectedOf(text);
+    const expected = sorted({ ...lists, settings: [settings] });
+    const stored = await launched(new MemoryStore(Object.entries(JSON.parse(fixture(`v${version}-storage.json`)))));
+    assert.deepEqual([JSON.parse(text).schemaVersion, stateOf(stored).damages], [version, []]);
+    assert.deepEqual(shown(stored), expected);
+    assert.deepEqual(shown(await sessionWith(text)), expected);
+    assert.equal((await revertImport(stored)).ok, true);
+    assert.deepEqual(shown(stored), sorted(SAMPLE));
+  });
+}
+
+test('undoing an import says what would go, auto-filled days included', async () => {
+  const session = await sessionWith();
+  await session.run(autoFill('2027-01-12'));
+  assert.match(lossSentences(await lossesFromReverting(session))[0], /^Будет удалено: .*продукты — 5, .*записи — 6,/);
+});
+
+test('a tab that loses the diary while opening it stays closed, and does not blame free space', async () => {
+  const { main, copy } = (await sessionWith()).stores;
+  const session = new Session({ main, copy }, contextOn);
+  main.gate = async (key) => key === 'nutrients' && session.setElsewhere(true);
+  await session.open();
+  assert.equal(stateOf(session).phase, 'elsewhere');
+
+  main.gate = async () => {};
+  session.setElsewhere(false);
+  await session.reopen();
+  main.fault = () => (session.setElsewhere(true), 'reject');
+  assert.match((await session.run(food('Рис'))).problem, /в другой вкладке/);
 });
 
 test('an import that fails leaves the previous import’s undo whole', async () => {

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import { CommandQueue } from './commandQueue';
-import { NOT_SAVED, READ_ONLY, type Outcome } from './outcome';
+import { ELSEWHERE, NOT_SAVED, READ_ONLY, type Outcome } from './outcome';
 import { RestorePoints } from './restorePoints';
 import { INITIAL_STATE, isLoaded, isWritable, type DiaryState } from './status';
 import type { Command, CommandContext } from '../domain/commands/command';
 import { createYielder, type OnProgress } from '../domain/lib/scheduler';
 import { applyPatch, BLANK_DIARY, deviceOf, type Diary } from '../domain/model/diary';
-import { CORE, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
+import { CORE, isNeeded, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
 import { DiaryStorage, type Stores } from '../storage/diaryStorage';
 
 interface Connection {
@@ -21,6 +21,8 @@ export class Session {
   readonly state = createStore<DiaryState>(() => INITIAL_STATE);
   readonly restorePoints = new RestorePoints(this);
   private connection?: Connection;
+  /** Another tab has taken the diary over. */
+  private isElsewhere = false;
 
   constructor(
     readonly stores: Stores,
@@ -28,12 +30,16 @@ export class Session {
   ) {}
 
   /** Opens the diary, or reads it anew. It is ready as soon as today's screen can be shown. */
-  async open(): Promise<void> {
+  async open({ evenIfNewer = false } = {}): Promise<void> {
     await this.disconnect();
-    const storage = await DiaryStorage.open(this.stores, (upToDate) => {
-      if (this.state.getState().copyBehind === upToDate) this.state.setState({ copyBehind: !upToDate });
-    }).catch(() => 'unreadable' as const);
-    if (typeof storage === 'string') return this.state.setState({ phase: storage });
+    const storage = await DiaryStorage.open(this.stores, {
+      evenIfNewer,
+      now: () => this.context().now,
+      onCopied: (upToDate) => {
+        if (this.state.getState().copyBehind === upToDate) this.state.setState({ copyBehind: !upToDate });
+      },
+    });
+    if (storage === 'newer') return this.state.setState({ phase: storage });
 
     const stored = storage.partitions();
     const first = [CORE, ...monthsAround(this.context().today)];
@@ -41,6 +47,7 @@ export class Session {
       BLANK_DIARY,
       (await Promise.all(first.map((partition) => storage.load(partition)))).flat(),
     );
+    if (this.isElsewhere) return;
     const queue = new CommandQueue(
       diary,
       (patch, onProgress) =>
@@ -49,11 +56,20 @@ export class Session {
     );
     this.connection = { storage, queue, loads: new Map() };
     const waiting = new Set(stored.filter((partition) => !first.includes(partition)));
-    this.state.setState({ phase: 'ready', diary, waiting, damages: storage.damages, hasAside: storage.hasAside });
+    this.state.setState({
+      phase: 'ready',
+      diary,
+      waiting,
+      damages: storage.damages,
+      hasAside: storage.hasAside,
+      copy: storage.copyInfo,
+    });
   }
 
-  /** Another tab has taken the diary over. */
-  yieldToOtherTab(): void {
+  /** Gives the diary up to another tab, even in the middle of opening it, or takes it back. */
+  setElsewhere(isElsewhere: boolean): void {
+    this.isElsewhere = isElsewhere;
+    if (!isElsewhere) return;
     this.connection = undefined;
     this.state.setState({ phase: 'elsewhere' });
   }
@@ -61,7 +77,7 @@ export class Session {
   async load(needs: Needs, onProgress?: OnProgress): Promise<void> {
     const { connection } = this;
     const { waiting } = this.state.getState();
-    const partitions = needs === 'everything' ? [...waiting] : needs.filter((partition) => waiting.has(partition));
+    const partitions = [...waiting].filter((partition) => isNeeded(needs, partition));
     const yieldIfDue = createYielder();
     for (const [index, partition] of partitions.entries()) {
       if (!connection || connection !== this.connection) return;
@@ -90,13 +106,26 @@ export class Session {
     const outcome = await this.connection.queue.run(command, this.context(), onProgress);
     if (deviceOf(state.diary).beforeImport !== deviceOf(this.state.getState().diary).beforeImport)
       void this.restorePoints.sweep();
-    return outcome;
+    return !outcome.ok && this.isElsewhere ? ELSEWHERE : outcome;
   }
 
   /** Runs storage work between commits. It does nothing while the diary is closed. */
   async withStorage<T>(work: (storage: DiaryStorage, stored: Diary) => Promise<T>): Promise<T | undefined> {
     const { connection } = this;
     return connection?.queue.enqueue(() => work(connection.storage, connection.queue.storedDiary));
+  }
+
+  /** Runs storage work after which nothing may be written until the diary has been read anew, and then does that. */
+  async reopenAfter(work: (storage: DiaryStorage) => Promise<void>): Promise<void> {
+    try {
+      await this.withStorage(async (storage) => {
+        this.connection = undefined;
+        await storage.close();
+        await work(storage);
+      });
+    } finally {
+      await this.reopen();
+    }
   }
 
   async reopen(): Promise<void> {

@@ -1,8 +1,9 @@
 import { FRESH_DIARY, type Diary } from '../domain/model/diary';
-import { CORE, type Needs, type Partition } from '../domain/model/partitions';
+import { CORE, isNeeded, type Needs, type Partition } from '../domain/model/partitions';
 import { partitionOfDamage, type Damage } from '../storage/damage';
+import type { CopyInfo } from '../storage/secondCopy';
 
-export type Phase = 'opening' | 'ready' | 'newer' | 'unreadable' | 'elsewhere';
+export type Phase = 'opening' | 'ready' | 'newer' | 'elsewhere';
 
 export interface DiaryState {
   phase: Phase;
@@ -14,6 +15,7 @@ export interface DiaryState {
   /** Some damaged data was set aside earlier. */
   hasAside: boolean;
   copyBehind: boolean;
+  copy: CopyInfo;
 }
 
 export const INITIAL_STATE: DiaryState = {
@@ -23,13 +25,16 @@ export const INITIAL_STATE: DiaryState = {
   damages: [],
   hasAside: false,
   copyBehind: false,
+  copy: { isWhole: true },
 };
 
-export const isLoaded = ({ waiting }: DiaryState, needs: Needs): boolean =>
-  needs === 'everything' ? waiting.size === 0 : needs.every((partition) => !waiting.has(partition));
+export function isLoaded({ waiting }: DiaryState, needs: Needs): boolean {
+  const candidates: readonly Partition[] = Array.isArray(needs) ? needs : [...waiting];
+  return !candidates.some((partition) => waiting.has(partition) && isNeeded(needs, partition));
+}
 
 export const isDamaged = ({ damages }: DiaryState, needs: Needs): boolean =>
-  damages.some((damage) => needs === 'everything' || needs.includes(partitionOfDamage(damage)));
+  damages.some((damage) => isNeeded(needs, partitionOfDamage(damage)));
 
 export const isWritable = (state: DiaryState, needs: Needs): boolean =>
   !isDamaged(state, needs) && !isDamaged(state, [CORE]);

@@ -1,4 +1,4 @@
-import { collectionOf, groupName, monthOfGroup, pageKey, type PageGroup } from './pageGroups';
+import { collectionOf, groupName, monthOfGroup, MOST_PAGES, pageKey, parsePageKey, type PageGroup } from './pageGroups';
 import { parseJson } from './store';
 import { isDate } from '../domain/lib/dates';
 import { isObject } from '../domain/lib/objects';
@@ -17,7 +17,7 @@ export const CATALOG_KEY = 'catalog';
 export const SPARE_CATALOG_KEY = 'catalog.spare';
 export const VERSION_KEY = 'schemaVersion';
 
-export const EMPTY_CATALOG: Catalog = { pageCounts: new Map(), aside: [] };
+export const DAMAGED_PREFIX = 'damaged/';
 
 export const pageKeysOf = (catalog: Catalog, group: PageGroup): string[] =>
   Array.from({ length: catalog.pageCounts.get(group) ?? 0 }, (_, index) => pageKey(group, index)).filter(
@@ -36,7 +36,6 @@ export function encodeCatalog({ pageCounts, aside }: Catalog): string {
   return JSON.stringify({ version: SCHEMA_VERSION, pages, aside });
 }
 
-const MOST_PAGES = 10_000;
 const isCount = (value: unknown): value is number =>
   Number.isInteger(value) && (value as number) >= 0 && (value as number) <= MOST_PAGES;
 
@@ -62,7 +61,28 @@ export function decodeCatalog(text: string): Catalog | undefined {
       if (count > 0) pageCounts.set(group, count);
     }
   }
-  return pageCounts.size > 0 ? { pageCounts, aside: raw.aside } : undefined;
+  return { pageCounts, aside: raw.aside };
+}
+
+/** The catalog that a store's keys imply. A key that looks like a page's but is none is set aside. */
+export function catalogOfKeys(keys: readonly string[]): Catalog {
+  const pageCounts = new Map<PageGroup, number>();
+  const aside: string[] = [];
+  for (const key of keys) {
+    const page = parsePageKey(key);
+    if (page) pageCounts.set(page.group, Math.max(page.index + 1, pageCounts.get(page.group) ?? 0));
+    else if (key.startsWith(DAMAGED_PREFIX) || COLLECTIONS.includes(collectionOf(key))) aside.push(key);
+  }
+  return { pageCounts, aside };
+}
+
+/** Catalogs only ever grow, so the true one lists whatever any of them does. */
+export function uniteCatalogs(catalogs: readonly Catalog[]): Catalog {
+  const pageCounts = new Map<PageGroup, number>();
+  for (const [group, count] of catalogs.flatMap((catalog) => [...catalog.pageCounts])) {
+    pageCounts.set(group, Math.max(count, pageCounts.get(group) ?? 0));
+  }
+  return { pageCounts, aside: [...new Set(catalogs.flatMap((catalog) => catalog.aside))] };
 }
 
 /** The schema version that the version key or a catalog states. */

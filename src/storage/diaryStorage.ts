@@ -1,27 +1,38 @@
 import { CATALOG_KEY, encodeCatalog, pageKeysOf, serviceTexts, type Catalog } from './catalog';
-import { damageOf, partitionOfDamage, type Damage } from './damage';
+import { partitionOfDamage, UNLISTED, type Damage } from './damage';
 import { Journal, type Write } from './journal';
 import { openStore, type Opened } from './opening';
+import { checkPage } from './pageCheck';
 import { collectionOf, groupOfChange, pageKey, partitionOfGroup, UNDATED_GROUPS, type PageGroup } from './pageGroups';
 import { encodePage, repack, type Page } from './pages';
-import { copiedPage, damagedFile, readPage, repairWrites } from './repair';
-import { SecondCopy, type CopyUpdate } from './secondCopy';
-import { tryGet, type Store } from './store';
+import { damagedFile, planRepair, repairedRecords, type RepairMode } from './repair';
+import { SecondCopy, type CopyInfo, type CopyWrite } from './secondCopy';
+import { putAll, tryGet, type ReadOnlyStore, type Store } from './store';
 import { groupBy } from '../domain/lib/objects';
 import { createYielder, type OnProgress } from '../domain/lib/scheduler';
 import { absentDefaults, additions, type Change, type Patch } from '../domain/model/diary';
 import { CORE, FOODS, type Partition } from '../domain/model/partitions';
+import type { Timestamp } from '../domain/model/records';
 
 export interface Stores {
   main: Store;
   copy: Store;
 }
 
-/** The diary as pages in a store: loads it partition by partition and commits patches. Commits must not overlap. */
+interface OpenOptions {
+  now(): Timestamp;
+  onCopied(upToDate: boolean): void;
+  evenIfNewer: boolean;
+}
+
+/** How many of the second copy's pages each launch reads back, to find any that have gone bad. */
+const PAGES_VERIFIED = 32;
+
+/** The diary as pages in a store: loads its partitions and commits patches. Commits must not overlap. */
 export class DiaryStorage {
   damages: readonly Damage[];
   private catalog: Catalog;
-  private readonly serviceTexts: Opened['texts'];
+  private readonly view: ReadOnlyStore;
   private readonly groups = new Map<PageGroup, readonly Page[]>();
   /** Default records that are in memory but on no page yet. They go out with the next commit. */
   private unsaved: Change[] = [];
@@ -30,17 +41,17 @@ export class DiaryStorage {
     private readonly store: Store,
     private readonly journal: Journal,
     private readonly copy: SecondCopy,
-    opened: Opened,
+    private readonly opened: Opened,
   ) {
     this.catalog = opened.catalog;
-    this.serviceTexts = opened.texts;
     this.damages = opened.damages;
+    this.view = journal.view(opened.journalState);
   }
 
-  static async open(stores: Stores, onCopied: (upToDate: boolean) => void): Promise<DiaryStorage | 'newer'> {
+  static async open(stores: Stores, { now, onCopied, evenIfNewer }: OpenOptions): Promise<DiaryStorage | 'newer'> {
     const journal = new Journal(stores.main);
-    const copy = new SecondCopy(stores.copy, onCopied);
-    const opened = await openStore(stores.main, journal, copy);
+    const copy = new SecondCopy(stores.copy, now, onCopied);
+    const opened = await openStore(stores.main, journal, copy, evenIfNewer);
     return opened === 'newer' ? opened : new DiaryStorage(stores.main, journal, copy, opened);
   }
 
@@ -50,15 +61,20 @@ export class DiaryStorage {
     return [...new Set([CORE, FOODS, ...stored])];
   }
 
-  get isUnsettled(): boolean {
-    return this.journal.isUnsettled;
+  /** While this holds, nothing is tidied away. */
+  get isInDoubt(): boolean {
+    return this.journal.isUnsettled || this.damages.length > 0;
   }
 
   get hasAside(): boolean {
     return this.catalog.aside.length > 0;
   }
 
-  /** Reads a partition, once. Never rejects: what cannot be read becomes a damage. */
+  get copyInfo(): CopyInfo {
+    return { savedAt: this.copy.savedAt, isWhole: this.copy.isWhole && this.copy.catalogText !== null };
+  }
+
+  /** Reads a partition, once. Never rejects: what cannot be read becomes damage. */
   async load(partition: Partition): Promise<Patch> {
     const groups = [...new Set([...UNDATED_GROUPS, ...this.catalog.pageCounts.keys()])];
     const loaded = await Promise.all(
@@ -75,9 +91,8 @@ export class DiaryStorage {
     const yieldIfDue = createYielder();
     const pageCounts = new Map(this.catalog.pageCounts);
     const repacked = new Map<PageGroup, Page[]>();
-    const writes: Write[] = [];
+    const writes: (Write & CopyWrite)[] = [];
     for (const [group, ofGroup] of changes) {
-      const collection = collectionOf(group);
       const old = this.writablePages(group);
       const newKey = () => {
         const index = pageCounts.get(group) ?? 0;
@@ -85,38 +100,60 @@ export class DiaryStorage {
         return pageKey(group, index);
       };
       const pages: Page[] = [];
-      for (const page of repack(collection, old, ofGroup, newKey)) {
-        const was = old[pages.push(page) - 1];
+      for (const page of repack(collectionOf(group), old, ofGroup, newKey)) {
+        const was = old[pages.length];
+        pages.push(page);
         if (page === was) continue;
-        const before = () => (was ? encodePage(collection, was.records) : null);
-        writes.push({ key: page.key, before, after: () => encodePage(collection, page.records) });
+        const write = copyWriteOf(group, page);
+        writes.push({ ...write, before: was && copyWriteOf(group, was).text, after: write.text });
         await yieldIfDue();
       }
       repacked.set(group, pages);
     }
-    await this.write(writes, { ...this.catalog, pageCounts }, onProgress);
+
+    const catalog = { ...this.catalog, pageCounts };
+    const describing = this.serviceWrites(catalog);
+    await this.journal.commit([...writes, ...describing], onProgress);
+    for (const { key, after } of describing) this.opened.texts.set(key, after());
     for (const [group, pages] of repacked) this.groups.set(group, pages);
+    this.catalog = catalog;
     this.unsaved = [];
-    this.updateCopy(writes.map(({ key, after }) => [key, after]));
+    this.updateCopy(writes);
   }
 
-  /** Ends every damage, taking pages from the second copy if asked. The diary must then be opened anew. */
-  async repair(fromCopy: boolean): Promise<void> {
-    const { catalog, writes } = await repairWrites(this.catalog, this.damages, fromCopy ? this.copy : undefined);
-    await this.write(writes, catalog);
+  /** What the second copy can add to the damaged pages, for an export of all that is readable. */
+  readableFromCopy(): Patch {
+    return this.damages.flatMap((damage) => {
+      const { group } = damage;
+      return group
+        ? additions(collectionOf(group), repairedRecords(damage, this.groups.get(group) ?? [], 'readable'))
+        : [];
+    });
   }
 
-  /** Once everything is loaded: checks the whole second copy, which the system may have purged. */
+  /** Ends all damage, once everything is loaded. Whether it succeeds or not, the diary must be opened anew. */
+  async repair(mode: RepairMode): Promise<void> {
+    const { damages, groups } = this;
+    const { journalState } = this.opened;
+    if (damages.some(({ key }) => key === UNLISTED)) throw new Error('The pages are not known');
+    if (journalState.kind === 'unfinished') {
+      const unreadable = new Set(damages.filter(({ kind }) => kind === 'unreadable').map(({ key }) => key));
+      await this.journal.restore(journalState.lines.filter(([key]) => !unreadable.has(key)));
+    }
+    const orphans = journalState.kind === 'lost' ? await this.journal.oldValues() : [];
+    const { catalog, writes } = planRepair({ catalog: this.catalog, damages, groups, orphans }, mode);
+    await putAll(this.store, writes, ({ key, after }) => [key, after()]);
+    await this.journal.supersede(serviceTexts(catalog));
+  }
+
+  /** Once everything is loaded and found sound: brings the second copy up to date, and drops leftovers. */
   async tidy(): Promise<void> {
-    if (this.catalog.pageCounts.size === 0) return;
-    const damaged = new Set(this.damages.map(({ key }) => key));
-    this.updateCopy(
-      [...this.groups].flatMap(([group, pages]) =>
-        pages
-          .filter(({ key }) => !damaged.has(key))
-          .map(({ key, records }) => [key, () => encodePage(collectionOf(group), records)] as const),
-      ),
-    );
+    if (this.damages.length > 0) return;
+    const all = [...this.groups].flatMap(([group, pages]) => pages.map((page) => copyWriteOf(group, page)));
+    const start = Math.floor(Math.random() * all.length);
+    const isSampled = (index: number) => (index + start) % all.length < PAGES_VERIFIED;
+    const due = all.filter(({ key, revision }, index) => !this.copy.holds(key, revision) || isSampled(index));
+    if (this.catalog.pageCounts.size > 0) this.updateCopy(due);
     await this.journal.settle();
     await this.journal.tidy();
   }
@@ -133,17 +170,15 @@ export class DiaryStorage {
 
   private async loadGroup(group: PageGroup): Promise<Patch> {
     const collection = collectionOf(group);
-    const reads = pageKeysOf(this.catalog, group).map((key) => ({ key, read: tryGet(this.store, key) }));
+    const sources = { copy: this.copy, mayBeTorn: this.opened.journalState.kind === 'lost' };
+    const reads = pageKeysOf(this.catalog, group).map((key) => ({ key, read: tryGet(this.view, key) }));
     const yieldIfDue = createYielder();
     const pages: Page[] = [];
     const damages: Damage[] = [];
     for (const { key, read } of reads) {
-      const text = await read;
-      const page = readPage(group, text);
-      if (!page || page.dropped > 0) {
-        damages.push({ ...damageOf(key, text, group), inCopy: !!(await copiedPage(this.copy, group, key)) });
-      }
-      pages.push({ key, records: page?.records ?? [] });
+      const { page, damage } = await checkPage(group, key, await read, sources);
+      pages.push(page);
+      if (damage) damages.push(damage);
       await yieldIfDue();
     }
     const records = pages.flatMap((page) => page.records);
@@ -162,19 +197,24 @@ export class DiaryStorage {
     return pages ?? [];
   }
 
-  private async write(pages: readonly Write[], catalog: Catalog, onProgress?: OnProgress): Promise<void> {
-    const service = serviceTexts(catalog).filter(([key, text]) => this.serviceTexts.get(key) !== text);
-    const describing = service.map(([key, text]): Write => {
-      const old = this.serviceTexts.get(key) ?? null;
-      return { key, before: () => old, after: () => text };
+  /** The writes that make the version key and the catalogs describe this catalog. */
+  private serviceWrites(catalog: Catalog): Write[] {
+    return serviceTexts(catalog).flatMap(([key, text]) => {
+      const old = this.opened.texts.get(key);
+      return old === text ? [] : { key, before: typeof old === 'string' ? () => old : undefined, after: () => text };
     });
-    await this.journal.commit([...pages, ...describing], onProgress);
-    for (const [key, text] of service) this.serviceTexts.set(key, text);
-    this.catalog = catalog;
   }
 
-  private updateCopy(pages: CopyUpdate): void {
+  /** The copy may be the only good one while there is damage, so it then stands still. It catches up after. */
+  private updateCopy(pages: readonly CopyWrite[]): void {
     const { catalog } = this;
-    this.copy.update([...pages, [CATALOG_KEY, () => encodeCatalog(catalog)]]);
+    if (this.damages.length === 0)
+      this.copy.update([...pages, { key: CATALOG_KEY, text: () => encodeCatalog(catalog) }]);
   }
 }
+
+const copyWriteOf = (group: PageGroup, page: Page) => ({
+  key: page.key,
+  revision: page.revision,
+  text: () => encodePage(collectionOf(group), page),
+});

@@ -1,44 +1,106 @@
-import { parseJson, put, sweep, type Store } from './store';
-import { createYielder, type OnProgress } from '../domain/lib/scheduler';
+import { parseJson, put, putAll, removeAll, tryGet, type ReadOnlyStore, type Store } from './store';
+import { progressBetween, type OnProgress } from '../domain/lib/scheduler';
 
 export const JOURNAL_KEY = 'journal';
-const BEFORE = 'before';
+const NOTHING_TO_ROLL_BACK = '[]';
+
+const beforeKey = (slot: number) => `before/${slot}`;
+const isBeforeKey = (key: string): boolean => key.startsWith('before/');
 
 /** One key's change. The texts are made on demand, so that a large commit holds few of them at once. */
 export interface Write {
   key: string;
-  before(): string | null | Promise<string | null>;
+  /** Absent for a new key. */
+  before?: () => string;
   after(): string;
 }
 
 /** A key, and the number of the `before/` key that holds its old value; `null` if it had none. */
-type Line = readonly [key: string, saved: number | null];
+type Line = readonly [key: string, slot: number | null];
 
 const isLine = (line: unknown): line is Line =>
   Array.isArray(line) && typeof line[0] === 'string' && (line[1] === null || Number.isInteger(line[1]));
 
+export type JournalState =
+  | { kind: 'clean' }
+  /** A commit was cut short, and these lines say how to take it back. */
+  | { kind: 'unfinished'; lines: readonly Line[] }
+  /** A commit may have been cut short, and nothing says which keys it touched. `text` is as `tryGet` gives it. */
+  | { kind: 'lost'; text: string | null | undefined };
+
 /**
  * All-or-nothing writes. A change of one key is just written. For several, the old values are saved and listed
- * under `journal` first; removing that list is the commit. While it exists, the change is rolled back.
+ * under `journal` first, and emptying that list is the commit. The key exists for as long as any old value does,
+ * so old values without it show that it was lost.
  */
 export class Journal {
   /** What must succeed before the store is as it was before a failed commit. */
-  private repair?: () => Promise<void>;
+  private undo?: () => Promise<void>;
+  /** The journal's own keys that may be in the store. */
+  private readonly leftovers = new Set<string>();
 
   constructor(private readonly store: Store) {}
 
   /** A failed commit is not fully taken back yet. */
   get isUnsettled(): boolean {
-    return this.repair !== undefined;
+    return this.undo !== undefined;
   }
 
-  /** Rolls back the commit that the journal's text describes. False if the text is no journal. */
-  async recover(text: string): Promise<boolean> {
-    const lines = parseJson(text);
-    if (!Array.isArray(lines) || !lines.every(isLine)) return false;
-    await this.rollBack(lines);
-    await this.tidy();
-    return true;
+  /** Finds out how the last commit ended, given the store's keys. It writes nothing. */
+  async inspect(keys: readonly string[]): Promise<JournalState> {
+    for (const key of keys) if (key === JOURNAL_KEY || isBeforeKey(key)) this.leftovers.add(key);
+    const text = await tryGet(this.store, JOURNAL_KEY);
+    if (text === null && this.leftovers.size === 0) return { kind: 'clean' };
+    this.leftovers.add(JOURNAL_KEY);
+    const lines = parseJson(text ?? '');
+    if (!Array.isArray(lines) || !lines.every(isLine)) return { kind: 'lost', text };
+    for (const [, slot] of lines) if (slot !== null) this.leftovers.add(beforeKey(slot));
+    return lines.length === 0 ? { kind: 'clean' } : { kind: 'unfinished', lines };
+  }
+
+  /** Rolls an unfinished commit back, and returns how things stand after trying. */
+  async replay(state: JournalState): Promise<JournalState> {
+    if (state.kind !== 'unfinished') return state;
+    try {
+      await this.restore(state.lines);
+      await this.store.set(JOURNAL_KEY, NOTHING_TO_ROLL_BACK);
+      return { kind: 'clean' };
+    } catch {
+      return state;
+    }
+  }
+
+  /** Puts old values back, or rejects if one cannot be had. New keys go first, which frees room on a full disk. */
+  async restore(lines: readonly Line[], oldValue = (slot: number) => this.saved(slot)): Promise<void> {
+    await removeAll(
+      this.store,
+      lines.filter(([, slot]) => slot === null).map(([key]) => key),
+    );
+    await putAll(this.store, lines, async ([key, slot]) => (slot === null ? undefined : [key, await oldValue(slot)]));
+  }
+
+  /** The store as a replay would leave it, for reading when none can be written. */
+  view(state: JournalState): ReadOnlyStore {
+    if (state.kind !== 'unfinished') return this.store;
+    const slots = new Map(state.lines);
+    return {
+      get: async (key) => {
+        const slot = slots.get(key);
+        if (slot === undefined) return this.store.get(key);
+        return slot === null ? null : this.saved(slot);
+      },
+      keys: async () => (await this.store.keys()).filter((key) => slots.get(key) !== null),
+    };
+  }
+
+  /** The old values that are left where the journal was lost. */
+  async oldValues(): Promise<{ key: string; text: string }[]> {
+    const values = [];
+    for (const key of [...this.leftovers].filter(isBeforeKey)) {
+      const text = await tryGet(this.store, key);
+      if (text) values.push({ key, text });
+    }
+    return values;
   }
 
   /** Calls must not overlap. */
@@ -47,73 +109,99 @@ export class Journal {
     try {
       if (writes.length > 1) await this.writeMany(writes, onProgress);
       else if (writes[0]) await this.writeOne(writes[0]);
-      this.repair = undefined;
+      this.undo = undefined;
     } catch (error) {
       await this.settle().catch(() => undefined);
       throw error;
     } finally {
-      if (writes.length > 1 && !this.repair) await this.tidy();
+      await this.tidy();
     }
   }
 
   /** Finishes taking back a failed commit, or rejects. */
   async settle(): Promise<void> {
-    await this.repair?.();
-    this.repair = undefined;
+    await this.undo?.();
+    this.undo = undefined;
   }
 
-  /** Drops old values that no journal lists any more. */
-  tidy(): Promise<void> {
-    return sweep(this.store, BEFORE);
+  /**
+   * Gives up whatever the journal said, once the store has been made whole in another way. These values take
+   * effect in the same step: they are listed as if they were old ones, and replayed.
+   */
+  async supersede(values: readonly (readonly [key: string, text: string])[]): Promise<void> {
+    if (this.leftovers.size === 0) await this.begin();
+    const lines: Line[] = [];
+    for (const [key, text] of values) {
+      let slot = this.leftovers.size;
+      while (this.leftovers.has(beforeKey(slot))) slot++;
+      this.leftovers.add(beforeKey(slot));
+      await this.store.set(beforeKey(slot), text);
+      lines.push([key, slot]);
+    }
+    await this.store.set(JOURNAL_KEY, JSON.stringify(lines));
+    await this.restore(lines);
+    await this.begin();
+    await this.tidy();
+  }
+
+  /** Drops the old values of a commit that has ended. Leftovers are harmless, so a failure is not reported. */
+  async tidy(): Promise<void> {
+    if (this.undo || this.leftovers.size === 0) return;
+    try {
+      await removeAll(this.store, [...this.leftovers].filter(isBeforeKey));
+      await this.store.remove(JOURNAL_KEY);
+      this.leftovers.clear();
+    } catch {
+      // Left for the next time.
+    }
+  }
+
+  private async saved(slot: number): Promise<string> {
+    const text = await this.store.get(beforeKey(slot));
+    if (text === null) throw new Error(`${beforeKey(slot)} is missing`);
+    return text;
+  }
+
+  private begin(): Promise<void> {
+    this.leftovers.add(JOURNAL_KEY);
+    return this.store.set(JOURNAL_KEY, NOTHING_TO_ROLL_BACK);
   }
 
   private async writeOne({ key, before, after }: Write): Promise<void> {
     const text = after();
-    this.repair = async () => put(this.store, key, await before());
+    this.undo = () => put(this.store, key, before?.() ?? null);
     await this.store.set(key, text);
   }
 
   private async writeMany(writes: readonly Write[], onProgress?: OnProgress): Promise<void> {
-    const yieldIfDue = createYielder();
-    let steps = 0;
-    const step = () => {
-      onProgress?.(++steps / (writes.length * 2));
-      return yieldIfDue();
+    const olds: (() => string)[] = [];
+    const lines = writes.map(({ key, before }): Line => [key, before ? olds.push(before) - 1 : null]);
+    const list = () => this.store.set(JOURNAL_KEY, JSON.stringify(lines));
+    const unlist = () => this.store.set(JOURNAL_KEY, NOTHING_TO_ROLL_BACK);
+    const restore = () => this.restore(lines, async (slot) => olds[slot]?.() ?? '');
+    const rollBack = async () => {
+      await restore();
+      this.undo = unlist;
+      await unlist();
     };
 
-    const lines: Line[] = [];
-    let saved = 0;
-    for (const { key, before } of writes) {
-      const old = await before();
-      if (old !== null) await this.store.set(`${BEFORE}/${saved}`, old);
-      lines.push([key, old === null ? null : saved++]);
-      await step();
-    }
-    const list = () => this.store.set(JOURNAL_KEY, JSON.stringify(lines));
+    await this.begin();
+    olds.forEach((_, slot) => this.leftovers.add(beforeKey(slot)));
+    await putAll(
+      this.store,
+      [...olds.entries()],
+      ([slot, old]) => [beforeKey(slot), old()],
+      progressBetween(onProgress, 0, 0.5),
+    );
 
-    this.repair = () => this.store.remove(JOURNAL_KEY);
+    this.undo = unlist;
     await list();
 
-    this.repair = () => this.rollBack(lines);
-    for (const { key, after } of writes) {
-      await this.store.set(key, after());
-      await step();
-    }
+    this.undo = rollBack;
+    await putAll(this.store, writes, ({ key, after }) => [key, after()], progressBetween(onProgress, 0.5, 1));
 
-    // A removal that rejects may have landed, so the list goes back before anything is rolled back.
-    this.repair = () => list().then(() => this.rollBack(lines));
-    await this.store.remove(JOURNAL_KEY);
-  }
-
-  /** New keys go first, which frees room on a full disk. */
-  private async rollBack(lines: readonly Line[]): Promise<void> {
-    for (const [key, saved] of lines) {
-      if (saved === null) await this.store.remove(key);
-    }
-    for (const [key, saved] of lines) {
-      const old = saved === null ? null : await this.store.get(`${BEFORE}/${saved}`);
-      if (old !== null) await this.store.set(key, old);
-    }
-    await this.store.remove(JOURNAL_KEY);
+    // A write that rejects may have landed, so the list goes back before anything is rolled back.
+    this.undo = () => list().then(rollBack);
+    await unlist();
   }
 }

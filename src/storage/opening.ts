@@ -1,56 +1,83 @@
 import {
   CATALOG_KEY,
+  catalogOfKeys,
   decodeCatalog,
-  EMPTY_CATALOG,
+  encodeCatalog,
   SPARE_CATALOG_KEY,
+  uniteCatalogs,
   VERSION_KEY,
   versionIn,
   type Catalog,
 } from './catalog';
-import { damageOf, type Damage } from './damage';
-import { JOURNAL_KEY, type Journal } from './journal';
-import type { SecondCopy } from './secondCopy';
-import { tryGet, type Store } from './store';
+import { damageOf, UNLISTED, UNREAD_COPY, type Damage } from './damage';
+import { Journal, JOURNAL_KEY, type JournalState } from './journal';
+import { SecondCopy } from './secondCopy';
+import { tryGet, tryKeys, type ReadOnlyStore, type Store } from './store';
 import { SCHEMA_VERSION } from '../domain/model/migrations';
 
 export interface Opened {
+  /** Every page that either store has or lists. */
   catalog: Catalog;
   /** What the version key and the catalogs hold now. */
-  texts: Map<string, string | null>;
+  texts: Map<string, string | null | undefined>;
+  journalState: JournalState;
   damages: Damage[];
 }
 
 const SERVICE_KEYS = [VERSION_KEY, CATALOG_KEY, SPARE_CATALOG_KEY];
 const isNewer = (text: string | null | undefined) => (versionIn(text) ?? 0) > SCHEMA_VERSION;
 
-/** Finds out what is stored, rolling back an unfinished commit first. Rejects if that cannot be known. */
-export async function openStore(store: Store, journal: Journal, copy: SecondCopy): Promise<Opened | 'newer'> {
-  const [unfinished, ...texts] = await Promise.all([
-    store.get(JOURNAL_KEY),
-    ...SERVICE_KEYS.map((key) => tryGet(store, key)),
+async function survey(store: ReadOnlyStore) {
+  const [keys, ...values] = await Promise.all([tryKeys(store), ...SERVICE_KEYS.map((key) => tryGet(store, key))]);
+  return { keys, texts: new Map(SERVICE_KEYS.map((key, index) => [key, values[index]])) };
+}
+
+function serviceDamage(key: string, text: string | null | undefined, whole: Catalog): Damage | undefined {
+  if (isNewer(text)) return damageOf(key, text);
+  if (key === VERSION_KEY) return versionIn(text) ? undefined : damageOf(key, text);
+  const catalog = decodeCatalog(text ?? '');
+  if (!catalog) return damageOf(key, text);
+  const listsAll = encodeCatalog(uniteCatalogs([catalog, whole])) === encodeCatalog(catalog);
+  return listsAll ? undefined : { key, kind: 'outdated' };
+}
+
+/**
+ * Finds out what is stored, rolling back an unfinished commit first. It never rejects: what cannot be known is
+ * damage. Data from a newer release is left alone, and with `evenIfNewer` counts as damage too.
+ */
+export async function openStore(
+  store: Store,
+  journal: Journal,
+  copy: SecondCopy,
+  evenIfNewer: boolean,
+): Promise<Opened | 'newer'> {
+  let found = await survey(store);
+  const mainIsNewer = [...found.texts.values()].some(isNewer);
+  if (mainIsNewer && !evenIfNewer) return 'newer';
+
+  const [inspected] = await Promise.all([journal.inspect(found.keys ?? []), copy.open()]);
+  const journalState = mainIsNewer ? inspected : await journal.replay(inspected);
+  if (inspected.kind === 'unfinished') found = await survey(journal.view(journalState));
+  const { keys, texts } = found;
+
+  const decoded = (text: string | null | undefined) => decodeCatalog(text ?? '') ?? [];
+  const ownCatalogs = [texts.get(CATALOG_KEY), texts.get(SPARE_CATALOG_KEY)].flatMap(decoded);
+  if (ownCatalogs.length === 0 && isNewer(copy.catalogText) && !evenIfNewer) return 'newer';
+  const catalog = uniteCatalogs([
+    ...ownCatalogs,
+    catalogOfKeys(keys ?? []),
+    ...[copy.catalogText].flatMap(decoded),
+    catalogOfKeys([...copy.keys]),
   ]);
-  if (texts.some(isNewer)) return 'newer';
-  if (unfinished !== null && (await journal.recover(unfinished))) return openStore(store, journal, copy);
 
-  const [versionText, catalogText, spareText] = texts;
-  const mainCatalog = decodeCatalog(catalogText ?? '');
-  const spareCatalog = decodeCatalog(spareText ?? '');
   const damages: Damage[] = [];
-  if (!versionIn(versionText)) damages.push(damageOf(VERSION_KEY, versionText));
-  if (!mainCatalog) damages.push(damageOf(CATALOG_KEY, catalogText));
-  if (!spareCatalog) damages.push(damageOf(SPARE_CATALOG_KEY, spareText));
-  if (unfinished !== null) damages.push(damageOf(JOURNAL_KEY, unfinished));
-  const known = new Map(SERVICE_KEYS.map((key, index) => [key, texts[index] ?? null]));
+  if (!keys) damages.push(damageOf(UNLISTED, undefined));
+  if (journalState.kind === 'lost') damages.push(damageOf(JOURNAL_KEY, journalState.text));
+  if (journalState.kind === 'unfinished') damages.push({ key: JOURNAL_KEY, kind: 'interrupted' });
 
-  let catalog = mainCatalog ?? spareCatalog;
-  if (!catalog) {
-    // After a wipe only the second copy knows what there was, and every page then turns out to be missing.
-    const copied = await copy.get(CATALOG_KEY);
-    if (isNewer(copied)) return 'newer';
-    if (copied === null && texts.every((text) => text === null))
-      return { catalog: EMPTY_CATALOG, texts: known, damages: [] };
-    catalog = decodeCatalog(copied ?? '');
-  }
-  if (!catalog) throw new Error('No catalog can be read');
-  return { catalog, texts: known, damages };
+  const looksNew = catalog.pageCounts.size === 0 && [...texts.values()].every((text) => text === null);
+  // After a wipe only the second copy knows that there was a diary.
+  if (looksNew && copy.isInDoubt) damages.push(damageOf(UNREAD_COPY, undefined));
+  if (!looksNew) damages.push(...SERVICE_KEYS.flatMap((key) => serviceDamage(key, texts.get(key), catalog) ?? []));
+  return { catalog, texts, journalState, damages };
 }

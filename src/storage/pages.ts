@@ -1,3 +1,4 @@
+import { collectionOf, type PageGroup } from './pageGroups';
 import { parseJson } from './store';
 import { isObject } from '../domain/lib/objects';
 import { keyOf, keyOfChange, type Patch } from '../domain/model/diary';
@@ -9,6 +10,8 @@ import { SchemaError } from '../domain/model/validators';
 export interface Page {
   key: string;
   records: readonly AnyRecord[];
+  /** How many times it was written, which tells which of two copies is the later. */
+  revision: number;
 }
 
 /**
@@ -17,12 +20,13 @@ export interface Page {
  */
 const PAGE_CHARACTERS = 64_000;
 
-export const encodePage = (collection: Collection, records: readonly AnyRecord[]): string =>
-  JSON.stringify({ version: SCHEMA_VERSION, collection, records });
+export const encodePage = (collection: Collection, { revision, records }: Omit<Page, 'key'>): string =>
+  JSON.stringify({ version: SCHEMA_VERSION, collection, revision, records });
 
 export interface DecodedPage {
   collection: Collection;
   records: AnyRecord[];
+  revision: number;
   /** How many records were not valid. One bad record costs that record. */
   dropped: number;
 }
@@ -41,7 +45,14 @@ export function decodePage(text: string): DecodedPage | undefined {
       if (!(error instanceof SchemaError)) throw error;
     }
   }
-  return { collection, records, dropped: migrated.length - records.length };
+  const revision = Number.isInteger(raw.revision) ? (raw.revision as number) : 0;
+  return { collection, records, revision, dropped: migrated.length - records.length };
+}
+
+/** A page's valid records, if the text is a page of this group's collection at all. */
+export function decodePageOf(group: PageGroup, text: string | null | undefined): DecodedPage | undefined {
+  const page = decodePage(text ?? '');
+  return page?.collection === collectionOf(group) ? page : undefined;
 }
 
 /** Where a page that starts at `start` must end. It holds at least one record. */
@@ -107,8 +118,8 @@ export function* repack(
     const isRewritten = own !== page.records;
     const mayHaveRoom = own.length === 0 || page === pages.at(-1);
     const records = isRewritten || (mayHaveRoom && waiting.length > 0) ? fillPage(own) : own;
-    yield sameRecords(records, page.records) ? page : { key: page.key, records };
+    yield sameRecords(records, page.records) ? page : { key: page.key, records, revision: page.revision + 1 };
   }
-  if (pages.length === 0) yield { key: newKey(), records: fillPage([]) };
-  while (waiting.length > 0) yield { key: newKey(), records: fillPage([]) };
+  if (pages.length === 0) yield { key: newKey(), records: fillPage([]), revision: 1 };
+  while (waiting.length > 0) yield { key: newKey(), records: fillPage([]), revision: 1 };
 }

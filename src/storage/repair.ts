@@ -1,67 +1,95 @@
-import type { Catalog } from './catalog';
+import { DAMAGED_PREFIX, pageKeysOf, type Catalog } from './catalog';
 import type { Damage } from './damage';
 import type { Write } from './journal';
 import { collectionOf, pageKey, type PageGroup } from './pageGroups';
-import { decodePage, encodePage } from './pages';
-import type { SecondCopy } from './secondCopy';
+import { encodePage, type Page } from './pages';
+import { SecondCopy } from './secondCopy';
 import { parseJson, tryGet, type Store } from './store';
 import { keyOf } from '../domain/model/diary';
 import type { AnyRecord } from '../domain/model/records';
 
-/** A page's valid records, if the text is a page of this group's collection at all. */
-export function readPage(group: PageGroup, text: string | null | undefined) {
-  const page = decodePage(text ?? '');
-  return page?.collection === collectionOf(group) ? page : undefined;
+/**
+ * - `copy`: go back to the second copy wherever it has the page.
+ * - `readable`: keep all that can be read from either store.
+ * - `without`: keep what can be read from the main store.
+ * - `afresh`: keep nothing.
+ */
+export type RepairMode = 'copy' | 'readable' | 'without' | 'afresh';
+
+/** The records that take a damaged page's place. `pages` is its group as it was loaded. */
+export function repairedRecords(damage: Damage, pages: readonly Page[], mode: RepairMode): readonly AnyRecord[] {
+  const { key, group, kind, copied } = damage;
+  const salvaged = pages.find((page) => page.key === key)?.records ?? [];
+  if (!group || !copied || mode === 'without') return salvaged;
+  // The restore point that an older record names may have been written over since.
+  if (group === 'device') return copied.records.map((device) => ({ ...device, beforeImport: undefined }));
+  if (kind === 'outdated' || (kind === 'interrupted' && mode === 'copy')) return copied.records;
+  const collection = collectionOf(group);
+  const held = new Set(pages.flatMap((page) => page.records.map((record) => keyOf(collection, record))));
+  return [...salvaged, ...copied.records.filter((record) => !held.has(keyOf(collection, record)))];
 }
 
-export const copiedPage = async (copy: SecondCopy, group: PageGroup, key: string) =>
-  readPage(group, await copy.get(key).catch(() => null));
+/** The second copy cannot make this damage good. */
+export const isBeyondCopy = ({ group, copied }: Damage): boolean => !!group && copied?.dropped !== 0;
 
-function united(group: PageGroup, salvaged: readonly AnyRecord[], copied: readonly AnyRecord[]): AnyRecord[] {
-  const collection = collectionOf(group);
-  return [...new Map([...copied, ...salvaged].map((record) => [keyOf(collection, record), record])).values()];
+interface Damaged {
+  catalog: Catalog;
+  damages: readonly Damage[];
+  groups: ReadonlyMap<PageGroup, readonly Page[]>;
+  /** Other values that must not be lost, and whose keys are needed again. */
+  orphans: readonly { key: string; text: string }[];
 }
 
 /**
- * The writes that end every damage. A malformed text is copied to a `damaged/` key. A page that could not be
- * read may come back, so its key is set aside as it is and the group goes on under a new one.
+ * What ends all damage. Nothing is written over a page, in either store: its key is set aside as it is, and its
+ * group goes on under a new one. So a repair can be cut short at any point, and counts only once the catalog is written.
  */
-export async function repairWrites(old: Catalog, damages: readonly Damage[], copy: SecondCopy | undefined) {
-  const pageCounts = new Map(old.pageCounts);
-  const aside = [...old.aside];
+export function planRepair({ catalog, damages, groups, orphans }: Damaged, mode: RepairMode) {
+  const pageCounts = new Map(catalog.pageCounts);
+  const aside = [...catalog.aside];
   const writes: Write[] = [];
-  const write = (key: string, before: string | undefined, after: string) =>
-    writes.push({ key, before: () => before ?? null, after: () => after });
 
-  for (const { key, kind, group, text } of damages) {
-    if (text !== undefined) {
-      const asideKey = `damaged/${aside.length}`;
-      aside.push(asideKey);
-      write(asideKey, undefined, JSON.stringify({ key, text }));
-    }
+  const malformed = damages.flatMap(({ key, group, text }) => (group || text === undefined ? [] : [{ key, text }]));
+  for (const value of [...malformed, ...orphans]) {
+    let number = aside.length;
+    while (aside.includes(DAMAGED_PREFIX + number)) number++;
+    aside.push(DAMAGED_PREFIX + number);
+    writes.push({ key: DAMAGED_PREFIX + number, after: () => JSON.stringify(value) });
+  }
+
+  if (mode === 'afresh') {
+    aside.push(...[...pageCounts.keys()].flatMap((group) => pageKeysOf(catalog, group)));
+    return { catalog: { pageCounts, aside }, writes };
+  }
+
+  for (const damage of damages) {
+    const { key, kind, group, copied } = damage;
     if (!group) continue;
-
-    const copied = copy && (await copiedPage(copy, group, key));
-    const records = united(group, readPage(group, text)?.records ?? [], copied?.records ?? []);
-    const repaired = encodePage(collectionOf(group), records);
-    if (kind === 'malformed' || (kind === 'missing' && copied)) {
-      write(key, text, repaired);
-    } else {
-      const count = pageCounts.get(group) ?? 0;
-      aside.push(key);
-      pageCounts.set(group, count + 1);
-      write(pageKey(group, count), undefined, repaired);
+    const records = repairedRecords(damage, groups.get(group) ?? [], mode);
+    const write = (at: string, revision: number) =>
+      writes.push({ key: at, after: () => encodePage(collectionOf(group), { records, revision }) });
+    // A page that is simply gone has nothing to keep, and comes back under its own key.
+    if (kind === 'missing' && copied?.dropped === 0 && mode !== 'without') {
+      write(key, copied.revision);
+      continue;
     }
+    aside.push(key);
+    if (records.length === 0) continue;
+    const count = pageCounts.get(group) ?? 0;
+    pageCounts.set(group, count + 1);
+    write(pageKey(group, count), 1);
   }
   return { catalog: { pageCounts, aside }, writes };
 }
 
-/** Everything damaged, as one file for someone who can repair it by hand. */
+/** Everything damaged or set aside, as one file for someone who can repair it by hand. */
 export async function damagedFile(store: Store, copy: SecondCopy, catalog: Catalog, damages: readonly Damage[]) {
-  const found: unknown[] = damages.map(({ key, text }) => ({ key, text: text ?? null }));
-  for (const key of catalog.aside) {
-    const text = (await tryGet(store, key)) ?? (await copy.get(key).catch(() => null));
-    found.push((key.startsWith('damaged/') && parseJson(text ?? '')) || { key, text });
+  const found: unknown[] = [];
+  for (const key of new Set([...damages.map((damage) => damage.key), ...catalog.aside])) {
+    const text = (await tryGet(store, key)) ?? null;
+    const copied = (await copy.read(key)) ?? undefined;
+    const wrapped = key.startsWith(DAMAGED_PREFIX) && parseJson(text ?? '');
+    found.push(wrapped || { key, text, copied: copied === text ? undefined : copied });
   }
   return JSON.stringify(found, null, 2);
 }

@@ -1,3 +1,4 @@
+import { SCHEMA_VERSION } from '../../src/domain/model/migrations';
 import { fixture } from '../fixtures';
 
 const SAMPLE = fixture('sample-backup.json');
@@ -15,8 +16,16 @@ export const BAD_FILES = {
   truncated: [SAMPLE.slice(0, 3000), /обрезан/],
   'not JSON': ['name,kcal\nАвокадо,160', /не в формате JSON/],
   'foreign JSON': ['{"name":"app"}', /не резервная копия/],
+  'another app’s file with a version': [
+    '{"schemaVersion":3,"foods":[],"settings":{}}',
+    /^Это не резервная копия дневника$/,
+  ],
+  'another app’s later file': ['{"schemaVersion":30}', /^Это не резервная копия дневника$/],
   'a bare list': ['[1]', /не резервная копия/],
-  newer: ['{"schemaVersion":2,"everything":"else"}', /^Файл создан в более новой версии$/],
+  newer: [
+    altered((file) => Object.assign(file, { schemaVersion: SCHEMA_VERSION + 1, foods: 'else' })),
+    /^Файл создан в более новой версии$/,
+  ],
   'version 0': [altered((file) => (file.schemaVersion = 0)), /не резервная копия/],
   'no entries': [altered((file) => delete file.entries), /нет части «Записи»/],
   'a date that does not exist': [

@@ -14,10 +14,12 @@ export interface Envelope {
   lists: Record<ExportedCollection, unknown[]>;
 }
 
-const NOT_A_BACKUP = 'Это не резервная копия дневника';
+export const NOT_A_BACKUP = 'Это не резервная копия дневника';
+
+export const FILE_BOUND_TEXT = `${BOUNDS.fileBytes / 2 ** 20} МБ`;
 
 export function checkFileSize(bytes: number): void {
-  if (bytes > BOUNDS.fileBytes) refuse(`Файл больше ${BOUNDS.fileBytes / 2 ** 20} МБ`);
+  if (bytes > BOUNDS.fileBytes) refuse(`Файл больше ${FILE_BOUND_TEXT}`);
 }
 
 function parsed(text: string): unknown {
@@ -37,6 +39,10 @@ const version = number().strict().integer().min(1).required();
 const list = array().strict().required();
 const settings = object().strict().required();
 
+/** Other apps' files have a `schemaVersion` too, so ours is known by having most of our collections. */
+const isOurs = (file: Record<string, unknown>) =>
+  EXPORTED_COLLECTIONS.filter((collection) => collection in file).length > EXPORTED_COLLECTIONS.length / 2;
+
 /** A file must have every collection of its own version, and need not have those that came later. */
 function listIn(file: Record<string, unknown>, fileVersion: number, collection: ExportedCollection): unknown[] {
   if (!existedIn(fileVersion, collection)) return [];
@@ -49,8 +55,8 @@ function listIn(file: Record<string, unknown>, fileVersion: number, collection: 
 /** Checks a file's outer shape and version, leaving its records unread. */
 export function openEnvelope(text: string): Envelope {
   const file = parsed(text);
-  if (!isObject(file) || !version.isValidSync(file.schemaVersion))
-    refuse(`${NOT_A_BACKUP}: в файле нет числа с версией формата`);
+  if (!isObject(file) || !isOurs(file)) refuse(NOT_A_BACKUP);
+  if (!version.isValidSync(file.schemaVersion)) refuse(`${NOT_A_BACKUP}: в файле нет числа с версией формата`);
   if (file.schemaVersion > SCHEMA_VERSION) refuse('Файл создан в более новой версии');
 
   const fileVersion = file.schemaVersion;

@@ -4,7 +4,8 @@ import { formatDate, formatInstant, weekdayName } from '../lib/dates';
 import { toFieldText } from '../lib/numbers';
 import type { Diary } from '../model/diary';
 import { DAY_TYPES, WEEKDAYS, type ById, type Limit, type LimitHistoryRow, type Nutrient } from '../model/records';
-import { historyInOrder, isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
+import { historyInOrder } from '../nutrition/limitHistory';
+import { isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
 import { measuresFrom, orderedNutrients } from '../nutrition/measures';
 import { DAY_TYPE_NAMES } from '../text/labels';
 

@@ -20,7 +20,7 @@ import { addNutrient } from '../commands/nutrients';
 import { autoFill } from '../commands/plan';
 import { saveSection } from '../commands/sections';
 import { applyPatch, entriesOn, FRESH_DIARY, keyOf, recordsOf } from '../model/diary';
-import { historyInOrder } from '../nutrition/limits';
+import { historyInOrder } from '../nutrition/limitHistory';
 
 const patchOf = (local, incoming) => finished(mergePatch(local, contentsIn(fileOf(incoming)), contextOn()));
 const merged = (local, incoming) => applyPatch(local, patchOf(local, incoming));
@@ -123,12 +123,13 @@ test('merged limits that differ from the latest history row get a new row', () =
   assert.equal(merged(sampleDiary(), b.diary).limitHistory.size, 3);
 });
 
-test('merging twice equals merging once, keeps every local record, and can be exported again', () => {
+test('merging twice equals merging once, keeps every local record but untouched planned entries, and can be exported again', () => {
   holds(steps(), steps(), (mine, theirs) => {
     const [local, incoming] = [diaryAfter(mine).diary, diaryAfter(theirs).diary];
     const once = merged(local, incoming);
     assert.deepEqual(patchOf(once, incoming), []);
-    for (const [collection, records] of Object.entries(plain(local))) {
+    const touched = plain(local).entries.filter(({ updatedAt }) => updatedAt);
+    for (const [collection, records] of Object.entries({ ...plain(local), entries: touched })) {
       const kept = new Set(recordsOf(once, collection).map((record) => keyOf(collection, record)));
       assert.ok(records.every((record) => kept.has(keyOf(collection, record))));
     }

@@ -1,22 +1,38 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { importPreview } from './preview';
-import { contentsIn, diaryFrom, fileOf, plain, sampleDiary, sorted, TestDiary } from '../../../testing/diaries';
+import { importCounts, lossesFromReplacing, lossSentences } from './preview';
+import {
+  contentsIn,
+  diaryFrom,
+  expectedOf,
+  fileOf,
+  finished,
+  plain,
+  sampleDiary,
+  sorted,
+  TestDiary,
+  TODAY,
+} from '../../../testing/diaries';
 import { fixture } from '../../../testing/fixtures';
 import { diaryAfter, holds, steps } from '../../../testing/randomCommands';
+import { seededBackup } from '../../../testing/seededDiary';
 import { altered, BAD_FILES } from '../../../testing/tables/badFiles';
-import { readText } from '../../services/fileGateway';
+import { isTooLargeToImport, readText } from '../../services/fileGateway';
+import { setDayType } from '../commands/days';
+import { setEntryAmount } from '../commands/entries';
 import { deleteNutrient } from '../commands/nutrients';
 import { Refusal } from '../lib/refusal';
-import { additions, applyPatch, entriesOn } from '../model/diary';
+import { BOUNDS } from '../model/bounds';
+import { additions, applyPatch, entriesOn, FRESH_DIARY } from '../model/diary';
 import { spokenReading } from '../text/readingText';
 
 const SAMPLE = fixture('sample-backup.json');
 const read = async (bytes) => contentsIn(await readText(new Blob([bytes])));
 
 test('the sample imports and exports again with every record equal', () => {
-  assert.deepEqual({ ...JSON.parse(fileOf(sampleDiary())), exportedAt: 0 }, { ...JSON.parse(SAMPLE), exportedAt: 0 });
+  assert.deepEqual({ ...JSON.parse(fileOf(sampleDiary())), exportedAt: 0 }, { ...expectedOf(SAMPLE), exportedAt: 0 });
 });
 
 test('the sample’s days stand as they should', () => {
@@ -52,6 +68,8 @@ const WINDOWS_1251 = Buffer.from(
 const BAD_BYTES = {
   'truncated inside a letter': [Buffer.from('{"a":"я').subarray(0, -1), /обрезан/],
   'Windows-1251': [WINDOWS_1251, /не в кодировке UTF-8/],
+  'a picture': [Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), /^Это не резервная копия дневника$/],
+  'an archive': [Buffer.from('504b03041400080008008fb3', 'hex'), /^Это не резервная копия дневника$/],
   'UTF-16': [Buffer.from(`\ufeff${SAMPLE}`, 'utf16le'), /не в кодировке UTF-8/],
 };
 
@@ -63,8 +81,20 @@ for (const [name, [bytes, message]] of Object.entries({ ...BAD_FILES, ...BAD_BYT
     }));
 }
 
-test('a file over 100 MB is refused before it is read', () =>
-  assert.rejects(readText({ size: 100 * 2 ** 20 + 1, arrayBuffer: assert.fail }), /больше 100 МБ/));
+test('one bound serves import and export, and admits ten years with 40 custom nutrients', async () => {
+  await assert.rejects(readText({ size: BOUNDS.fileBytes + 1, arrayBuffer: assert.fail }), /больше 250 МБ/);
+  const line = `${'я'.repeat(2 ** 19 - 1)} \n`;
+  assert.deepEqual(
+    [await isTooLargeToImport(line.repeat(250)), await isTooLargeToImport(line.repeat(251))],
+    [false, true],
+  );
+
+  const backup = seededBackup({ days: 365, foods: 1200, last: TODAY });
+  const custom = Object.fromEntries(Array.from({ length: 40 }, () => [randomUUID(), 123.456789]));
+  for (const food of backup.foods) Object.assign(food.per100, custom);
+  const year = Buffer.byteLength(fileOf(diaryFrom(contentsIn(JSON.stringify(backup)))));
+  assert.ok(year * 10 > 116e6 && year * 10 < BOUNDS.fileBytes, `${year} bytes a year`);
+});
 
 test('optional fields may be absent, and the same file gives the same ids', () => {
   const text = altered((file) => {
@@ -101,14 +131,19 @@ for (const id of ['__proto__', 'constructor', 'toString']) {
   });
 }
 
-test('the preview counts what Replace would remove', () => {
+test('the preview says what Replace would remove, and what it would change back', () => {
   const subject = new TestDiary(sampleDiary());
+  const sentences = () => lossSentences(finished(lossesFromReplacing(subject.diary, contentsIn(SAMPLE))));
+  assert.deepEqual(sentences(), []);
+  subject.run(setEntryAmount(entriesOn(subject.diary, '2027-01-04')[0], 61));
+  subject.food('Свёкла', { kcal: 1 }, { id: 'f-beet' });
+  subject.run(setDayType('2027-01-09', 'training'));
+  assert.deepEqual(sentences(), ['Пропадут нынешние версии: продукты — 1, типы дней — 1, записи — 1.']);
   subject.food('Рис');
   subject.log('Рис', 50);
-  assert.deepEqual(importPreview(subject.diary, contentsIn(SAMPLE)).slice(0, 2), [
-    { name: 'Записи', inFile: 5, here: 6, removed: 1 },
-    { name: 'Продукты', inFile: 5, here: 6, removed: 1 },
-  ]);
+  assert.equal(sentences()[0], 'Будет удалено: продукты — 1, записи — 1.');
+  assert.deepEqual(importCounts(subject.diary, contentsIn(SAMPLE))[0], { name: 'Записи', inFile: 5, here: 6 });
+  assert.deepEqual(finished(lossesFromReplacing(FRESH_DIARY, contentsIn(SAMPLE))), []);
 });
 
 test('whatever the app lets one store, export and Replace bring back, over any other diary', () => {

@@ -15,7 +15,7 @@ function withDistinctIds(entries: readonly Entry[]): Entry[] {
 }
 
 /** Even a diary that has lost a page gives a file that can be imported. */
-function importable(contents: Contents): Contents {
+export function importable(contents: Contents): Contents {
   const sections = withLostSections(contents.sections, [...contents.entries, ...contents.planEntries]);
   return { ...contents, sections, entries: withDistinctIds(contents.entries) };
 }

@@ -3,8 +3,10 @@ import { refuse } from '../lib/refusal';
 import { deviceOf, type Diary, type Patch } from '../model/diary';
 import type { RestorePoint } from '../model/records';
 
-const setRestorePoint = (edit: Edit, beforeImport: RestorePoint | undefined) =>
-  edit.put('device', { ...deviceOf(edit.diary), beforeImport }, { lasting: true });
+function setRestorePoint(edit: Edit, beforeImport: RestorePoint | undefined): void {
+  const device = { ...deviceOf(edit.diary), beforeImport };
+  edit.put('device', device, { undoTo: device });
+}
 
 interface Rewrite {
   /** The diary that the patch was worked out for, which takes too long to do inside a command. */
@@ -32,10 +34,16 @@ export function closeImportUndo(edit: Edit): void {
   if (edit.patch.length > 0) setRestorePoint(edit, undefined);
 }
 
-export const noteExport = (): Command => ({
+/** `shared` went to the share sheet or the browser, and may have been cancelled. `saved` is in a folder. */
+export type ExportResult = 'shared' | 'saved';
+
+export const noteExport = (result: ExportResult): Command => ({
   needs: [],
   automatic: true,
-  run: (edit) => edit.put('device', { ...deviceOf(edit.diary), lastExportAt: edit.context.now }),
+  run(edit) {
+    const field = result === 'saved' ? 'lastSavedAt' : 'lastExportAt';
+    edit.put('device', { ...deviceOf(edit.diary), [field]: edit.context.now });
+  },
 });
 
 export const replay = (patch: Patch): Command => ({ needs: [], automatic: true, run: (edit) => edit.include(patch) });

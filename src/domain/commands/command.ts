@@ -3,7 +3,7 @@ import { sameData } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { counterpart, inverse, type Change, type Diary, type Patch } from '../model/diary';
 import type { Needs } from '../model/partitions';
-import type { Collection, IsoDate, Records, Stamped, Timestamp } from '../model/records';
+import type { AnyRecord, Collection, IsoDate, Records, Stamped, Timestamp } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { SchemaError } from '../model/validators';
 
@@ -25,24 +25,36 @@ export interface Command {
   run(edit: Edit): string | void;
 }
 
+interface PutOptions<R> {
+  /** The change is the app's doing, or a side effect of the user's, so it must not win a merge. */
+  keepStamp?: boolean;
+  /** What undo leaves in the record's place, where that is not what was there. */
+  undoTo?: R;
+}
+
 /** Collects one command's changes. `diary` stays as it was before the command. */
 export class Edit {
   patch: Change[] = [];
-  private lasting = new Set<Change>();
+  private readonly undoTargets = new Map<Change, AnyRecord>();
 
   constructor(
     readonly diary: Diary,
     readonly context: CommandContext,
   ) {}
 
-  /** Adds or replaces a record, checked and stamped. A `lasting` change is not taken back by undo. */
-  put<C extends Collection>(collection: C, record: Records[C], { lasting = false } = {}): void {
+  /** Adds or replaces a record, checked and stamped. */
+  put<C extends Collection>(
+    collection: C,
+    record: Records[C],
+    { keepStamp, undoTo }: PutOptions<Records[C]> = {},
+  ): void {
     const before = counterpart(this.diary, collection, record);
-    if (sameData(before, { ...record, updatedAt: (before as Stamped | undefined)?.updatedAt })) return;
-    const updatedAt = stampAfter(this.context.now, ((before ?? record) as Stamped).updatedAt);
+    const oldStamp = ((before ?? record) as Stamped).updatedAt;
+    if (sameData(before, { ...record, updatedAt: oldStamp })) return;
+    const updatedAt = keepStamp ? oldStamp : stampAfter(this.context.now, oldStamp);
     const change = { collection, before, after: checked(collection, { ...record, updatedAt }) };
     this.patch.push(change);
-    if (lasting) this.lasting.add(change);
+    if (undoTo) this.undoTargets.set(change, checked(collection, { ...undoTo, updatedAt }));
   }
 
   remove<C extends Collection>(collection: C, record: Records[C]): void {
@@ -55,7 +67,13 @@ export class Edit {
   }
 
   undoPatch(): Patch {
-    return inverse(this.patch.filter((change) => !this.lasting.has(change)));
+    return inverse(
+      this.patch.flatMap((change) => {
+        const target = this.undoTargets.get(change);
+        if (!target) return change;
+        return sameData(target, change.after) ? [] : { ...change, before: target };
+      }),
+    );
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Command, Edit } from './command';
-import { monthOf } from '../lib/dates';
+import { monthOf, stampAfter } from '../lib/dates';
 import type { DayType, DiaryDay, IsoDate } from '../model/records';
 import { DAY_TYPE_NAMES } from '../text/labels';
 
@@ -10,7 +10,9 @@ export const dayOf = (edit: Edit, date: IsoDate): DiaryDay =>
 export const setDayType = (date: IsoDate, dayType: DayType | undefined): Command => ({
   needs: [monthOf(date)],
   run(edit) {
-    edit.put('days', { ...dayOf(edit, date), dayType });
+    const day = dayOf(edit, date);
+    if (dayType === day.dayType) return;
+    edit.put('days', { ...day, dayType, typeChangedAt: stampAfter(edit.context.now, day.typeChangedAt) });
     return dayType ? `Тип дня: ${DAY_TYPE_NAMES[dayType]}` : 'Тип дня — по расписанию недели';
   },
 });

@@ -138,10 +138,10 @@ for (const name of COMMAND_NAMES.filter((other) => other !== 'autoFill' && other
 
 test('noteExport followed by its undo restores the date of the last export', () => {
   const subject = new TestDiary();
-  subject.run(noteExport());
+  subject.run(noteExport('shared'));
   const first = deviceOf(subject.diary);
   subject.today = '2027-01-09';
-  subject.run(noteExport());
+  subject.run(noteExport('shared'));
   assert.match(deviceOf(subject.diary).lastExportAt, /^2027-01-09/);
   subject.undo();
   assert.deepEqual(deviceOf(subject.diary), first);

@@ -3,13 +3,14 @@ import { dayOf } from './days';
 import { sectionNamed } from './sections';
 import { formatDate, monthOf } from '../lib/dates';
 import { formatFigure } from '../lib/numbers';
-import { nextOrder } from '../lib/objects';
+import { nextOrder, withValues } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { counterpart, entriesOn } from '../model/diary';
 import { FOODS } from '../model/partitions';
 import type { Complete, Entry, IsoDate, Portion } from '../model/records';
 import { inSection } from '../model/sections';
 import { KCAL } from '../nutrition/measures';
+import { isPlanned, withDismissed } from '../nutrition/plan';
 import { freshPortion, portionAgain } from '../nutrition/snapshots';
 import { portionText } from '../nutrition/totals';
 import { counted, NOUNS } from '../text/labels';
@@ -22,13 +23,19 @@ export interface Place {
 const endOf = (edit: Edit, { date, sectionId }: Place): number =>
   nextOrder(inSection(entriesOn(edit.diary, date), sectionId));
 
-/** Puts new entries at the end of a section. A portion that brings no id gets a new one. */
-export function append(edit: Edit, place: Place, portions: readonly (Complete<Portion> & { id?: string })[]): void {
+type Planned = Pick<Entry, 'id' | 'plannedAt'>;
+
+/** Puts new entries at the end of a section. Those from the plan stay unstamped until the user touches them. */
+export function append(
+  edit: Edit,
+  place: Place,
+  additions: readonly { portion: Complete<Portion>; planned?: Planned }[],
+): void {
   const first = endOf(edit, place);
-  portions.forEach((portion, index) => {
-    const id = portion.id ?? edit.context.newId();
-    const entry: Complete<Entry> = { ...portion, ...place, id, order: first + index };
-    edit.put('entries', entry);
+  additions.forEach(({ portion, planned }, index) => {
+    const id = planned?.id ?? edit.context.newId();
+    const entry: Complete<Entry> = { ...portion, ...place, id, order: first + index, plannedAt: planned?.plannedAt };
+    edit.put('entries', entry, { keepStamp: !!planned });
   });
 }
 
@@ -42,7 +49,10 @@ const current = (edit: Edit, entry: Entry): Entry =>
 
 function takeOut(edit: Edit, entry: Entry): void {
   edit.remove('entries', entry);
-  if (entriesOn(edit.diary, entry.date).length === 1) edit.put('days', { ...dayOf(edit, entry.date), emptied: true });
+  const day = dayOf(edit, entry.date);
+  const marked = withDismissed(day, isPlanned(entry) ? [entry.id] : []);
+  const next = entriesOn(edit.diary, entry.date).length === 1 ? { ...marked, emptied: true } : marked;
+  if (next !== day) edit.put('days', next);
 }
 
 /** Logs picked foods or earlier entries, each with a snapshot of the base as it is now. */
@@ -50,7 +60,11 @@ export const logPortions = (place: Place, portions: readonly Portion[]): Command
   needs: [FOODS, monthOf(place.date)],
   run(edit) {
     const fresh = portions.map((portion) => portionAgain(edit.diary, portion));
-    append(edit, place, fresh);
+    append(
+      edit,
+      place,
+      fresh.map((portion) => ({ portion })),
+    );
     const what = fresh.length === 1 && fresh[0] ? portionText(fresh[0]) : counted(fresh.length, NOUNS.entry);
     return `${placeText(edit, place)}: ${what}`;
   },
@@ -66,7 +80,7 @@ export const setEntryAmount = (entry: Entry, amount: number): Command => ({
       return `Изменено: ${portionText({ ...stored, grams: amount })}`;
     }
     const per100 = amount * (100 / stored.grams);
-    const nutrients = Object.fromEntries([...Object.entries(stored.nutrients), [KCAL, per100]]);
+    const nutrients = withValues(stored.nutrients, [[KCAL, per100]]);
     edit.put('entries', { ...stored, nutrients });
     return `Изменено: ${stored.name}, ${formatFigure(amount)} ккал`;
   },

@@ -1,8 +1,11 @@
-import type { Command } from './command';
+import { Edit, type Command } from './command';
+import { weekdayShortName } from '../lib/dates';
 import { refuse } from '../lib/refusal';
 import { recordsOf } from '../model/diary';
 import { FOODS } from '../model/partitions';
-import type { Complete, Food, MealTemplate } from '../model/records';
+import type { Complete, Food, MealTemplate, Source } from '../model/records';
+import { sourceKey } from '../model/source';
+import { weekdaysUsing } from '../nutrition/plan';
 import { isNameTaken } from '../search/search';
 
 export const FOOD_NAME_TAKEN = 'Продукт с таким названием уже есть. Выберите другое';
@@ -20,6 +23,16 @@ export const saveFood = (food: FoodDraft): Command => ({
   },
 });
 
+/** The plan keeps its lines for what is deleted, under their last name. Returns what to tell the user. */
+function leavePlan(edit: Edit, source: Source, name: string): string {
+  for (const line of edit.diary.planEntries.values()) {
+    if (sourceKey(line) === sourceKey(source))
+      edit.put('planEntries', { ...line, deletedName: name }, { keepStamp: true });
+  }
+  const weekdays = weekdaysUsing(edit.diary, source).map(weekdayShortName).join(', ');
+  return `Удалено из базы: ${name}${weekdays && `. Это есть в плане (${weekdays}) и теперь будет пропускаться`}`;
+}
+
 export const deleteFood = (id: string): Command => ({
   needs: [FOODS],
   run(edit) {
@@ -31,7 +44,7 @@ export const deleteFood = (id: string): Command => ({
       refuse(`Нельзя удалить: продукт входит в ${meals.length > 1 ? 'блюда' : 'блюдо'} ${meals.join(', ')}`);
     }
     edit.remove('foods', food);
-    return `Удалено из базы: ${food.name}`;
+    return leavePlan(edit, { foodId: id }, food.name);
   },
 });
 
@@ -49,6 +62,6 @@ export const deleteMeal = (id: string): Command => ({
   run(edit) {
     const meal = edit.diary.templates.get(id) ?? refuse('Этого блюда уже нет в базе');
     edit.remove('templates', meal);
-    return `Удалено из базы: ${meal.name}`;
+    return leavePlan(edit, { templateId: id }, meal.name);
   },
 });

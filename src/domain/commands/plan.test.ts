@@ -6,8 +6,9 @@ import { deleteFood } from './foods';
 import { addToPlan, applyPlan, applyPlanToRange, autoFill, setAutoFill } from './plan';
 import { TestDiary } from '../../../testing/diaries';
 import { datesFrom } from '../lib/dates';
-import { entriesOn } from '../model/diary';
+import { entriesOn, recordsOf } from '../model/diary';
 import { WEEKDAYS } from '../model/records';
+import { isPlanned, plannedPortions } from '../nutrition/plan';
 
 function planned(weekdays = WEEKDAYS) {
   const subject = new TestDiary();
@@ -67,7 +68,7 @@ test('a deleted food is skipped with a notice', () => {
   subject.run(deleteFood('Банан'));
   assert.match(
     subject.run(autoFill(subject.today)),
-    /заполнен по плану\. Пропущено, потому что удалено из базы: 1 запись/,
+    /заполнен по плану\. Пропущено, потому что удалено из базы: Банан$/,
   );
   assert.equal(count(subject), 1);
 });
@@ -85,7 +86,10 @@ test('applying the plan to one day appends', () => {
 test('a range fills empty days only, past ones too, and says how many', () => {
   const subject = planned([1, 2, 3, 4, 5]);
   subject.log('Банан', 100, '2026-06-02');
-  assert.equal(subject.run(applyPlanToRange('2026-06-01', '2026-06-07')), 'Заполнено дней: 4, пропущено: 3');
+  assert.equal(
+    subject.run(applyPlanToRange('2026-06-01', '2026-06-07')),
+    'Заполнено дней: 4 из 7. Уже с записями: 1. Без плана: 2',
+  );
   assert.deepEqual(
     datesFrom('2026-06-01', 7).map((date) => count(subject, date)),
     [1, 1, 1, 1, 1, 0, 0],
@@ -97,4 +101,49 @@ test('a range is at most 366 days, in order', () => {
   assert.match(subject.run(applyPlanToRange('2028-01-01', '2028-12-31')), /дней: 366/);
   assert.throws(() => subject.run(applyPlanToRange('2028-01-01', '2029-01-01')), /не больше 366/);
   assert.throws(() => subject.run(applyPlanToRange('2028-01-02', '2028-01-01')), /раньше/);
+});
+
+test('applying the plan adds only what the day lacks, or says that it is all there', () => {
+  const subject = planned([3]);
+  subject.run(autoFill(subject.today));
+  assert.equal(subject.run(applyPlan(subject.today)), 'Всё из плана уже записано');
+
+  subject.run(addToPlan(3, 'breakfast', { foodId: 'Овсянка', grams: 50 }));
+  subject.run(addToPlan(3, 'snack', { foodId: 'Банан', grams: 100 }));
+  subject.log('Банан', 120, subject.today, 'snack');
+  subject.run(
+    moveEntry(entriesOn(subject.diary, subject.today).find(isPlanned), { date: subject.today, sectionId: 'lunch' }),
+  );
+  assert.equal(subject.run(applyPlan(subject.today)), 'Из плана: 1 запись');
+  assert.deepEqual(
+    entriesOn(subject.diary, subject.today)
+      .map(({ grams }) => grams)
+      .sort(),
+    [120, 200, 50],
+  );
+  assert.throws(() => subject.run(applyPlan('2027-01-07')), /ничего не запланировано/);
+});
+
+test('a planned entry that was moved away keeps its id, and applying the plan again makes another', () => {
+  const subject = planned([3]);
+  subject.run(autoFill(subject.today));
+  subject.run(moveEntry(entriesOn(subject.diary, subject.today)[0], { date: '2027-02-01', sectionId: 'lunch' }));
+  subject.run(applyPlan(subject.today));
+  assert.equal(new Set(recordsOf(subject.diary, 'entries').map(({ id }) => id)).size, 2);
+});
+
+test('deleting a planned food says so, the plan names it, and its day is filled once the plan is mended', () => {
+  const subject = planned([3, 5]);
+  assert.match(subject.run(deleteFood('Овсянка')), /есть в плане \(Ср, Пт\)/);
+  assert.deepEqual(
+    plannedPortions(subject.diary, 3).map(({ name, gone }) => [name, gone]),
+    [['Овсянка', true]],
+  );
+  assert.match(subject.run(autoFill(subject.today)), /^День не заполнен по плану.*: Овсянка$/);
+  assert.equal(
+    subject.run(applyPlanToRange('2027-01-04', '2027-01-10')),
+    'Заполнено дней: 0 из 7. Без плана: 5. Только с удалённым из базы: 2. Пропущено, потому что удалено из базы: Овсянка',
+  );
+  subject.run(addToPlan(3, 'snack', { foodId: 'Банан', grams: 100 }));
+  assert.equal(countAfterOpening(subject), 1);
 });

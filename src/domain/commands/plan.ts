@@ -8,13 +8,21 @@ import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
 import { entriesOn, settingsOf } from '../model/diary';
 import { FOODS } from '../model/partitions';
-import type { IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
+import type { DiaryDay, IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
 import { inSection } from '../model/sections';
 import { sourceOf } from '../model/source';
-import { isDueForAutoFill, plannedPortions, planOf, type PlannedPortion } from '../nutrition/plan';
+import {
+  isDueForAutoFill,
+  missingFrom,
+  plannedEntryId,
+  plannedPortions,
+  planOf,
+  withDismissed,
+  type PlannedPortion,
+} from '../nutrition/plan';
 import { portionAgain } from '../nutrition/snapshots';
 import { portionText } from '../nutrition/totals';
-import { counted, NOUNS } from '../text/labels';
+import { counted, namesText, NOUNS } from '../text/labels';
 
 const stored = (edit: Edit, id: string): PlanEntry =>
   edit.diary.planEntries.get(id) ?? refuse('Этой записи уже нет в плане');
@@ -50,42 +58,62 @@ export const setAutoFill = (autoFill: boolean): Command => ({
   run: (edit) => edit.put('settings', { ...settingsOf(edit.diary), autoFill }),
 });
 
-/** Adds a date's planned portions to it, and returns how many were added and which were skipped. */
-function fill(edit: Edit, date: IsoDate, idOf?: (planned: PlannedPortion) => string) {
-  const planned = plannedPortions(edit.diary, weekdayOf(date));
-  const usable = planned.filter((portion) => !portion.gone);
-  for (const [sectionId, portions] of groupBy(usable, (portion) => portion.sectionId)) {
-    const fresh = portions.map((portion) => ({ ...portionAgain(edit.diary, portion), id: idOf?.(portion) }));
-    append(edit, { date, sectionId }, fresh);
-  }
-  return { added: usable.length, skipped: planned.filter((portion) => portion.gone).map(({ id }) => id) };
+/** Every entry id that a new planned entry of this date must not take. */
+function takenIds(edit: Edit, date: IsoDate): Set<string> {
+  const sameMonth = [...edit.diary.entries.keys()].filter((other) => monthOf(other) === monthOf(date));
+  const held = sameMonth.flatMap((other) => entriesOn(edit.diary, other).map(({ id }) => id));
+  return new Set([...held, ...(dayOf(edit, date).dismissed ?? [])]);
 }
 
-const markFilled = (edit: Edit, date: IsoDate, lasting = false) =>
-  edit.put('days', { ...dayOf(edit, date), filledFromPlan: true }, { lasting });
+/** Adds the planned portions that a date lacks. Returns their ids, and the lines whose food or meal is gone. */
+function fill(edit: Edit, date: IsoDate) {
+  const lines = plannedPortions(edit.diary, weekdayOf(date));
+  const missing = missingFrom(entriesOn(edit.diary, date), lines);
+  const taken = takenIds(edit, date);
+  const added: string[] = [];
+  for (const [sectionId, ofSection] of groupBy(
+    missing.filter((line) => !line.gone),
+    (line) => line.sectionId,
+  )) {
+    const additions = ofSection.map((line) => {
+      const id = plannedEntryId(date, line.id, (candidate) => taken.has(candidate));
+      taken.add(id);
+      added.push(id);
+      return { portion: portionAgain(edit.diary, line), planned: { id, plannedAt: line.updatedAt } };
+    });
+    append(edit, { date, sectionId }, additions);
+  }
+  return { added, gone: missing.filter((line) => line.gone), isEmpty: lines.length === 0 };
+}
 
-const skippedText = (count: number) =>
-  count > 0 ? `. Пропущено, потому что удалено из базы: ${counted(count, NOUNS.entry)}` : '';
+const filledDay = (edit: Edit, date: IsoDate): DiaryDay => ({ ...dayOf(edit, date), filledFromPlan: true });
 
-/** Does nothing unless the day is due. The ids derive from the plan, so two phones fill a day alike. */
+function goneText(gone: readonly PlannedPortion[]): string {
+  return gone.length > 0 ? `. Пропущено, потому что удалено из базы: ${namesText(gone)}` : '';
+}
+
+/** Does nothing unless the day is due. Undoing it is the user's deletion of what it added. */
 export const autoFill = (date: IsoDate): Command => ({
   needs: [FOODS, monthOf(date)],
   automatic: true,
   run(edit) {
     if (!isDueForAutoFill(edit.diary, date, edit.context.today)) return;
-    const { added, skipped } = fill(edit, date, (planned) => `plan:${date}:${planned.id}`);
-    markFilled(edit, date, true);
-    return (added > 0 ? 'День заполнен по плану' : 'День не заполнен по плану') + skippedText(skipped.length);
+    const { added, gone } = fill(edit, date);
+    if (added.length === 0) return `День не заполнен по плану${goneText(gone)}`;
+    const day = filledDay(edit, date);
+    edit.put('days', day, { undoTo: withDismissed(day, added) });
+    return `День заполнен по плану${goneText(gone)}`;
   },
 });
 
 export const applyPlan = (date: IsoDate): Command => ({
   needs: [FOODS, monthOf(date)],
   run(edit) {
-    const { added, skipped } = fill(edit, date);
-    if (added === 0) refuse(`В плане на этот день недели нечего добавить${skippedText(skipped.length)}`);
-    markFilled(edit, date);
-    return `Из плана: ${counted(added, NOUNS.entry)}${skippedText(skipped.length)}`;
+    const { added, gone, isEmpty } = fill(edit, date);
+    if (isEmpty) refuse('На этот день недели ничего не запланировано');
+    if (added.length === 0) return gone.length > 0 ? `Добавить нечего${goneText(gone)}` : 'Всё из плана уже записано';
+    edit.put('days', filledDay(edit, date));
+    return `Из плана: ${counted(added.length, NOUNS.entry)}${goneText(gone)}`;
   },
 });
 
@@ -103,16 +131,24 @@ export function applyPlanToRange(from: IsoDate, to: IsoDate): Command {
     needs: [FOODS, ...new Set(dates.map(monthOf))],
     run(edit) {
       if (problem) refuse(problem);
-      const gone = new Set<string>();
-      let filled = 0;
-      for (const date of dates.filter((day) => entriesOn(edit.diary, day).length === 0)) {
-        const { added, skipped } = fill(edit, date);
-        skipped.forEach((id) => gone.add(id));
-        if (added === 0) continue;
-        markFilled(edit, date);
-        filled++;
+      const counts = { filled: 0, logged: 0, unplanned: 0, onlyGone: 0 };
+      const allGone: PlannedPortion[] = [];
+      for (const date of dates) {
+        if (entriesOn(edit.diary, date).length > 0) {
+          counts.logged++;
+          continue;
+        }
+        const { added, gone, isEmpty } = fill(edit, date);
+        allGone.push(...gone);
+        if (added.length > 0) edit.put('days', filledDay(edit, date));
+        counts[added.length > 0 ? 'filled' : isEmpty ? 'unplanned' : 'onlyGone']++;
       }
-      return `Заполнено дней: ${filled}, пропущено: ${dates.length - filled}${skippedText(gone.size)}`;
+      const reasons = [
+        counts.logged > 0 && `. Уже с записями: ${counts.logged}`,
+        counts.unplanned > 0 && `. Без плана: ${counts.unplanned}`,
+        counts.onlyGone > 0 && `. Только с удалённым из базы: ${counts.onlyGone}`,
+      ];
+      return `Заполнено дней: ${counts.filled} из ${dates.length}${reasons.filter(Boolean).join('')}${goneText(allGone)}`;
     },
   };
 }

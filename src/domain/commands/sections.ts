@@ -57,11 +57,13 @@ export const deleteSection = (id: string, targetId?: string): Command => ({
       if (targetId === undefined || targetId === id) refuse('В разделе есть записи. Выберите, куда их перенести');
       const target = stored(edit, targetId);
       for (const [date, rows] of groupBy(entries, (entry) => entry.date)) {
-        for (const row of movedAfter(rows, entriesOn(edit.diary, date), target.id)) edit.put('entries', row);
+        for (const row of movedAfter(rows, entriesOn(edit.diary, date), target.id))
+          edit.put('entries', row, { keepStamp: true });
       }
       for (const weekday of new Set(planEntries.map((entry) => entry.weekday))) {
         const day = planOf(edit.diary, weekday);
-        for (const row of movedAfter(inSection(day, id), day, target.id)) edit.put('planEntries', row);
+        for (const row of movedAfter(inSection(day, id), day, target.id))
+          edit.put('planEntries', row, { keepStamp: true });
       }
     }
     edit.remove('sections', section);

@@ -13,12 +13,10 @@ import {
   type WeekdayRule,
 } from '../model/records';
 import { isOrdered, MIN_ABOVE_MAX } from '../model/schemas';
+import type { Scope } from '../nutrition/limitCells';
 import { isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
 import type { Measure } from '../nutrition/measures';
 import { capitalized } from '../text/labels';
-
-/** Whose limits a field edits: a day type's, or a weekday's overrides. */
-export type Scope = DayType | Weekday;
 
 export const SIDES = ['min', 'max'] as const;
 export const limitKey = (scope: Scope, measureId: string, side: keyof Limit): string => `${scope}:${side}:${measureId}`;

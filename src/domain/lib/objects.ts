@@ -49,3 +49,6 @@ export const byOrder = (a: { id: string; order: number }, b: { id: string; order
 
 export const nextOrder = (rows: readonly { order: number }[]): number =>
   rows.reduce((next, row) => Math.max(next, row.order + 1), 0);
+
+export const withValues = <T>(map: ById<T>, values: readonly (readonly [string, T])[]): ById<T> =>
+  Object.fromEntries([...Object.entries(map), ...values]);

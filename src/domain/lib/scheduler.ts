@@ -34,3 +34,9 @@ export function* forEach<T>(items: readonly T[], visit: (item: T) => void): Work
     yield start / items.length;
   }
 }
+
+/** Maps a step's own progress onto its share of the whole. */
+export const progressBetween =
+  (onProgress: OnProgress | undefined, from: number, to: number): OnProgress =>
+  (fraction) =>
+    onProgress?.(from + fraction * (to - from));

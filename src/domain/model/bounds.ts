@@ -2,6 +2,10 @@
 export const BOUNDS = {
   nameLength: 80,
   idLength: 100,
+  /** A plan entry's id may be derived from two ids, and a planned diary entry's from that. */
+  planEntryIdLength: 250,
+  entryIdLength: 300,
+  dismissedPerDay: 500,
   grams: { min: 0.1, max: 5000 },
   value: { min: 0, max: 1_000_000 },
   servings: { min: 0.1, max: 1000 },
@@ -11,7 +15,7 @@ export const BOUNDS = {
   nutrients: 100,
   sections: 50,
   planRangeDays: 366,
-  fileBytes: 100 * 1024 * 1024,
+  fileBytes: 250 * 1024 * 1024,
 } as const;
 
 export interface Range {

@@ -31,9 +31,28 @@ const FULL = {
   foods: [{ id: 'f', name: 'Рис', per100: { kcal: 344, zinc: 1 }, pricePer100: 9, defaultGrams: 60, createdAt: STAMP }],
   templates: [{ id: 't', name: 'Плов', items: [{ foodId: 'f', grams: 50 }], servings: 2, cookedGrams: 120 }],
   sections: [{ id: 'lunch', name: 'Ланч', order: 7 }],
-  days: [{ date: PLACE.date, dayType: 'training', filledFromPlan: true, emptied: true }],
+  days: [
+    {
+      date: PLACE.date,
+      dayType: 'training',
+      typeChangedAt: STAMP,
+      filledFromPlan: true,
+      emptied: true,
+      dismissed: ['x'],
+    },
+  ],
   entries: [
-    { id: 'e', ...PLACE, foodId: 'f', name: 'Рис', grams: 5, nutrients: { kcal: 344, zinc: 1 }, price: 9, order: 0 },
+    {
+      id: 'e',
+      ...PLACE,
+      foodId: 'f',
+      name: 'Рис',
+      grams: 5,
+      nutrients: { kcal: 344, zinc: 1 },
+      price: 9,
+      order: 0,
+      plannedAt: STAMP,
+    },
     { id: 'g', ...PLACE, templateId: 'gone', name: 'Суп', grams: 5, nutrients: { fat: 1 }, partial: ['fat'], order: 1 },
     { id: 'c', ...PLACE, name: 'Кафе', grams: 100, nutrients: { kcal: 650, fat: 30 }, weightUnknown: true, order: 2 },
   ],
@@ -46,11 +65,12 @@ const FULL = {
       effectiveFrom: '2027-01-04',
       ...limitSet({ regular: LIMITS }, { 1: { dayType: 'training', override: LIMITS } }),
       nutrients: [{ id: 'zinc', name: 'Цинк', unit: 'mg' }],
+      changed: ['regular/kcal', '1', '1/kcal'],
     },
   ],
   planEntries: [
     { id: 'p', weekday: 2, sectionId: 'lunch', foodId: 'f', grams: 5, order: 0 },
-    { id: 'q', weekday: 2, sectionId: 'lunch', templateId: 't', grams: 5, order: 1 },
+    { id: 'q', weekday: 2, sectionId: 'lunch', templateId: 't', grams: 5, order: 1, deletedName: 'Плов' },
   ],
   settings: [{ autoFill: true, schemaVersion: SCHEMA_VERSION }],
 };
@@ -93,7 +113,9 @@ test('every field survives opening an editor and saving it', () => {
   const [food, meal] = [diary.foods.get('f'), diary.templates.get('t')];
   subject.run(saveFood(readFood(foodTexts(food), 'f', diary, []).value));
   subject.run(saveMeal(readMeal(mealTexts(meal), 't', meal.items, diary).value));
-  subject.run(saveLimits(readLimits(limitTexts(currentLimits(diary)), measuresOf(diary.nutrients)).value));
+  subject.run(
+    saveLimits(readLimits(limitTexts(currentLimits(diary)), measuresOf(diary.nutrients)).value, subject.today),
+  );
   assertWhole(subject.diary);
 });
 
@@ -114,7 +136,7 @@ test('every other field survives a change of one', () => {
   }
   assertWhole(subject.diary, {
     entries: ['grams'],
-    days: ['dayType'],
+    days: ['dayType', 'typeChangedAt'],
     nutrients: ['visible'],
     sections: ['name'],
     planEntries: ['grams'],
@@ -125,6 +147,6 @@ test('every other field survives a change of one', () => {
 test('every field of an entry survives logging it again', () => {
   const subject = fullDiary();
   subject.run(logPortions({ date: subject.today, sectionId: 'lunch' }, FULL.entries));
-  const eaten = (entry) => without(entry, 'id', 'date', 'updatedAt');
+  const eaten = (entry) => without(entry, 'id', 'date', 'updatedAt', 'plannedAt');
   assert.deepEqual(entriesOn(subject.diary, subject.today).map(eaten), FULL.entries.map(eaten));
 });

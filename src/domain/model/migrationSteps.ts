@@ -10,4 +10,9 @@ export interface MigrationStep {
 }
 
 /** The first step turns version 1 into version 2, and so on. Adding a step raises the version. */
-export const MIGRATION_STEPS: readonly MigrationStep[] = [];
+export const MIGRATION_STEPS: readonly MigrationStep[] = [
+  {
+    // A day's one stamp stood for its type and its marks alike. Where it has a type, that is the type's stamp.
+    upgrades: { days: (day) => (day.dayType ? { typeChangedAt: day.updatedAt, ...day } : day) },
+  },
+];

@@ -10,7 +10,13 @@ export const CORE = 'core';
 export const FOODS = 'foods';
 
 /** What something must have in memory before it may run. The core is always implied. */
-export type Needs = readonly Partition[] | 'everything';
+export type Needs = readonly Partition[] | 'everything' | { monthsFrom: IsoMonth };
+
+export function isNeeded(needs: Needs, partition: Partition): boolean {
+  if (needs === 'everything') return true;
+  if (!('monthsFrom' in needs)) return needs.includes(partition);
+  return partition !== CORE && partition !== FOODS && partition >= needs.monthsFrom;
+}
 
 export const isDated = (collection: Collection): boolean => collection === 'entries' || collection === 'days';
 

@@ -24,7 +24,10 @@ export type ById<T> = Readonly<Record<string, T>>;
  */
 export type Complete<T> = { [K in Exclude<keyof T, 'updatedAt'>]: T[K] };
 
-/** Untouched defaults carry no `updatedAt`. */
+/**
+ * `updatedAt` is when the user last changed a record, and decides a merge. What the app makes by itself has none,
+ * and what it changes by itself keeps the one it had.
+ */
 export interface Stamped {
   updatedAt?: Timestamp;
 }
@@ -73,9 +76,13 @@ export interface DiaryDay extends Stamped {
   date: IsoDate;
   /** Absent means "follow the weekday mapping". */
   dayType?: DayType;
+  /** When the type was last chosen or given back to the mapping. The marks below do not move it. */
+  typeChangedAt?: Timestamp;
   filledFromPlan: boolean;
   /** Set when the day's last entry leaves it, so that auto-fill leaves it alone. */
   emptied?: boolean;
+  /** The ids of planned entries that the user took out of this day, so that a merge does not bring them back. */
+  dismissed?: readonly string[];
 }
 
 /** The food or meal that something was made from. Neither is set for a calories-only entry. */
@@ -107,11 +114,15 @@ export interface Placed {
 
 export interface Entry extends Portion, Placed, Stamped {
   date: IsoDate;
+  /** For a planned entry, the stamp of its line in the plan. Of two untouched copies, the later plan's wins. */
+  plannedAt?: Timestamp;
 }
 
 export interface PlanEntry extends Source, Placed, Stamped {
   weekday: Weekday;
   grams: number;
+  /** The name that its food or meal had when that was deleted. */
+  deletedName?: string;
 }
 
 export interface Limit {
@@ -140,6 +151,8 @@ export interface LimitHistoryRow extends LimitSet {
   savedAt: Timestamp;
   effectiveFrom: IsoDate;
   nutrients?: readonly NutrientLabel[];
+  /** The limit cells that this save changed. A row without the list replaces them all. */
+  changed?: readonly string[];
 }
 
 export interface Settings extends Stamped {
@@ -155,7 +168,10 @@ export interface RestorePoint {
 
 /** Facts about this installation. Stored like a collection, never exported. */
 export interface Device {
+  /** When a backup was last handed to the system, which does not say what became of it. */
   lastExportAt?: Timestamp;
+  /** When one was last written to a folder, which is known to have worked. */
+  lastSavedAt?: Timestamp;
   beforeImport?: RestorePoint;
 }
 

@@ -28,9 +28,8 @@ const idUpTo = (most: number) =>
   );
 
 const id = idUpTo(BOUNDS.idLength);
-// A plan entry's id may be derived from two ids, and an auto-filled entry's from that.
-const planEntryId = idUpTo(BOUNDS.idLength * 2.5);
-const entryId = idUpTo(BOUNDS.idLength * 3);
+const planEntryId = idUpTo(BOUNDS.planEntryIdLength);
+const entryId = idUpTo(BOUNDS.entryIdLength);
 
 const name = check<string>(
   (raw) => typeof raw === 'string' && raw.trim() !== '' && fitsName(raw),
@@ -54,6 +53,8 @@ export const MIN_ABOVE_MAX = 'минимум больше максимума';
 
 const limit = where(objectOf<R.Limit>({ min: optional(value), max: optional(value) }), isOrdered, MIN_ABOVE_MAX);
 const limits = mapOf(id, limit, MEASURES);
+const limitCell = idUpTo(BOUNDS.idLength * 2);
+const LIMIT_CELLS = (DAY_TYPES.length + WEEKDAYS.length) * (MEASURES + 1);
 const dayTypeLimits = objectOf<R.DayTypeLimits>({ dayType, limits, updatedAt });
 const weekdayRules = objectOf<R.WeekdayRule>({ weekday, dayType, override: optional(limits), updatedAt });
 
@@ -92,8 +93,10 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
   days: objectOf<R.DiaryDay>({
     date,
     dayType: optional(dayType),
+    typeChangedAt: optional(instant),
     filledFromPlan: orElse(boolean, false),
     emptied: optional(boolean),
+    dismissed: optional(listOf(entryId, BOUNDS.dismissedPerDay)),
     updatedAt,
   }),
   entries: objectOf<R.Entry>({
@@ -109,6 +112,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
     partial: optional(listOf(id, MEASURES)),
     weightUnknown: optional(boolean),
     order,
+    plannedAt: optional(instant),
     updatedAt,
   }),
   dayTypeLimits,
@@ -120,6 +124,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
     dayTypeLimits: listOf(dayTypeLimits, DAY_TYPES.length),
     weekdayRules: listOf(weekdayRules, WEEKDAYS.length),
     nutrients: optional(listOf(objectOf<R.NutrientLabel>({ id, name, unit }), BOUNDS.nutrients)),
+    changed: optional(listOf(limitCell, LIMIT_CELLS)),
   }),
   planEntries: where(
     objectOf<R.PlanEntry>({
@@ -130,6 +135,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
       templateId: optional(id),
       grams,
       order,
+      deletedName: optional(name),
       updatedAt,
     }),
     (entry) => (entry.foodId === undefined) !== (entry.templateId === undefined),
@@ -138,6 +144,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
   settings: objectOf<R.Settings>({ autoFill: orElse(boolean, false), schemaVersion: () => SCHEMA_VERSION, updatedAt }),
   device: objectOf<R.Device>({
     lastExportAt: optional(instant),
+    lastSavedAt: optional(instant),
     beforeImport: optional(
       objectOf<R.RestorePoint>({ slot: oneOf([0, 1] as const), pages: numberIn({ min: 0, max: 100_000 }) }),
     ),

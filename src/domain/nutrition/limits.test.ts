@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { inForceSince, saveReachesPast } from './limits';
+import { inForceSince, saveReachesPast } from './limitHistory';
 import { markOf } from './report';
 import { limitSet, TestDiary } from '../../../testing/diaries';
 import { diaryAfter, holds, play, steps } from '../../../testing/randomCommands';

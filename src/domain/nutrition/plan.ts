@@ -1,9 +1,19 @@
 import { freshPortion, GONE_FOOD } from './snapshots';
 import { addDays, weekdayOf } from '../lib/dates';
 import { byOrder } from '../lib/objects';
+import { BOUNDS } from '../model/bounds';
 import { entriesOn, settingsOf, type Diary } from '../model/diary';
-import type { IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
-import { kindOf, type FoodBase } from '../model/source';
+import {
+  WEEKDAYS,
+  type DiaryDay,
+  type Entry,
+  type IsoDate,
+  type PlanEntry,
+  type Portion,
+  type Source,
+  type Weekday,
+} from '../model/records';
+import { kindOf, sourceKey, type FoodBase } from '../model/source';
 
 const AUTO_FILL_DAYS_BACK = 7;
 
@@ -18,7 +28,7 @@ export interface PlannedPortion extends PlanEntry, Portion {
 export function plannedPortions(diary: FoodBase & Pick<Diary, 'planEntries'>, weekday: Weekday): PlannedPortion[] {
   return planOf(diary, weekday).map((entry) => {
     const fresh = freshPortion(diary, entry, entry.grams);
-    const name = kindOf(entry) === 'meal' ? 'Удалённое блюдо' : GONE_FOOD;
+    const name = entry.deletedName ?? (kindOf(entry) === 'meal' ? 'Удалённое блюдо' : GONE_FOOD);
     return { ...entry, ...(fresh ?? { name, nutrients: {} }), gone: !fresh };
   });
 }
@@ -33,4 +43,40 @@ export function isDueForAutoFill(diary: Diary, date: IsoDate, today: IsoDate): b
     date >= addDays(today, -AUTO_FILL_DAYS_BACK) &&
     planOf(diary, weekdayOf(date)).length > 0
   );
+}
+
+/** The weekdays whose plan holds a food or a meal. */
+export function weekdaysUsing(diary: Pick<Diary, 'planEntries'>, source: Source): Weekday[] {
+  return WEEKDAYS.filter((weekday) => planOf(diary, weekday).some((entry) => sourceKey(entry) === sourceKey(source)));
+}
+
+/**
+ * The same on every phone, so that a day filled twice is not doubled by a merge. Each time that the user takes
+ * the entry out and applies the plan again, it gets the next id.
+ */
+export function plannedEntryId(date: IsoDate, planEntryId: string, isTaken: (id: string) => boolean): string {
+  const first = `plan:${date}:${planEntryId}`;
+  let id = first;
+  for (let attempt = 2; isTaken(id); attempt++) id = `${first}:${attempt}`;
+  return id;
+}
+
+/** The plan put this entry on the date where it still is. */
+export const isPlanned = ({ id, date }: Entry): boolean => id.startsWith(`plan:${date}:`);
+
+export const withDismissed = (day: DiaryDay, ids: readonly string[]): DiaryDay =>
+  ids.length === 0
+    ? day
+    : { ...day, dismissed: [...new Set([...(day.dismissed ?? []), ...ids])].sort().slice(0, BOUNDS.dismissedPerDay) };
+
+/** The planned portions that a day lacks. An entry stands for one line of the plan: its own, or one like it. */
+export function missingFrom<P extends PlanEntry>(entries: readonly Entry[], planned: readonly P[]): P[] {
+  const unmatched = new Set(entries);
+  const isOwn = (line: P, { id, date }: Entry) => `${id}:`.startsWith(`plan:${date}:${line.id}:`);
+  const isAlike = (line: P, entry: Entry) => entry.sectionId === line.sectionId && sourceKey(entry) === sourceKey(line);
+  const lacks = (matches: typeof isOwn) => (line: P) => {
+    const entry = [...unmatched].find((candidate) => matches(line, candidate));
+    return !entry || !unmatched.delete(entry);
+  };
+  return planned.filter(lacks(isOwn)).filter(lacks(isAlike));
 }

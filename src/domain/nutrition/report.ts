@@ -1,4 +1,5 @@
-import { currentLimits, limitSetOn, resolveLimit, usualDayType, type AppliedLimit, type LimitTables } from './limits';
+import { limitSetOn } from './limitHistory';
+import { currentLimits, resolveLimit, usualDayType, type AppliedLimit, type LimitTables } from './limits';
 import { measuresOf, type Measure } from './measures';
 import { totalOf, type Total } from './totals';
 import { isRed, judge, type Verdict } from './verdict';

@@ -47,3 +47,10 @@ export function counted(count: number, [one, few, many]: Forms): string {
 }
 
 export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** «Хлеб, Сыр и ещё 3»: the first few different names. */
+export function namesText(named: readonly { name: string }[], most = 3): string {
+  const names = [...new Set(named.map(({ name }) => name))];
+  const rest = names.length - most;
+  return names.slice(0, most).join(', ') + (rest > 0 ? ` и ещё ${rest}` : '');
+}

@@ -13,7 +13,13 @@ import { counted, NOUNS } from '../../domain/text/labels';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
-import { exportBackup, exportDamagedData, exportLimitHistory } from '../../state/fileActions';
+import {
+  canSaveToFolder,
+  exportBackup,
+  exportDamagedData,
+  exportLimitHistory,
+  saveBackupToFolder,
+} from '../../state/fileActions';
 
 export function DataScreen() {
   const today = useCurrentDate();
@@ -62,6 +68,16 @@ export function DataScreen() {
             disabled={disabled}
             onPress={() => void track('Экспорт', exportBackup)}
           />
+          {canSaveToFolder && (
+            <Row
+              icon="create-new-folder"
+              testID="export-folder"
+              title="Сохранить в папку"
+              detail="Резервная копия в выбранное место"
+              disabled={disabled}
+              onPress={() => void track('Экспорт', saveBackupToFolder)}
+            />
+          )}
           <Row
             icon="table-chart"
             testID="export-limits"
@@ -74,7 +90,7 @@ export function DataScreen() {
             <Row
               icon="healing"
               title="Повреждённые данные"
-              detail="То, что не удалось прочитать"
+              detail="То, что не прочиталось или отложено"
               disabled={disabled}
               onPress={() => void exportDamagedData()}
             />
@@ -103,7 +119,7 @@ export function DataScreen() {
         </Card>
         <ErrorText>
           {copyBehind
-            ? 'Не удалось обновить запасную копию на устройстве. Освободите место и сделайте экспорт.'
+            ? 'Не удалось обновить внутренний дубликат дневника. Освободите место и сделайте резервную копию.'
             : undefined}
         </ErrorText>
       </Body>

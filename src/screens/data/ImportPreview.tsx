@@ -4,19 +4,18 @@ import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
 import { Fact } from '../../components/Rows';
 import { Heading } from '../../components/Title';
-import { importPreview } from '../../domain/backup/preview';
-import type { Backup } from '../../domain/backup/read';
+import { importCounts, lossSentences } from '../../domain/backup/preview';
 import { formatInstant } from '../../domain/lib/dates';
 import { formatFigure } from '../../domain/lib/numbers';
-import { useDiaryOnce } from '../../hooks/useDiary';
+import { useDamaged, useDiaryOnce } from '../../hooks/useDiary';
+import type { PickedBackup } from '../../state/fileActions';
 import type { ImportMode } from '../../state/transfer';
 
 /** What the file holds and what each choice would do. This is the confirmation, so the buttons act at once. */
-export function ImportPreview({ backup, onApply }: { backup: Backup; onApply(mode: ImportMode): void }) {
-  const rows = useDiaryOnce((diary) => importPreview(diary, backup.contents));
-  const removed = rows
-    .filter((row) => row.removed > 0)
-    .map((row) => `${row.name.toLowerCase()} — ${formatFigure(row.removed)}`);
+export function ImportPreview({ backup, onApply }: { backup: PickedBackup; onApply(mode: ImportMode): void }) {
+  const rows = useDiaryOnce((diary) => importCounts(diary, backup.contents));
+  const losses = lossSentences(backup.losses);
+  const damaged = useDamaged('everything');
   return (
     <>
       <Heading>{backup.exportedAt ? `В файле от ${formatInstant(backup.exportedAt)}` : 'В файле'}</Heading>
@@ -27,23 +26,26 @@ export function ImportPreview({ backup, onApply }: { backup: Backup; onApply(mod
       </Card>
       <Card className="gap-3 p-4">
         <AppText tone="soft">
-          При объединении ничего не удаляется, поэтому вернётся и то, что вы удалили после создания файла. Из двух
-          версий одной записи остаётся более новая.
+          При объединении из двух версий одной записи остаётся та, которую изменили позже. Вернётся и то, что вы удалили
+          после создания файла. Исчезнут только нетронутые записи из плана, которые вы убрали здесь или там.
         </AppText>
         <Button main testID="import-merge" label="Объединить" onPress={() => onApply('merge')} />
       </Card>
       <Card className="gap-3 p-4">
         <AppText tone="soft">При замене дневник, лимиты и настройки станут точно такими, как в файле.</AppText>
-        {removed.length > 0 ? (
-          <Note
-            icon="error-outline"
-            tone="caution"
-          >{`Будет удалено то, чего в файле нет: ${removed.join(', ')}.`}</Note>
-        ) : (
-          <Note icon="check">Всё, что есть в дневнике, есть и в файле.</Note>
-        )}
+        {losses.map((sentence) => (
+          <Note key={sentence} icon="error-outline" tone="caution">
+            {sentence}
+          </Note>
+        ))}
+        {losses.length === 0 && !damaged && <Note icon="check">Всё, что есть в дневнике, есть и в файле.</Note>}
         <Button testID="import-replace" label="Заменить" onPress={() => onApply('replace')} />
       </Card>
+      {damaged && (
+        <Note icon="error-outline" tone="caution">
+          Часть дневника не прочитана. Перед импортом она будет отложена, и её можно будет выгрузить отдельно.
+        </Note>
+      )}
       <Note>Импорт можно отменить, пока вы ничего не изменили в дневнике.</Note>
     </>
   );

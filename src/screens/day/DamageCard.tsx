@@ -5,28 +5,29 @@ import { Loading } from '../../components/Loading';
 import { Note } from '../../components/Note';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { useSession } from '../../hooks/useDiary';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useLoaded, useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
 import { readAgain, repairDamage } from '../../state/recoveryActions';
-import { damageText, type Damage } from '../../storage/damage';
+import { copyAgeText } from '../../state/repair';
+import { affectsRecords, damageText } from '../../storage/damage';
+import type { RepairMode } from '../../storage/repair';
+import { useStack } from '../routes';
 
 const LISTED = 4;
+const SET_ASIDE = 'Ничего не стирается: отложенное можно выгрузить на экране «Данные».';
 
-function askToGoOn(damages: readonly Damage[]) {
-  const offered = damages.some(({ inCopy }) => inCopy) ? ' Запасная копия использована не будет.' : '';
-  openSheet(
-    <ConfirmSheet
-      title="Продолжить без этих данных?"
-      text={`В дневнике их не будет.${offered} То, что от них осталось, можно выгрузить на экране «Данные».`}
-      yes="Продолжить без них"
-      onYes={() => repairDamage(false)}
-    />,
-  );
-}
+const ask = (mode: RepairMode, title: string, text: string, yes: string) =>
+  openSheet(<ConfirmSheet title={title} text={`${text} ${SET_ASIDE}`} yes={yes} onYes={() => repairDamage(mode)} />);
 
 /** Says what could not be read, and offers the ways out. Until one is taken, nothing is written over it. */
 export function DamageCard() {
+  const stack = useStack();
+  const today = useCurrentDate();
   const damages = useSession((state) => state.damages);
+  const copy = useSession((state) => state.copy);
+  // What to offer depends on all of the damage.
+  const known = useLoaded(damages.length > 0 ? 'everything' : []);
   const { progress, track } = useProgress();
   if (damages.length === 0) return null;
 
@@ -36,7 +37,17 @@ export function DamageCard() {
       return task();
     });
   const lines = [...new Set(damages.map(damageText))];
-  const pages = damages.filter(({ group }) => group);
+  const serious = damages.some(affectsRecords);
+  const inCopy = damages.some(({ copied }) => copied);
+  const goOn = () =>
+    ask(
+      'without',
+      'Продолжить без этих данных?',
+      `В дневнике останется то, что прочиталось.${inCopy ? ' Дубликат использован не будет.' : ''}`,
+      'Продолжить без них',
+    );
+  const startAfresh = () => ask('afresh', 'Начать заново?', 'Дневник станет пустым.', 'Начать с пустого дневника');
+
   return (
     <Card testID="trouble" role="alert" className="gap-2 p-4">
       <AppText kind="title">Часть данных не прочитана</AppText>
@@ -45,22 +56,27 @@ export function DamageCard() {
           {line}
         </Note>
       ))}
-      <AppText kind="note" tone="soft">
-        {lines.length > LISTED && `И ещё ${lines.length - LISTED}. `}
-        {pages.length > 0
-          ? 'Итоги могут быть неполными. Пока вы не решите, что делать, поверх этих данных ничего не запишется.'
-          : 'Сами записи целы.'}
-      </AppText>
-      {progress ? (
+      {lines.length > LISTED && <Note>{`И ещё ${lines.length - LISTED}.`}</Note>}
+      {progress || !known ? (
         <Loading />
       ) : (
         <>
-          {pages.length === 0 && <Button main label="Исправить" onPress={busy(() => repairDamage(false))} />}
-          {pages.some(({ inCopy }) => inCopy) && (
-            <Button main label="Восстановить из запасной копии" onPress={busy(() => repairDamage(true))} />
+          <AppText kind="note" tone="soft">
+            {serious
+              ? 'Записи и итоги могут быть неполными. Пока вы не решите, что делать, поверх них ничего не запишется. Если на устройстве нет места, освободите его и повторите чтение.'
+              : 'Сами записи прочитаны.'}
+          </AppText>
+          {!serious && <Button main label="Исправить" onPress={busy(() => repairDamage('without'))} />}
+          {inCopy && (
+            <>
+              <Note icon="history">{`На устройстве есть дубликат ${copyAgeText(copy, today)}. Более поздних изменений в нём нет.`}</Note>
+              <Button main label="Восстановить из дубликата" onPress={busy(() => repairDamage('copy'))} />
+            </>
           )}
           <Button label="Повторить чтение" onPress={busy(readAgain)} />
-          {pages.length > 0 && <Button label="Продолжить без этих данных" onPress={() => askToGoOn(pages)} />}
+          <Button label="Сохранить или загрузить файл" onPress={() => stack.navigate('Data')} />
+          {serious && <Button label="Продолжить без этих данных" onPress={goOn} />}
+          <Button label="Начать заново" onPress={startAfresh} />
         </>
       )}
     </Card>

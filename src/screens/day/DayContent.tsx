@@ -13,7 +13,7 @@ import { TotalsCard } from '../../components/diary/TotalsCard';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Wrap';
 import { inSection, withLostSections } from '../../domain/model/sections';
-import { inForceSince } from '../../domain/nutrition/limits';
+import { inForceSince } from '../../domain/nutrition/limitHistory';
 import { readingOf, redReadings, type DayReport, type Reading } from '../../domain/nutrition/report';
 import { sectionAtHour } from '../../domain/search/habits';
 import { counted, NOUNS } from '../../domain/text/labels';

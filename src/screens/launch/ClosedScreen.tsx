@@ -1,7 +1,7 @@
 import { Button } from '../../components/Buttons';
 import { EmptyState } from '../../components/EmptyState';
 import { Body, Page } from '../../components/Screen';
-import { openAgain } from '../../state/recoveryActions';
+import { openAgain, openWhatIsReadable } from '../../state/recoveryActions';
 
 const REASONS = {
   newer: {
@@ -9,12 +9,6 @@ const REASONS = {
     title: 'Данные созданы в более новой версии',
     text: 'Обновите приложение. Данные остались нетронутыми.',
     action: 'Проверить снова',
-  },
-  unreadable: {
-    icon: 'error-outline',
-    title: 'Не удалось открыть дневник',
-    text: 'Хранилище не отвечает, и поверх него ничего не записано. Проверьте, есть ли свободное место, и повторите.',
-    action: 'Повторить',
   },
   elsewhere: {
     icon: 'tab',
@@ -32,6 +26,7 @@ export function ClosedScreen({ reason }: { reason: keyof typeof REASONS }) {
       <Body>
         <EmptyState {...message}>
           <Button main label={action} onPress={() => void openAgain()} />
+          {reason === 'newer' && <Button label="Открыть то, что читается" onPress={() => void openWhatIsReadable()} />}
         </EmptyState>
       </Body>
     </Page>

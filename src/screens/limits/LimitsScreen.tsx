@@ -13,7 +13,8 @@ import { Wrap } from '../../components/Wrap';
 import { saveLimits } from '../../domain/commands/limits';
 import { copiedTexts, limitTexts, readLimits, scopeOfKey } from '../../domain/forms/limitsForm';
 import { DAY_TYPES, type DayType, type Weekday } from '../../domain/model/records';
-import { currentLimits, limitsOfType, saveReachesPast } from '../../domain/nutrition/limits';
+import { saveReachesPast } from '../../domain/nutrition/limitHistory';
+import { currentLimits, limitsOfType } from '../../domain/nutrition/limits';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useDiaryOnce, useMeasures } from '../../hooks/useDiary';
@@ -40,7 +41,7 @@ export function LimitsScreen() {
       else if (scope) setDayType(scope);
       return false;
     }
-    return finishWith(saveLimits(limits));
+    return finishWith(saveLimits(limits, today));
   });
 
   const sources = DAY_TYPES.filter(

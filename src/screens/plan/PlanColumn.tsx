@@ -48,7 +48,7 @@ export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number
                 testID="plan-entry"
                 portion={portion}
                 actions={ACTIONS}
-                remark={portion.gone ? 'В дневник не попадёт' : undefined}
+                remark={portion.gone ? 'Удалено из базы, в дневник не попадёт' : undefined}
               />
             ))}
           </View>

@@ -40,7 +40,7 @@ export function PlanScreen() {
           <SwitchRow
             icon="auto-mode"
             title="Автозаполнение"
-            detail="Пустой день заполняется при открытии"
+            detail="Пустой день заполняется при открытии, если он не старше недели"
             on={autoFill}
             onChange={(on) => void perform(setAutoFill(on))}
           />
