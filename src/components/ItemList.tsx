@@ -4,12 +4,11 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './Buttons';
 import { MacroLine } from './diary/Macros';
-import { useBottomRoom } from './Screen';
 import { Touchable } from './Touchable';
 import { kindOf } from '../domain/model/source';
 import { KCAL } from '../domain/nutrition/measures';
-import { figureOf, gramsText, macroFigures, macrosText } from '../domain/nutrition/totals';
 import type { Item } from '../domain/search/search';
+import { figureOf, gramsText, macroFigures, macrosText } from '../domain/text/portionText';
 
 interface RowProps {
   item: Item;
@@ -89,8 +88,7 @@ export function ItemList({ find, query, empty, footer, ...row }: Props) {
         windowSize={7}
         onScroll={({ nativeEvent }) => setScrolledAt(nativeEvent.contentOffset.y > 0 ? query : undefined)}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: useBottomRoom() }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         ListEmptyComponent={empty}
         ListFooterComponent={items.length > 0 ? footer : undefined}
       />

@@ -36,13 +36,13 @@ export function Ring({ children, ...arc }: ArcProps & { children: ReactNode }) {
   );
 }
 
-export function Bar({ share, tone }: MeterProps) {
+export const Bar = memo(function Bar({ share, tone }: MeterProps) {
   return (
-    <View className="h-1.5 w-full overflow-hidden rounded-full bg-raised">
-      <View className="h-1.5 rounded-full" style={{ width: `${share * 100}%`, backgroundColor: colors[tone] }} />
+    <View className="h-1 w-full overflow-hidden rounded-full bg-raised">
+      <View className="h-1 rounded-full" style={{ width: `${share * 100}%`, backgroundColor: colors[tone] }} />
     </View>
   );
-}
+});
 
 export function ProgressBar({ title, percent }: Progress) {
   return (

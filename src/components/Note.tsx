@@ -2,6 +2,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Color } from '../theme';
 
 interface NoteProps extends Pick<ViewProps, 'testID' | 'role'> {
@@ -22,7 +23,9 @@ export function Note({ icon = 'info-outline', tone = 'soft', children, ...rest }
   );
 }
 
+/** Says what is wrong, aloud as well, since `alert` announces nothing on a phone. */
 export function ErrorText({ children, testID }: { children?: string; testID?: string }) {
+  useAnnouncement(children);
   if (!children) return null;
   return (
     <Note role="alert" icon="error-outline" tone="caution" testID={testID}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { spokenAs } from './spokenAs';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useScreenSize } from '../hooks/useScreenSize';
 
@@ -63,7 +64,7 @@ export function ChoiceRow({ chosen, ...rest }: Omit<RowProps, 'end'> & { chosen:
 /** A name on the left and a figure on the right. */
 export function Fact({ name, children }: { name: string; children: string }) {
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+    <View {...spokenAs(`${name}: ${children}`)} className="flex-row flex-wrap justify-between gap-x-3">
       <AppText tone="soft" className="max-w-full">
         {name}
       </AppText>

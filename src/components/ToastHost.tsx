@@ -2,29 +2,29 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Manager } from 'react-native-root-toast';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
-import { AppText } from './AppText';
-import { IconButton } from './Buttons';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { useIsSheetOpen } from './sheet/SheetHost';
+import { ToastView } from './ToastView';
+import { speakable } from '../domain/text/portionText';
+import { useToast } from '../hooks/useToast';
 import { speak } from '../services/speech';
 import { hideToast, toastStore, type Toast } from '../state/toasts';
 
 const SHOWN_MS = 7000;
+const MS_PER_LETTER = 100;
 
 /** Speaks a toast and takes it down in time. One that offers a retry waits for an answer. */
 function useTimeout(toast: Toast | undefined): void {
   useEffect(() => {
     if (!toast) return;
-    speak(toast.text);
+    speak(speakable(toast.text));
     if (toast.isError && toast.action) return;
-    let timer = setTimeout(hideToast, SHOWN_MS);
+    const shownMs = Math.max(SHOWN_MS, toast.text.length * MS_PER_LETTER);
+    let timer = setTimeout(hideToast, shownMs);
     // Android has a setting for people who need longer to act.
     if (Platform.OS === 'android') {
-      void Promise.resolve(AccessibilityInfo.getRecommendedTimeoutMillis(SHOWN_MS)).then((ms) => {
-        if (!(ms > SHOWN_MS) || toastStore.getState().toast !== toast) return;
+      void Promise.resolve(AccessibilityInfo.getRecommendedTimeoutMillis(shownMs)).then((ms) => {
+        if (!(ms > shownMs) || toastStore.getState().toast !== toast) return;
         clearTimeout(timer);
         timer = setTimeout(hideToast, ms);
       });
@@ -33,54 +33,32 @@ function useTimeout(toast: Toast | undefined): void {
   }, [toast]);
 }
 
-/** An error stands at the top, clear of the button that caused it. */
-function ToastView() {
-  const { toast } = useStore(toastStore);
-  const { top, bottom } = useSafeAreaInsets();
-  const keyboard = useKeyboardHeight();
+/** A sheet hides the screen's dock, so a message then stands above it, in the strip that every sheet leaves free. */
+function ToastOverSheet() {
+  const toast = useToast();
+  const { top } = useSafeAreaInsets();
+  const isSheetOpen = useIsSheetOpen();
   useTimeout(toast);
-  if (!toast) return null;
-
-  const { text, isError, action } = toast;
+  if (!toast || !isSheetOpen) return null;
   return (
     <View
       role="region"
       aria-label="Уведомление"
       pointerEvents="box-none"
-      className="absolute inset-x-3 items-center"
-      style={isError ? { top: top + 60 } : { bottom: bottom + keyboard + 12 }}
+      className="absolute inset-x-2 items-center"
+      style={{ top: top + 4 }}
     >
-      <View
-        testID="toast"
-        className="w-full max-w-form flex-row flex-wrap items-center justify-end rounded-entry border border-line bg-raised pl-3"
-      >
-        <Icon name={isError ? 'error-outline' : 'check'} size={18} tone={isError ? 'caution' : 'ink'} />
-        <AppText className="min-w-[8rem] flex-1 p-2">{text}</AppText>
-        {action && (
-          <Touchable
-            label={action.label}
-            keepsKeyboard
-            className="justify-center px-2"
-            onPress={() => {
-              hideToast();
-              action.run();
-            }}
-          >
-            <AppText kind="strong" tone="action">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-        <IconButton icon="close" label="Скрыть уведомление" keepsKeyboard onPress={hideToast} />
+      <View className="min-h-12 w-full max-w-form justify-center rounded-entry border border-line bg-card pl-3">
+        <ToastView {...toast} />
       </View>
     </View>
   );
 }
 
-/** Keeps the toast above every screen and sheet. The library's own toast cannot hold a button that works. */
+/** Times and speaks messages, and keeps a layer above the sheets. The library's own toast cannot hold a working button. */
 export function ToastHost() {
   useEffect(() => {
-    const layer = new Manager(<ToastView />);
+    const layer = new Manager(<ToastOverSheet />);
     return () => layer.destroy();
   }, []);
   return null;

@@ -1,27 +1,46 @@
-import { useRef, useState } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, TextInput } from 'react-native';
 
 import type { FormResult, Texts } from '../domain/forms/fields';
+import { showUndoable } from '../state/toasts';
 
 const EMPTY: Texts = new Map();
 
-/** A form's texts and messages. What was typed stays as it was typed, whatever the messages say. */
-export function useForm(makeInitial: () => Texts = () => EMPTY) {
-  const [initial] = useState(makeInitial);
-  const [texts, setTexts] = useState(initial);
-  const [errors, setErrors] = useState(EMPTY);
-  const inputs = useRef(new Map<string, TextInput | null>());
+interface FormOptions<R> {
+  /** What the untouched fields show. They follow it, and it may depend on what is typed in others. */
+  stored?(typed: Texts): Texts;
+  read(texts: Texts): R;
+}
 
-  function set(changes: readonly (readonly [string, string])[]) {
-    setTexts((old) => new Map([...old, ...changes]));
-    setErrors((old) => new Map([...old].filter(([key]) => !changes.some(([changed]) => changed === key))));
-  }
+/** A form's texts and messages. What was typed stays as it was typed, and a message stays until it is mended. */
+export function useForm<R extends FormResult<unknown>>({ stored, read }: FormOptions<R>) {
+  const [typed, setTyped] = useState(EMPTY);
+  const [refused, setRefused] = useState<{ keys: readonly string[] }>();
+  const inputs = useRef(new Map<string, TextInput | null>());
+  const initial = stored?.(typed) ?? EMPTY;
+  const texts: Texts = new Map([...initial, ...typed]);
+  const errors: Texts = refused
+    ? new Map([...read(texts).errors].filter(([key]) => refused.keys.includes(key)))
+    : EMPTY;
+
+  // After the render, since the field may be on a tab that the refusal has only just opened.
+  useEffect(() => {
+    if (refused?.keys[0] !== undefined) inputs.current.get(refused.keys[0])?.focus();
+  }, [refused]);
+
+  const set = (changes: readonly (readonly [string, string])[]) => setTyped((old) => new Map([...old, ...changes]));
 
   return {
     texts,
     errors,
     set,
-    dirty: [...texts].some(([key, text]) => text !== (initial.get(key) ?? '')),
+    dirty: [...typed].some(([key, text]) => text !== (initial.get(key) ?? '')),
+
+    /** Changes several fields for the user, with a message that can take it back. */
+    setWithUndo(changes: readonly (readonly [string, string])[], notice: string) {
+      set(changes);
+      showUndoable(notice, () => set(changes.map(([key]) => [key, texts.get(key) ?? ''])));
+    },
 
     /** Gives each field's props. Next moves through `order`, and the last field's key calls `onDone`. */
     fields:
@@ -38,14 +57,13 @@ export function useForm(makeInitial: () => Texts = () => EMPTY) {
         };
       },
 
-    /** Shows a result's messages and goes to the first of them. Returns the value if there are none. */
-    check<T>(result: FormResult<T>): T | undefined {
-      setErrors(result.errors);
-      const [first] = result.errors.keys();
-      if (first !== undefined) inputs.current.get(first)?.focus();
-      return result.value;
+    /** Reads the form. If something is wrong, it shows the messages and goes to the first of them. */
+    check(): R {
+      const result = read(texts);
+      setRefused(result.errors.size > 0 ? { keys: [...result.errors.keys()] } : undefined);
+      return result;
     },
   };
 }
 
-export type Form = ReturnType<typeof useForm>;
+export type Form = Omit<ReturnType<typeof useForm>, 'check'>;

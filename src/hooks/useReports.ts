@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { useCurrentDate } from './useCurrentDate';
-import { useDamaged, useDiarySlices, useLoaded } from './useDiary';
-import { monthOf } from '../domain/lib/dates';
+import { useDamaged, useDiary, useDiarySlices, useLoaded } from './useDiary';
+import { monthOf, weekOf } from '../domain/lib/dates';
 import type { IsoDate, Weekday } from '../domain/model/records';
 import { plannedPortions } from '../domain/nutrition/plan';
 import { dayReport, weekdayReport, type DayReport } from '../domain/nutrition/report';
@@ -42,4 +42,14 @@ export function usePlanReport(weekday: Weekday) {
     planEntries,
   }));
   return useMemo(() => weekdayReport(tables, weekday, plannedPortions(tables, weekday)), [tables, weekday]);
+}
+
+/** The seven days of a date's week, or `undefined` while any of them is not known. */
+export function useWeekReports(date: IsoDate): DayReport[] | undefined {
+  const today = useCurrentDate();
+  const diary = useDiary((whole) => whole);
+  const dates = weekOf(date);
+  const months = dates.map(monthOf);
+  const [loaded, damaged] = [useLoaded(months), useDamaged(months)];
+  return loaded && !damaged ? dates.map((day) => dayReport(diary, day, today)) : undefined;
 }

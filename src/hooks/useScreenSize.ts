@@ -3,9 +3,9 @@ import { useWindowDimensions } from 'react-native';
 import { useTextScale } from './useTextScale';
 
 /** In units that shrink as text grows, so that large text gets the layout of a smaller screen. */
-const BREAKPOINTS = { regular: 300, wide: 640, column: 360 };
+const BREAKPOINTS = { small: 300, regular: 360, wide: 640 };
 
-export type ScreenSize = 'narrow' | 'regular' | 'wide';
+export type ScreenSize = 'narrow' | 'small' | 'regular' | 'wide';
 
 const useScaledWidth = (): number => useWindowDimensions().width / useTextScale();
 
@@ -13,8 +13,9 @@ const useScaledWidth = (): number => useWindowDimensions().width / useTextScale(
 export function useScreenSize(columns = 1): ScreenSize {
   const width = useScaledWidth() / columns;
   if (width >= BREAKPOINTS.wide) return 'wide';
-  return width >= BREAKPOINTS.regular ? 'regular' : 'narrow';
+  if (width >= BREAKPOINTS.regular) return 'regular';
+  return width >= BREAKPOINTS.small ? 'small' : 'narrow';
 }
 
 /** How many phone-wide columns fit side by side. */
-export const useColumnCount = (): number => Math.max(1, Math.floor(useScaledWidth() / BREAKPOINTS.column));
+export const useColumnCount = (): number => Math.max(1, Math.floor(useScaledWidth() / BREAKPOINTS.regular));

@@ -29,8 +29,9 @@ export const addresses: LinkingOptions<Routes> = {
 
   getPathFromState({ routes }) {
     const paths = routes.map(({ name, params }) => {
-      const date = name === 'Day' ? (params as Routes['Day'])?.date : undefined;
-      return date ? `/day/${date}` : PATHS[name as keyof Routes];
+      if (name !== 'Day') return PATHS[name as keyof Routes];
+      const date = (params as Routes['Day'])?.date;
+      return date ? `/day/${date}` : '/';
     });
     return paths.filter(Boolean).at(-1) ?? '/';
   },

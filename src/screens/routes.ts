@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { MealDraft } from '../domain/forms/mealForm';
 import type { Ingredient, IsoDate, IsoMonth, Source, Weekday } from '../domain/model/records';
 import { refOf } from '../domain/model/source';
+import type { Scope } from '../domain/nutrition/limitCells';
 
 /** Where a picked food goes. A diary target with no date follows today. */
 export type Target =
@@ -13,13 +14,13 @@ export type Target =
 
 export type Routes = {
   /** With no date, the Day view follows today. */
-  Day: { date?: IsoDate } | undefined;
+  Day: { date?: IsoDate; fromCalendar?: boolean } | undefined;
   Picker: { target: Target; createdFoodId?: string };
   Food: { id?: string; name?: string; forPicker?: Target };
   Foods: undefined;
   Meal: { id?: string; draft?: MealDraft; picked?: Ingredient };
   Nutrients: undefined;
-  Limits: undefined;
+  Limits: { scope?: Scope } | undefined;
   Plan: undefined;
   Calendar: { month?: IsoMonth } | undefined;
   Data: undefined;

@@ -17,3 +17,6 @@ export const hideToast = (): void => toastStore.setState({ toast: undefined });
 export function hideNotice(): void {
   if (toastStore.getState().toast && !toastStore.getState().toast?.isError) hideToast();
 }
+
+export const showUndoable = (text: string, undo: () => void): void =>
+  showToast({ text, action: { label: 'Отменить', run: undo } });

@@ -5,15 +5,17 @@ import { InlineAmount } from './InlineAmount';
 import { MacroLine } from './Macros';
 import { FIELDS } from '../../domain/forms/fields';
 import type { Portion } from '../../domain/model/records';
-import { KCAL } from '../../domain/nutrition/measures';
+import { KCAL, type Measure } from '../../domain/nutrition/measures';
+import { amountIn } from '../../domain/nutrition/totals';
 import {
-  amountIn,
   figureOf,
   gramsText,
   macroFigures,
   macrosText,
+  spokenWatched,
+  watchedTexts,
   type MacroFigures,
-} from '../../domain/nutrition/totals';
+} from '../../domain/text/portionText';
 import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../AppText';
@@ -34,6 +36,8 @@ interface Props<P> {
   testID: string;
   /** A quiet remark under the name. */
   remark?: string;
+  /** Limited nutrients to show beside Б/Ж/У. */
+  watched?: readonly Measure[];
 }
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Удалить' }];
@@ -48,6 +52,9 @@ const KCAL_CAPTION = (
 interface FaceProps extends MacroFigures {
   testID: string;
   name: string;
+  known: string;
+  unknown: string;
+  spoken: string;
   remark?: string;
   kcal: string;
   /** Absent where the weight is unknown. */
@@ -62,6 +69,7 @@ interface FaceProps extends MacroFigures {
 const Face = memo(function Face({
   testID,
   name,
+  spoken,
   remark,
   kcal,
   grams,
@@ -80,7 +88,7 @@ const Face = memo(function Face({
         className="flex-row flex-wrap items-center justify-end rounded-entry border border-hair bg-card py-1 pr-2"
       >
         <Touchable
-          label={[name, macrosText(macros), remark, `${kcal} ккал`].filter(Boolean).join(', ')}
+          label={[name, macrosText(macros), spoken, remark, `${kcal} ккал`].filter(Boolean).join(', ')}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={onDelete}
           onPress={onOpen ?? onEdit}
@@ -123,7 +131,13 @@ const Face = memo(function Face({
 });
 
 /** An entry of a day, a plan or a meal: name, Б/Ж/У, an amount that edits in place, and calories. */
-export function PortionRow<P extends Portion & { id: string }>({ portion, actions, testID, remark }: Props<P>) {
+export function PortionRow<P extends Portion & { id: string }>({
+  portion,
+  actions,
+  testID,
+  remark,
+  watched = [],
+}: Props<P>) {
   const [editedId, setEditedId] = useState<string>();
   const { id, name, grams, weightUnknown } = portion;
   const open = useStable(() => actions.onOpen?.(portion));
@@ -145,6 +159,8 @@ export function PortionRow<P extends Portion & { id: string }>({ portion, action
       testID={testID}
       name={name}
       {...macroFigures([portion])}
+      {...watchedTexts(portion, watched)}
+      spoken={spokenWatched(portion, watched)}
       remark={remark}
       kcal={figureOf([portion], KCAL)}
       grams={weightUnknown ? undefined : gramsText(grams)}

@@ -1,11 +1,13 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MacroBadges } from './Macros';
+import { MacroLine } from './Macros';
 import type { Portion, Section } from '../../domain/model/records';
 import { KCAL } from '../../domain/nutrition/measures';
-import { figureOf } from '../../domain/nutrition/totals';
+import { basicsText, figureOf, macroFigures } from '../../domain/text/portionText';
 import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
+import { spokenAs } from '../spokenAs';
 
 interface Props {
   section: Section;
@@ -14,21 +16,24 @@ interface Props {
   testIDPrefix: string;
   onAdd(): void;
   onMore?(): void;
+  /** Stands where the figures will, while the section is empty. */
+  children?: ReactNode;
 }
 
-export function SectionHeader({ section, portions, testIDPrefix, onAdd, onMore }: Props) {
+export function SectionHeader({ section, portions, testIDPrefix, onAdd, onMore, children }: Props) {
   const filled = portions.length > 0;
   return (
-    <View className="-mr-1 flex-row items-center">
-      <View className="flex-1 gap-0.5 pl-1">
-        <AppText role="heading" aria-level={2} kind="title">
+    <View className="-mb-1 -mr-1 flex-row items-center">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 pl-1">
+        <AppText role="heading" aria-level={2} kind="title" className="max-w-full">
           {section.name}
         </AppText>
-        {filled && (
-          <View accessible className="flex-row flex-wrap items-center gap-1">
-            <AppText kind="label" tone="soft" className="pr-1">{`${figureOf(portions, KCAL)} ккал`}</AppText>
-            <MacroBadges portions={portions} />
+        {filled ? (
+          <View {...spokenAs(basicsText(portions))} className="max-w-full">
+            <MacroLine lead={`${figureOf(portions, KCAL)}\u00a0ккал`} {...macroFigures(portions)} />
           </View>
+        ) : (
+          children
         )}
       </View>
       {filled && onMore && (

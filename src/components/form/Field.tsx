@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Input, type InputProps } from './Input';
+import { useRevealOnFocus } from './useRevealOnFocus';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
@@ -31,8 +32,15 @@ export function Field({
   ...input
 }: Props) {
   const scale = useTextScale();
+  const box = useRef<View>(null);
+  const onFocus = useRevealOnFocus(box, invalid);
   return (
-    <View className="gap-1" style={share ? { flexBasis: share * scale, flexGrow: 1, flexShrink: 1 } : undefined}>
+    <View
+      ref={box}
+      collapsable={false}
+      className="gap-1"
+      style={share ? { flexBasis: share * scale, flexGrow: 1, flexShrink: 1 } : undefined}
+    >
       {caption !== '' && (
         <AppText aria-hidden kind="label" tone="soft" className="px-1">
           {caption ?? input.label}
@@ -40,6 +48,7 @@ export function Field({
       )}
       <Input
         aria-invalid={invalid}
+        onFocus={onFocus}
         className={`min-h-12 w-full rounded-field border bg-field px-3 py-2 ${invalid ? 'border-caution' : 'border-line'} ${className}`}
         {...input}
       />

@@ -20,28 +20,41 @@ export interface InputProps extends Omit<TextInputProps, 'aria-label'> {
 const LONGEST_TEXT = 400;
 const KEY_NAMES: Partial<Record<string, string>> = { next: 'Далее', done: 'Готово' };
 
-// In a browser selectTextOnFocus selects a moment later, which would swallow a digit typed at once.
-const SELECT_ON_FOCUS: TextInputProps =
-  Platform.OS === 'web'
-    ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
-    : { selectTextOnFocus: true };
+/**
+ * Whether the field selects its own text on focus. A browser does it a moment late, and Android at its next
+ * layout: both would swallow a digit typed at once, so there the text is selected by hand. With `autoFocus`
+ * Android's first layout comes before any key.
+ */
+const selectsItself = (autoFocus?: boolean) => Platform.OS === 'ios' || (Platform.OS === 'android' && !!autoFocus);
 
-export function Input({ label, numeric, autoFocus, ref, ...rest }: InputProps) {
+function selectAll(input: TextInput | null, length: number): void {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement).select();
+  else input?.setSelection(0, length);
+}
+
+export function Input({ label, numeric, autoFocus, ref, onFocus, ...rest }: InputProps) {
   const { Kind } = useContext(InputKind);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput);
   useEffect(() => {
+    if (!autoFocus) return;
     // A browser would scroll the whole page to reach a field in a sheet that is still sliding in.
-    if (autoFocus && Platform.OS === 'web') (input.current as unknown as HTMLElement).focus({ preventScroll: true });
+    if (Platform.OS === 'web') (input.current as unknown as HTMLElement).focus({ preventScroll: true });
+    // On iOS only this command selects the text; `autoFocus` leaves the caret at its end.
+    if (Platform.OS === 'ios') input.current?.focus();
   }, [autoFocus]);
 
   return (
     <Kind
       ref={input}
       aria-label={label}
-      autoFocus={autoFocus && Platform.OS !== 'web'}
+      autoFocus={autoFocus && Platform.OS === 'android'}
       inputMode={numeric ? 'decimal' : undefined}
-      {...(numeric && SELECT_ON_FOCUS)}
+      selectTextOnFocus={numeric && selectsItself(autoFocus)}
+      onFocus={(event) => {
+        if (numeric && !selectsItself(autoFocus)) selectAll(input.current, rest.value?.length ?? 0);
+        onFocus?.(event);
+      }}
       submitBehavior="submit"
       blurOnSubmit={false}
       maxLength={LONGEST_TEXT}

@@ -1,14 +1,17 @@
 import BottomSheet, {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   BottomSheetScrollView,
   BottomSheetTextInput,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
-import { useEffect, type ContextType, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ContextType, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, TextInput, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { closeSheet } from './SheetHost';
+import { useTextScale } from '../../hooks/useTextScale';
 import { MOTION_MS } from '../../theme';
 import { IconButton } from '../Buttons';
 import { InputKind } from '../form/Input';
@@ -25,6 +28,23 @@ const Background = ({ style }: Pick<ViewProps, 'style'>) => (
 );
 const Handle = () => <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />;
 
+const FOOTER_HEIGHT = 60;
+
+// The library builds a footer anew whenever its component changes, so the content reaches it through a context.
+const FooterContent = createContext<{ footer?: ReactNode; onHeight?(height: number): void }>({});
+
+function Footer(props: BottomSheetFooterProps) {
+  const { footer, onHeight } = useContext(FooterContent);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props} bottomInset={bottom}>
+      <View className="bg-sheet px-4 pb-2 pt-1" onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}>
+        {footer}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
 /** Android's Back, and Escape in a browser. */
 function onBackKey(action: () => void): () => void {
   if (Platform.OS === 'web') {
@@ -39,14 +59,21 @@ function onBackKey(action: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** Left free above every sheet, for a message. */
+const MESSAGE_STRIP = 64;
+
 interface Props extends TitleProps {
   /** Something is typed, so a stray tap or drag does not close the sheet. */
   holdOpen?: boolean;
+  /** The main button. It stays in sight, above the keyboard, however much the rest must scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, detail, holdOpen, children }: Props) {
+export function Sheet({ title, detail, holdOpen, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const messageStrip = MESSAGE_STRIP * useTextScale();
+  const [footerHeight, setFooterHeight] = useState(FOOTER_HEIGHT);
   useEffect(() => onBackKey(closeSheet), []);
 
   return (
@@ -58,31 +85,34 @@ export function Sheet({ title, detail, holdOpen, children }: Props) {
         onPress={holdOpen ? Keyboard.dismiss : closeSheet}
       />
       <View pointerEvents="box-none" className="w-full max-w-form flex-1 self-center">
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          topInset={top + 16}
-          enablePanDownToClose={!holdOpen}
-          enableContentPanningGesture={Platform.OS !== 'web'}
-          keyboardBehavior="interactive"
-          keyboardBlurBehavior="restore"
-          android_keyboardInputMode="adjustPan"
-          animationConfigs={useBottomSheetTimingConfigs({ duration: MOTION_MS })}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={closeSheet}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="flex-row items-center pl-5 pr-1">
-              <Title title={title} detail={detail} />
-              <IconButton icon="close" label="Закрыть" onPress={closeSheet} />
-            </View>
-            <View className="gap-2 px-4 pt-1" style={{ paddingBottom: bottom + 16 }}>
-              <InputKind value={SHEET_INPUT}>{children}</InputKind>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <FooterContent value={{ footer, onHeight: setFooterHeight }}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            topInset={top + messageStrip}
+            enablePanDownToClose={!holdOpen}
+            enableContentPanningGesture={Platform.OS !== 'web'}
+            keyboardBehavior="interactive"
+            keyboardBlurBehavior="restore"
+            android_keyboardInputMode="adjustPan"
+            animationConfigs={useBottomSheetTimingConfigs({ duration: MOTION_MS })}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            onClose={closeSheet}
+            footerComponent={footer ? Footer : undefined}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="flex-row items-center pl-5 pr-1">
+                <Title title={title} detail={detail} />
+                <IconButton icon="close" label="Закрыть" onPress={closeSheet} />
+              </View>
+              <View className="gap-2 px-4 pt-1" style={{ paddingBottom: bottom + (footer ? footerHeight + 4 : 16) }}>
+                <InputKind value={SHEET_INPUT}>{children}</InputKind>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContent>
       </View>
     </View>
   );

@@ -14,6 +14,8 @@ export function openSheet(sheet: ReactNode): void {
 
 export const closeSheet = (): void => useOpenSheet.setState({ sheet: undefined });
 
+export const useIsSheetOpen = (): boolean => useOpenSheet(({ sheet }) => !!sheet);
+
 /** Closes the sheet if its action succeeded; otherwise what was entered stays. */
 export async function closingSheet(action: Promise<boolean>): Promise<boolean> {
   const { serial } = useOpenSheet.getState();

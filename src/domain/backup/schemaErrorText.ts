@@ -1,6 +1,6 @@
 import { isObject, own } from '../lib/objects';
 import type { Collection } from '../model/records';
-import { COLLECTION_NAMES } from '../text/labels';
+import { COLLECTION_NAMES, shortened } from '../text/labels';
 
 const FIELD_NAMES = {
   id: 'идентификатор',
@@ -30,8 +30,6 @@ const FIELD_NAMES = {
   override: 'особые лимиты',
 };
 
-const short = (text: string) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);
-
 /** Names the record and the field, in words and by the key that a text editor would find. */
 export function schemaErrorText(
   collection: Collection,
@@ -40,8 +38,11 @@ export function schemaErrorText(
   path: readonly string[],
   cause: string,
 ) {
-  const name = isObject(raw) && typeof raw.name === 'string' && raw.name ? ` («${short(raw.name)}»)` : '';
+  const name = isObject(raw) && typeof raw.name === 'string' && raw.name ? ` («${shortened(raw.name)}»)` : '';
   const fieldName = own<string>(FIELD_NAMES, path[0] ?? '');
-  const field = path.length > 0 ? `, поле ${fieldName ? `«${fieldName}» ` : ''}(${path.map(short).join('.')})` : '';
+  const field =
+    path.length > 0
+      ? `, поле ${fieldName ? `«${fieldName}» ` : ''}(${path.map((step) => shortened(step)).join('.')})`
+      : '';
   return `Ошибка в файле. ${COLLECTION_NAMES[collection]}, № ${index + 1}${name}${field}: ${cause}`;
 }

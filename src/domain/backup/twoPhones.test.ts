@@ -237,7 +237,7 @@ const STEPS = {
     did(`removed ${held.id}`, true);
   },
   retype({ phone, did, date, choice }) {
-    const dayType = pick([...DAY_TYPES, undefined], choice);
+    const dayType = pick([...DAY_TYPES.slice(1), undefined], choice);
     if (dayType === phone.diary.days.get(date)?.dayType) return;
     phone.run(setDayType(date, dayType));
     did(`type ${date}`, dayType);

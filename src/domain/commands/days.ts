@@ -1,18 +1,22 @@
 import type { Command, Edit } from './command';
-import { monthOf, stampAfter } from '../lib/dates';
+import { monthOf, stampAfter, weekdayOf } from '../lib/dates';
 import type { DayType, DiaryDay, IsoDate } from '../model/records';
+import { limitSetOn } from '../nutrition/limitHistory';
+import { usualDayType } from '../nutrition/limits';
 import { DAY_TYPE_NAMES } from '../text/labels';
 
 export const dayOf = (edit: Edit, date: IsoDate): DiaryDay =>
   edit.diary.days.get(date) ?? { date, filledFromPlan: false };
 
-/** With no type, the date follows the weekday mapping again. */
-export const setDayType = (date: IsoDate, dayType: DayType | undefined): Command => ({
+/** Choosing the date's scheduled type, or none, makes it follow the weekday mapping again. */
+export const setDayType = (date: IsoDate, chosen: DayType | undefined): Command => ({
   needs: [monthOf(date)],
   run(edit) {
+    const scheduled = usualDayType(limitSetOn(edit.diary, date, edit.context.today), weekdayOf(date));
+    const dayType = chosen === scheduled ? undefined : chosen;
     const day = dayOf(edit, date);
     if (dayType === day.dayType) return;
     edit.put('days', { ...day, dayType, typeChangedAt: stampAfter(edit.context.now, day.typeChangedAt) });
-    return dayType ? `Тип дня: ${DAY_TYPE_NAMES[dayType]}` : 'Тип дня — по расписанию недели';
+    return `Тип дня: ${DAY_TYPE_NAMES[dayType ?? scheduled]}${dayType ? '' : ', по расписанию'}`;
   },
 });

@@ -12,8 +12,8 @@ import { inSection } from '../model/sections';
 import { KCAL } from '../nutrition/measures';
 import { isPlanned, withDismissed } from '../nutrition/plan';
 import { freshPortion, portionAgain } from '../nutrition/snapshots';
-import { portionText } from '../nutrition/totals';
 import { counted, NOUNS } from '../text/labels';
+import { portionText } from '../text/portionText';
 
 export interface Place {
   date: IsoDate;

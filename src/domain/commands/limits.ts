@@ -3,12 +3,13 @@ import { addMonths, monthOf, stampAfter } from '../lib/dates';
 import { DEFAULTS } from '../model/defaults';
 import type { Diary } from '../model/diary';
 import type { Needs } from '../model/partitions';
-import type { Complete, IsoDate, LimitHistoryRow, LimitSet } from '../model/records';
+import type { Complete, DayType, IsoDate, LimitHistoryRow, LimitSet } from '../model/records';
 import { effectiveDate, isClockBehind } from '../nutrition/clockCheck';
 import { cellsOf, differingCells, existsAmong, setFromCells } from '../nutrition/limitCells';
 import { historyInOrder, replaySaves, savedLimitsOn } from '../nutrition/limitHistory';
-import { currentLimits } from '../nutrition/limits';
+import { currentLimits, limitsOfType } from '../nutrition/limits';
 import { orderedNutrients } from '../nutrition/measures';
+import { DAY_TYPE_NAMES } from '../text/labels';
 
 /** The row that records a set of limits as the latest. */
 export function historyRow(diary: Diary, set: LimitSet, context: CommandContext): Complete<LimitHistoryRow> {
@@ -38,6 +39,18 @@ export const saveLimits = (set: LimitSet, today: IsoDate): Command => ({
     for (const rule of set.weekdayRules) edit.put('weekdayRules', rule);
     edit.put('limitHistory', historyRow(edit.diary, set, edit.context));
     return 'Лимиты сохранены';
+  },
+});
+
+/** Gives a type the regular day's limits, as a save like any other. */
+export const takeRegularLimits = (dayType: DayType, today: IsoDate): Command => ({
+  needs: recentAndFuture(today),
+  run(edit) {
+    const set = currentLimits(edit.diary);
+    const limits = limitsOfType(set, 'regular');
+    const dayTypeLimits = set.dayTypeLimits.map((row) => (row.dayType === dayType ? { ...row, limits } : row));
+    saveLimits({ ...set, dayTypeLimits }, today).run(edit);
+    return `${DAY_TYPE_NAMES[dayType]}: лимиты как в обычный день`;
   },
 });
 

@@ -21,8 +21,8 @@ import {
   type PlannedPortion,
 } from '../nutrition/plan';
 import { portionAgain } from '../nutrition/snapshots';
-import { portionText } from '../nutrition/totals';
 import { counted, namesText, NOUNS } from '../text/labels';
+import { portionText } from '../text/portionText';
 
 const stored = (edit: Edit, id: string): PlanEntry =>
   edit.diary.planEntries.get(id) ?? refuse('Этой записи уже нет в плане');

@@ -2,7 +2,7 @@ import { FIELDS, type Checked } from './fields';
 import { dropNoise } from '../lib/numbers';
 import { BOUNDS, within } from '../model/bounds';
 import { rangeText } from '../model/validators';
-import { gramsText } from '../nutrition/totals';
+import { gramsText } from '../text/portionText';
 
 /** Reads an amount into grams. With `gramsPerServing`, the text counts servings. */
 export function readAmount(text: string, gramsPerServing?: number): Checked<number> {

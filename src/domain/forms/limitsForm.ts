@@ -39,9 +39,11 @@ export const limitTexts = (set: LimitSet): Texts =>
 
 /** The texts that make one type's limits the same as another's. */
 export const copiedTexts = (texts: Texts, measures: readonly Measure[], from: DayType, to: DayType) =>
-  measures.flatMap(({ id }) =>
-    SIDES.map((side) => [limitKey(to, id, side), texts.get(limitKey(from, id, side)) ?? ''] as const),
-  );
+  measures
+    .filter(({ id }) => hasFields(texts, from, id) || hasFields(texts, to, id))
+    .flatMap(({ id }) =>
+      SIDES.map((side) => [limitKey(to, id, side), texts.get(limitKey(from, id, side)) ?? ''] as const),
+    );
 
 function readScope(form: FormReader, scope: Scope, measures: readonly Measure[]): ById<Limit> {
   const pairs = measures.map(({ id }) => {
@@ -68,3 +70,7 @@ export function readLimits(texts: Texts, measures: readonly Measure[]): FormResu
   };
   return { ...form.result(soFar), soFar };
 }
+
+/** Whether a scope has a limit of a measure, or had fields for one since the form was opened. */
+export const hasFields = (texts: Texts, scope: Scope, measureId: string): boolean =>
+  SIDES.some((side) => texts.has(limitKey(scope, measureId, side)));

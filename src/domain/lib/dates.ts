@@ -78,6 +78,7 @@ export function monthGrid(month: IsoMonth): (IsoDate | null)[][] {
 }
 
 export const formatDate = (date: IsoDate): string => calendar(date).format(SHOWN);
+export const formatDayAndMonth = (date: IsoDate): string => `${date.slice(8)}.${date.slice(5, 7)}`;
 export const formatInstant = (instant: Timestamp): string => moment(instant).format(`${SHOWN} HH:mm:ss`);
 export const monthName = (month: IsoMonth): string => capitalized(calendar(month).format('MMMM'));
 export const formatMonth = (month: IsoMonth): string => `${monthName(month)} ${month.slice(0, 4)}`;

@@ -15,13 +15,20 @@ function plainDigits(size: number): string {
   return exponent ? `0.${'0'.repeat(Number(exponent) - 1)}${mantissa.replace('.', '')}` : mantissa;
 }
 
-/** A computed figure: half up to one decimal, or to the first significant digit if that would hide it. */
-export function formatFigure(value: number): string {
-  const size = Math.abs(value);
-  if (!Number.isFinite(size) || size < NOISE) return '0';
-  const roundTo = (scale: number) => Math.floor(size * scale + 0.5 + NOISE * 10) / scale;
-  return russian(plainDigits(roundTo(10) || roundTo(10 ** -Math.floor(Math.log10(size)))), value < 0);
+/** Half up, to so many decimals. */
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  return (Math.sign(value) * Math.floor(Math.abs(value) * scale + 0.5 + NOISE * 10)) / scale;
 }
+
+/** The number that a computed value is shown as: to one decimal, or to its first significant digit if that hides it. */
+export function shownValue(value: number): number {
+  const size = Math.abs(value);
+  if (!Number.isFinite(size) || size < NOISE) return 0;
+  return roundTo(value, 1) || roundTo(value, -Math.floor(Math.log10(size)));
+}
+
+export const formatFigure = (value: number): string => formatExact(shownValue(value));
 
 /** A figure that the user set, such as a limit, with all of its digits. */
 export const formatExact = (value: number): string => russian(plainDigits(Math.abs(value)), value < 0);

@@ -1,44 +1,62 @@
-import { withPortion, type Reading, type Report } from './report';
+import type { Measure } from './measures';
+import { leadingReading, watchedMeasures, withPortion, type Reading, type Report } from './report';
 import { amountIn, totalOf } from './totals';
-import { judge } from './verdict';
+import { isOver } from './verdict';
 import { BOUNDS, NOISE } from '../model/bounds';
 import type { Portion, Snapshot } from '../model/records';
 
+export interface Allowance {
+  /** Whole grams, or tenths below 10 g. 0 if nothing fits. */
+  grams: number;
+  /** The maximum that allows no more. */
+  binding: Measure;
+  /** Capped measures that the food adds to and the day knows only in part. With any, less may fit. */
+  incomplete: Measure[];
+}
+
 /**
- * The most grams that stay under every maximum which this food adds to: whole grams, or tenths below 10 g.
- * 0 if nothing fits, `undefined` if no maximum is in the way.
+ * The most of a food that stays under every maximum which it adds to. `undefined` if no maximum is in the way,
+ * or if the food lacks a capped measure, since no amount of it is then known to fit.
  */
-export function gramsThatFit(day: Report, snapshot: Snapshot): number | undefined {
-  const limiting = day.readings.flatMap(({ measure, total, limit }) => {
-    const perGram = amountIn({ ...snapshot, grams: 1 }, measure.id);
-    return limit?.max !== undefined && perGram ? [{ measure, total, limit, room: (limit.max - total) / perGram }] : [];
-  });
-  const room = Math.min(...limiting.map((line) => line.room));
-  if (room > BOUNDS.grams.max) return undefined;
+export function allowanceFor(day: Report, snapshot: Snapshot): Allowance | undefined {
+  const totalIn = (grams: number, measure: Measure) => totalOf([{ ...snapshot, grams }], measure.id);
+  const capped = day.readings.filter(({ limit }) => limit?.max !== undefined);
+  if (capped.some(({ measure }) => totalIn(1, measure).lacking > 0)) return undefined;
+
+  const limiting = capped
+    .filter(({ measure }) => totalIn(1, measure).total > 0)
+    .map((reading) => ({
+      ...reading,
+      room: ((reading.limit?.max ?? 0) - reading.total) / totalIn(1, reading.measure).total,
+    }))
+    .sort((a, b) => a.room - b.room);
+  const [tightest] = limiting;
+  if (!tightest || tightest.room > BOUNDS.grams.max) return undefined;
 
   const breaks = (grams: number) =>
-    limiting.some(
-      ({ measure, total, limit }) =>
-        judge(total + (amountIn({ ...snapshot, grams }, measure.id) ?? 0), limit, false) === 'over',
-    );
-  const scale = room < 10 ? 10 : 1;
-  const steps = Math.floor(room * scale + NOISE);
-  return Math.max(0, (breaks(steps / scale) ? steps - 1 : steps) / scale);
-}
-
-export interface Forecast {
-  after: Report;
-  /** Maximums that the day would be over, and that this portion adds to. */
-  broken: Reading[];
-  /** Limited measures for which this food has no value, or only part of one. */
-  unknown: Reading[];
-}
-
-export function forecast(day: Report, portion: Portion): Forecast {
-  const after = withPortion(day, portion);
+    limiting.some(({ measure, total, limit }) => isOver(total + totalIn(grams, measure).total, limit));
+  const scale = tightest.room < 10 ? 10 : 1;
+  const steps = Math.floor(tightest.room * scale + NOISE);
   return {
-    after,
-    broken: after.readings.filter(({ measure, verdict }) => verdict === 'over' && amountIn(portion, measure.id)),
-    unknown: after.readings.filter(({ measure, limit }) => limit && totalOf([portion], measure.id).lacking > 0),
+    grams: Math.max(0, (breaks(steps / scale) ? steps - 1 : steps) / scale),
+    binding: tightest.measure,
+    incomplete: limiting.filter(({ lacking }) => lacking > 0).map(({ measure }) => measure),
   };
+}
+
+/**
+ * The readings that matter before a portion is logged, as they would then be: the leading one, the limited
+ * nutrients, and any maximum that the portion adds to and the day would be over.
+ */
+export function forecast(day: Report, portion: Portion): Reading[] {
+  const after = withPortion(day, portion);
+  const leading = leadingReading(after);
+  const watched = watchedMeasures(after);
+  return after.readings.filter(
+    (reading) =>
+      reading === leading ||
+      watched.includes(reading.measure) ||
+      (reading.verdict === 'over' && !!amountIn(portion, reading.measure.id)) ||
+      (reading.limit?.max !== undefined && totalOf([portion], reading.measure.id).lacking > 0),
+  );
 }

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { inForceSince, saveReachesPast } from './limitHistory';
-import { markOf } from './report';
+import { lacksLimits, markOf } from './report';
 import { limitSet, TestDiary } from '../../../testing/diaries';
 import { diaryAfter, holds, play, steps } from '../../../testing/randomCommands';
 import { setDayType } from '../commands/days';
+import { takeRegularLimits } from '../commands/limits';
 import { addNutrient, deleteNutrient, showNutrient } from '../commands/nutrients';
 import { addDays, datesFrom } from '../lib/dates';
 import { additions, applyPatch, FRESH_DIARY } from '../model/diary';
@@ -117,10 +118,10 @@ test('weight and cost carry limits, and a label ends with the verdict', () => {
     ['kcal', 'weight', 'cost', 'protein', 'potassium'].map((id) => spokenReading(subject.reading(id, '2027-01-06'))),
     [
       'Калории: 514,5 из 500 ккал, осталось −14,5, превышено',
-      'Вес: 150 из 160 г, осталось 10, в норме',
+      'Вес еды: 150 из 160 г, осталось 10, в норме',
       'Стоимость: 15 из 14 ₽, осталось −1, превышено',
-      'Белки: 19,5 из 120 г, нужно ещё 100,5, недобор',
-      'Калий: 0 мг, нет данных у 1 записи',
+      'Белки: 19,5 из 120 г, до минимума 100,5, недобор',
+      'Калий: нет данных',
     ],
   );
 });
@@ -138,7 +139,7 @@ test('a day’s dot is red for a hidden value too, and ignores a deleted nutrien
     ['red', undefined],
   );
   subject.run(deleteNutrient(id));
-  assert.equal(markOf(subject.report('2027-01-05')), 'green');
+  assert.equal(markOf(subject.report('2027-01-05')), 'unlimited');
   assert.deepEqual([...subject.diary.limitHistory.values()][0].nutrients.at(-1), { id, name: 'Магний', unit: 'mg' });
 });
 
@@ -159,4 +160,25 @@ test('with both bounds set, the label says how much is missing up to the minimum
   subject.limits({ regular: { kcal: { min: 1500, max: 2000 } } });
   subject.log('Гречка', 100);
   assert.match(spokenReading(subject.reading('kcal')), /до минимума 1157$/);
+});
+
+test('choosing a date’s scheduled type makes it follow the schedule again', () => {
+  const subject = new TestDiary();
+  subject.run(setDayType('2027-01-11', 'training'));
+  subject.run(setDayType('2027-01-11', 'regular'));
+  subject.limits({}, { 1: { dayType: 'activeRest' } });
+  assert.deepEqual(
+    [subject.report('2027-01-11').dayType, subject.report('2027-01-11').typeChosen],
+    ['activeRest', false],
+  );
+});
+
+test('a type with no limits, while others have some, is noticed and can take the regular day’s', () => {
+  const subject = new TestDiary();
+  subject.run(setDayType(subject.today, 'activeRest'));
+  assert.equal(lacksLimits(subject.report()), false);
+  subject.limits({ regular: { potassium: { max: 2000 } } });
+  assert.equal(lacksLimits(subject.report()), true);
+  subject.run(takeRegularLimits('activeRest', subject.today));
+  assert.deepEqual([lacksLimits(subject.report()), subject.reading('potassium').limit.max], [false, 2000]);
 });

@@ -1,8 +1,7 @@
-import { formatFigure } from '../lib/numbers';
-import { byOrder, cached } from '../lib/objects';
+import { byOrder, cached, own } from '../lib/objects';
 import type { Diary } from '../model/diary';
 import type { Nutrient, NutrientLabel } from '../model/records';
-import { UNIT_NAMES } from '../text/labels';
+import { shortened, UNIT_NAMES } from '../text/labels';
 
 export const KCAL = 'kcal';
 export const WEIGHT = 'weight';
@@ -29,7 +28,7 @@ export interface Measure {
 }
 
 const WEIGHT_AND_COST: readonly Measure[] = [
-  { id: WEIGHT, name: 'Вес', unit: 'г', visible: true },
+  { id: WEIGHT, name: 'Вес еды', unit: 'г', visible: true },
   { id: COST, name: 'Стоимость', unit: '₽', visible: true },
 ];
 
@@ -43,9 +42,19 @@ export const orderedNutrients = cached((nutrients: Diary['nutrients']): readonly
 );
 
 export const measuresOf = cached((nutrients: Diary['nutrients']): readonly Measure[] =>
-  measuresFrom(orderedNutrients(nutrients)),
+  basicsFirst(measuresFrom(orderedNutrients(nutrients))),
 );
 
 export const isNutrient = (measure: Measure): boolean => !WEIGHT_AND_COST.includes(measure);
 export const titleOf = (measure: Measure): string => `${measure.name}, ${measure.unit}`;
-export const withUnit = (value: number, measure: Measure): string => `${formatFigure(value)} ${measure.unit}`;
+
+const SHORT_NAMES = { saturatedFat: 'Насыщ. жиры', addedSugar: 'Доб. сахар' };
+
+/** For where several names share a line. */
+export const shortNameOf = (measure: Measure): string => own(SHORT_NAMES, measure.id) ?? shortened(measure.name, 16);
+
+/** Calories and Б/Ж/У, then the rest in their own order. */
+const basicsFirst = (measures: readonly Measure[]): Measure[] => [
+  ...[KCAL, ...MACROS.map(({ id }) => id)].flatMap((id) => measures.filter((measure) => measure.id === id)),
+  ...measures.filter(({ id }) => !isBasic(id)),
+];

@@ -1,11 +1,28 @@
 import { limitSetOn } from './limitHistory';
-import { currentLimits, resolveLimit, usualDayType, type AppliedLimit, type LimitTables } from './limits';
-import { measuresOf, type Measure } from './measures';
+import {
+  currentLimits,
+  isSet,
+  limitsOfType,
+  resolveLimit,
+  usualDayType,
+  type AppliedLimit,
+  type LimitTables,
+} from './limits';
+import { isBasic, isNutrient, KCAL, measuresOf, type Measure } from './measures';
 import { totalOf, type Total } from './totals';
-import { isRed, judge, type Verdict } from './verdict';
+import { isRed, isUnder, judge, type Verdict } from './verdict';
 import { weekdayOf } from '../lib/dates';
+import { own } from '../lib/objects';
 import { entriesOn, type Diary } from '../model/diary';
-import type { DayType, Entry, IsoDate, LimitSet, Portion, Weekday } from '../model/records';
+import {
+  DAY_TYPES,
+  type DayType,
+  type Entry,
+  type IsoDate,
+  type LimitSet,
+  type Portion,
+  type Weekday,
+} from '../model/records';
 
 /** One measure's standing against its limit. */
 export interface Reading extends Total {
@@ -37,7 +54,7 @@ function report<P extends Portion>(measures: readonly Measure[], frame: Frame, p
   const readings = measures.map((measure) => {
     const sum = totalOf(portions, measure.id);
     const limit = resolveLimit(frame.limitSet, frame.weekday, frame.dayType, measure.id);
-    return { measure, ...sum, limit, verdict: judge(sum.total, limit, frame.isPast) };
+    return { measure, ...sum, limit, verdict: judge(sum, limit, frame.isPast) };
   });
   return { ...frame, portions, readings };
 }
@@ -75,7 +92,39 @@ export const readingOf = (day: Report, measureId: string): Reading | undefined =
 
 export const redReadings = (day: Report): Reading[] => day.readings.filter((reading) => isRed(reading.verdict));
 
-export type DayMark = 'red' | 'green' | undefined;
+/** The first limited measure, or else calories. */
+export const leadingReading = (day: Report): Reading | undefined =>
+  day.readings.find(({ limit, measure }) => limit && measure.visible) ?? readingOf(day, KCAL);
 
-export const markOf = (day: Report): DayMark =>
-  day.portions.length === 0 ? undefined : redReadings(day).length > 0 ? 'red' : 'green';
+const MOST_WATCHED = 4;
+
+/** The limited nutrients that rows show beside calories and Б/Ж/У. */
+export const watchedMeasures = (day: Report): Measure[] =>
+  day.readings
+    .filter(({ measure, limit }) => limit && measure.visible && isNutrient(measure) && !isBasic(measure.id))
+    .slice(0, MOST_WATCHED)
+    .map(({ measure }) => measure);
+
+/** The day's type has no limits of its own, though some other type has. */
+export function lacksLimits(day: Report): boolean {
+  return !typeHasLimits(day, day.dayType) && DAY_TYPES.some((other) => typeHasLimits(day, other));
+}
+
+export const typeHasLimits = (day: Report, dayType: DayType): boolean =>
+  day.readings.some(({ measure }) => isSet(own(limitsOfType(day.limitSet, dayType), measure.id)));
+
+/**
+ * A logged day's one verdict, for the week and the calendar alike. Only `red` is red. `maxUnchecked` and
+ * `minUnchecked` lack the data to tell, and `minPending` is a day that can still reach its minimum.
+ */
+export type DayMark = 'red' | 'maxUnchecked' | 'minUnchecked' | 'minPending' | 'kept' | 'unlimited';
+
+export function markOf(day: Report): DayMark | undefined {
+  if (day.portions.length === 0) return undefined;
+  const limited = day.readings.filter(({ limit }) => limit);
+  if (limited.length === 0) return 'unlimited';
+  if (limited.some(({ verdict }) => isRed(verdict))) return 'red';
+  if (limited.some(({ limit, lacking }) => limit?.max !== undefined && lacking > 0)) return 'maxUnchecked';
+  if (limited.some(({ unknown }) => unknown)) return 'minUnchecked';
+  return limited.some(({ total, limit }) => isUnder(total, limit)) ? 'minPending' : 'kept';
+}

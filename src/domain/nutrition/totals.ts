@@ -1,5 +1,4 @@
-import { COST, KCAL, MACROS, WEIGHT, type MacroId } from './measures';
-import { formatFigure } from '../lib/numbers';
+import { COST, WEIGHT } from './measures';
 import { own } from '../lib/objects';
 import type { Portion } from '../model/records';
 
@@ -34,46 +33,12 @@ export function totalOf(portions: readonly Portion[], measureId: string): Total 
   return { total, lacking, unknown };
 }
 
-/** The portions behind a total, largest first, and those with no value for it. */
-export function breakdown<P extends Portion>(portions: readonly P[], measureId: string) {
-  const known = portions.flatMap((portion) => {
-    const amount = amountIn(portion, measureId);
-    return amount === undefined ? [] : [{ portion, amount, partial: isPartial(portion, measureId) }];
-  });
-  return {
-    known: known.sort((a, b) => b.amount - a.amount),
-    unknown: portions.filter((portion) => amountIn(portion, measureId) === undefined),
-  };
+/** The portions that have a value for a measure, largest first. */
+export function contributions<P extends Portion>(portions: readonly P[], measureId: string): P[] {
+  const amountOf = (portion: P) => amountIn(portion, measureId) ?? -1;
+  return portions.filter((portion) => amountOf(portion) >= 0).sort((a, b) => amountOf(b) - amountOf(a));
 }
 
-/** A dash where nothing is known, so that missing data never reads as zero. */
-export const totalText = ({ total, unknown }: Total): string => (unknown ? '–' : formatFigure(total));
-
-export const figureOf = (portions: readonly Portion[], measureId: string): string =>
-  totalText(totalOf(portions, measureId));
-
-/** One portion's figure, saying so where only some of its ingredients had a value. */
-export const valueText = (portion: Portion, measureId: string): string =>
-  figureOf([portion], measureId) + (isPartial(portion, measureId) ? ' (неполно)' : '');
-
-export type MacroFigures = Record<MacroId, string>;
-
-export const macroFigures = (portions: readonly Portion[]): MacroFigures => ({
-  protein: figureOf(portions, 'protein'),
-  fat: figureOf(portions, 'fat'),
-  carbs: figureOf(portions, 'carbs'),
-});
-
-/** «Б 19,5 / Ж 5,1 / У 108» */
-export const macrosText = (figures: MacroFigures): string =>
-  MACROS.map(({ id, letter }) => `${letter} ${figures[id]}`).join(' / ');
-
-/** «514,5 ккал, Б 19,5 / Ж 5,1 / У 108» */
-export const basicsText = (portions: readonly Portion[]): string =>
-  `${figureOf(portions, KCAL)} ккал, ${macrosText(macroFigures(portions))}`;
-
-export const gramsText = (grams: number): string => `${formatFigure(grams)} г`;
-
-/** «Гречка, 150 г», or the name alone where the weight is unknown. */
-export const portionText = (portion: Portion): string =>
-  portion.weightUnknown ? portion.name : `${portion.name}, ${gramsText(portion.grams)}`;
+/** The portions that a total leaves out, wholly or in part. */
+export const leftOut = <P extends Portion>(portions: readonly P[], measureId: string): P[] =>
+  portions.filter((portion) => amountIn(portion, measureId) === undefined || isPartial(portion, measureId));

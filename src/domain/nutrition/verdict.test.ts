@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { judge, remainingOf } from './verdict';
+import { judge } from './verdict';
 
 const _ = undefined;
 
@@ -24,14 +24,30 @@ const TABLE = [
 
 for (const [min, max, total, ahead, past] of TABLE) {
   test(`${total} against ${min ?? 'no minimum'} and ${max ?? 'no maximum'}`, () => {
-    assert.equal(judge(total, { min, max }, false), ahead);
-    assert.equal(judge(total, { min, max }, true), past);
+    assert.equal(judge({ total, lacking: 0 }, { min, max }, false), ahead);
+    assert.equal(judge({ total, lacking: 0 }, { min, max }, true), past);
   });
 }
 
-test('remaining is under the maximum, or still needed for a lone minimum', () => {
-  assert.equal(remainingOf(514.5, { max: 500 }), -14.5);
-  assert.equal(remainingOf(100, { min: 120 }), 20);
-  assert.equal(remainingOf(130, { min: 120 }), 0);
-  assert.equal(remainingOf(1400, { min: 1500, max: 2000 }), 600);
+// Minimum, maximum, what is known of an incomplete total, today or later, past.
+const INCOMPLETE = [
+  [_, 2000, 1840, 'neutral', 'neutral'],
+  [_, 2000, 2001, 'over', 'over'],
+  [120, _, 119, 'neutral', 'under'],
+  [120, _, 120, 'good', 'good'],
+  [1500, 2000, 1900, 'neutral', 'neutral'],
+];
+
+test('an incomplete total can be red or meet a minimum, but never keeps a maximum', () => {
+  for (const [min, max, total, ...expected] of INCOMPLETE) {
+    assert.deepEqual(
+      [false, true].map((isPast) => judge({ total, lacking: 1 }, { min, max }, isPast)),
+      expected,
+    );
+  }
+});
+
+test('a day whose entries all lack a value has no total to be under a minimum', () => {
+  assert.equal(judge({ total: 0, lacking: 2, unknown: true }, { min: 120 }, true), 'neutral');
+  assert.equal(judge({ total: 0, lacking: 0, unknown: false }, { min: 120 }, true), 'under');
 });

@@ -1,3 +1,5 @@
+import type { Total } from './totals';
+import { roundTo, shownValue } from '../lib/numbers';
 import { NOISE } from '../model/bounds';
 import type { Limit } from '../model/records';
 
@@ -12,12 +14,17 @@ export const VERDICT_WORDS: Record<Verdict, string | undefined> = {
 
 const GREEN_FROM = 0.9;
 
-export function judge(total: number, limit: Limit | undefined, isPast: boolean): Verdict {
-  const { min, max } = limit ?? {};
-  if (max !== undefined && total > max + NOISE) return 'over';
-  if (min !== undefined && total < min - NOISE) return isPast ? 'under' : 'neutral';
-  if (max !== undefined) return max > 0 && total >= max * GREEN_FROM - NOISE ? 'good' : 'neutral';
-  return min === undefined ? 'neutral' : 'good';
+export const isOver = (total: number, { max }: Limit = {}): boolean => max !== undefined && total > max + NOISE;
+export const isUnder = (total: number, { min }: Limit = {}): boolean => min !== undefined && total < min - NOISE;
+
+/** An incomplete total is a lower bound: it can pass a maximum or meet a minimum, but never keep a maximum. */
+export function judge({ total, lacking, unknown }: Total, limit: Limit | undefined, isPast: boolean): Verdict {
+  if (!limit || unknown) return 'neutral';
+  if (isOver(total, limit)) return 'over';
+  if (isUnder(total, limit)) return isPast ? 'under' : 'neutral';
+  const { min, max } = limit;
+  if (max === undefined) return min === undefined ? 'neutral' : 'good';
+  return lacking === 0 && max > 0 && total >= max * GREEN_FROM - NOISE ? 'good' : 'neutral';
 }
 
 export const isRed = (verdict: Verdict): boolean => verdict === 'over' || verdict === 'under';
@@ -25,8 +32,13 @@ export const isRed = (verdict: Verdict): boolean => verdict === 'over' || verdic
 /** The figure that a total is shown against. */
 export const targetOf = (limit: Limit | undefined): number | undefined => limit?.max ?? limit?.min;
 
-/** What is left under the maximum or, with only a minimum, what is still needed. */
-export function remainingOf(total: number, limit: Limit | undefined): number | undefined {
-  if (limit?.max !== undefined) return limit.max - total;
-  return limit?.min === undefined ? undefined : Math.max(0, limit.min - total);
+const MOST_DECIMALS = 9;
+
+/** The total as it is shown: with more decimals where fewer would put it on the wrong side of its limit. */
+export function shownTotal(total: number, limit: Limit | undefined): number {
+  const agrees = (shown: number) =>
+    isOver(shown, limit) === isOver(total, limit) && isUnder(shown, limit) === isUnder(total, limit);
+  let shown = shownValue(total);
+  for (let decimals = 2; !agrees(shown) && decimals <= MOST_DECIMALS; decimals++) shown = roundTo(total, decimals);
+  return shown;
 }

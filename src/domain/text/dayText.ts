@@ -1,18 +1,17 @@
-import { DAY_TYPE_NAMES } from './labels';
-import { lackingText } from './readingText';
+import { DAY_TYPE_NAMES, namesText } from './labels';
+import { basicsText, portionText, totalText, valueText } from './portionText';
 import { formatDate } from '../lib/dates';
 import type { Section } from '../model/records';
 import { inSection, withLostSections } from '../model/sections';
-import { isBasic, WEIGHT, withUnit } from '../nutrition/measures';
-import type { DayReport, Reading } from '../nutrition/report';
-import { basicsText, gramsText, portionText, totalOf } from '../nutrition/totals';
+import { isBasic, WEIGHT } from '../nutrition/measures';
+import type { DayReport } from '../nutrition/report';
+import { leftOut, totalOf } from '../nutrition/totals';
 
-const oneLine = (text: string) => text.replace(/[\r\n\u2028\u2029]+/g, ' ');
+/** Lines as one text. A name with a line break in it stays on its line. */
+export const joinLines = (lines: readonly string[]): string =>
+  lines.map((line) => line.replace(/[\r\n\u2028\u2029]+/g, ' ')).join('\n');
 
-function extraLine(reading: Reading): string {
-  const lacking = lackingText(reading);
-  return `${reading.measure.name} — ${withUnit(reading.total, reading.measure)}${lacking ? ` (${lacking})` : ''}`;
-}
+export const LOWER_BOUND_NOTE = 'Знак ≥ значит «не меньше»: данные есть не у всех записей';
 
 /** A day as the text that goes to the clipboard. */
 export function dayText(day: DayReport, sections: readonly Section[]): string {
@@ -25,14 +24,19 @@ export function dayText(day: DayReport, sections: readonly Section[]): string {
     ];
   });
   const extras = day.readings.filter(
-    ({ measure, total }) => measure.visible && total > 0 && !isBasic(measure.id) && measure.id !== WEIGHT,
+    ({ measure, total, limit, unknown }) =>
+      measure.visible && (total > 0 || (limit && unknown)) && !isBasic(measure.id) && measure.id !== WEIGHT,
   );
-  return [
+  const listed = day.readings.filter(
+    (reading) => extras.includes(reading) || isBasic(reading.measure.id) || reading.measure.id === WEIGHT,
+  );
+  const missing = listed.flatMap(({ measure, unknown }) => (unknown ? [] : leftOut(day.portions, measure.id)));
+  const weight = totalOf(day.portions, WEIGHT);
+  return joinLines([
     `${formatDate(day.date)} (${DAY_TYPE_NAMES[day.dayType]})`,
     ...meals,
-    `Итого — ${basicsText(day.portions)}, вес ${gramsText(totalOf(day.portions, WEIGHT).total)}`,
-    ...extras.map(extraLine),
-  ]
-    .map(oneLine)
-    .join('\n');
+    ...(missing.length > 0 ? [`${LOWER_BOUND_NOTE} (${namesText(missing, Infinity)})`] : []),
+    `Итого — ${basicsText(day.portions)}, вес ${weight.unknown ? 'неизвестен' : `${totalText(weight)} г`}`,
+    ...extras.map(({ measure }) => `${measure.name} — ${valueText(day.portions, measure)}`),
+  ]);
 }

@@ -8,6 +8,8 @@ export const DAY_TYPE_NAMES: Record<DayType, string> = {
   activeRest: 'Активный отдых',
 };
 
+export const NO_DATA = 'нет данных';
+
 export const UNIT_NAMES: Record<Unit, string> = { g: 'г', mg: 'мг', µg: 'мкг', kcal: 'ккал' };
 
 export const COLLECTION_NAMES: Record<Collection, string> = {
@@ -34,6 +36,8 @@ export const NOUNS = {
   food: ['продукт', 'продукта', 'продуктов'],
   ofFood: ['продукта', 'продуктов', 'продуктов'],
   meal: ['блюдо', 'блюда', 'блюд'],
+  ofDay: ['дня', 'дней', 'дней'],
+  inEntry: ['записи', 'записях', 'записях'],
   day: ['день', 'дня', 'дней'],
   save: ['сохранение', 'сохранения', 'сохранений'],
 } as const satisfies Record<string, Forms>;
@@ -48,9 +52,20 @@ export function counted(count: number, [one, few, many]: Forms): string {
 
 export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
+export function shortened(text: string, most = 40): string {
+  const letters = [...text.slice(0, most * 2 + 2)];
+  return letters.length > most ? `${letters.slice(0, most).join('').trimEnd()}…` : text;
+}
+
 /** «Хлеб, Сыр и ещё 3»: the first few different names. */
 export function namesText(named: readonly { name: string }[], most = 3): string {
   const names = [...new Set(named.map(({ name }) => name))];
   const rest = names.length - most;
-  return names.slice(0, most).join(', ') + (rest > 0 ? ` и ещё ${rest}` : '');
+  return (
+    names
+      .slice(0, most)
+      .map((name) => shortened(name))
+      .join(', ') + (rest > 0 ? ` и ещё ${rest}` : '')
+  );
 }
+export const uncapitalized = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);

@@ -1,11 +1,12 @@
-import { counted, NOUNS } from './labels';
-import { formatExact, formatFigure } from '../lib/numbers';
-import { NOISE } from '../model/bounds';
-import type { DayType, Limit, LimitSet, Weekday } from '../model/records';
+import { namesText, NO_DATA, uncapitalized } from './labels';
+import { AT_MOST, speakable, totalText } from './portionText';
+import { dropNoise, formatExact } from '../lib/numbers';
+import type { DayType, Limit, LimitSet, Portion, Weekday } from '../model/records';
 import { resolveLimit } from '../nutrition/limits';
 import type { Measure } from '../nutrition/measures';
-import type { Reading } from '../nutrition/report';
-import { remainingOf, targetOf, VERDICT_WORDS } from '../nutrition/verdict';
+import { leadingReading, type DayMark, type Reading, type Report } from '../nutrition/report';
+import { leftOut } from '../nutrition/totals';
+import { isUnder, shownTotal, targetOf, VERDICT_WORDS } from '../nutrition/verdict';
 
 /** «до 500», «от 120» or «1500–2000» */
 export function limitText({ min, max }: Limit): string {
@@ -23,50 +24,94 @@ export function limitsSummary(measures: readonly Measure[], set: LimitSet, weekd
   return parts.join(' · ') || 'Без лимитов';
 }
 
-/** The remaining figure and the word that goes with it. */
-export function remainder({ total, limit }: Reading): { figure: string; word: string } | undefined {
-  const remaining = remainingOf(total, limit);
-  if (remaining === undefined) return undefined;
-  return { figure: formatFigure(remaining), word: limit?.max === undefined ? 'нужно ещё' : 'осталось' };
+export const MARK_NAMES: Record<DayMark, string> = {
+  red: 'лимиты нарушены',
+  maxUnchecked: 'не хватает данных, чтобы проверить максимум',
+  minUnchecked: 'не хватает данных, чтобы проверить минимум',
+  minPending: 'минимум ещё не набран',
+  kept: 'лимиты соблюдены',
+  unlimited: 'лимиты не заданы',
+};
+
+/** «500», «от 120» or «1500–2000»: what a total stands against. */
+export const boundsText = (limit: Limit): string =>
+  limit.min === undefined ? formatExact(limit.max ?? 0) : limitText(limit);
+
+export const readingFigure = (reading: Reading): string =>
+  totalText(reading, formatExact(shownTotal(reading.total, reading.limit)));
+
+export interface Remainder {
+  words: string;
+  figure?: string;
 }
 
-export function remainderText(reading: Reading): string | undefined {
-  const left = remainder(reading);
-  if (reading.limit?.max === undefined && reading.verdict === 'good') return 'минимум набран';
-  return left && `${left.word} ${left.figure}`;
+/** What remains, the weightiest first. Each figure is the bound minus the total as it is shown, so that they add up. */
+export function remainders({ total, lacking, unknown, limit, verdict }: Reading): Remainder[] {
+  if (!limit || unknown) return [];
+  const upTo = (bound: number) => {
+    const left = dropNoise(bound - shownTotal(total, limit));
+    return (lacking > 0 && left >= 0 ? AT_MOST : '') + formatExact(left);
+  };
+  const toMinimum =
+    limit.min !== undefined && isUnder(total, limit) ? [{ words: 'до минимума', figure: upTo(limit.min) }] : [];
+  if (verdict === 'under') return toMinimum;
+  if (limit.max !== undefined) return [{ words: 'осталось', figure: upTo(limit.max) }, ...toMinimum];
+  return toMinimum.length > 0 ? toMinimum : [{ words: 'минимум набран' }];
 }
 
-/** With both bounds set, the remainder speaks of the maximum; this speaks of the minimum while it is not met. */
-export function shortfallText({ total, limit }: Reading): string | undefined {
-  if (limit?.min === undefined || limit.max === undefined || total >= limit.min - NOISE) return undefined;
-  return `до минимума ${formatFigure(limit.min - total)}`;
-}
+export const remainderText = ({ words, figure }: Remainder): string =>
+  figure === undefined ? words : `${words} ${figure}`;
 
-export const lackingText = ({ lacking }: Reading): string | undefined =>
-  lacking > 0 ? `нет данных у ${counted(lacking, NOUNS.ofEntry)}` : undefined;
+/** «без учёта: Курага, Хлеб и ещё 1» */
+export function leftOutText(portions: readonly Portion[], measureId: string): string | undefined {
+  const missing = leftOut(portions, measureId);
+  return missing.length > 0 ? `без учёта: ${namesText(missing, 2)}` : undefined;
+}
 
 /** «514,5 из 500 ккал» */
-function amountText({ measure, total, limit }: Reading): string {
+export function amountText(reading: Reading): string {
+  const { measure, limit, unknown } = reading;
+  if (unknown) return limit ? `${NO_DATA}, лимит ${limitText(limit)} ${measure.unit}` : NO_DATA;
   const target = targetOf(limit);
-  return `${formatFigure(total)}${target === undefined ? '' : ` из ${formatExact(target)}`} ${measure.unit}`;
+  const minimum = limit?.min !== undefined && limit.max !== undefined ? `, минимум ${formatExact(limit.min)}` : '';
+  return `${readingFigure(reading)}${target === undefined ? '' : ` из ${formatExact(target)}`} ${measure.unit}${minimum}`;
 }
 
 /** «Калории: 514,5 из 500 ккал» */
 export const standingText = (reading: Reading): string => `${reading.measure.name}: ${amountText(reading)}`;
 
 /** Everything about a total but its name. It ends with the verdict's word, if there is one. */
-export const detailsText = (reading: Reading): string =>
-  [
-    amountText(reading),
-    remainderText(reading),
-    shortfallText(reading),
-    lackingText(reading),
-    VERDICT_WORDS[reading.verdict],
-  ]
+export const detailsText = (reading: Reading, remark?: string): string =>
+  [amountText(reading), ...remainders(reading).map(remainderText), remark, VERDICT_WORDS[reading.verdict]]
     .filter(Boolean)
     .join(', ');
 
 /** What a screen reader says of a total. */
-export const spokenReading = (reading: Reading): string => `${reading.measure.name}: ${detailsText(reading)}`;
+export const spokenReading = (reading: Reading, remark?: string): string =>
+  speakable(`${reading.measure.name}: ${detailsText(reading, remark)}`);
 
 export const verdictText = (reading: Reading): string => `${standingText(reading)}, ${VERDICT_WORDS[reading.verdict]}`;
+
+const lowerNames = (readings: readonly Reading[]) =>
+  namesText(
+    readings.map(({ measure }) => ({ name: uncapitalized(measure.name) })),
+    2,
+  );
+
+/** The one thing most worth knowing of a day: what is red, else what cannot be checked, else its leading total. */
+export function headlineOf(day: Report): string {
+  const red = (['over', 'under'] as const).flatMap((verdict) => {
+    const readings = day.readings.filter((reading) => reading.verdict === verdict);
+    return readings.length > 0 ? `${VERDICT_WORDS[verdict]}: ${lowerNames(readings)}` : [];
+  });
+  if (red.length > 0) return red.join('; ');
+  const unchecked = day.readings.filter(({ limit, lacking }) => limit?.max !== undefined && lacking > 0);
+  if (unchecked.length > 0) return `не хватает данных: ${lowerNames(unchecked)}`;
+  const leading = leadingReading(day);
+  if (!leading) return '';
+  const [left] = remainders(leading);
+  const standing = !left
+    ? amountText(leading)
+    : `${remainderText(left)}${left.figure ? ` ${leading.measure.unit}` : ''}`;
+  return `${uncapitalized(leading.measure.name)}: ${standing}`;
+}

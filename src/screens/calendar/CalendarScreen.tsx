@@ -1,22 +1,24 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MonthGrid } from './MonthGrid';
 import { MonthSheet } from './MonthSheet';
+import { Body } from '../../components/Body';
 import { Chip, IconButton } from '../../components/Buttons';
 import { Card } from '../../components/Card';
 import { Loading } from '../../components/Loading';
 import { Note } from '../../components/Note';
-import { Body, Header, Screen } from '../../components/Screen';
+import { Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { addMonths, formatMonth, isDate, monthOf } from '../../domain/lib/dates';
+import type { IsoMonth } from '../../domain/model/records';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDamaged, useLoaded } from '../../hooks/useDiary';
 import type { ScreenProps } from '../routes';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const today = useCurrentDate();
-  const [month, setMonth] = useState(route.params?.month ?? monthOf(today));
+  const month = route.params?.month ?? monthOf(today);
+  const setMonth = (next: IsoMonth) => navigation.setParams({ month: next });
   const loaded = useLoaded([month]);
   const damaged = useDamaged([month]);
   const step = (months: number) => {
@@ -38,7 +40,11 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
           <IconButton icon="chevron-right" testID="month-next" label="Следующий месяц" {...step(1)} />
         </View>
         <Card className="-mx-2 py-2">
-          {loaded ? <MonthGrid month={month} onOpen={(date) => navigation.popTo('Day', { date })} /> : <Loading />}
+          {loaded ? (
+            <MonthGrid month={month} onOpen={(date) => navigation.push('Day', { date, fromCalendar: true })} />
+          ) : (
+            <Loading />
+          )}
         </Card>
         {damaged && (
           <Note icon="error-outline" tone="caution">

@@ -5,15 +5,24 @@ import { Touchable } from '../../components/Touchable';
 import { cellName, monthGrid, weekdayShortName } from '../../domain/lib/dates';
 import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/model/records';
 import { markOf, type DayMark } from '../../domain/nutrition/report';
+import { MARK_NAMES } from '../../domain/text/readingText';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 
-const MARK_NAMES = { red: 'лимиты нарушены', green: 'лимиты соблюдены' };
-const DOTS = { red: 'rotate-45 bg-red', green: 'rounded-full bg-green' };
+const DOTS = {
+  red: { look: 'rotate-45 bg-red', legend: MARK_NAMES.red },
+  green: { look: 'rounded-full bg-green', legend: 'нарушений нет' },
+  hollow: { look: 'rounded-full border border-green', legend: MARK_NAMES.maxUnchecked },
+};
+type DotKind = keyof typeof DOTS;
+
+const dotOf = (mark: DayMark): DotKind => (mark === 'red' ? 'red' : mark === 'maxUnchecked' ? 'hollow' : 'green');
 
 /** A red diamond or a green circle, so that the two differ without colour. */
-const Dot = ({ mark }: { mark: DayMark }) => <View key={mark} className={`h-2 w-2 ${mark ? DOTS[mark] : ''}`} />;
+const Dot = ({ kind }: { kind?: DotKind }) => (
+  <View key={kind} testID={kind && `dot-${kind}`} className={`h-2 w-2 ${kind ? DOTS[kind].look : ''}`} />
+);
 
 interface CellProps {
   date: IsoDate;
@@ -34,7 +43,7 @@ function Cell({ date, onOpen }: CellProps) {
       <AppText kind="strong" tone={date === today ? 'kcal' : 'ink'}>
         {Number(date.slice(8))}
       </AppText>
-      <Dot mark={mark} />
+      <Dot kind={mark && dotOf(mark)} />
     </Touchable>
   );
 }
@@ -60,11 +69,11 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
       ))}
       <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 p-3">
         {logged ? (
-          (['green', 'red'] as const).map((mark) => (
-            <View key={mark} className="max-w-full flex-row items-center gap-2">
-              <Dot mark={mark} />
+          (['green', 'hollow', 'red'] as const).map((kind) => (
+            <View key={kind} className="max-w-full flex-row items-center gap-2">
+              <Dot kind={kind} />
               <AppText kind="note" tone="soft" className="shrink">
-                {MARK_NAMES[mark]}
+                {DOTS[kind].legend}
               </AppText>
             </View>
           ))

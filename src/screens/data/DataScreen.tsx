@@ -1,11 +1,12 @@
 import { ImportPreview } from './ImportPreview';
 import { useImport } from './useImport';
 import { AppText } from '../../components/AppText';
+import { Body } from '../../components/Body';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/Meters';
 import { ErrorText, Note } from '../../components/Note';
 import { Row } from '../../components/Rows';
-import { Body, Header, Screen } from '../../components/Screen';
+import { Header, Screen } from '../../components/Screen';
 import { Heading } from '../../components/Title';
 import { deviceOf } from '../../domain/model/diary';
 import { lastExportText } from '../../domain/text/exportAge';

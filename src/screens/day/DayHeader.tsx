@@ -8,7 +8,6 @@ import { Touchable } from '../../components/Touchable';
 import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useScreenSize } from '../../hooks/useScreenSize';
 import { useStack } from '../routes';
 
 export interface DayProps {
@@ -16,28 +15,33 @@ export interface DayProps {
   onGo(date: IsoDate): void;
 }
 
-export function DayHeader({ date, onGo }: DayProps) {
+export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalendar?: boolean }) {
   const stack = useStack();
-  const narrow = useScreenSize() === 'narrow';
-  const near = nearName(date, useCurrentDate());
+  const today = useCurrentDate();
+  const near = nearName(date, today);
   const weekday = weekdayName(weekdayOf(date));
   const name = near ? `${near}, ${weekday.toLowerCase()}` : weekday;
   const [previous, next] = [addDays(date, -1), addDays(date, 1)];
+  const openCalendar = () => stack.navigate('Calendar', { month: monthOf(date) }, { pop: true });
   return (
     <>
+      {fromCalendar && <IconButton icon="arrow-back" label="Назад" onPress={() => stack.goBack()} />}
       <Touchable
         label={`${name}, ${formatDate(date)}. Открыть календарь`}
-        onPress={() => stack.navigate('Calendar', { month: monthOf(date) })}
-        className="min-w-[6.5rem] flex-1 justify-center pl-4"
+        onPress={openCalendar}
+        className={`min-w-[6.5rem] flex-1 justify-center ${fromCalendar ? '' : 'pl-4'}`}
       >
-        <AppText kind="note" tone="soft">
+        <AppText kind="note" tone="soft" numberOfLines={1}>
           {name}
         </AppText>
-        <AppText role="heading" kind={narrow ? 'title' : 'headline'}>
+        <AppText role="heading" kind="title">
           {formatDate(date)}
         </AppText>
       </Touchable>
       <View className="ml-auto flex-row">
+        {date !== today && !fromCalendar && (
+          <IconButton icon="today" label="Перейти к сегодняшнему дню" onPress={() => onGo(today)} />
+        )}
         <IconButton
           icon="chevron-left"
           testID="day-previous"
@@ -56,7 +60,7 @@ export function DayHeader({ date, onGo }: DayProps) {
           icon="menu"
           testID="menu"
           label="Меню"
-          onPress={() => openSheet(<MenuSheet stack={stack} month={monthOf(date)} />)}
+          onPress={() => openSheet(<MenuSheet stack={stack} onCalendar={openCalendar} />)}
         />
       </View>
     </>

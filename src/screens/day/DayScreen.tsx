@@ -1,28 +1,55 @@
-import { useCallback, useEffect } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { DamageCard } from './DamageCard';
-import { DayContent } from './DayContent';
 import { DayHeader } from './DayHeader';
+import { DaySections } from './DaySections';
+import { DayTotals } from './DayTotals';
+import { FirstSteps } from './FirstSteps';
 import { WeekNavigator } from './WeekNavigator';
+import { AppText } from '../../components/AppText';
+import { Body } from '../../components/Body';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { Loading } from '../../components/Loading';
-import { Body, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { spokenAs } from '../../components/spokenAs';
+import { PinnedTotals } from '../../components/totals/PinnedTotals';
+import { Touchable } from '../../components/Touchable';
 import { monthOf } from '../../domain/lib/dates';
 import type { IsoDate } from '../../domain/model/records';
+import { markOf, type DayReport } from '../../domain/nutrition/report';
+import { sectionAtHour } from '../../domain/search/habits';
+import { counted, NOUNS } from '../../domain/text/labels';
+import { headlineOf } from '../../domain/text/readingText';
 import { useAutoFill } from '../../hooks/useAutoFill';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useLoaded } from '../../hooks/useDiary';
+import { useLoaded, useSections } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
+import { useStable } from '../../hooks/useStable';
 import type { ScreenProps } from '../routes';
 
-export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
+/** How much of the totals is still in sight when the pinned bars take over. */
+const PINNED_OVERLAP = 96;
+
+function DayStatus({ report }: { report: DayReport }) {
+  const count = report.portions.length;
+  const text = count === 0 ? 'Запишите, что вы съели' : `${counted(count, NOUNS.entry)} · ${headlineOf(report)}`;
+  return (
+    <View {...spokenAs(text)}>
+      <AppText kind="note" tone={markOf(report) === 'red' ? 'red' : 'soft'} numberOfLines={2}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function DayView({ route, navigation }: ScreenProps<'Day'>) {
   const today = useCurrentDate();
   const pinned = route.params?.date;
   const date = pinned ?? today;
-  const goTo = useCallback(
-    (next: IsoDate) => navigation.setParams({ date: next === today ? undefined : next }),
-    [navigation, today],
-  );
+  const goTo = useStable((next: IsoDate) => navigation.setParams({ date: next === today ? undefined : next }));
 
   // A view that is showing today follows it past midnight, however it got there.
   useEffect(() => {
@@ -31,21 +58,65 @@ export function DayScreen({ route, navigation }: ScreenProps<'Day'>) {
 
   const loaded = useLoaded([monthOf(date)]);
   const report = useDayReport(date);
+  const sections = useSections();
   useAutoFill(date);
 
+  const totalsEnd = useRef(Infinity);
+  const [isScrolled, setScrolled] = useState(false);
+
+  // Scrolling can make up for totals that grow above a tapped tile, but at the very top not for ones that shrink.
+  const top = useRef<View>(null);
+  const [floor, setFloor] = useState<{ date: IsoDate; height: number }>();
+  const keepTopTall = useStable(() => setFloor({ date, height: top.current?.getBoundingClientRect?.().height ?? 0 }));
+
+  const add = useStable((sectionId: string | undefined = sectionAtHour(sections, new Date().getHours())) => {
+    if (sectionId) navigation.navigate('Picker', { target: { kind: 'diary', date, sectionId } });
+  });
+
   return (
-    <Screen header={<DayHeader date={date} onGo={goTo} />}>
-      <Body width="reading">
+    <Screen
+      header={<DayHeader date={date} onGo={goTo} fromCalendar={route.params?.fromCalendar} />}
+      status={report && <DayStatus report={report} />}
+      action={
+        <Touchable
+          testID="add"
+          label="Добавить"
+          onPress={() => add()}
+          className="h-14 w-14 items-center justify-center overflow-hidden rounded-full bg-action"
+        >
+          <Icon name="add" size={26} tone="onAction" />
+        </Touchable>
+      }
+    >
+      <Body width="reading" onScroll={(offset) => setScrolled(offset > totalsEnd.current - PINNED_OVERLAP)}>
         <DamageCard />
-        <WeekNavigator date={date} onGo={goTo} />
-        {!loaded ? (
-          <Loading />
-        ) : !report ? (
-          <EmptyState icon="help-outline" title="День не прочитан" text="Возможно, за этот день есть записи." />
-        ) : (
-          <DayContent report={report} onGo={goTo} />
-        )}
+        <View>
+          <View
+            ref={top}
+            collapsable={false}
+            style={floor?.date === date && { minHeight: floor.height }}
+            onLayout={({ nativeEvent }) => (totalsEnd.current = nativeEvent.layout.height)}
+          >
+            <WeekNavigator date={date} onGo={goTo} />
+            {report && <DayTotals report={report} />}
+          </View>
+          {report && <DaySections report={report} onAdd={add} onTile={keepTopTall} />}
+          {!loaded && <Loading />}
+          {loaded && !report && (
+            <EmptyState icon="help-outline" title="День не прочитан" text="Возможно, за этот день есть записи." />
+          )}
+        </View>
+        <FirstSteps />
       </Body>
+      {isScrolled && report && <PinnedTotals report={report} />}
     </Screen>
   );
+}
+
+/** A day opened from the calendar stands on top of the stack, and the one beneath it then draws nothing. */
+export function DayScreen(props: ScreenProps<'Day'>) {
+  const isTopmostDay = useNavigationState(
+    ({ routes }) => routes.findLast(({ name }) => name === 'Day')?.key === props.route.key,
+  );
+  return isTopmostDay || props.route.params?.fromCalendar ? <DayView {...props} /> : null;
 }

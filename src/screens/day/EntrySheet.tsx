@@ -1,23 +1,28 @@
+import { View } from 'react-native';
+
 import { PlaceSheet } from './PlaceSheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
 import { Card } from '../../components/Card';
-import { MacroTiles } from '../../components/diary/Macros';
+import { Basics } from '../../components/diary/Macros';
 import { Loading } from '../../components/Loading';
 import { Note } from '../../components/Note';
 import { Fact, Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
-import { deleteEntry, moveEntry, updateFromBase } from '../../domain/commands/entries';
+import { deleteEntry, logPortions, moveEntry, updateFromBase } from '../../domain/commands/entries';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry } from '../../domain/model/records';
 import { kindOf } from '../../domain/model/source';
-import { titleOf } from '../../domain/nutrition/measures';
+import { isBasic, titleOf, WEIGHT } from '../../domain/nutrition/measures';
 import { changedMeasures, freshPortion, isOutdated } from '../../domain/nutrition/snapshots';
-import { gramsText, valueText } from '../../domain/nutrition/totals';
+import { amountIn } from '../../domain/nutrition/totals';
+import { uncapitalized } from '../../domain/text/labels';
+import { figureOf, gramsText, valueText } from '../../domain/text/portionText';
 import { useFoodBase, useLoaded, useMeasures } from '../../hooks/useDiary';
 import { useOnce } from '../../hooks/useOnce';
 import { perform } from '../../state/perform';
+import { openEditor, type Stack } from '../routes';
 
 const NO_SOURCE = {
   food: 'Обновить из базы нельзя: продукт удалён. Запись хранит прежние значения.',
@@ -41,7 +46,7 @@ function BaseUpdate({ entry }: { entry: Entry }) {
       {fresh.name !== entry.name && <Fact name="Название">{`${entry.name} → ${fresh.name}`}</Fact>}
       {changedMeasures(measures, entry, fresh).map((measure) => (
         <Fact key={measure.id} name={titleOf(measure)}>
-          {`${valueText(entry, measure.id)} → ${valueText(fresh, measure.id)}`}
+          {`${figureOf([entry], measure.id)} → ${figureOf([fresh], measure.id)}`}
         </Fact>
       ))}
       <Button main icon="sync" label="Обновить из базы" onPress={update} />
@@ -49,8 +54,36 @@ function BaseUpdate({ entry }: { entry: Entry }) {
   );
 }
 
-export function EntrySheet({ entry }: { entry: Entry }) {
+/** Every value that the entry holds, for its amount, and the displayed ones that it lacks. */
+function SnapshotFacts({ entry }: { entry: Entry }) {
+  const measures = useMeasures().filter(({ id }) => !isBasic(id) && id !== WEIGHT);
+  const known = measures.filter(({ id }) => amountIn(entry, id) !== undefined);
+  const unknown = measures.filter((measure) => measure.visible && !known.includes(measure));
+  return (
+    <Card className="gap-2 p-3">
+      <Basics portion={entry} />
+      <View className="gap-1 px-1">
+        {known.map((measure) => (
+          <Fact key={measure.id} name={measure.name}>
+            {valueText([entry], measure)}
+          </Fact>
+        ))}
+        {unknown.length > 0 && (
+          <AppText
+            kind="note"
+            tone="hint"
+          >{`Нет данных: ${unknown.map(({ name }) => uncapitalized(name)).join(', ')}`}</AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function EntrySheet({ stack, entry }: { stack: Stack; entry: Entry }) {
   const remove = useOnce(() => closingSheet(perform(deleteEntry(entry))));
+  const again = useOnce(() =>
+    closingSheet(perform(logPortions({ date: entry.date, sectionId: entry.sectionId }, [entry]))),
+  );
   const move = () =>
     openSheet(
       <PlaceSheet
@@ -62,9 +95,11 @@ export function EntrySheet({ entry }: { entry: Entry }) {
     );
   return (
     <Sheet title={entry.name} detail={entry.weightUnknown ? 'Без веса' : gramsText(entry.grams)}>
-      <MacroTiles portions={[entry]} />
+      <SnapshotFacts entry={entry} />
       <BaseUpdate entry={entry} />
       <Card>
+        <Row icon="replay" title="Ещё раз" end={false} onPress={again} />
+        <Row icon="edit" title="Открыть в базе" onPress={() => openEditor(stack, entry)} />
         <Row icon="drive-file-move-outline" title="Перенести" detail="В другой раздел или день" onPress={move} />
         <Row icon="delete-outline" title="Удалить" end={false} onPress={remove} />
       </Card>

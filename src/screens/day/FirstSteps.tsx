@@ -16,7 +16,7 @@ export function FirstSteps() {
   const noLimits = useSession((state) => state.diary.limitHistory.size === 0);
   if (!isNew || !(noFoods || noLimits)) return null;
   return (
-    <Card className="mt-2 px-4 pb-1 pt-3">
+    <Card className="px-4 pb-1 pt-3">
       <AppText kind="strong">С чего начать</AppText>
       <Wrap>
         {noFoods && <Chip icon="restaurant" text="Создать продукт" onPress={() => stack.navigate('Food', {})} />}

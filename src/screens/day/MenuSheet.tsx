@@ -5,14 +5,13 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { deviceOf, settingsOf } from '../../domain/model/diary';
 import { FOODS } from '../../domain/model/partitions';
-import type { IsoMonth } from '../../domain/model/records';
 import { lastExportText } from '../../domain/text/exportAge';
 import { counted, NOUNS } from '../../domain/text/labels';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useFoodBase, useLoaded } from '../../hooks/useDiary';
 import type { Stack } from '../routes';
 
-export function MenuSheet({ stack, month }: { stack: Stack; month: IsoMonth }) {
+export function MenuSheet({ stack, onCalendar }: { stack: Stack; onCalendar(): void }) {
   const { foods, templates } = useFoodBase();
   const autoFill = useDiary((diary) => settingsOf(diary).autoFill);
   const lastExport = lastExportText(useDiary(deviceOf), useCurrentDate());
@@ -28,12 +27,7 @@ export function MenuSheet({ stack, month }: { stack: Stack; month: IsoMonth }) {
           detail={`Автозаполнение ${autoFill ? 'включено' : 'выключено'}`}
           onPress={() => stack.navigate('Plan')}
         />
-        <Row
-          icon="calendar-month"
-          title="Календарь"
-          detail="История по дням"
-          onPress={() => stack.navigate('Calendar', { month })}
-        />
+        <Row icon="calendar-month" title="Календарь" detail="История по дням" onPress={onCalendar} />
       </Card>
       <Card>
         <Row

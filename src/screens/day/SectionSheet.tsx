@@ -9,7 +9,7 @@ import { recipeFrom } from '../../domain/forms/mealForm';
 import { addDays } from '../../domain/lib/dates';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
-import { basicsText } from '../../domain/nutrition/totals';
+import { basicsText } from '../../domain/text/portionText';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFoodBase, useLoaded } from '../../hooks/useDiary';
 import { perform } from '../../state/perform';

@@ -35,10 +35,13 @@ interface StepProps<S> {
 
 function Naming({ section, run }: StepProps<Section | undefined>) {
   const sections = useSections();
-  const form = useForm(() => new Map([[NAME, section?.name ?? '']]));
+  const isTaken = (typed: string) => isSectionNameTaken(sections, typed, section?.id);
+  const form = useForm({
+    stored: () => new Map([[NAME, section?.name ?? '']]),
+    read: (texts) => readName(texts, isTaken, SECTION_NAME_TAKEN),
+  });
   const save = useOnce(async () => {
-    const isTaken = (typed: string) => isSectionNameTaken(sections, typed, section?.id);
-    const name = form.check(readName(form.texts, isTaken, SECTION_NAME_TAKEN));
+    const name = form.check().value;
     return name !== undefined && run(saveSection(name, section?.id));
   });
   return (

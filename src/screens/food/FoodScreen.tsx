@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
+import { Body } from '../../components/Body';
 import { Button, Chip } from '../../components/Buttons';
 import { Field, FieldGrid } from '../../components/form/Field';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Note } from '../../components/Note';
-import { Body, Header, Screen } from '../../components/Screen';
+import { Header, Screen } from '../../components/Screen';
 import { Heading } from '../../components/Title';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { Wrap } from '../../components/Wrap';
@@ -27,18 +28,20 @@ function FoodForm({ route, navigation }: ScreenProps<'Food'>) {
   const [id] = useState(() => route.params.id ?? newId());
   const base = useFoodBase();
   const nutrients = useMeasures().filter(isNutrient);
-  const form = useForm(() => foodTexts(base.foods.get(id), route.params.name));
-  const finishWith = useLeaveGuard(form.dirty);
-
-  const save = useOnce(async () => {
-    const food = form.check(
+  const form = useForm({
+    stored: () => foodTexts(base.foods.get(id), route.params.name),
+    read: (texts) =>
       readFood(
-        form.texts,
+        texts,
         id,
         base,
         nutrients.map((nutrient) => nutrient.id),
       ),
-    );
+  });
+  const finishWith = useLeaveGuard(form.dirty);
+
+  const save = useOnce(async () => {
+    const food = form.check().value;
     const toAmount = forPicker && (() => navigation.popTo('Picker', { target: forPicker, createdFoodId: id }));
     return !!food && finishWith(saveFood(food), toAmount);
   });

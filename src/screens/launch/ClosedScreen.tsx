@@ -1,6 +1,8 @@
+import { Body } from '../../components/Body';
 import { Button } from '../../components/Buttons';
+import { Dock } from '../../components/Dock';
 import { EmptyState } from '../../components/EmptyState';
-import { Body, Page } from '../../components/Screen';
+import { Page } from '../../components/Screen';
 import { openAgain, openWhatIsReadable } from '../../state/recoveryActions';
 
 const REASONS = {
@@ -29,6 +31,7 @@ export function ClosedScreen({ reason }: { reason: keyof typeof REASONS }) {
           {reason === 'newer' && <Button label="Открыть то, что читается" onPress={() => void openWhatIsReadable()} />}
         </EmptyState>
       </Body>
+      <Dock />
     </Page>
   );
 }

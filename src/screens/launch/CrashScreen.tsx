@@ -1,9 +1,11 @@
 import type { FallbackProps } from 'react-error-boundary';
 
+import { Body } from '../../components/Body';
 import { Button } from '../../components/Buttons';
+import { Dock } from '../../components/Dock';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/Meters';
-import { Body, Page } from '../../components/Screen';
+import { Page } from '../../components/Screen';
 import { useProgress } from '../../hooks/useProgress';
 import { exportBackup } from '../../state/fileActions';
 
@@ -28,6 +30,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
         </EmptyState>
         {progress && <ProgressBar {...progress} />}
       </Body>
+      <Dock />
     </Page>
   );
 }

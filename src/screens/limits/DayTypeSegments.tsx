@@ -5,7 +5,7 @@ import { useScreenSize } from '../../hooks/useScreenSize';
 
 const OPTIONS = DAY_TYPES.map((value) => ({ value, text: DAY_TYPE_NAMES[value] }));
 
-const COLUMNS = { narrow: 1, regular: 2, wide: 4 };
+const COLUMNS = { narrow: 1, small: 2, regular: 2, wide: 4 };
 
 interface Props {
   label: string;

@@ -2,53 +2,74 @@ import { useState } from 'react';
 
 import { DayTypeSegments } from './DayTypeSegments';
 import { LimitFields } from './LimitFields';
-import { Week } from './Week';
+import { WeekdayRow } from './WeekdayRow';
+import { AppText } from '../../components/AppText';
+import { Body } from '../../components/Body';
 import { Button, Chip } from '../../components/Buttons';
 import { Card } from '../../components/Card';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Note } from '../../components/Note';
-import { Body, Header, Screen } from '../../components/Screen';
+import { Header, Screen } from '../../components/Screen';
 import { Heading } from '../../components/Title';
 import { Wrap } from '../../components/Wrap';
 import { saveLimits } from '../../domain/commands/limits';
-import { copiedTexts, limitTexts, readLimits, scopeOfKey } from '../../domain/forms/limitsForm';
-import { DAY_TYPES, type DayType, type Weekday } from '../../domain/model/records';
+import { copiedTexts, hasFields, limitTexts, readLimits, scopeOfKey } from '../../domain/forms/limitsForm';
+import { DAY_TYPES, WEEKDAYS, type DayType, type Weekday } from '../../domain/model/records';
 import { saveReachesPast } from '../../domain/nutrition/limitHistory';
 import { currentLimits, limitsOfType } from '../../domain/nutrition/limits';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useDiary, useDiaryOnce, useMeasures } from '../../hooks/useDiary';
+import { useDiary, useDiarySlices, useMeasures } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import { useDayReport } from '../../hooks/useReports';
+import type { ScreenProps } from '../routes';
 
-export function LimitsScreen() {
+export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
   const today = useCurrentDate();
   const measures = useMeasures();
   const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today));
-  const saved = useDiaryOnce(currentLimits);
-  const form = useForm(() => limitTexts(saved));
+  const saved = currentLimits(useDiarySlices(({ dayTypeLimits, weekdayRules }) => ({ dayTypeLimits, weekdayRules })));
+  const form = useForm({ stored: () => limitTexts(saved), read: (texts) => readLimits(texts, measures) });
   const finishWith = useLeaveGuard(form.dirty);
-  const [dayType, setDayType] = useState<DayType>(useDayReport(today)?.dayType ?? 'regular');
-  const [openWeekday, setOpenWeekday] = useState<Weekday>();
-  const result = readLimits(form.texts, measures);
+  const { soFar } = readLimits(form.texts, measures);
+
+  const asked = route.params?.scope;
+  const todaysType = useDayReport(today)?.dayType ?? 'regular';
+  const [dayType, setDayType] = useState(typeof asked === 'string' ? asked : todaysType);
+  const [openWeekdays, setOpenWeekdays] = useState<readonly Weekday[]>(typeof asked === 'number' ? [asked] : []);
+  const toggle = (weekday: Weekday) =>
+    setOpenWeekdays((open) =>
+      open.includes(weekday) ? open.filter((other) => other !== weekday) : [...open, weekday],
+    );
 
   const save = useOnce(async () => {
-    const limits = form.check(result);
-    if (!limits) {
-      const scope = scopeOfKey([...result.errors.keys()][0] ?? '');
-      if (typeof scope === 'number') setOpenWeekday(scope);
-      else if (scope) setDayType(scope);
-      return false;
-    }
-    return finishWith(saveLimits(limits, today));
+    const { value, errors } = form.check();
+    if (value) return finishWith(saveLimits(value, today));
+    const scope = scopeOfKey([...errors.keys()][0] ?? '');
+    if (typeof scope === 'string') setDayType(scope);
+    else if (scope && !openWeekdays.includes(scope)) toggle(scope);
+    return false;
   });
 
-  const sources = DAY_TYPES.filter(
-    (other) => other !== dayType && Object.keys(limitsOfType(result.soFar, other)).length > 0,
+  const listed = measures.filter(
+    ({ id, visible }) => visible || DAY_TYPES.some((type) => hasFields(form.texts, type, id)),
   );
+  const copyFrom = (source: DayType) =>
+    form.setWithUndo(
+      copiedTexts(form.texts, measures, source, dayType),
+      `Скопировано из типа «${DAY_TYPE_NAMES[source]}»`,
+    );
+  const sources = DAY_TYPES.filter((other) => other !== dayType && Object.keys(limitsOfType(soFar, other)).length > 0);
   return (
     <Screen
+      status={
+        <AppText kind="note" tone="soft">
+          {reachesPast
+            ? 'Первые лимиты подействуют на все дни, включая прошлые. С завтрашнего дня правки прошлое не меняют.'
+            : 'Изменения подействуют с сегодняшнего дня. Прошлые дни останутся с прежними лимитами.'}
+        </AppText>
+      }
       header={
         <Header title="Лимиты">
           <Button main label="Сохранить" onPress={save} />
@@ -56,11 +77,6 @@ export function LimitsScreen() {
       }
     >
       <Body>
-        <Note>
-          {reachesPast
-            ? 'Это ваши первые лимиты: они подействуют на все дни, включая прошлые. С завтрашнего дня правки уже не будут менять прошлое.'
-            : 'Изменения подействуют на сегодня и будущие дни. Прошлые дни останутся с прежними лимитами.'}
-        </Note>
         <DayTypeSegments tabs label="Тип дня" value={dayType} onChange={setDayType} />
         {sources.length > 0 && (
           <Wrap className="-my-1">
@@ -70,17 +86,29 @@ export function LimitsScreen() {
                 icon="content-copy"
                 text={`Как «${DAY_TYPE_NAMES[source]}»`}
                 label={`Как «${DAY_TYPE_NAMES[source]}»: скопировать лимиты`}
-                onPress={() => form.set(copiedTexts(form.texts, measures, source, dayType))}
+                onPress={() => copyFrom(source)}
               />
             ))}
           </Wrap>
         )}
         <Card className="gap-2 p-3">
-          <LimitFields form={form} scope={dayType} measures={measures} />
+          <LimitFields form={form} scope={dayType} measures={listed} />
         </Card>
         <Note>Пустое поле — лимита нет. Максимум 0 — нельзя совсем.</Note>
         <Heading>Неделя</Heading>
-        <Week form={form} limits={result.soFar} open={openWeekday} onOpen={setOpenWeekday} />
+        <Card>
+          {WEEKDAYS.map((weekday) => (
+            <WeekdayRow
+              key={weekday}
+              form={form}
+              limits={soFar}
+              weekday={weekday}
+              isOpen={openWeekdays.includes(weekday)}
+              isAskedFor={weekday === asked}
+              onToggle={() => toggle(weekday)}
+            />
+          ))}
+        </Card>
       </Body>
     </Screen>
   );

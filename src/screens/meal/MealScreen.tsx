@@ -3,17 +3,18 @@ import { View } from 'react-native';
 
 import { MealTotals } from './MealTotals';
 import { useIngredients } from './useIngredients';
+import { Body } from '../../components/Body';
 import { Button } from '../../components/Buttons';
 import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
 import { Field, FieldGrid } from '../../components/form/Field';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { ErrorText, Note } from '../../components/Note';
-import { Body, Header, Screen } from '../../components/Screen';
+import { Header, Screen } from '../../components/Screen';
 import { Heading } from '../../components/Title';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { deleteMeal, saveMeal } from '../../domain/commands/foods';
 import { NAME } from '../../domain/forms/fields';
-import { COOKED, ITEMS, itemsProblem, mealSoFar, mealTexts, readMeal, SERVINGS } from '../../domain/forms/mealForm';
+import { COOKED, ITEMS, mealSoFar, mealTexts, readMeal, SERVINGS } from '../../domain/forms/mealForm';
 import { toFieldText } from '../../domain/lib/numbers';
 import { sameData } from '../../domain/lib/objects';
 import { FOODS } from '../../domain/model/partitions';
@@ -31,13 +32,13 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
   const [id] = useState(() => route.params.id ?? newId());
   const base = useFoodBase();
   const [stored] = useState(() => base.templates.get(id));
-  const form = useForm(() => mealTexts(stored ?? draft));
   const ingredients = useIngredients((stored ?? draft)?.items ?? [], picked);
   const { items } = ingredients;
+  const form = useForm({ stored: () => mealTexts(stored ?? draft), read: (texts) => readMeal(texts, id, items, base) });
   const finishWith = useLeaveGuard(form.dirty || !sameData(items, stored?.items ?? []));
 
   const save = useOnce(async () => {
-    const meal = form.check(readMeal(form.texts, id, items, base));
+    const meal = form.check().value;
     return !!meal && finishWith(saveMeal(meal));
   });
   const remove = useOnce(() => finishWith(deleteMeal(id)));
@@ -72,7 +73,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
             />
           ))}
         </View>
-        <ErrorText>{form.errors.has(ITEMS) ? itemsProblem(items) : undefined}</ErrorText>
+        <ErrorText>{form.errors.get(ITEMS)}</ErrorText>
         <Button
           icon="add"
           label="Добавить продукт"

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { MacroTiles } from '../../components/diary/Macros';
+import { Basics } from '../../components/diary/Macros';
 import { Fact } from '../../components/Rows';
 import { Heading } from '../../components/Title';
 import type { MealDraft } from '../../domain/forms/mealForm';
-import { isBasic, titleOf, WEIGHT } from '../../domain/nutrition/measures';
+import { isBasic, WEIGHT } from '../../domain/nutrition/measures';
 import { mealGrams, mealSnapshot, servingGrams } from '../../domain/nutrition/snapshots';
-import { amountIn, gramsText, valueText } from '../../domain/nutrition/totals';
+import { amountIn } from '../../domain/nutrition/totals';
+import { gramsText, valueText } from '../../domain/text/portionText';
 import { useDiary, useMeasures } from '../../hooks/useDiary';
 
 /** The whole meal, 100 g of it and, where there are several, one serving. */
@@ -32,10 +33,10 @@ export function MealTotals({ meal }: { meal: MealDraft }) {
       <View key={testID} testID={testID} className="gap-2">
         <Heading>{title}</Heading>
         <Card className="gap-2 p-3">
-          <MacroTiles portions={[{ ...snapshot, grams }]} />
+          <Basics portion={{ ...snapshot, grams }} />
           {others.map((measure) => (
-            <Fact key={measure.id} name={titleOf(measure)}>
-              {valueText({ ...snapshot, grams }, measure.id)}
+            <Fact key={measure.id} name={measure.name}>
+              {valueText([{ ...snapshot, grams }], measure)}
             </Fact>
           ))}
         </Card>

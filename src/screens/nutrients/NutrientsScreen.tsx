@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { Body } from '../../components/Body';
 import { Button, IconButton } from '../../components/Buttons';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
@@ -8,7 +9,7 @@ import { Segments } from '../../components/form/Segments';
 import { Loading } from '../../components/Loading';
 import { Note } from '../../components/Note';
 import { SwitchRow } from '../../components/Rows';
-import { Body, Header, Screen } from '../../components/Screen';
+import { Header, Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
@@ -36,10 +37,12 @@ const useNutrients = () => useDiary((diary) => orderedNutrients(diary.nutrients)
 
 function NewNutrientSheet() {
   const nutrients = useNutrients();
-  const form = useForm();
   const [unit, setUnit] = useState<Unit>('mg');
+  const form = useForm({
+    read: (texts) => readName(texts, (typed) => isNutrientTaken(nutrients, typed, unit), NUTRIENT_TAKEN),
+  });
   const save = useOnce(async () => {
-    const name = form.check(readName(form.texts, (typed) => isNutrientTaken(nutrients, typed, unit), NUTRIENT_TAKEN));
+    const name = form.check().value;
     return name !== undefined && closingSheet(perform(addNutrient(name, unit)));
   });
   return (

@@ -5,7 +5,7 @@ import { ForecastView } from './ForecastView';
 import { useConfirm } from './useConfirm';
 import { useDestination } from './useDestination';
 import { Button, Chip, IconButton } from '../../components/Buttons';
-import { MacroTiles } from '../../components/diary/Macros';
+import { Basics } from '../../components/diary/Macros';
 import { SectionSwitch } from '../../components/diary/SectionSwitch';
 import { Field } from '../../components/form/Field';
 import { Segments } from '../../components/form/Segments';
@@ -15,11 +15,11 @@ import { Wrap } from '../../components/Wrap';
 import { asServings, readAmount, withSign } from '../../domain/forms/amountForm';
 import { toFieldText } from '../../domain/lib/numbers';
 import { mealOf } from '../../domain/model/source';
-import { gramsThatFit } from '../../domain/nutrition/forecast';
+import { allowanceFor } from '../../domain/nutrition/forecast';
 import { KCAL } from '../../domain/nutrition/measures';
 import { servingGrams } from '../../domain/nutrition/snapshots';
-import { figureOf, gramsText } from '../../domain/nutrition/totals';
 import { itemOf, type Item } from '../../domain/search/search';
+import { figureOf, gramsText } from '../../domain/text/portionText';
 import { useFoodBase } from '../../hooks/useDiary';
 import type { Stack, Target } from '../routes';
 
@@ -73,7 +73,7 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
   }
 
   const { report } = destination;
-  const fits = report && gramsThatFit(report, item.snapshot);
+  const fits = report && allowanceFor(report, item.snapshot)?.grams;
   const usual = itemOf(base, item.source)?.grams;
   const per100 = `${figureOf([portionOf(100)], KCAL)} ккал на 100 г`;
   const chip = (amount: number, name?: string) => (
@@ -115,8 +115,8 @@ export function AmountSheet({ stack, target, item }: { stack: Stack; target: Tar
         <IconButton disc icon="add" label="Прибавить" keepsKeyboard onPress={() => addSign('+')} />
       </View>
       <ErrorText>{refused ? error : undefined}</ErrorText>
-      <MacroTiles portions={[portionOf(grams ?? 0)]} />
-      {report && <ForecastView report={report} portion={portionOf(grams ?? 0)} nothingFits={fits === 0} />}
+      <Basics portion={portionOf(grams ?? 0)} />
+      {report && <ForecastView report={report} portion={portionOf(grams ?? 0)} />}
       {report && <SectionSwitch value={sectionId} onChange={setSectionId} />}
       <Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />
     </Sheet>

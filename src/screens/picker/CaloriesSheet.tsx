@@ -18,10 +18,10 @@ const ORDER = [valueKey(KCAL), NAME, ...MACROS.map(({ id }) => valueKey(id))];
 /** For eating out: calories with no food and no weight. */
 export function CaloriesSheet({ stack, target, name }: { stack: Stack; target: Target; name: string }) {
   const destination = useDestination(stack, target);
-  const form = useForm(() => new Map([[NAME, name]]));
+  const form = useForm({ stored: () => new Map([[NAME, name]]), read: readCalories });
   const [sectionId, setSectionId] = useState(destination.sectionId);
   const result = readCalories(form.texts);
-  const confirm = useConfirm(destination, sectionId, () => form.check(result));
+  const confirm = useConfirm(destination, sectionId, () => form.check().value);
   const field = form.fields(ORDER, confirm);
   return (
     <Sheet title="Только калории" detail="Без продукта и веса. Обязательны только калории" holdOpen={form.dirty}>

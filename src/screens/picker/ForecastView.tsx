@@ -1,42 +1,29 @@
 import { View } from 'react-native';
 
-import { toneOf, VERDICT_LOOKS } from '../../components/diary/verdictLook';
-import { Note } from '../../components/Note';
+import { AppText } from '../../components/AppText';
+import { spokenAs } from '../../components/spokenAs';
+import { ReadingBar } from '../../components/totals/ReadingParts';
 import type { Portion } from '../../domain/model/records';
 import { forecast } from '../../domain/nutrition/forecast';
-import { KCAL } from '../../domain/nutrition/measures';
-import { readingOf, type Report } from '../../domain/nutrition/report';
-import { macroFigures, macrosText } from '../../domain/nutrition/totals';
-import { detailsText, standingText } from '../../domain/text/readingText';
-
-interface Props {
-  report: Report;
-  portion: Portion;
-  nothingFits?: boolean;
-}
+import type { Report } from '../../domain/nutrition/report';
+import { leftOutText, spokenReading } from '../../domain/text/readingText';
 
 /** What the day becomes with this portion, before it is logged. */
-export function ForecastView({ report, portion, nothingFits }: Props) {
-  const { after, broken, unknown } = forecast(report, portion);
-  const kcal = readingOf(after, KCAL);
+export function ForecastView({ report, portion }: { report: Report; portion: Portion }) {
+  const shown = forecast(report, portion);
   return (
     <View testID="outlook" className="gap-1 px-1">
-      {kcal && !broken.includes(kcal) && (
-        <Note icon={VERDICT_LOOKS[kcal.verdict]?.icon ?? 'trending-flat'} tone={toneOf(kcal, 'soft')}>
-          {`За день выйдет ${detailsText(kcal)}\n${macrosText(macroFigures(after.portions))}`}
-        </Note>
-      )}
-      {broken.map((reading) => (
-        <Note key={reading.measure.id} icon="arrow-upward" tone="red">
-          {`Будет превышено. ${standingText(reading)}`}
-        </Note>
-      ))}
-      {nothingFits && <Note>В лимиты не уложится даже самая маленькая порция</Note>}
-      {unknown.length > 0 && (
-        <Note icon="help-outline" tone="caution">
-          {`Нет полных данных: ${unknown.map(({ measure }) => measure.name.toLowerCase()).join(', ')}`}
-        </Note>
-      )}
+      <AppText kind="tiny" tone="hint">
+        За день выйдет
+      </AppText>
+      {shown.map((reading) => {
+        const missing = reading.limit && leftOutText([portion, ...report.portions], reading.measure.id);
+        return (
+          <View key={reading.measure.id} {...spokenAs(spokenReading(reading, missing))} className="gap-0.5">
+            <ReadingBar reading={reading} leftOut={missing} />
+          </View>
+        );
+      })}
     </View>
   );
 }

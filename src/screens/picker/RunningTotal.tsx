@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { toneOf } from '../../components/diary/verdictLook';
+import { toneOf } from '../../components/totals/verdictLook';
 import { KCAL } from '../../domain/nutrition/measures';
 import { readingOf, type Report } from '../../domain/nutrition/report';
 import { VERDICT_WORDS } from '../../domain/nutrition/verdict';

@@ -1,22 +1,24 @@
 import { View } from 'react-native';
 
-import { BreakdownSheet } from '../../components/diary/BreakdownSheet';
+import { Card } from '../../components/Card';
 import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
-import { TotalsCard } from '../../components/diary/TotalsCard';
 import { Note } from '../../components/Note';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Heading } from '../../components/Title';
+import { BreakdownSheet } from '../../components/totals/BreakdownSheet';
+import { TotalsPanel } from '../../components/totals/TotalsPanel';
 import { removeFromPlan, setPlanGrams } from '../../domain/commands/plan';
 import { weekdayName } from '../../domain/lib/dates';
 import type { Weekday } from '../../domain/model/records';
 import { inSection, withLostSections } from '../../domain/model/sections';
 import type { PlannedPortion } from '../../domain/nutrition/plan';
-import type { Reading } from '../../domain/nutrition/report';
+import { watchedMeasures } from '../../domain/nutrition/report';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useSections } from '../../hooks/useDiary';
 import { usePlanReport } from '../../hooks/useReports';
 import { perform } from '../../state/perform';
+import { GapRow } from '../food/GapRow';
 import { useStack } from '../routes';
 
 const ACTIONS: RowActions<PlannedPortion> = {
@@ -29,8 +31,15 @@ export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number
   const stack = useStack();
   const report = usePlanReport(weekday);
   const sections = withLostSections(useSections(), report.portions);
-  const explain = (reading: Reading) =>
-    openSheet(<BreakdownSheet report={report} reading={reading} onEditLimits={() => stack.navigate('Limits')} />);
+  const explain = (measureId: string) =>
+    openSheet(
+      <BreakdownSheet
+        report={report}
+        measureId={measureId}
+        renderGap={(portion, measure) => <GapRow stack={stack} portion={portion} measure={measure} />}
+        onEditLimits={(scope) => stack.navigate('Limits', { scope })}
+      />,
+    );
 
   return (
     <View className="flex-1 gap-2">
@@ -48,13 +57,16 @@ export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number
                 testID="plan-entry"
                 portion={portion}
                 actions={ACTIONS}
+                watched={watchedMeasures(report)}
                 remark={portion.gone ? 'Удалено из базы, в дневник не попадёт' : undefined}
               />
             ))}
           </View>
         );
       })}
-      <TotalsCard report={report} testIDPrefix="plan-total" among={among} onExplain={explain} />
+      <Card className="p-3">
+        <TotalsPanel report={report} testIDPrefix="plan-total" among={among} onExplain={explain} />
+      </Card>
     </View>
   );
 }

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { PlanColumn } from './PlanColumn';
 import { RangeSheet } from './RangeSheet';
+import { Body } from '../../components/Body';
 import { Card } from '../../components/Card';
 import { Segments } from '../../components/form/Segments';
 import { Loading } from '../../components/Loading';
 import { Row, SwitchRow } from '../../components/Rows';
-import { Body, Header, Screen } from '../../components/Screen';
+import { Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { setAutoFill } from '../../domain/commands/plan';
 import { weekdayName, weekdayOf, weekdayShortName } from '../../domain/lib/dates';

@@ -1,3 +1,4 @@
+import { isMacro, KCAL, type Measure } from '../../domain/nutrition/measures';
 import type { Reading } from '../../domain/nutrition/report';
 import { targetOf, type Verdict } from '../../domain/nutrition/verdict';
 import type { Color } from '../../theme';
@@ -18,4 +19,13 @@ export const toneOf = (reading: Reading, neutral: Color = 'ink'): Color =>
 export function shareOf({ total, limit }: Reading): number {
   const target = targetOf(limit);
   return target === undefined || total === 0 ? 0 : Math.min(1, total / target);
+}
+
+/** Calories and the macros have colours of their own. */
+export const ownTone = ({ id }: Measure): Color => (isMacro(id) ? id : id === KCAL ? 'kcal' : 'soft');
+
+/** A maximum that cannot be checked is amber, since its bar may be far too short. */
+export function meterTone(reading: Reading): Color {
+  const unchecked = reading.limit?.max !== undefined && reading.lacking > 0;
+  return toneOf(reading, unchecked ? 'caution' : ownTone(reading.measure));
 }

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useIsSheetOpen } from './sheet/SheetHost';
+import { ToastView } from './ToastView';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useToast } from '../hooks/useToast';
+
+export interface DockProps {
+  /** Shown while there is no message. It must hold no control. */
+  status?: ReactNode;
+  /** Stands at the end and never moves. */
+  action?: ReactNode;
+}
+
+/**
+ * The strip at the bottom of every screen that is kept for messages, so that one never covers a control or brings
+ * its undo under the thumb. It stands on the keyboard, and the screen's body ends above it.
+ */
+export function Dock({ status, action, isFocused = true }: DockProps & { isFocused?: boolean }) {
+  const isActive = !useIsSheetOpen() && isFocused;
+  const toast = useToast();
+  const paddingBottom = useBottomInset(isActive);
+  return (
+    <View className="border-t border-hair bg-sheet" style={{ paddingBottom }}>
+      <View className="w-full max-w-reading flex-row items-end gap-2 self-center pl-4 pr-2">
+        <View className="min-h-14 flex-1 justify-center self-stretch">
+          {toast && isActive ? <ToastView {...toast} /> : status}
+        </View>
+        {action && <View className="py-1 pr-2">{action}</View>}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { toneOf } from './verdictLook';
+import { formatDate, weekdayName } from '../../domain/lib/dates';
+import type { IsoDate, Portion } from '../../domain/model/records';
+import type { Scope } from '../../domain/nutrition/limitCells';
+import { shortNameOf, type Measure } from '../../domain/nutrition/measures';
+import { readingOf, type Reading, type Report } from '../../domain/nutrition/report';
+import { contributions, leftOut } from '../../domain/nutrition/totals';
+import { capitalized, DAY_TYPE_NAMES } from '../../domain/text/labels';
+import { portionText, valueText } from '../../domain/text/portionText';
+import { detailsText, limitText } from '../../domain/text/readingText';
+import { AppText } from '../AppText';
+import { Button, Chip } from '../Buttons';
+import { Card } from '../Card';
+import { Note } from '../Note';
+import { Fact } from '../Rows';
+import { Sheet } from '../sheet/Sheet';
+import { spokenAs } from '../spokenAs';
+import { Heading } from '../Title';
+import { Wrap } from '../Wrap';
+
+interface Props<P extends Portion> {
+  report: Report<P>;
+  measureId: string;
+  /** The date since which a reading's limit has stood. */
+  sinceOf?(reading: Reading): IsoDate | undefined;
+  /** A row for a portion that the total leaves out. */
+  renderGap(portion: P, measure: Measure): ReactNode;
+  onEditLimits(scope: Scope): void;
+}
+
+function originText(report: Report, { limit, measure }: Reading, since: IsoDate | undefined): string {
+  if (!limit) return 'На этот день лимит не задан.';
+  const origin =
+    limit.from === 'weekday'
+      ? `особый для дня недели «${weekdayName(report.weekday)}», действует при любом типе дня`
+      : `из типа дня «${DAY_TYPE_NAMES[report.dayType]}»`;
+  return `Лимит ${limitText(limit)} ${measure.unit}: ${origin}.${since ? ` Действует с ${formatDate(since)}.` : ''}`;
+}
+
+/** What a total is made of, what is missing from it, and where its limit comes from. */
+export function BreakdownSheet<P extends Portion>({ report, measureId, sinceOf, renderGap, onEditLimits }: Props<P>) {
+  const [chosenId, choose] = useState(measureId);
+  const reading = readingOf(report, chosenId);
+  if (!reading) return null;
+  const { measure, limit } = reading;
+  const known = contributions(report.portions, measure.id);
+  const gaps = leftOut(report.portions, measure.id);
+  const others = report.readings.filter((other) => other.measure.visible && other !== reading);
+  return (
+    <Sheet title={measure.name}>
+      <View className="gap-2 px-1">
+        <View {...spokenAs(detailsText(reading))}>
+          <AppText kind="strong" tone={toneOf(reading)}>
+            {capitalized(detailsText(reading))}
+          </AppText>
+        </View>
+        <Note>{originText(report, reading, sinceOf?.(reading))}</Note>
+      </View>
+      {gaps.length > 0 && (
+        <>
+          <Heading>Не учтены</Heading>
+          <Note icon="help-outline" tone="caution">
+            Из-за них на самом деле может быть больше.
+          </Note>
+          <Card>
+            {gaps.map((portion, index) => (
+              <Fragment key={index}>{renderGap(portion, measure)}</Fragment>
+            ))}
+          </Card>
+        </>
+      )}
+      {known.length > 0 && (
+        <Card className="gap-2 p-4">
+          {known.map((portion, index) => (
+            <Fact key={index} name={portionText(portion)}>
+              {valueText([portion], measure)}
+            </Fact>
+          ))}
+        </Card>
+      )}
+      <Button
+        icon="tune"
+        label={limit ? 'Изменить лимиты' : 'Задать лимит'}
+        onPress={() => onEditLimits(limit?.from === 'weekday' ? report.weekday : report.dayType)}
+      />
+      <Heading>Другие итоги</Heading>
+      <Wrap>
+        {others.map(({ measure: other }) => (
+          <Chip key={other.id} text={shortNameOf(other)} onPress={() => choose(other.id)} />
+        ))}
+      </Wrap>
+    </Sheet>
+  );
+}

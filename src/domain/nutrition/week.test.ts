@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { withPortion } from './report';
+import { weekLines } from './week';
+import { TestDiary } from '../../../testing/diaries';
+import { logPortions } from '../commands/entries';
+import { weekOf } from '../lib/dates';
+import { averageText, weekText } from '../text/weekText';
+
+const DATES = weekOf('2027-01-06');
+
+/** A week with these values eaten on its days, as it stands on a date. `null` is a day with no entries. */
+function weekWith(days, limits = {}, today = '2027-01-11', weekdays = {}) {
+  const subject = new TestDiary();
+  subject.limits(limits, weekdays);
+  days.forEach((values, index) => {
+    if (values)
+      subject.run(
+        logPortions({ date: DATES[index], sectionId: 'lunch' }, [{ name: 'Еда', grams: 100, nutrients: values }]),
+      );
+  });
+  subject.today = today;
+  return DATES.map((date) => subject.report(date));
+}
+
+const kcals = (...values) => values.map((kcal) => (kcal === null ? null : { kcal }));
+
+test('each day stands against its own limit, and the week has an average and a count of red days', () => {
+  const limits = { regular: { kcal: { max: 1900 } }, training: { kcal: { max: 2500 } } };
+  const week = weekWith(kcals(1953, 1928, 1767, 1870, 2401, 1906, 1876), limits, undefined, {
+    5: { dayType: 'training' },
+  });
+  const [line, ...others] = weekLines(week);
+  assert.deepEqual([averageText(line), line.redDays, others], ['В среднем 1957,3 ккал за 7 дней', 3, []]);
+  assert.deepEqual(
+    weekText(week)
+      .split('\n')
+      .filter((_, index) => [0, 2, 3, 7, 10].includes(index)),
+    [
+      'Неделя 04.01.2027 – 10.01.2027',
+      'Калории',
+      'Пн 04.01.2027 (Обычный): 1953 из 1900 ккал, превышено',
+      'Пт 08.01.2027 (Тренировка): 2401 из 2500 ккал, в норме',
+      'В среднем 1957,3 ккал за 7 дней. Дней с нарушением: 3',
+    ],
+  );
+});
+
+test('the average is over finished, logged days: a known 0 counts, and an unknown does not', () => {
+  const averageOf = (days, today) => averageText(weekLines(weekWith(days, {}, today))[0]);
+  assert.equal(averageOf(kcals(2000, null, 2000, 2000)), 'В среднем 2000 ккал за 3 дня');
+  assert.equal(averageOf(kcals(2000, 2000, 300, 900), '2027-01-06'), 'В среднем 2000 ккал за 2 дня');
+  assert.equal(averageOf([{ kcal: 2000 }, { kcal: 0 }, { fat: 1 }]), 'В среднем 1000 ккал за 2 дня');
+  assert.match(averageOf(kcals(2000), '2027-01-04'), /^Среднего пока нет/);
+});
+
+test('with no limits the week shows calories and Б/Ж/У, and an incomplete day makes the average a lower bound', () => {
+  const [monday, ...rest] = weekWith([{ kcal: 500 }]);
+  const week = [withPortion(monday, { name: 'Чай', grams: 100, nutrients: {} }), ...rest];
+  assert.deepEqual(
+    weekLines(week).map(({ measure }) => measure.id),
+    ['kcal', 'protein', 'fat', 'carbs'],
+  );
+  assert.match(averageText(weekLines(week)[0]), /≥.500/);
+  assert.match(weekText(week), /Знак ≥/);
+});

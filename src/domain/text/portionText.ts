@@ -1,0 +1,64 @@
+import { NO_DATA } from './labels';
+import { formatFigure } from '../lib/numbers';
+import type { Portion } from '../model/records';
+import { KCAL, MACROS, shortNameOf, type MacroId, type Measure } from '../nutrition/measures';
+import { amountIn, totalOf, type Total } from '../nutrition/totals';
+
+export const AT_LEAST = '≥\u00a0';
+export const AT_MOST = '≤\u00a0';
+
+/** Spells out the signs, which not every screen reader pronounces. */
+export const speakable = (text: string): string => text.replace(/≥\s*/g, 'не менее ').replace(/≤\s*/g, 'не больше ');
+
+/** A dash where nothing is known and «≥» where only part is, so that missing data never reads as a low figure. */
+export const totalText = ({ total, lacking, unknown }: Total, figure = formatFigure(total)): string =>
+  unknown ? '–' : (lacking > 0 ? AT_LEAST : '') + figure;
+
+export const figureOf = (portions: readonly Portion[], measureId: string): string =>
+  totalText(totalOf(portions, measureId));
+
+/** «210 мг», or «нет данных». */
+export function valueText(portions: readonly Portion[], measure: Measure): string {
+  const sum = totalOf(portions, measure.id);
+  return sum.unknown ? NO_DATA : `${totalText(sum)} ${measure.unit}`;
+}
+
+export type MacroFigures = Record<MacroId, string>;
+
+export const macroFigures = (portions: readonly Portion[]): MacroFigures => ({
+  protein: figureOf(portions, 'protein'),
+  fat: figureOf(portions, 'fat'),
+  carbs: figureOf(portions, 'carbs'),
+});
+
+/** «Б 19,5 / Ж 5,1 / У 108» */
+export const macrosText = (figures: MacroFigures): string =>
+  MACROS.map(({ id, letter }) => `${letter} ${figures[id]}`).join(' / ');
+
+/** «514,5 ккал, Б 19,5 / Ж 5,1 / У 108» */
+export const basicsText = (portions: readonly Portion[]): string =>
+  `${figureOf(portions, KCAL)} ккал, ${macrosText(macroFigures(portions))}`;
+
+/** What a row says of the limited nutrients: «Калий 210», and apart from it «Натрий ?» for those that it lacks. */
+export function watchedTexts(portion: Portion, watched: readonly Measure[]): { known: string; unknown: string } {
+  const has = (measure: Measure) => amountIn(portion, measure.id) !== undefined;
+  return {
+    known: watched
+      .filter(has)
+      .map((measure) => `${shortNameOf(measure)}\u00a0${figureOf([portion], measure.id)}`)
+      .join('\u00a0 '),
+    unknown: watched
+      .filter((measure) => !has(measure))
+      .map((measure) => `${shortNameOf(measure)}\u00a0?`)
+      .join('\u00a0 '),
+  };
+}
+
+export const spokenWatched = (portion: Portion, watched: readonly Measure[]): string =>
+  watched.map((measure) => `${measure.name}: ${valueText([portion], measure)}`).join(', ');
+
+export const gramsText = (grams: number): string => `${formatFigure(grams)} г`;
+
+/** «Гречка, 150 г», or the name alone where the weight is unknown. */
+export const portionText = (portion: Portion): string =>
+  portion.weightUnknown ? portion.name : `${portion.name}, ${gramsText(portion.grams)}`;

@@ -1,0 +1,136 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { DayTypeSheet } from './DayTypeSheet';
+import { WeekSheet } from './WeekSheet';
+import { AppText } from '../../components/AppText';
+import { Chip, IconButton } from '../../components/Buttons';
+import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
+import { openSheet } from '../../components/sheet/SheetHost';
+import { BreakdownSheet } from '../../components/totals/BreakdownSheet';
+import { TotalsPanel } from '../../components/totals/TotalsPanel';
+import { Wrap } from '../../components/Wrap';
+import { setDayType } from '../../domain/commands/days';
+import { takeRegularLimits } from '../../domain/commands/limits';
+import { applyPlan } from '../../domain/commands/plan';
+import type { IsoDate } from '../../domain/model/records';
+import { inForceSince } from '../../domain/nutrition/limitHistory';
+import { planOf } from '../../domain/nutrition/plan';
+import { lacksLimits, readingOf, redReadings, typeHasLimits, type DayReport } from '../../domain/nutrition/report';
+import { dayText } from '../../domain/text/dayText';
+import { DAY_TYPE_NAMES } from '../../domain/text/labels';
+import { speakable } from '../../domain/text/portionText';
+import { verdictText } from '../../domain/text/readingText';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useDiary, useSections } from '../../hooks/useDiary';
+import { useDayReport } from '../../hooks/useReports';
+import { useStable } from '../../hooks/useStable';
+import { speak } from '../../services/speech';
+import { copyToClipboard } from '../../state/clipboardActions';
+import { perform } from '../../state/perform';
+import { GapRow } from '../food/GapRow';
+import { useStack, type Stack } from '../routes';
+
+/** Tells a screen reader when a change turns a value red. */
+function useRedAnnouncements(report: DayReport): void {
+  const earlier = useRef(report);
+  useEffect(() => {
+    const was = earlier.current;
+    earlier.current = report;
+    if (was.date !== report.date) return;
+    const turned = redReadings(report).filter((now) => readingOf(was, now.measure.id)?.verdict !== now.verdict);
+    if (turned.length > 0) speak(speakable(turned.map(verdictText).join('. ')));
+  }, [report]);
+}
+
+/** It follows the diary, so that a gap which is mended leaves the list at once. */
+function DayBreakdown({ stack, date, measureId }: { stack: Stack; date: IsoDate; measureId: string }) {
+  const report = useDayReport(date);
+  const history = useDiary((diary) => diary.limitHistory);
+  if (!report) return null;
+  return (
+    <BreakdownSheet
+      report={report}
+      measureId={measureId}
+      sinceOf={({ measure, limit }) => limit && inForceSince(history, report, measure.id, limit)}
+      renderGap={(entry, measure) => <GapRow stack={stack} portion={entry} entry={entry} measure={measure} />}
+      onEditLimits={(scope) => stack.navigate('Limits', { scope })}
+    />
+  );
+}
+
+/** Says that a type lifts every limit, and offers the regular day's. A save would not reach a past day, so that changes type. */
+function NoLimitsNote({ report }: { report: DayReport }) {
+  const stack = useStack();
+  const today = useCurrentDate();
+  const { date, dayType, isPast } = report;
+  const offer = !typeHasLimits(report, 'regular')
+    ? { text: 'Задать лимиты', onPress: () => stack.navigate('Limits', { scope: dayType }) }
+    : {
+        text: 'Взять лимиты обычного дня',
+        onPress: () => void perform(isPast ? setDayType(date, 'regular') : takeRegularLimits(dayType, today)),
+      };
+  return (
+    <View testID="no-limits">
+      <Note
+        icon="error-outline"
+        tone="caution"
+      >{`У типа «${DAY_TYPE_NAMES[dayType]}» нет лимитов, хотя у других есть.`}</Note>
+      <Chip icon="tune" className="self-start" {...offer} />
+    </View>
+  );
+}
+
+/** The day's type, what can be done with the day as a whole, and its totals. */
+export function DayTotals({ report }: { report: DayReport }) {
+  const stack = useStack();
+  const sections = useSections();
+  const planned = useDiary((diary) => planOf(diary, report.weekday).length > 0);
+  const { date } = report;
+  const type = DAY_TYPE_NAMES[report.dayType];
+  const explain = useStable((measureId: string) =>
+    openSheet(<DayBreakdown stack={stack} date={date} measureId={measureId} />),
+  );
+  useRedAnnouncements(report);
+
+  return (
+    <>
+      <Card className="px-3 pb-1.5">
+        <Wrap className="-mb-1 items-center">
+          <Chip
+            testID="day-type"
+            icon="expand-more"
+            text={type}
+            label={`Тип дня: ${type}`}
+            onPress={() => openSheet(<DayTypeSheet report={report} />)}
+          />
+          <View className="-mr-2 ml-auto flex-row">
+            {planned && (
+              <IconButton icon="playlist-add" label="Применить план" onPress={() => void perform(applyPlan(date))} />
+            )}
+            <IconButton
+              icon="insights"
+              testID="week"
+              label="Итоги недели"
+              onPress={() => openSheet(<WeekSheet date={date} />)}
+            />
+            <IconButton
+              icon="content-copy"
+              testID="copy-day"
+              label="Скопировать день"
+              onPress={() => void copyToClipboard(dayText(report, sections), 'День скопирован')}
+            />
+          </View>
+        </Wrap>
+        {lacksLimits(report) && <NoLimitsNote report={report} />}
+        <TotalsPanel report={report} testIDPrefix="total" onExplain={explain} />
+      </Card>
+      {report.portions.length === 0 && (
+        <AppText tone="soft" className="px-1 pt-2">
+          Нет записей
+        </AppText>
+      )}
+    </>
+  );
+}

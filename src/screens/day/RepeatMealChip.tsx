@@ -1,0 +1,36 @@
+import { Chip } from '../../components/Buttons';
+import { logPortions } from '../../domain/commands/entries';
+import { formatDayAndMonth, nearName } from '../../domain/lib/dates';
+import type { Entry, IsoDate, Section } from '../../domain/model/records';
+import { KCAL } from '../../domain/nutrition/measures';
+import { portionAgain } from '../../domain/nutrition/snapshots';
+import { counted, NOUNS } from '../../domain/text/labels';
+import { figureOf } from '../../domain/text/portionText';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useFoodBase } from '../../hooks/useDiary';
+import { performOrOfferRetry } from '../../state/perform';
+
+interface Props {
+  date: IsoDate;
+  section: Section;
+  meal: readonly Entry[];
+}
+
+/** Logs a section as it was last eaten. The tiles name the foods, so this says only how many and their calories. */
+export function RepeatMealChip({ date, section, meal }: Props) {
+  const today = useCurrentDate();
+  const base = useFoodBase();
+  const eatenOn = meal[0]?.date ?? date;
+  const when = nearName(eatenOn, today)?.toLowerCase() ?? formatDayAndMonth(eatenOn);
+  const portions = meal.map((entry) => portionAgain(base, entry));
+  const text = `Как ${when}: ${counted(meal.length, NOUNS.entry)}, ${figureOf(portions, KCAL)} ккал`;
+  return (
+    <Chip
+      testID={`repeat-${section.id}`}
+      text={text}
+      label={`${section.name}: повторить. ${text}`}
+      className="min-w-[7rem] flex-1 items-end"
+      onPress={() => performOrOfferRetry(logPortions({ date, sectionId: section.id }, meal))}
+    />
+  );
+}
