@@ -6,8 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DoubleTapShield } from './src/components/DoubleTapShield';
 import { closeSheet, SheetHost } from './src/components/sheet/SheetHost';
+import { TapGuards } from './src/components/TapGuard';
 import { ToastHost } from './src/components/ToastHost';
 import { useLaunch } from './src/hooks/useLaunch';
 import { Navigator } from './src/navigation/Navigator';
@@ -33,7 +33,7 @@ export function App() {
           </ErrorBoundary>
           <ToastHost />
         </RootSiblingParent>
-        <DoubleTapShield />
+        <TapGuards />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -22,8 +22,8 @@ module.exports = {
     package: id,
     versionCode: 1,
     allowBackup: false,
-    // The bottom sheet avoids the keyboard only in this mode.
-    softwareKeyboardLayoutMode: 'pan',
+    // Under edge-to-edge this moves nothing, and each screen shrinks its own body. 'pan' would push the header off.
+    softwareKeyboardLayoutMode: 'resize',
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -40,9 +40,10 @@ module.exports = {
   web: { favicon: './assets/favicon.png', lang: 'ru', output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: colors.canvas }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
     './plugins/withPrivateData',
     './plugins/withLargeStorage',
+    './plugins/withWholeLabels',
     './plugins/withReleaseSigning',
   ],
 };

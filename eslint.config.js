@@ -80,7 +80,10 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
-            { regex: '^(?!\\.|moment|yup$|papaparse$)', message: 'This layer runs anywhere: no React, no device.' },
+            {
+              regex: '^(?!\\.|moment|yup$|papaparse$|@orama/stemmers/russian$|fastest-levenshtein$)',
+              message: 'This layer runs anywhere: no React, no device.',
+            },
           ],
         },
       ],

@@ -8,5 +8,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Russian text is a third of the size as UTF-8 than as escapes.
+config.transformer.minifierConfig.output.ascii_only = false;
+
 // Without inlineRem, phones would be spaced 12% tighter than the browser.
 module.exports = withNativeWind(config, { input: './src/theme/global.css', inlineRem: 16 });

@@ -25,7 +25,7 @@ test('1–4: a food, its totals, red over the limit, another day type, and all o
   await app.total('protein', 'Белки: 19,5 г');
   await app.total('fat', 'Жиры: 5,1 г');
   await app.total('carbs', 'Углеводы: 108 г');
-  await app.total('weight', 'Вес: 150 г');
+  await app.total('weight', 'Вес еды: 150 г');
   for (const figure of ['514,5', '−14,5'])
     await expect(app.id('total-kcal').getByText(figure, { exact: true })).toHaveCSS('color', RED);
 

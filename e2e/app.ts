@@ -92,6 +92,31 @@ export class App {
     if (amount) await this.page.keyboard.type(amount);
   }
 
+  /** From an open picker. */
+  async pickReference(query, amount) {
+    await expect(this.id('search')).toBeFocused();
+    await this.page.keyboard.insertText(query);
+    await this.tap(this.id('pick-reference').first());
+    await expect(this.id('amount')).toBeFocused();
+    if (amount) await this.page.keyboard.type(amount);
+  }
+
+  /** Touches a point as a finger does, without waiting for anything. */
+  touch = ({ x, y }) => this.page.mouse.click(x, y);
+
+  async centreOf(target) {
+    const { x, y, width, height } = await target.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  async editFood(name, values) {
+    await this.menu('Продукты');
+    await this.tap(new RegExp(`^${name}`));
+    await this.fill(values);
+    await this.tap('Сохранить');
+    await expect(this.field('Название')).toBeHidden();
+  }
+
   async confirm() {
     await this.tap(this.id('confirm'));
     await expect(this.id('search')).toBeHidden();

@@ -7,7 +7,8 @@ test.describe('with a history', () => {
   test('the amount field takes a difference, with its own keys', async ({ app, page }) => {
     await app.tap(app.id('add-lunch'));
     await app.pick('лосось', '420');
-    await app.tap('Вычесть');
+    await app.tap('Минус тарелка');
+    await expect(app.sheet()).toContainText('873,6 ккал');
     await page.keyboard.type('180');
     await expect(app.id('amount')).toHaveValue('420-180');
     await app.tap(app.choice('Перекус'));
@@ -48,7 +49,7 @@ test.describe('with a history', () => {
   });
 
   test('a swipe deletes, undo puts the entry back, and the view does not move', async ({ app, page }) => {
-    await app.entry('Лосось').scrollIntoViewIfNeeded();
+    await app.entry('Лосось').evaluate((row) => row.scrollIntoView({ block: 'center' }));
     const names = await app.id('entry').allInnerTexts();
     const box = await app.entry('Лосось').boundingBox();
     await page.mouse.move(box.x + 220, box.y + 30);
@@ -65,7 +66,7 @@ test.describe('with a history', () => {
 
   test('the view keeps its date and scroll position after logging', async ({ app }) => {
     await app.tap(app.id('day-previous'));
-    await app.id('add-dinner').scrollIntoViewIfNeeded();
+    await app.id('add-dinner').evaluate((button) => button.scrollIntoView({ block: 'center' }));
     const box = await app.id('add-dinner').boundingBox();
     await app.log('гречка', '10', 'dinner');
     await app.saved('Ужин, 05.01.2027: Гречка, 10 г');
@@ -153,15 +154,46 @@ test.describe('with a history', () => {
     await expect(app.id('entry')).toHaveCount(16);
   });
 
-  test('today moves at midnight, but not under an amount that is being entered', async ({ app, page }) => {
-    await app.tap(app.id('add-lunch'));
-    await app.pick('лосось', '333');
+  test('today moves at midnight, but a picker keeps its day and says so', async ({ app, page }) => {
+    await app.tap(app.id('add-dinner'));
+    await app.tap('Добавить: Банан, 120 г');
     await page.clock.fastForward('12:00:00');
+    await expect(app.id('other-day')).toContainText('Записи пойдут на 06.01.2027, а сегодня уже 07.01.2027');
+    await app.tap('Добавить: Миндаль, 15 г');
+    await app.saved('Ужин, 06.01.2027: Миндаль, 15 г');
+    await app.tap('Записывать на сегодня');
+    await app.pick('лосось', '333');
     await app.confirm();
-    await app.saved('Обед, 06.01.2027: Лосось, 333 г');
     await expect(page.getByRole('heading', { name: '07.01.2027' })).toBeVisible();
+    await expect(app.id('entry')).toHaveText([/Лосось/]);
     await page.clock.fastForward('24:00:00');
     await expect(page.getByRole('heading', { name: '08.01.2027' })).toBeVisible();
+  });
+
+  test('an open, untouched amount follows an undo', async ({ app, page }) => {
+    await app.tap('Изменить вес: Банан, 120 г');
+    await page.keyboard.type('900\n');
+    await app.tap('Изменить вес: Банан, 900 г');
+    await app.tap('Отменить');
+    await expect(app.id('inline-amount')).toHaveValue('120');
+    await app.tap(app.id('copy-day'));
+    await app.saved('скопирован');
+    await expect(app.entry('Банан')).toContainText('120 г');
+  });
+
+  test('a failed undo offers a retry, and a tile does not claim a failed write', async ({ app, page }) => {
+    await app.tap(app.id('day-next'));
+    await failNextWrite(page);
+    await app.tap(app.id('usual').first());
+    await app.saved('Не удалось сохранить');
+    await expect(app.text('добавлено')).toBeHidden();
+    await app.tap('Повторить');
+    await expect(app.text('добавлено')).toBeVisible();
+    await app.saved('Овсяные хлопья');
+    await failNextWrite(page);
+    await app.tap('Отменить');
+    await app.tap('Повторить');
+    await expect(app.id('entry')).toHaveCount(0);
   });
 });
 

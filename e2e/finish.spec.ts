@@ -14,7 +14,7 @@ function flaws() {
     const owner = node.parentElement;
     const style = getComputedStyle(owner);
     if (!text || !owner.checkVisibility({ opacityProperty: true }) || style.fontFamily.includes('material')) continue;
-    if (/[a-z]{2}/i.test(text.replace('Excel', ''))) found.push(`English: ${text}`);
+    if (/[a-z]{2}/i.test(text.replace(/Excel|USDA/, ''))) found.push(`English: ${text}`);
     // A name in a row or a tile is shortened on purpose; its sheet and its label have all of it.
     if (style.webkitLineClamp !== 'none' || style.textOverflow === 'ellipsis') continue;
     const range = document.createRange();

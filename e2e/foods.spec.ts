@@ -1,5 +1,6 @@
 import { BUCKWHEAT, expect, test } from './app';
 import { failNextWrite } from './storage';
+import { fixture } from '../testing/fixtures';
 
 test.beforeEach(({ app }) => app.open());
 
@@ -88,12 +89,15 @@ test('a meal is built, logged by servings or grams, and guards its foods', async
 
   await app.tap(/^Рис/);
   await app.tap('Удалить продукт');
-  await app.saved('Нельзя удалить: продукт входит в блюдо «Плов»');
+  await expect(app.sheet()).toContainText('Нельзя удалитьПродукт входит в 1 блюдо');
+  await app.tap('Плов');
+  await expect(app.field('Название')).toHaveValue('Плов');
   await app.home();
 
   await app.log('плов', '1,5');
   await app.tap(app.id('add-dinner'));
   await app.pick('плов');
+  await expect(app.id('amount')).toHaveValue('1,5');
   await app.tap(app.choice('Граммы'));
   await expect(app.id('amount')).toHaveValue('225');
   await page.keyboard.type('60');
@@ -127,4 +131,60 @@ test('a changed food marks its entry, and "Update from base" shows before and af
   await editFood(() => app.tap('Удалить продукт'));
   await app.tap(/^Гречка, Б/);
   await expect(app.sheet()).toContainText('Обновить из базы нельзя: продукт удалён');
+});
+
+test('values and a price are typed as the label prints them, with hints that do not block', async ({ app }) => {
+  await app.tap('Создать продукт');
+  await app.fill({
+    Название: 'Батончик',
+    'Значения на, г': '30',
+    'Белки, г': '3',
+    'Жиры, г': '45',
+    'Углеводы, г': '15',
+    'Вес упаковки, г': '30',
+  });
+  await expect(app.text('45 г не поместятся в 30 г')).toBeVisible();
+  await app.fill({ 'Жиры, г': '4,5', 'Цена за 30 г, ₽': '60' });
+  await app.tap('Вписать 112,5 ккал по Б/Ж/У');
+  await app.tap(app.choice('Штуки'));
+  await app.fill({ 'Вес 1 шт., г': '30' });
+  await app.tap('Сохранить');
+  await app.log('батончики', '2');
+  await expect(app.entry('Батончик')).toContainText(/2 шт\..*60 г.*225/s);
+  await app.total('cost', 'Стоимость: 120 ₽');
+});
+
+test('the Food editor follows an undo, and does not save what was undone', async ({ app }) => {
+  await app.createFood('Гречка');
+  await app.editFood('Гречка', { 'Калории, ккал': '900' });
+  await app.tap(/^Гречка/);
+  await app.tap('Отменить');
+  await expect(app.field('Калории, ккал')).toHaveValue('343');
+  await app.tap('Сохранить');
+  await expect(app.id('pick')).toContainText('343 ккал');
+});
+
+test('a meal’s wrong weight stops Save, a removal can be undone, and Back asks about a typed weight', async ({
+  app,
+  page,
+}) => {
+  await app.startWith(JSON.parse(fixture('sample-backup.json')));
+  await app.menu('Продукты');
+  await app.tap(/^Гречка с курицей/);
+  await app.tap('Удалить: Гречка');
+  await app.tap('Отменить');
+  await app.tap('Изменить вес: Гречка, 200 г');
+  for (const weight of ['6000', '0']) {
+    await app.id('inline-amount').fill(weight);
+    await app.tap('Сохранить');
+    await expect(app.id('ingredient').getByRole('alert')).toContainText('от 0,1 до 5000');
+    await expect(app.text('Сохранено')).toBeHidden();
+  }
+  await app.tap('Назад');
+  await app.tap('Остаться');
+  await app.id('inline-amount').fill('250');
+  await page.goBack();
+  await app.tap('Выйти без сохранения');
+  await app.tap(/^Гречка с курицей/);
+  await expect(app.id('ingredient')).toHaveText([/Гречка.*200 г/, /Куриная/]);
 });

@@ -8,7 +8,9 @@ test('the calendar marks days as the Day view does, and reaches any year in a fe
   await app.menu('Календарь');
   await expect(app.id('calendar-2027-01-03')).toHaveAccessibleName('Вс 3, 03.01.2027');
   await expect(app.id('calendar-2027-01-04')).toHaveAccessibleName('Пн 4, 04.01.2027, лимиты нарушены');
-  await expect(app.id('calendar-2027-01-06')).toHaveAccessibleName('Ср 6, 06.01.2027, сегодня, лимиты соблюдены');
+  await expect(app.id('calendar-2027-01-06')).toHaveAccessibleName(
+    'Ср 6, 06.01.2027, сегодня, не хватает данных, чтобы проверить максимум',
+  );
   await app.tap(app.id('calendar-2027-01-04'));
   await app.total('kcal', /^Калории: 716,5 из 2500/);
   await app.total('protein', /недобор$/);
@@ -16,7 +18,7 @@ test('the calendar marks days as the Day view does, and reaches any year in a fe
   await app.total('kcal', /^Калории: 644,1 .*в норме$/);
   await app.total('addedSugar', /превышено$/);
 
-  await app.tap(/Открыть календарь/);
+  await app.tap('Назад');
   await app.tap(/Выбрать месяц и год/);
   await app.tap(app.choice('2019'));
   await app.tap(app.choice('Октябрь'));
@@ -24,6 +26,11 @@ test('the calendar marks days as the Day view does, and reaches any year in a fe
   await app.tap(app.id('calendar-2019-10-01'));
   await expect(page).toHaveURL('/day/2019-10-01');
   await expect(app.text('Нет записей')).toBeVisible();
+  await expect(page.getByTestId('total-kcal')).toHaveCount(1);
+  await page.goBack();
+  await expect(app.button(/^Октябрь 2019/)).toBeVisible();
+  await app.tap('Назад');
+  await expect(page.getByRole('heading', { name: '06.01.2027' })).toBeVisible();
 });
 
 test('the plan is applied to a day and to a range, and a deleted food is skipped', async ({ app, page }) => {

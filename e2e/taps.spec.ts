@@ -71,7 +71,7 @@ test('calories only: 3 taps, and no weight is invented', async ({ app, page }) =
   await page.keyboard.type('650');
   await app.confirm();
   await app.total('kcal', /^Калории: 650 из/);
-  await app.total('weight', 'Вес: 0 г, нет данных у 1 записи');
+  await app.total('weight', 'Вес еды: нет данных');
   await done(app, 3, [/Без названия.*650 ккал/]);
 });
 

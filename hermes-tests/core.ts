@@ -16,7 +16,9 @@ import {
 import { formatFigure } from '../src/domain/lib/numbers';
 import { entriesOn, orderedSections } from '../src/domain/model/diary';
 import { dayReport } from '../src/domain/nutrition/report';
-import { allItems, search } from '../src/domain/search/search';
+import { searchReference } from '../src/domain/reference/reference';
+import { allItems } from '../src/domain/search/foodIndex';
+import { bestMatches } from '../src/domain/search/matching';
 import { dayText } from '../src/domain/text/dayText';
 import { Session } from '../src/state/session';
 import { backupFile, importBackup } from '../src/state/transfer';
@@ -42,7 +44,9 @@ function refusalOf(text) {
 function searches() {
   const subject = new TestDiary();
   for (const name of FOOD_NAMES) subject.food(name);
-  return firsts(QUERIES).map((query) => search(allItems(subject.diary), [], query).map((item) => item.snapshot.name));
+  return firsts(QUERIES).map((query) =>
+    bestMatches(allItems(subject.diary), [], query).map((item) => item.snapshot.name),
+  );
 }
 
 /** Imports a file, edits it, opens the stored diary anew and exports it. */
@@ -59,7 +63,7 @@ async function journey(text) {
   const outcomes = [await importBackup(session, contentsIn(text), 'replace')];
   const [entry] = entriesOn(session.state.getState().diary, '2027-01-05');
   for (const command of [
-    setEntryAmount(entry, 33.3),
+    setEntryAmount(entry, { grams: 33.3 }),
     logPortions({ date: '2028-02-29', sectionId: 'dinner' }, [entry]),
     autoFill('2027-01-19'),
     saveLimits(limitSet({ regular: { kcal: { max: 100 } } }), TODAY),
@@ -92,6 +96,7 @@ export async function run() {
     figures: firsts(FIGURES).map(formatFigure),
     numbers: [...firsts(TYPED_NUMBERS), ...firsts(TYPED_SUMS), ...NOT_NUMBERS].map((text) => FIELDS.grams(text)),
     search: searches(),
+    reference: firsts(QUERIES).map((query) => searchReference(query).map(({ name }) => name)),
     'bad files': firsts(Object.values(BAD_FILES)).map(refusalOf),
     journeys: [
       await journey(sample),

@@ -3,26 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
-import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
-import { byId, fill, importBackup, launch, menu, pass, quit, shows, tap } from './phone';
+import { byId, changeAppState, fill, launch, launchWithSample, log, menu, pass, quit, shows, tap } from './phone';
 import { compiled } from './styles';
 import { colors } from '../src/theme';
-import { fixture } from '../testing/fixtures';
-
-async function launchWithSample() {
-  await launch();
-  await importBackup(fixture('sample-backup.json'));
-  await tap('Назад');
-}
-
-async function log(query, grams) {
-  await tap(byId('add-lunch'));
-  fireEvent.changeText(byId('search'), query);
-  await tap(screen.getAllByTestId('pick')[0]);
-  fireEvent.changeText(byId('amount'), grams);
-  await tap(byId('confirm'));
-}
 
 test('1–4: a food, its totals, red over the limit, another day type, and all of it after a restart', async () => {
   await launch();
@@ -49,9 +34,13 @@ test('1–4: a food, its totals, red over the limit, another day type, and all o
     'Белки: 19,5 г',
     'Жиры: 5,1 г',
     'Углеводы: 108 г',
-    'Вес: 150 г',
+    'Вес еды: 150 г',
   ]);
-  expect(screen.getByText('−14,5')).toHaveStyle({ color: colors.red, fontFamily: 'Onest_700Bold', fontSize: 24 });
+  expect(within(byId('total-kcal')).getByText('514,5')).toHaveStyle({
+    color: colors.red,
+    fontFamily: 'Onest_700Bold',
+    fontSize: 24,
+  });
   expect(byId('add-lunch')).toHaveStyle({ minHeight: 48, width: 48 });
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     'Калории: 514,5 из 500 ккал, превышено',
@@ -132,9 +121,7 @@ test('the system’s Back closes a sheet', async () => {
 test('today moves when the app returns to the foreground', async () => {
   await launch();
   jest.setSystemTime(new Date(2027, 0, 9, 8));
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')),
-  );
+  changeAppState('active');
   await shows('09.01.2027');
 });
 
@@ -158,6 +145,8 @@ test('the other screens and sheets open without a complaint', async () => {
   await tap('Закрыть');
   await tap(/^Творог 5%, Б/);
   await tap('Обновить из базы');
+  await tap('Назад');
+  await tap('Назад');
   await menu('Разделы');
   await tap('Выше: Обед');
   await tap('Закрыть');
@@ -165,7 +154,7 @@ test('the other screens and sheets open without a complaint', async () => {
   await tap('Калий, мг');
   await tap('Назад');
   await menu('Лимиты');
-  await tap(/^Суббота/);
+  await tap('Особые лимиты: Суббота');
   fill({ 'Суббота. Калории, минимум': '9000' });
   await tap('Сохранить');
   await shows('Минимум больше максимума');

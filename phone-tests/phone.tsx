@@ -3,12 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { AppState, DeviceEventEmitter } from 'react-native';
 
 import { App } from '../App';
 import { closeSheet } from '../src/components/sheet/SheetHost';
 import { session } from '../src/state/app';
 import { INITIAL_STATE } from '../src/state/status';
 import { hideToast } from '../src/state/toasts';
+import { fixture } from '../testing/fixtures';
 
 /** Lets timers, writes and renders run for a while. */
 export const pass = (ms = 150) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -76,7 +78,33 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  changeAppState('active');
+  setKeyboard(0);
   await quit();
   // The test renderer has no native views, so the sheet cannot find its scroll view's handle.
   expect(complaints.splice(0).filter((text) => !text.includes('scrollable node handle'))).toEqual([]);
 });
+
+export async function launchWithSample() {
+  await launch();
+  await importBackup(fixture('sample-backup.json'));
+  await tap('Назад');
+}
+
+export async function log(query, grams) {
+  await tap(byId('add-lunch'));
+  fireEvent.changeText(byId('search'), query);
+  await tap(screen.getAllByTestId('pick')[0]);
+  fireEvent.changeText(byId('amount'), grams);
+  await tap(byId('confirm'));
+}
+
+export function changeAppState(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+}
+
+/** Shows the keyboard at this height, or hides it. */
+export function setKeyboard(height) {
+  const event = { endCoordinates: { height } };
+  act(() => DeviceEventEmitter.emit(height > 0 ? 'keyboardDidShow' : 'keyboardDidHide', event));
+}

@@ -15,6 +15,16 @@ const read = (path) => readFileSync(join(project, path), 'utf8');
 const readXml = (path) => XML.readXMLAsync({ path });
 const appManifest = (variant) => join(project, `android/app/src/${variant}/AndroidManifest.xml`);
 
+function plist(ending) {
+  const files = readdirSync(join(project, 'ios'), { recursive: true });
+  return read(
+    join(
+      'ios',
+      files.find((path) => path.endsWith(ending)),
+    ),
+  );
+}
+
 async function permissionsIn(path) {
   const { manifest } = await readXml(path);
   const tags = Object.keys(manifest).filter((tag) => tag.startsWith('uses-permission'));
@@ -97,16 +107,31 @@ test('Android’s database cap is raised, and a release is never signed with the
 });
 
 test('iOS keeps storage out of iCloud, and asks for no permission, entitlement or update', () => {
-  const files = readdirSync(join(project, 'ios'), { recursive: true });
-  const plist = (ending) =>
-    read(
-      join(
-        'ios',
-        files.find((path) => path.endsWith(ending)),
-      ),
-    );
   assert.match(plist('Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
   assert.doesNotMatch(plist('Info.plist'), /UsageDescription|UIFileSharingEnabled|UIBackgroundModes/);
   assert.doesNotMatch(plist('.entitlements'), /<key>/);
   assert.match(plist('Expo.plist'), /EXUpdatesEnabled<\/key>\s*<false\/>/);
+});
+
+test('iOS has the scene manifest that Xcode 27 demands', () => {
+  assert.match(plist('Info.plist'), /<key>UIApplicationSceneManifest<\/key>/);
+});
+
+test('Android asks Play services for no emoji font', async () => {
+  const { provider } = (await readXml(appManifest('main'))).manifest.application[0];
+  assert.deepEqual(
+    provider.flatMap((item) => item['meta-data'].map(({ $ }) => $)),
+    [{ 'android:name': 'androidx.emoji2.text.EmojiCompatInitializer', 'tools:node': 'remove' }],
+  );
+});
+
+test('Android’s keyboard does not pan the window, and labels are not clipped', () => {
+  assert.match(read('android/app/src/main/AndroidManifest.xml'), /windowSoftInputMode="adjustResize"/);
+  assert.match(read('android/app/src/main/res/values/styles.xml'), /"android:useBoundsForWidth"[^>]*>false</);
+});
+
+test('Reanimated is past the release that can make an open sheet vanish, and Expo leaves it there', () => {
+  const [major, minor, patch] = require('react-native-reanimated/package.json').version.split('.').map(Number);
+  assert.ok(major * 1e4 + minor * 100 + patch >= 40505);
+  assert.ok(JSON.parse(read('package.json')).expo.install.exclude.includes('react-native-reanimated'));
 });

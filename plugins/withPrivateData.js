@@ -16,6 +16,28 @@ const withNoTransfer = (config) =>
     return mod;
   });
 
+const STARTUP_PROVIDER = 'androidx.startup.InitializationProvider';
+
+/** AppCompat brings emoji2, which at every launch asks Play services to download a font. */
+const withNoEmojiFont = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    const provider = {
+      $: {
+        'android:name': STARTUP_PROVIDER,
+        'android:authorities': '${applicationId}.androidx-startup',
+        'android:exported': 'false',
+        'tools:node': 'merge',
+      },
+      'meta-data': [{ $: { 'android:name': 'androidx.emoji2.text.EmojiCompatInitializer', 'tools:node': 'remove' } }],
+    };
+    application.provider = [
+      ...(application.provider ?? []).filter(({ $ }) => $['android:name'] !== STARTUP_PROVIDER),
+      provider,
+    ];
+    return mod;
+  });
+
 /** A debug build needs INTERNET to reach Metro. Its own manifest outranks the main one, which removes it. */
 async function allowMetro(manifestPath) {
   const xml = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
@@ -41,4 +63,4 @@ const withFiles = (config) =>
     },
   ]);
 
-module.exports = (config) => withFiles(withNoTransfer(config));
+module.exports = (config) => withFiles(withNoEmojiFont(withNoTransfer(config)));

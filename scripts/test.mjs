@@ -10,7 +10,8 @@ const testsIn = (folder) =>
     .map((path) => join(folder, path));
 
 const KINDS = {
-  core: () => run('tsx', ['--test', '--test-reporter=spec', ...['src', 'plugins', 'testing'].flatMap(testsIn)]),
+  core: () =>
+    run('tsx', ['--test', '--test-reporter=spec', ...['src', 'plugins', 'reference', 'testing'].flatMap(testsIn)]),
   hermes() {
     installDependencies('hermes-tests');
     run('tsx', ['--test', '--test-reporter=spec', 'hermes-tests/core.test.ts']);

@@ -6,6 +6,7 @@ import { Edit } from '../src/domain/commands/command';
 import { logPortions } from '../src/domain/commands/entries';
 import { saveFood } from '../src/domain/commands/foods';
 import { saveLimits } from '../src/domain/commands/limits';
+import { runToEnd } from '../src/domain/lib/scheduler';
 import { applyPatch, contentsOf, FRESH_DIARY, keyOf } from '../src/domain/model/diary';
 import { SCHEMA_VERSION } from '../src/domain/model/migrations';
 import { DAY_TYPES, WEEKDAYS } from '../src/domain/model/records';
@@ -25,13 +26,9 @@ export const contextOn = (today = TODAY) => ({
   newId: () => `id-${ids++}`,
 });
 
-export function finished(work) {
-  for (let step = work.next(); ; step = work.next()) if (step.done) return step.value;
-}
-
-export const fileOf = (diary) => finished(writeBackup(diary, `${TODAY}T12:00:00.000Z`));
-export const contentsIn = (text) => finished(readBackup(text)).contents;
-export const diaryFrom = (contents, old = FRESH_DIARY) => applyPatch(old, finished(replacePatch(old, contents)));
+export const fileOf = (diary) => runToEnd(writeBackup(diary, `${TODAY}T12:00:00.000Z`));
+export const contentsIn = (text) => runToEnd(readBackup(text)).contents;
+export const diaryFrom = (contents, old = FRESH_DIARY) => applyPatch(old, runToEnd(replacePatch(old, contents)));
 export const sampleDiary = () => diaryFrom(contentsIn(fixture('sample-backup.json')));
 
 /** Lists as plain JSON in a fixed order, for comparing. */
@@ -80,7 +77,11 @@ export class TestDiary {
 
   /** Logs a food by id, or any source, and returns the entry. */
   log(source, grams, date = this.today, sectionId = 'lunch') {
-    const portion = freshPortion(this.diary, typeof source === 'string' ? { foodId: source } : source, grams);
+    const portion = freshPortion(
+      this.diary,
+      typeof source === 'string' ? { foodId: source } : source,
+      typeof grams === 'number' ? { grams } : grams,
+    );
     this.run(logPortions({ date, sectionId }, [portion]));
     return this.edit.patch[0].after;
   }
@@ -104,9 +105,13 @@ export function expectedOf(text) {
   const days = file.days.map((day) =>
     schemaVersion === 1 && day.dayType ? { ...day, typeChangedAt: day.updatedAt } : day,
   );
+  const nutrients = file.nutrients.map((nutrient) =>
+    schemaVersion < 3 && nutrient.name === 'Магний' ? { ...nutrient, referenceKey: 'magnesium' } : nutrient,
+  );
   return {
     ...file,
     days,
+    nutrients,
     schemaVersion: SCHEMA_VERSION,
     settings: { ...file.settings, schemaVersion: SCHEMA_VERSION },
   };

@@ -5,9 +5,10 @@ import { seededRandom } from './seededDiary';
 import { noteExport } from '../src/domain/commands/backups';
 import { setDayType } from '../src/domain/commands/days';
 import { deleteEntry, logPortions, moveEntry, setEntryAmount, updateFromBase } from '../src/domain/commands/entries';
-import { deleteFood, deleteMeal, saveFood, saveMeal } from '../src/domain/commands/foods';
+import { deleteFood, deleteMeal, saveFood, saveMeal, withReferenceFood } from '../src/domain/commands/foods';
+import { fillGaps } from '../src/domain/commands/gaps';
 import { saveLimits } from '../src/domain/commands/limits';
-import { addNutrient, deleteNutrient, showNutrient } from '../src/domain/commands/nutrients';
+import { addNutrient, deleteNutrient, renameNutrient, showNutrient } from '../src/domain/commands/nutrients';
 import * as plan from '../src/domain/commands/plan';
 import { deleteSection, saveSection, shiftSection } from '../src/domain/commands/sections';
 import { addDays } from '../src/domain/lib/dates';
@@ -15,6 +16,7 @@ import { Refusal } from '../src/domain/lib/refusal';
 import { recordsOf } from '../src/domain/model/diary';
 import { DAY_TYPES, UNITS, WEEKDAYS } from '../src/domain/model/records';
 import { freshPortion } from '../src/domain/nutrition/snapshots';
+import { portionOf, referenceItems } from '../src/domain/search/items';
 import { cleanName } from '../src/domain/search/names';
 
 const NAMES = [
@@ -52,7 +54,10 @@ function dice(random, diary) {
     values: () => byNutrient(() => one(VALUES), 0.6),
     limits: () => byNutrient(() => one([{ max: one(VALUES) }, { min: one(VALUES) }, { min: 100, max: 500 }]), 0.2),
     portion: () =>
-      freshPortion(diary, one([{ foodId: any('foods')?.id }, { templateId: any('templates')?.id }]), grams()),
+      freshPortion(diary, one([{ foodId: any('foods')?.id }, { templateId: any('templates')?.id }]), {
+        grams: grams(),
+      }),
+    reference: () => referenceItems(diary, one(['банан', 'молоко']), 1)[0],
     custom: () => one(recordsOf(diary, 'nutrients').filter((nutrient) => !nutrient.builtin)),
   };
 }
@@ -82,7 +87,14 @@ const MAKERS = {
   logAgain: (d) => given(d.any('entries'), (entry) => logPortions(d.place(), [entry, d.any('entries')])),
   logCalories: (d) =>
     logPortions(d.place(), [{ name: d.name(), grams: 100, weightUnknown: true, nutrients: { kcal: d.one(VALUES) } }]),
-  setAmount: (d) => given(d.any('entries'), (entry) => setEntryAmount(entry, d.grams())),
+  setAmount: (d) => given(d.any('entries'), (entry) => setEntryAmount(entry, { grams: d.grams() })),
+  pickReference: (d) =>
+    given(d.reference(), (item) =>
+      withReferenceFood(item.copy, logPortions(d.place(), [portionOf(item, item.amount)])),
+    ),
+  fillGaps: (d) =>
+    given(d.any('foods'), ({ id }) => fillGaps({ foodIds: [id], measureIds: ['cost', d.any('nutrients').id] })),
+  renameNutrient: (d) => given(d.custom(), ({ id }) => renameNutrient(id, d.name())),
   deleteEntry: (d) => given(d.any('entries'), deleteEntry),
   moveEntry: (d) => given(d.any('entries'), (entry) => moveEntry(entry, d.place())),
   updateFromBase: (d) => given(d.any('entries'), updateFromBase),
@@ -101,8 +113,8 @@ const MAKERS = {
   saveSection: (d) => saveSection(d.name(), d.one([undefined, d.any('sections').id])),
   shiftSection: (d) => shiftSection(d.any('sections').id, d.one([-1, 1])),
   deleteSection: (d) => deleteSection(d.any('sections').id, d.any('sections').id),
-  addToPlan: (d) => given(d.portion(), (portion) => plan.addToPlan(d.one([2, 3]), d.any('sections').id, portion)),
-  setPlanGrams: (d) => given(d.any('planEntries'), ({ id }) => plan.setPlanGrams(id, d.grams())),
+  addToPlan: (d) => given(d.portion(), (portion) => plan.addToPlan(d.one([2, 3]), d.any('sections').id, [portion])),
+  setPlanGrams: (d) => given(d.any('planEntries'), ({ id }) => plan.setPlanAmount(id, { grams: d.grams() })),
   removeFromPlan: (d) => given(d.any('planEntries'), ({ id }) => plan.removeFromPlan(id)),
   setAutoFill: (d) => plan.setAutoFill(d.one([true, true, false])),
   autoFill: (d) => plan.autoFill(d.date()),

@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { colors } from '../theme';
 
 type Plain = Omit<TouchableProps, 'children'>;
 
@@ -12,15 +14,35 @@ interface ButtonProps extends Plain {
   main?: boolean;
 }
 
-export function Button({ label, icon, main, className = '', ...rest }: ButtonProps) {
+/** Most actions end sooner, and a spinner would only flicker. */
+const BUSY_AFTER_MS = 200;
+
+/** An action that returns a promise shows as busy for as long as that takes. */
+export function Button({ label, icon, main, onPress, className = '', ...rest }: ButtonProps) {
   const tone = main ? 'onAction' : 'ink';
+  const [busy, setBusy] = useState(false);
+  function press() {
+    const action = onPress();
+    if (!(action instanceof Promise)) return;
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
+    void action.finally(() => {
+      clearTimeout(timer);
+      setBusy(false);
+    });
+  }
   return (
     <Touchable
       label={label}
+      aria-busy={busy}
+      onPress={press}
       className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${main ? 'bg-action' : 'bg-field'} ${className}`}
       {...rest}
     >
-      {icon && <Icon name={icon} size={18} tone={tone} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
+      ) : (
+        icon && <Icon name={icon} size={18} tone={tone} />
+      )}
       <AppText kind="strong" tone={tone} className="shrink text-center">
         {label}
       </AppText>
@@ -30,7 +52,7 @@ export function Button({ label, icon, main, className = '', ...rest }: ButtonPro
 
 export function IconButton({ icon, disc, ...rest }: Plain & { icon: IconName; disc?: boolean }) {
   return (
-    <Touchable className="w-12 items-center justify-center" {...rest}>
+    <Touchable className="w-12 items-center justify-center rounded-full" {...rest}>
       {disc ? (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
           <Icon name={icon} tone="ink" />

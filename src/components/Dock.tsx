@@ -22,7 +22,7 @@ export function Dock({ status, action, isFocused = true }: DockProps & { isFocus
   const toast = useToast();
   const paddingBottom = useBottomInset(isActive);
   return (
-    <View className="border-t border-hair bg-sheet" style={{ paddingBottom }}>
+    <View testID="dock" className="border-t border-hair bg-sheet" style={{ paddingBottom }}>
       <View className="w-full max-w-reading flex-row items-end gap-2 self-center pl-4 pr-2">
         <View className="min-h-14 flex-1 justify-center self-stretch">
           {toast && isActive ? <ToastView {...toast} /> : status}

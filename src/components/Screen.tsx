@@ -46,7 +46,7 @@ export function Header({ title, detail, children, onBack }: HeaderProps) {
   const navigation = useNavigation();
   return (
     <>
-      <IconButton icon="arrow-back" label="Назад" onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton icon="arrow-back" label="Назад" leaves onPress={onBack ?? (() => navigation.goBack())} />
       <Title title={title} detail={detail} lines={2} />
       {children && <View className="ml-auto px-3 py-1">{children}</View>}
     </>

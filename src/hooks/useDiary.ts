@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { orderedSections, type Diary } from '../domain/model/diary';
 import type { Needs } from '../domain/model/partitions';
 import type { FoodBase } from '../domain/model/source';
-import { measuresOf } from '../domain/nutrition/measures';
+import { measuresOf, orderedNutrients } from '../domain/nutrition/measures';
 import { session } from '../state/app';
 import { isDamaged, isLoaded, type DiaryState } from '../state/status';
 
@@ -36,3 +36,4 @@ export const useDamaged = (needs: Needs): boolean => useSession((state) => isDam
 /** Reads the diary once, when the component mounts, and does not follow it after that. */
 export const useDiaryOnce = <T>(read: (diary: Diary) => T): T =>
   useState(() => read(session.state.getState().diary))[0];
+export const useNutrients = () => useDiary((diary) => orderedNutrients(diary.nutrients));

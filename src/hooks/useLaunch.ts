@@ -5,7 +5,9 @@ import { useEffect } from 'react';
 import { useCurrentDate } from './useCurrentDate';
 import { useSession } from './useDiary';
 import { hasSaveDatedAhead, redateLimits } from '../domain/commands/limits';
-import { allItems } from '../domain/search/search';
+import { runInBackground, setForeground } from '../domain/lib/scheduler';
+import { indexFoods } from '../domain/search/foodIndex';
+import { watchForeground } from '../services/appState';
 import { clearFileCache } from '../services/files';
 import { launch, session } from '../state/app';
 import type { Phase } from '../state/status';
@@ -26,9 +28,9 @@ function afterPaint(task: () => unknown): () => void {
 function keepSearchReady(): () => void {
   let cancel: (() => void) | undefined;
   const unsubscribe = session.state.subscribe(({ diary }, earlier) => {
-    if (diary.foods === earlier.diary.foods && diary.templates === earlier.diary.templates) return;
+    if (diary.foods === earlier.diary.foods) return;
     cancel?.();
-    cancel = afterPaint(() => allItems(diary));
+    cancel = afterPaint(() => runInBackground(indexFoods(diary.foods)));
   });
   return () => {
     cancel?.();
@@ -53,6 +55,7 @@ export function useLaunch(): Phase {
 
   useEffect(() => void launch(), []);
   useEffect(followClock, []);
+  useEffect(() => watchForeground(setForeground), []);
   useRedatedLimits();
   useEffect(keepSearchReady, []);
   useEffect(() => {

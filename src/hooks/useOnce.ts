@@ -1,11 +1,13 @@
 import { useRef } from 'react';
 
-/** Ignores calls while an action runs and after it has succeeded, so that a double tap acts once. */
-export function useOnce<A extends unknown[]>(action: (...args: A) => Promise<boolean>): (...args: A) => void {
+/** Ignores calls while an action runs and after it has succeeded. The call that runs it gets its promise. */
+export function useOnce<A extends unknown[]>(
+  action: (...args: A) => Promise<boolean>,
+): (...args: A) => Promise<unknown> | undefined {
   const spent = useRef(false);
   return (...args) => {
-    if (spent.current) return;
+    if (spent.current) return undefined;
     spent.current = true;
-    void action(...args).then((succeeded) => (spent.current = succeeded));
+    return action(...args).then((succeeded) => (spent.current = succeeded));
   };
 }

@@ -14,7 +14,7 @@ import { NutrientsScreen } from '../screens/nutrients/NutrientsScreen';
 import { PickerScreen } from '../screens/picker/PickerScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import type { Routes } from '../screens/routes';
-import { colors, MOTION_MS } from '../theme';
+import { colors } from '../theme';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -28,7 +28,7 @@ export function Navigator() {
       linking={Platform.OS === 'web' ? addresses : undefined}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: MOTION_MS }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Day" component={DayScreen} />
         <Stack.Screen name="Picker" getComponent={() => PickerScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Food" getComponent={() => FoodScreen} />

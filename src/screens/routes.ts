@@ -1,24 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { MealDraft } from '../domain/forms/mealForm';
 import type { Ingredient, IsoDate, IsoMonth, Source, Weekday } from '../domain/model/records';
 import { refOf } from '../domain/model/source';
+import type { Recipe } from '../domain/nutrition/amounts';
 import type { Scope } from '../domain/nutrition/limitCells';
 
-/** Where a picked food goes. A diary target with no date follows today. */
+/** Where a picked food goes. A picker keeps its date, even past midnight. */
 export type Target =
-  | { kind: 'diary'; date?: IsoDate; sectionId: string }
+  | { kind: 'diary'; date: IsoDate; sectionId: string }
   | { kind: 'plan'; weekday: Weekday; sectionId: string }
   | { kind: 'meal' };
 
 export type Routes = {
   /** With no date, the Day view follows today. */
   Day: { date?: IsoDate; fromCalendar?: boolean } | undefined;
-  Picker: { target: Target; createdFoodId?: string };
-  Food: { id?: string; name?: string; forPicker?: Target };
+  Picker: { target: Target; created?: Source };
+  /** `gap` is a measure that the food's entries lack. */
+  Food: { id?: string; name?: string; forPicker?: Target; gap?: string };
   Foods: undefined;
-  Meal: { id?: string; draft?: MealDraft; picked?: Ingredient };
+  Meal: { id?: string; draft?: Recipe; picked?: Ingredient; name?: string; forPicker?: Target };
   Nutrients: undefined;
   Limits: { scope?: Scope } | undefined;
   Plan: undefined;

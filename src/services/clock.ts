@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { watchForeground } from './appState';
 import { msUntilMidnight } from '../domain/lib/dates';
 
 // The phone's clock or time zone can be changed at any moment, so midnight alone is not enough.
@@ -16,10 +15,10 @@ export function watchClock(onTick: () => void): () => void {
     onTick();
     wait();
   };
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && check());
+  const stopWatching = watchForeground((isInForeground) => isInForeground && check());
   wait();
   return () => {
     clearTimeout(timer);
-    foreground.remove();
+    stopWatching();
   };
 }

@@ -25,7 +25,9 @@ interface Prepared extends Job {
 export class CommandQueue {
   private queue: Prepared[] = [];
   private shown: Diary;
+  /** The latest change that is shown, and the latest that is stored. */
   private latest?: Edit;
+  private latestStored?: Edit;
   private readonly serial = new SerialQueue();
 
   constructor(
@@ -87,14 +89,15 @@ export class CommandQueue {
       const later = this.queue.slice(1);
       this.queue = [];
       this.shown = this.stored;
-      this.latest = undefined;
+      this.latest = this.latestStored;
       job.finish(NOT_SAVED);
       for (const waiting of later) this.prepare(waiting);
       return this.show(this.shown);
     }
     this.queue.shift();
     this.stored = this.queue.length === 0 ? this.shown : applyPatch(this.stored, edit.patch);
-    const undo = edit.undoPatch().length > 0 ? () => this.undo(job) : undefined;
+    if (changed) this.latestStored = edit;
+    const undo = edit.canBeUndone() ? () => this.undo(job) : undefined;
     job.finish({ ok: true, changed, notice, undo });
   }
 

@@ -211,7 +211,7 @@ test('a damaged restore point refuses the undo and changes nothing', async () =>
 test('what can be salvaged from a page beats an older copy of it', async () => {
   const session = await settled();
   const stale = session.stores.copy.clone();
-  await session.run(setEntryAmount(shown(session).entries[1], 77));
+  await session.run(setEntryAmount(shown(session).entries[1], { grams: 77 }));
   const { main } = session.stores;
   main.values.set('entries/2027-01', main.values.get('entries/2027-01').replace('"grams":60', '"grams":"x"'));
   const again = await launched(main, stale);

@@ -7,6 +7,7 @@ import { MemoryStore } from '../../testing/memoryStore';
 import { COMMAND_NAMES, diaryAfter, makeCommand, play } from '../../testing/randomCommands';
 import { seededRandom } from '../../testing/seededDiary';
 import { diaryOf, launched, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
+import { altered } from '../../testing/tables/badFiles';
 import { saveFood } from '../domain/commands/foods';
 
 const FAULTS = ['reject', 'land-then-reject', 'land-then-die'];
@@ -63,9 +64,11 @@ function effectiveCommand(name, diary) {
   }
 }
 
+const WITH_GAPS = altered((file) => delete file.entries[0].price);
+
 for (const name of COMMAND_NAMES) {
   test(`${name} is all or nothing at every write`, async () => {
-    const start = await sessionWith();
+    const start = await sessionWith(WITH_GAPS);
     const command = effectiveCommand(name, diaryOf(start));
     // Once straight after an import, when the change also closes its undo, and once later on.
     await survivesEveryFault(start, (session) => session.run(command));

@@ -2,7 +2,15 @@ import { session } from './app';
 import type { Outcome } from './outcome';
 import { hideNotice, showToast, toastStore } from './toasts';
 import type { Command } from '../domain/commands/command';
+import { fillingPatch, type Gaps } from '../domain/commands/gaps';
+import { pause, type OnProgress } from '../domain/lib/scheduler';
 import { tick } from '../services/haptics';
+
+const PAINT_MS = 20;
+
+function undoOrOfferRetry(undo: () => Promise<Outcome>): void {
+  void undo().then((outcome) => announceOutcome(outcome, () => undoOrOfferRetry(undo)));
+}
 
 /** Tells the user how something ended, and returns whether it succeeded. */
 export function announceOutcome(outcome: Outcome, retry?: () => void): boolean {
@@ -13,8 +21,7 @@ export function announceOutcome(outcome: Outcome, retry?: () => void): boolean {
   }
   const { changed, notice, undo } = outcome;
   if (changed) tick();
-  if (notice)
-    showToast({ text: notice, action: undo && { label: 'Отменить', run: () => void undo().then(announceOutcome) } });
+  if (notice) showToast({ text: notice, action: undo && { label: 'Отменить', run: () => undoOrOfferRetry(undo) } });
   else if (changed) hideNotice();
   return true;
 }
@@ -32,4 +39,18 @@ export async function perform(command: Command, retry?: () => void): Promise<boo
 /** For a form that closes without waiting for the write: if that fails, what was typed is one tap away. */
 export function performOrOfferRetry(command: Command): void {
   void perform(command, () => performOrOfferRetry(command));
+}
+
+/** For a command that may rewrite years of entries. Its progress is painted before the work begins. */
+export async function performLong(command: Command, onProgress: OnProgress): Promise<boolean> {
+  onProgress(0);
+  await pause(PAINT_MS);
+  return announceOutcome(await session.run(command, onProgress));
+}
+
+/** How many entries a fill would reach. */
+export async function countGaps(gaps: Gaps): Promise<number> {
+  if (gaps.measureIds.length === 0 || gaps.foodIds.length === 0) return 0;
+  await session.load('everything');
+  return fillingPatch(session.state.getState().diary, gaps).length;
 }

@@ -44,7 +44,10 @@ test('with several edits in flight, a failure costs only its own edit and those 
   await session.run(log('Первое'));
   session.stores.main.rejectNextSet();
   const outcomes = [session.run(log('Второе'))];
-  outcomes.push(session.run(setEntryAmount(entriesOn(diaryOf(session), TODAY)[1], 5)), session.run(log('Третье')));
+  outcomes.push(
+    session.run(setEntryAmount(entriesOn(diaryOf(session), TODAY)[1], { grams: 5 })),
+    session.run(log('Третье')),
+  );
   assert.deepEqual(
     (await Promise.all(outcomes)).map(({ ok }) => ok),
     [false, false, true],
@@ -179,4 +182,12 @@ test('a restore point with a bad record refuses the undo', async () => {
   const { values } = session.stores.main;
   values.set('beforeImport/0/0', values.get('beforeImport/0/0').replace('"unit":"mg"', '"unit":7'));
   assert.match((await revertImport(session)).problem, /не отменён/);
+});
+
+test('an undo whose write failed can be tried again', async () => {
+  const session = await launched();
+  const { undo } = await session.run(log('Чай'));
+  session.stores.main.rejectNextSet();
+  assert.deepEqual([(await undo()).canRetry, namesOn(session)], [true, ['Чай']]);
+  assert.deepEqual([(await undo()).ok, namesOn(session)], [true, []]);
 });

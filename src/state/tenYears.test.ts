@@ -21,12 +21,12 @@ async function editCosts(session) {
   const { main } = session.stores;
   const entry = () => entriesOn(diaryOf(session), TODAY)[0];
   const edits = [
-    () => setEntryAmount(entry(), 33),
+    () => setEntryAmount(entry(), { grams: 33 }),
     () => logPortions({ date: TODAY, sectionId: 'lunch' }, [entry()]),
     () => moveEntry(entry(), { date: '2027-02-01', sectionId: 'lunch' }),
     () => saveFood({ ...recordsOf(diaryOf(session), 'foods')[0], pricePer100: 1 }),
   ];
-  await session.run(setEntryAmount(entry(), 1));
+  await session.run(setEntryAmount(entry(), { grams: 1 }));
   const costs = [];
   for (const edit of edits) {
     await session.idle();

@@ -1,3 +1,4 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
@@ -8,6 +9,7 @@ import colors from './colors.json';
 export { colors };
 export type Color = keyof typeof colors;
 
-export const FONTS = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold };
+/** The icons' font is among them, or icons would be blank on the first frame. */
+export const FONTS = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold, ...MaterialIcons.font };
 
 export const MOTION_MS = 200;

@@ -29,13 +29,13 @@ export const MacroLine = memo(function MacroLine({ lead, known, unknown, ...figu
 });
 
 /** Large calories beside Б/Ж/У. */
-export function Basics({ portion }: { portion: Portion }) {
+export function Basics({ portion, weight }: { portion: Portion; weight?: string }) {
   return (
     <View {...spokenAs(basicsText([portion]))} className="flex-row flex-wrap items-center gap-x-3 px-1">
       <AppText kind="note" tone="soft">
         <AppText kind="figure">{figureOf([portion], KCAL)}</AppText> ккал
       </AppText>
-      <MacroLine {...macroFigures([portion])} />
+      <MacroLine lead={weight} {...macroFigures([portion])} />
     </View>
   );
 }

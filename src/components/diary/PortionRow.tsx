@@ -3,15 +3,19 @@ import { View } from 'react-native';
 
 import { InlineAmount } from './InlineAmount';
 import { MacroLine } from './Macros';
-import { FIELDS } from '../../domain/forms/fields';
-import type { Portion } from '../../domain/model/records';
+import { amountFieldText, readAmount } from '../../domain/forms/amountForm';
+import { withCalories } from '../../domain/forms/caloriesForm';
+import { toShortFieldText } from '../../domain/lib/numbers';
+import type { Amount, Portion } from '../../domain/model/records';
 import { KCAL, type Measure } from '../../domain/nutrition/measures';
 import { amountIn } from '../../domain/nutrition/totals';
+import { COUNT_UNITS } from '../../domain/text/labels';
 import {
   figureOf,
   gramsText,
   macroFigures,
   macrosText,
+  quantityText,
   spokenWatched,
   watchedTexts,
   type MacroFigures,
@@ -26,7 +30,9 @@ import { Touchable } from '../Touchable';
 export interface RowActions<P> {
   /** Without it, the row shows a delete button instead. */
   onOpen?(portion: P): void;
-  onAmount(portion: P, amount: number): Promise<boolean>;
+  onAmount(portion: P, amount: Amount): Promise<boolean>;
+  /** For an entry with no weight, whose calories are edited instead. */
+  onValues?(portion: P, values: Portion): Promise<boolean>;
   onDelete(portion: P): void;
 }
 
@@ -59,6 +65,8 @@ interface FaceProps extends MacroFigures {
   kcal: string;
   /** Absent where the weight is unknown. */
   grams?: string;
+  /** «2 шт.», where it was counted. */
+  count?: string;
   /** Takes the place of the figures. */
   editor?: ReactNode;
   onOpen?(): void;
@@ -73,6 +81,7 @@ const Face = memo(function Face({
   remark,
   kcal,
   grams,
+  count,
   editor,
   onOpen,
   onEdit,
@@ -80,7 +89,7 @@ const Face = memo(function Face({
   ...macros
 }: FaceProps) {
   const nameWidth = { flexBasis: NAME_WIDTH * useTextScale() };
-  const amount = grams ?? `${kcal} ккал`;
+  const amount = count ?? grams ?? `${kcal} ккал`;
   return (
     <SwipeToDelete onDelete={onDelete}>
       <View
@@ -112,8 +121,12 @@ const Face = memo(function Face({
               onPress={onEdit}
               className="min-w-14 justify-center"
             >
-              <AppText kind="label" className="overflow-hidden rounded-field bg-field p-2 text-center">
+              <AppText
+                kind="label"
+                className={`overflow-hidden rounded-field bg-field px-2 text-center ${count ? 'py-1' : 'py-2'}`}
+              >
                 {amount}
+                {count && <AppText kind="tiny" tone="hint">{`\n${grams}`}</AppText>}
               </AppText>
             </Touchable>
             {grams !== undefined && (
@@ -130,6 +143,35 @@ const Face = memo(function Face({
   );
 });
 
+function RowEditor<P extends Portion>({
+  portion,
+  actions,
+  onClose,
+}: Pick<Props<P>, 'portion' | 'actions'> & { onClose(): void }) {
+  const { name, unit, weightUnknown } = portion;
+  const { onValues } = actions;
+  if (weightUnknown && onValues) {
+    return (
+      <InlineAmount
+        label={`Калории: ${name}`}
+        storedText={toShortFieldText(amountIn(portion, KCAL))}
+        read={(text) => withCalories(portion, text)}
+        onSave={(values) => onValues(portion, values)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <InlineAmount
+      label={`${unit ? COUNT_UNITS[unit.kind].plural : 'Вес'}: ${name}`}
+      storedText={amountFieldText(portion)}
+      read={(text) => readAmount(text, unit)}
+      onSave={(amount) => actions.onAmount(portion, amount)}
+      onClose={onClose}
+    />
+  );
+}
+
 /** An entry of a day, a plan or a meal: name, Б/Ж/У, an amount that edits in place, and calories. */
 export function PortionRow<P extends Portion & { id: string }>({
   portion,
@@ -139,21 +181,13 @@ export function PortionRow<P extends Portion & { id: string }>({
   watched = [],
 }: Props<P>) {
   const [editedId, setEditedId] = useState<string>();
-  const { id, name, grams, weightUnknown } = portion;
+  const { id, name, grams, unit, weightUnknown } = portion;
   const open = useStable(() => actions.onOpen?.(portion));
   const edit = useStable(() => setEditedId(id));
   const remove = useStable(() => actions.onDelete(portion));
-  const editor =
-    editedId !== id ? undefined : (
-      <InlineAmount
-        key={id}
-        label={`${weightUnknown ? 'Калории' : 'Вес'}: ${name}`}
-        initial={weightUnknown ? (amountIn(portion, KCAL) ?? 0) : grams}
-        rule={weightUnknown ? FIELDS.kcal : FIELDS.grams}
-        onSave={(typed) => actions.onAmount(portion, typed)}
-        onClose={() => setEditedId(undefined)}
-      />
-    );
+  const editor = editedId === id && (
+    <RowEditor key={id} portion={portion} actions={actions} onClose={() => setEditedId(undefined)} />
+  );
   return (
     <Face
       testID={testID}
@@ -164,7 +198,8 @@ export function PortionRow<P extends Portion & { id: string }>({
       remark={remark}
       kcal={figureOf([portion], KCAL)}
       grams={weightUnknown ? undefined : gramsText(grams)}
-      editor={editor}
+      count={unit && quantityText(portion)}
+      editor={editor || undefined}
       onOpen={actions.onOpen && open}
       onEdit={edit}
       onDelete={remove}

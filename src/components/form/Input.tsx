@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
+import { noteInput } from '../../domain/lib/scheduler';
 import { colors } from '../../theme';
 import { toneStyle } from '../AppText';
 
@@ -55,6 +56,7 @@ export function Input({ label, numeric, autoFocus, ref, onFocus, ...rest }: Inpu
         if (numeric && !selectsItself(autoFocus)) selectAll(input.current, rest.value?.length ?? 0);
         onFocus?.(event);
       }}
+      onKeyPress={noteInput}
       submitBehavior="submit"
       blurOnSubmit={false}
       maxLength={LONGEST_TEXT}

@@ -1,15 +1,24 @@
-/** Saves the amount that is being edited in place, and says whether there was something to save. */
-type Save = () => boolean;
+import { create } from 'zustand';
 
-let save: Save | undefined;
+/** `saved` also where it is still being stored; `invalid` where the field holds no amount, and now says so. */
+export type Settled = 'nothing' | 'saved' | 'invalid';
 
-/** Until the returned function is called, any tap saves this edit first. */
-export function holdOpenEdit(saveIt: Save): () => void {
-  save = saveIt;
+interface OpenEdit {
+  settle(): Settled;
+  isTyped: boolean;
+}
+
+const useOpenEdit = create<{ edit?: OpenEdit }>(() => ({}));
+
+/** Until the returned function is called, any tap settles this amount, which is being edited in place, first. */
+export function holdOpenEdit(edit: OpenEdit): () => void {
+  useOpenEdit.setState({ edit });
   return () => {
-    if (save === saveIt) save = undefined;
+    if (useOpenEdit.getState().edit === edit) useOpenEdit.setState({ edit: undefined });
   };
 }
 
 /** On a phone a field learns that it lost focus only after the tap has acted, too late for that action to see. */
-export const saveOpenEdit = (): boolean => save?.() ?? false;
+export const settleOpenEdit = (): Settled => useOpenEdit.getState().edit?.settle() ?? 'nothing';
+
+export const useHasTypedEdit = (): boolean => useOpenEdit(({ edit }) => edit?.isTyped ?? false);

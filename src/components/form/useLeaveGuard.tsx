@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { settleOpenEdit, useHasTypedEdit } from './openEdit';
 import type { Command } from '../../domain/commands/command';
 import { perform } from '../../state/perform';
 import { ConfirmSheet } from '../sheet/ConfirmSheet';
@@ -14,7 +15,7 @@ export function useLeaveGuard(dirty: boolean) {
   const navigation = useNavigation();
   const saved = useRef(false);
 
-  usePreventRemove(dirty, ({ data }) => {
+  usePreventRemove(useHasTypedEdit() || dirty, ({ data }) => {
     const leave = async () => {
       navigation.dispatch(data.action);
       return true;
@@ -32,7 +33,7 @@ export function useLeaveGuard(dirty: boolean) {
   });
 
   return async (command: Command, go?: () => void): Promise<boolean> => {
-    if (!(await perform(command))) return false;
+    if (settleOpenEdit() === 'invalid' || !(await perform(command))) return false;
     saved.current = true;
     if (go) go();
     else if (navigation.isFocused()) navigation.goBack();

@@ -11,10 +11,12 @@ import { BackHandler, Keyboard, Platform, Pressable, TextInput, View, type ViewP
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { closeSheet } from './SheetHost';
+import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
 import { MOTION_MS } from '../../theme';
 import { IconButton } from '../Buttons';
 import { InputKind } from '../form/Input';
+import { admitTap } from '../TapGuard';
 import { Title, type TitleProps } from '../Title';
 
 // The library's input throws on blur in a browser, where there is no keyboard to avoid.
@@ -65,24 +67,28 @@ const MESSAGE_STRIP = 64;
 interface Props extends TitleProps {
   /** Something is typed, so a stray tap or drag does not close the sheet. */
   holdOpen?: boolean;
+  /** Its work is under way and cannot be cancelled, so nothing closes it. */
+  locked?: boolean;
   /** The main button. It stays in sight, above the keyboard, however much the rest must scroll. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, detail, holdOpen, footer, children }: Props) {
+export function Sheet({ title, detail, holdOpen, locked, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const messageStrip = MESSAGE_STRIP * useTextScale();
   const [footerHeight, setFooterHeight] = useState(FOOTER_HEIGHT);
-  useEffect(() => onBackKey(closeSheet), []);
+  const close = useStable(() => !locked && closeSheet());
+  useEffect(() => onBackKey(close), [close]);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={closeSheet} className="absolute inset-0">
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={close} className="absolute inset-0">
       <Pressable
         aria-hidden
         tabIndex={-1}
+        testID="backdrop"
         className="absolute inset-0 bg-well/70"
-        onPress={holdOpen ? Keyboard.dismiss : closeSheet}
+        onPress={(event) => admitTap(event) && (holdOpen ? Keyboard.dismiss() : close())}
       />
       <View pointerEvents="box-none" className="w-full max-w-form flex-1 self-center">
         <FooterContent value={{ footer, onHeight: setFooterHeight }}>
@@ -91,7 +97,7 @@ export function Sheet({ title, detail, holdOpen, footer, children }: Props) {
             accessibilityRole="none"
             accessibilityLabel={null}
             topInset={top + messageStrip}
-            enablePanDownToClose={!holdOpen}
+            enablePanDownToClose={!holdOpen && !locked}
             enableContentPanningGesture={Platform.OS !== 'web'}
             keyboardBehavior="interactive"
             keyboardBlurBehavior="restore"
@@ -105,7 +111,7 @@ export function Sheet({ title, detail, holdOpen, footer, children }: Props) {
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View className="flex-row items-center pl-5 pr-1">
                 <Title title={title} detail={detail} />
-                <IconButton icon="close" label="Закрыть" onPress={closeSheet} />
+                <IconButton icon="close" label="Закрыть" disabled={locked} onPress={close} />
               </View>
               <View className="gap-2 px-4 pt-1" style={{ paddingBottom: bottom + (footer ? footerHeight + 4 : 16) }}>
                 <InputKind value={SHEET_INPUT}>{children}</InputKind>

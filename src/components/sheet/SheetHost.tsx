@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { create } from 'zustand';
 
 import { hideNotice } from '../../state/toasts';
@@ -9,11 +9,14 @@ const useOpenSheet = create<{ sheet?: ReactNode; serial: number }>(() => ({ seri
 /** Shows a sheet in place of any other. The sheet keeps its own state, and reads the diary by itself. */
 export function openSheet(sheet: ReactNode): void {
   hideNotice();
+  // A sheet learns of the keyboard only from later events, so one that is up already would cover it.
+  Keyboard.dismiss();
   useOpenSheet.setState(({ serial }) => ({ sheet, serial: serial + 1 }));
 }
 
 export const closeSheet = (): void => useOpenSheet.setState({ sheet: undefined });
 
+export const isSheetOpen = (): boolean => !!useOpenSheet.getState().sheet;
 export const useIsSheetOpen = (): boolean => useOpenSheet(({ sheet }) => !!sheet);
 
 /** Closes the sheet if its action succeeded; otherwise what was entered stays. */

@@ -2,16 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { mergePatch } from './merge';
-import {
-  contentsIn,
-  contextOn,
-  diaryFrom,
-  fileOf,
-  finished,
-  plain,
-  sampleDiary,
-  TestDiary,
-} from '../../../testing/diaries';
+import { contentsIn, contextOn, diaryFrom, fileOf, plain, sampleDiary, TestDiary } from '../../../testing/diaries';
 import { diaryAfter, holds, steps } from '../../../testing/randomCommands';
 import { setDayType } from '../commands/days';
 import { deleteEntry, moveEntry, setEntryAmount } from '../commands/entries';
@@ -19,10 +10,11 @@ import { deleteFood, saveFood } from '../commands/foods';
 import { addNutrient } from '../commands/nutrients';
 import { autoFill } from '../commands/plan';
 import { saveSection } from '../commands/sections';
+import { runToEnd } from '../lib/scheduler';
 import { applyPatch, entriesOn, FRESH_DIARY, keyOf, recordsOf } from '../model/diary';
 import { historyInOrder } from '../nutrition/limitHistory';
 
-const patchOf = (local, incoming) => finished(mergePatch(local, contentsIn(fileOf(incoming)), contextOn()));
+const patchOf = (local, incoming) => runToEnd(mergePatch(local, contentsIn(fileOf(incoming)), contextOn()));
 const merged = (local, incoming) => applyPatch(local, patchOf(local, incoming));
 
 /** Two phones that start from one backup. */
@@ -31,8 +23,8 @@ const entry = (diary, id) => recordsOf(diary, 'entries').find((row) => row.id ==
 
 test('the newer record wins, whichever side has it', () => {
   const [a, b] = diverged();
-  a.run(setEntryAmount(entry(a.diary, 'e-1'), 11));
-  b.run(setEntryAmount(entry(b.diary, 'e-1'), 22));
+  a.run(setEntryAmount(entry(a.diary, 'e-1'), { grams: 11 }));
+  b.run(setEntryAmount(entry(b.diary, 'e-1'), { grams: 22 }));
   b.run(setDayType('2027-01-05', 'training'));
   a.run(setDayType('2027-01-05', 'postTraining'));
   for (const diary of [merged(a.diary, b.diary), merged(b.diary, a.diary)]) {
@@ -42,7 +34,7 @@ test('the newer record wins, whichever side has it', () => {
 
 test('on a tie the local record stays', () => {
   const incoming = contentsIn(fileOf(sampleDiary()).replace('"grams":60', '"grams":61'));
-  assert.deepEqual(finished(mergePatch(sampleDiary(), incoming, contextOn())), []);
+  assert.deepEqual(runToEnd(mergePatch(sampleDiary(), incoming, contextOn())), []);
 });
 
 test('an entry moved to another month is not doubled', () => {

@@ -14,7 +14,7 @@ import { forEach, type Work } from '../lib/scheduler';
 import { BOUNDS } from '../model/bounds';
 import { DEFAULTS } from '../model/defaults';
 import { applyPatch, contentsOf, keyOf, type Diary, type Patch } from '../model/diary';
-import type { Contents, ExportedCollection, Records, Stamped } from '../model/records';
+import type { Contents, ExportedCollection, Nutrient, Records, Section, Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { cellsOf, differingCells, existsAmong } from '../nutrition/limitCells';
 import { historyInOrder } from '../nutrition/limitHistory';
@@ -44,6 +44,10 @@ function* united<C extends ExportedCollection>(
   return [...merged.values()];
 }
 
+/** Two nutrients that take the same value from the reference are one, however they were renamed. */
+const takeSameValue = (a: Nutrient | Section, b: Nutrient | Section) =>
+  'unit' in a && 'unit' in b && a.referenceKey !== undefined && a.referenceKey === b.referenceKey && a.unit === b.unit;
+
 /** Merges nutrients or sections. A new one that has a known one's identity becomes that one. */
 function* mergeAlike<C extends 'nutrients' | 'sections'>(
   collection: C,
@@ -56,7 +60,7 @@ function* mergeAlike<C extends 'nutrients' | 'sections'>(
   const records = withUniqueNames(yield* united(collection, local, shared), local, identity);
   const aliases = new Map<string, string>();
   for (const record of incoming.filter(({ id }) => !localIds.has(id))) {
-    const twin = records.find((known) => identity(known) === identity(record));
+    const twin = records.find((known) => identity(known) === identity(record) || takeSameValue(known, record));
     const crowded = records.some(({ order }) => order === record.order);
     if (twin) aliases.set(record.id, twin.id);
     else records.push(crowded ? { ...record, order: nextOrder(records) } : record);

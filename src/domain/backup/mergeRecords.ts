@@ -39,19 +39,25 @@ export const resolveFood =
   };
 
 export function resolveEntry(known: KnownNutrients, foods: readonly Food[]) {
-  const valuesOfFood = new Map(foods.map(({ id, per100 }) => [id, per100]));
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
   return (ours: Entry, theirs: Entry): Entry => {
     const laterPlan = timeOf(theirs.plannedAt) - timeOf(ours.plannedAt);
     const { winner, loser, isDeliberateBlank } = contest(ours, theirs, known, laterPlan);
     if (sourceKey(winner) !== sourceKey(loser)) return winner;
     // A value that the food still has was filled in from it, on the other phone.
-    const inFood = valuesOfFood.get(winner.foodId ?? '');
+    const food = foodsById.get(winner.foodId ?? '');
     const kept = valuesOnlyIn(loser.nutrients, winner.nutrients).filter(
-      ([id, value]) => !isDeliberateBlank(id) || own(inFood, id) === value,
+      ([id, value]) => !isDeliberateBlank(id) || own(food?.per100, id) === value,
     );
-    if (kept.length === 0) return winner;
+    const takesPrice = winner.price === undefined && loser.price !== undefined && loser.price === food?.pricePer100;
+    if (kept.length === 0 && !takesPrice) return winner;
     const partial = [...(winner.partial ?? []), ...kept.map(([id]) => id).filter((id) => isPartial(loser, id))];
-    return { ...winner, nutrients: withValues(winner.nutrients, kept), ...(partial.length > 0 && { partial }) };
+    return {
+      ...winner,
+      nutrients: withValues(winner.nutrients, kept),
+      ...(takesPrice && { price: loser.price }),
+      ...(partial.length > 0 && { partial }),
+    };
   };
 }
 

@@ -8,7 +8,6 @@ import {
   diaryFrom,
   expectedOf,
   fileOf,
-  finished,
   plain,
   sampleDiary,
   sorted,
@@ -24,6 +23,7 @@ import { setDayType } from '../commands/days';
 import { setEntryAmount } from '../commands/entries';
 import { deleteNutrient } from '../commands/nutrients';
 import { Refusal } from '../lib/refusal';
+import { runToEnd } from '../lib/scheduler';
 import { BOUNDS } from '../model/bounds';
 import { additions, applyPatch, entriesOn, FRESH_DIARY } from '../model/diary';
 import { spokenReading } from '../text/readingText';
@@ -133,9 +133,9 @@ for (const id of ['__proto__', 'constructor', 'toString']) {
 
 test('the preview says what Replace would remove, and what it would change back', () => {
   const subject = new TestDiary(sampleDiary());
-  const sentences = () => lossSentences(finished(lossesFromReplacing(subject.diary, contentsIn(SAMPLE))));
+  const sentences = () => lossSentences(runToEnd(lossesFromReplacing(subject.diary, contentsIn(SAMPLE))));
   assert.deepEqual(sentences(), []);
-  subject.run(setEntryAmount(entriesOn(subject.diary, '2027-01-04')[0], 61));
+  subject.run(setEntryAmount(entriesOn(subject.diary, '2027-01-04')[0], { grams: 61 }));
   subject.food('Свёкла', { kcal: 1 }, { id: 'f-beet' });
   subject.run(setDayType('2027-01-09', 'training'));
   assert.deepEqual(sentences(), ['Пропадут нынешние версии: продукты — 1, типы дней — 1, записи — 1.']);
@@ -143,7 +143,7 @@ test('the preview says what Replace would remove, and what it would change back'
   subject.log('Рис', 50);
   assert.equal(sentences()[0], 'Будет удалено: продукты — 1, записи — 1.');
   assert.deepEqual(importCounts(subject.diary, contentsIn(SAMPLE))[0], { name: 'Записи', inFile: 5, here: 6 });
-  assert.deepEqual(finished(lossesFromReplacing(FRESH_DIARY, contentsIn(SAMPLE))), []);
+  assert.deepEqual(runToEnd(lossesFromReplacing(FRESH_DIARY, contentsIn(SAMPLE))), []);
 });
 
 test('whatever the app lets one store, export and Replace bring back, over any other diary', () => {

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { mergePatch } from './merge';
-import { contentsIn, contextOn, diaryFrom, fileOf, finished, sampleDiary, TestDiary } from '../../../testing/diaries';
+import { contentsIn, contextOn, diaryFrom, fileOf, sampleDiary, TestDiary } from '../../../testing/diaries';
 import { holds } from '../../../testing/randomCommands';
 import { altered } from '../../../testing/tables/badFiles';
 import { setDayType } from '../commands/days';
@@ -12,9 +12,10 @@ import { deleteEntry, moveEntry, setEntryAmount, updateFromBase } from '../comma
 import { saveFood } from '../commands/foods';
 import { saveLimits } from '../commands/limits';
 import { deleteNutrient } from '../commands/nutrients';
-import { applyPlan, applyPlanToRange, autoFill, setPlanGrams } from '../commands/plan';
+import { applyPlan, applyPlanToRange, autoFill, setPlanAmount } from '../commands/plan';
 import { deleteSection } from '../commands/sections';
 import { sameData } from '../lib/objects';
+import { runToEnd } from '../lib/scheduler';
 import { additions, applyPatch, entriesOn, recordsOf } from '../model/diary';
 import { DAY_TYPES } from '../model/records';
 import { cellsOf, copyCells, setFromCells } from '../nutrition/limitCells';
@@ -23,7 +24,7 @@ import { currentLimits } from '../nutrition/limits';
 const TUESDAY = '2027-01-12';
 
 function mergeInto(phone, other) {
-  const patch = finished(mergePatch(phone.diary, contentsIn(fileOf(other.diary)), contextOn(phone.today)));
+  const patch = runToEnd(mergePatch(phone.diary, contentsIn(fileOf(other.diary)), contextOn(phone.today)));
   phone.diary = applyPatch(phone.diary, patch);
 }
 
@@ -55,7 +56,7 @@ function setCell(phone, key, value) {
 test('a changed amount and type outrank a later auto-fill', () => {
   const [a, b] = phones();
   a.run(autoFill(TUESDAY));
-  a.run(setEntryAmount(oats(a), 80));
+  a.run(setEntryAmount(oats(a), { grams: 80 }));
   a.run(setDayType(TUESDAY, 'training'));
   b.run(autoFill(TUESDAY));
   eitherWay([a, b], (phone) =>
@@ -91,15 +92,15 @@ for (const [name, [remove, left, moved]] of Object.entries(REMOVALS)) {
 test('a planned entry that one phone edited returns to the phone that deleted it', () => {
   const [a, b] = phones();
   for (const phone of [a, b]) phone.run(autoFill(TUESDAY));
-  a.run(setEntryAmount(oats(a), 80));
+  a.run(setEntryAmount(oats(a), { grams: 80 }));
   b.run(deleteEntry(oats(b)));
   eitherWay([a, b], (phone) => assert.deepEqual(eaten(phone), ['Овсяные хлопья 80']));
 });
 
 test('corrected grams outrank a later deletion of their section', () => {
   const [a, b] = phones();
-  a.run(setEntryAmount(entriesOn(a.diary, '2027-01-04')[0], 75));
-  a.run(setPlanGrams('p-1', 90));
+  a.run(setEntryAmount(entriesOn(a.diary, '2027-01-04')[0], { grams: 75 }));
+  a.run(setPlanAmount('p-1', { grams: 90 }));
   b.run(deleteSection('breakfast', 'lunch'));
   eitherWay([a, b], (phone) => {
     assert.ok(eaten(phone, '2027-01-04').includes('Овсяные хлопья 75'));
@@ -110,7 +111,7 @@ test('corrected grams outrank a later deletion of their section', () => {
 test('a range applied on one phone is not doubled by the other’s, nor by its opening a day', () => {
   for (const command of [applyPlanToRange('2027-01-11', '2027-01-24'), autoFill(TUESDAY), applyPlan(TUESDAY)]) {
     const [a, b] = phones();
-    a.run(setPlanGrams('p-1', 90));
+    a.run(setPlanAmount('p-1', { grams: 90 }));
     a.run(applyPlanToRange('2027-01-11', '2027-01-24'));
     b.run(command);
     eitherWay([a, b], (phone) => assert.deepEqual(eaten(phone), ['Овсяные хлопья 90']));
@@ -179,7 +180,7 @@ test('a deleted nutrient returns with its values and its limit, even to records 
   a.run(
     setEntryAmount(
       entriesOn(a.diary, '2027-01-05').find(({ id }) => id === 'e-4'),
-      100,
+      { grams: 100 },
     ),
   );
   a.run(saveFood({ ...a.diary.foods.get('f-buckwheat'), defaultGrams: 70 }));
@@ -216,12 +217,12 @@ const pick = (items, choice) => items[choice % items.length];
 const STEPS = {
   open: ({ phone, date }) => phone.run(autoFill(date)),
   applyRange: ({ phone }) => phone.run(applyPlanToRange(TUESDAY, '2027-01-19')),
-  replan: ({ phone, amount }) => phone.run(setPlanGrams('p-1', amount)),
+  replan: ({ phone, amount }) => phone.run(setPlanAmount('p-1', { grams: amount })),
   dropSection: ({ phone }) => phone.diary.sections.has('breakfast') && phone.run(deleteSection('breakfast', 'lunch')),
   log: ({ phone, did, date, amount }) => did(`entry ${phone.log('f-beet', amount, date).id}`, [date, amount]),
   weigh({ phone, did, held, amount }) {
     if (!held || held.grams === amount) return;
-    phone.run(setEntryAmount(held, amount));
+    phone.run(setEntryAmount(held, { grams: amount }));
     did(`entry ${held.id}`, [held.date, amount]);
   },
   move({ phone, did, held, date }) {

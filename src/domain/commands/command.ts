@@ -66,6 +66,10 @@ export class Edit {
     this.patch = this.patch.concat(patch);
   }
 
+  canBeUndone(): boolean {
+    return this.patch.length > this.undoTargets.size || this.undoPatch().length > 0;
+  }
+
   undoPatch(): Patch {
     return inverse(
       this.patch.flatMap((change) => {

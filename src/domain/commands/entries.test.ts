@@ -4,15 +4,17 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { noteExport } from './backups';
-import { deleteEntry, logPortions, moveEntry, setEntryAmount, updateFromBase } from './entries';
+import { deleteEntry, logPortions, moveEntry, setEntryAmount, setEntryValues, updateFromBase } from './entries';
 import { deleteFood, saveMeal } from './foods';
 import { showNutrient } from './nutrients';
 import { BUCKWHEAT, plain, TestDiary } from '../../../testing/diaries';
 import { COMMAND_NAMES, diaryAfter, holds, play, steps } from '../../../testing/randomCommands';
+import { withCalories } from '../forms/caloriesForm';
 import { formatFigure } from '../lib/numbers';
 import { deviceOf, entriesOn } from '../model/diary';
+import { servingGrams } from '../nutrition/amounts';
 import { measuresOf } from '../nutrition/measures';
-import { isOutdated, mealSnapshot, servingGrams } from '../nutrition/snapshots';
+import { isOutdated, mealSnapshot } from '../nutrition/snapshots';
 
 const snapshotOf = ({ name, nutrients, price }) => ({ name, nutrients, price });
 const todays = (subject) => entriesOn(subject.diary, subject.today);
@@ -27,7 +29,7 @@ test('a snapshot holds hidden nutrients and the price, and only "Update from bas
   assert.equal(outdated(), false);
 
   subject.food('Ядрица', { kcal: 300 }, { id: 'Гречка' });
-  subject.run(setEntryAmount(entry, 80));
+  subject.run(setEntryAmount(entry, { grams: 80 }));
   subject.run(moveEntry(entry, { date: subject.today, sectionId: 'dinner' }));
   subject.run(deleteEntry(entry));
   subject.undo();
@@ -60,8 +62,8 @@ test('200 g → 1 g → 200 g returns the same totals, on the entry’s own date
   subject.food('Молоко', { kcal: 52, protein: 2.8 });
   const entry = subject.log('Молоко', 200, '2027-01-05');
   const before = subject.report('2027-01-05').readings;
-  subject.run(setEntryAmount(entry, 1));
-  subject.run(setEntryAmount(entry, 200));
+  subject.run(setEntryAmount(entry, { grams: 1 }));
+  subject.run(setEntryAmount(entry, { grams: 200 }));
   assert.deepEqual(subject.report('2027-01-05').readings, before);
   assert.equal(subject.reading('kcal', '2027-01-05').total, 104);
 });
@@ -82,7 +84,7 @@ test('a calories-only entry has no weight, and is edited by its calories', () =>
       { name: 'Кафе', grams: 100, weightUnknown: true, nutrients: { kcal: 650, fat: 30 } },
     ]),
   );
-  subject.run(setEntryAmount(todays(subject)[0], 6000));
+  subject.run(setEntryValues(todays(subject)[0], withCalories(todays(subject)[0], '6000').value));
   assert.deepEqual(
     ['kcal', 'fat', 'weight'].map((id) => subject.reading(id).total),
     [6000, 30, 0],
@@ -110,7 +112,7 @@ test('1020 g with 950 kcal, cooked down to 600 g, is 158,3 kcal per 100 g', () =
   subject.run(saveMeal(cooked));
   subject.log({ templateId: 'm' }, 150);
   assert.deepEqual([todays(subject).length, formatFigure(subject.reading('kcal').total)], [1, '237,5']);
-  assert.throws(() => subject.run(deleteFood('Рис')), /входит в блюдо «Плов»/);
+  assert.throws(() => subject.run(deleteFood('Рис')), /входит в блюдо: Плов/);
 });
 
 test('no change to foods or meals alters a logged day', () => {

@@ -2,18 +2,16 @@ import type { Command, Edit } from './command';
 import { dayOf } from './days';
 import { sectionNamed } from './sections';
 import { formatDate, monthOf } from '../lib/dates';
-import { formatFigure } from '../lib/numbers';
-import { nextOrder, withValues } from '../lib/objects';
+import { nextOrder } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { counterpart, entriesOn } from '../model/diary';
 import { FOODS } from '../model/partitions';
-import type { Complete, Entry, IsoDate, Portion } from '../model/records';
+import type { Amount, Complete, Entry, IsoDate, Portion } from '../model/records';
 import { inSection } from '../model/sections';
 import { KCAL } from '../nutrition/measures';
 import { isPlanned, withDismissed } from '../nutrition/plan';
 import { freshPortion, portionAgain } from '../nutrition/snapshots';
-import { counted, NOUNS } from '../text/labels';
-import { portionText } from '../text/portionText';
+import { figureOf, portionsText, portionText } from '../text/portionText';
 
 export interface Place {
   date: IsoDate;
@@ -65,24 +63,25 @@ export const logPortions = (place: Place, portions: readonly Portion[]): Command
       place,
       fresh.map((portion) => ({ portion })),
     );
-    const what = fresh.length === 1 && fresh[0] ? portionText(fresh[0]) : counted(fresh.length, NOUNS.entry);
-    return `${placeText(edit, place)}: ${what}`;
+    return `${placeText(edit, place)}: ${portionsText(fresh)}`;
   },
 });
 
-/** Sets an entry's grams or, where it has no weight, its calories. */
-export const setEntryAmount = (entry: Entry, amount: number): Command => ({
+export const setEntryAmount = (entry: Entry, { grams, unit }: Amount): Command => ({
   needs: [monthOf(entry.date)],
   run(edit) {
-    const stored = current(edit, entry);
-    if (!stored.weightUnknown) {
-      edit.put('entries', { ...stored, grams: amount });
-      return `Изменено: ${portionText({ ...stored, grams: amount })}`;
-    }
-    const per100 = amount * (100 / stored.grams);
-    const nutrients = withValues(stored.nutrients, [[KCAL, per100]]);
-    edit.put('entries', { ...stored, nutrients });
-    return `Изменено: ${stored.name}, ${formatFigure(amount)} ккал`;
+    const changed = { ...current(edit, entry), grams, unit };
+    edit.put('entries', changed);
+    return `Изменено: ${portionText(changed)}`;
+  },
+});
+
+/** Changes what was typed into a calories-only entry. */
+export const setEntryValues = (entry: Entry, values: Portion): Command => ({
+  needs: [monthOf(entry.date)],
+  run(edit) {
+    edit.put('entries', { ...current(edit, entry), ...values });
+    return `Изменено: ${values.name}, ${figureOf([values], KCAL)} ккал`;
   },
 });
 
@@ -109,7 +108,7 @@ export const updateFromBase = (entry: Entry): Command => ({
   needs: [FOODS, monthOf(entry.date)],
   run(edit) {
     const stored = current(edit, entry);
-    const fresh = freshPortion(edit.diary, stored, stored.grams) ?? refuse('В базе этого больше нет');
+    const fresh = freshPortion(edit.diary, stored, stored) ?? refuse('В базе этого больше нет');
     edit.put('entries', { ...stored, ...fresh });
     return `Обновлено из базы: ${fresh.name}`;
   },

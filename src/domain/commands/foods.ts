@@ -1,12 +1,12 @@
 import { Edit, type Command } from './command';
 import { weekdayShortName } from '../lib/dates';
 import { refuse } from '../lib/refusal';
-import { recordsOf } from '../model/diary';
-import { FOODS } from '../model/partitions';
+import type { Diary } from '../model/diary';
+import { FOODS, type Partition } from '../model/partitions';
 import type { Complete, Food, MealTemplate, Source } from '../model/records';
-import { sourceKey } from '../model/source';
+import { isNameTaken, sourceKey } from '../model/source';
 import { weekdaysUsing } from '../nutrition/plan';
-import { isNameTaken } from '../search/search';
+import { namesText } from '../text/labels';
 
 export const FOOD_NAME_TAKEN = 'Продукт с таким названием уже есть. Выберите другое';
 export const MEAL_NAME_TAKEN = 'Блюдо с таким названием уже есть. Выберите другое';
@@ -23,6 +23,21 @@ export const saveFood = (food: FoodDraft): Command => ({
   },
 });
 
+/** Copies a reference food into the base, together with whatever uses it, so that one undo takes back both. */
+export const withReferenceFood = (copy: Complete<Food>, use?: Command): Command => ({
+  needs: use && !Array.isArray(use.needs) ? 'everything' : [FOODS, ...((use?.needs ?? []) as Partition[])],
+  run(edit) {
+    if (!edit.diary.foods.has(copy.id)) {
+      if (isNameTaken(edit.diary, { foodId: copy.id }, copy.name)) refuse(FOOD_NAME_TAKEN);
+      edit.put('foods', copy, { keepStamp: true });
+    }
+    return use ? use.run(edit) : `Добавлено в базу и в блюдо: ${copy.name}`;
+  },
+});
+
+export const mealsUsing = (diary: Pick<Diary, 'templates'>, foodId: string): MealTemplate[] =>
+  [...diary.templates.values()].filter((meal) => meal.items.some((item) => item.foodId === foodId));
+
 /** The plan keeps its lines for what is deleted, under their last name. Returns what to tell the user. */
 function leavePlan(edit: Edit, source: Source, name: string): string {
   for (const line of edit.diary.planEntries.values()) {
@@ -37,12 +52,9 @@ export const deleteFood = (id: string): Command => ({
   needs: [FOODS],
   run(edit) {
     const food = edit.diary.foods.get(id) ?? refuse('Этого продукта уже нет в базе');
-    const meals = recordsOf(edit.diary, 'templates')
-      .filter((meal) => meal.items.some((item) => item.foodId === id))
-      .map((meal) => `«${meal.name}»`);
-    if (meals.length > 0) {
-      refuse(`Нельзя удалить: продукт входит в ${meals.length > 1 ? 'блюда' : 'блюдо'} ${meals.join(', ')}`);
-    }
+    const meals = mealsUsing(edit.diary, id);
+    if (meals.length > 0)
+      refuse(`Нельзя удалить. Продукт входит в ${meals.length > 1 ? 'блюда' : 'блюдо'}: ${namesText(meals)}`);
     edit.remove('foods', food);
     return leavePlan(edit, { foodId: id }, food.name);
   },

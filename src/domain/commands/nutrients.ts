@@ -1,11 +1,14 @@
 import type { Command, Edit } from './command';
-import { nextOrder } from '../lib/objects';
+import { nextOrder, withValues } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
 import { recordsOf, type Change, type Diary } from '../model/diary';
 import { NUTRIENT_HOLDERS, withNutrientIds } from '../model/nutrientIds';
-import type { Nutrient, Unit } from '../model/records';
+import { FOODS } from '../model/partitions';
+import type { Complete, Nutrient, Unit } from '../model/records';
 import { orderedNutrients } from '../nutrition/measures';
+import { referenceOf, referenceValues } from '../reference/reference';
+import { referenceKeyFor } from '../reference/referenceNutrients';
 import { foldName } from '../search/names';
 
 export const NUTRIENT_TAKEN = 'Нутриент с таким названием и единицей уже есть';
@@ -13,21 +16,49 @@ export const NUTRIENT_TAKEN = 'Нутриент с таким названием
 /** Two nutrients with the same identity are one nutrient. */
 export const nutrientIdentity = ({ name, unit }: { name: string; unit: Unit }): string => `${unit} ${foldName(name)}`;
 
-export const isNutrientTaken = (nutrients: readonly Nutrient[], name: string, unit: Unit): boolean =>
-  nutrients.some((nutrient) => nutrientIdentity(nutrient) === nutrientIdentity({ name, unit }));
+export const isNutrientTaken = (nutrients: readonly Nutrient[], name: string, unit: Unit, exceptId?: string): boolean =>
+  nutrients.some((other) => other.id !== exceptId && nutrientIdentity(other) === nutrientIdentity({ name, unit }));
 
 const stored = (edit: Edit, id: string): Nutrient =>
   edit.diary.nutrients.get(id) ?? refuse('Этого нутриента больше нет');
 
-export const addNutrient = (name: string, unit: Unit): Command => ({
-  needs: [],
+/** One that the reference knows by this name also fills the blanks of the foods that were copied from there. */
+export const addNutrient = (name: string, unit: Unit, id?: string): Command => ({
+  needs: [FOODS],
   run(edit) {
     const nutrients = orderedNutrients(edit.diary.nutrients);
     if (isNutrientTaken(nutrients, name, unit)) refuse(NUTRIENT_TAKEN);
     if (nutrients.length >= BOUNDS.nutrients) refuse(`Нутриентов может быть не больше ${BOUNDS.nutrients}`);
-    const order = nextOrder(nutrients);
-    edit.put('nutrients', { id: edit.context.newId(), name, unit, builtin: false, visible: true, order });
+    const nutrient: Complete<Nutrient> = {
+      id: id ?? edit.context.newId(),
+      name,
+      unit,
+      builtin: false,
+      visible: true,
+      order: nextOrder(nutrients),
+      referenceKey: referenceKeyFor(name, unit),
+    };
+    edit.put('nutrients', nutrient);
+    for (const food of edit.diary.foods.values()) {
+      const source = nutrient.referenceKey && referenceOf(food.id);
+      if (source)
+        edit.put(
+          'foods',
+          { ...food, per100: withValues(food.per100, referenceValues(source, [nutrient])) },
+          { keepStamp: true },
+        );
+    }
     return `Добавлено: ${name}`;
+  },
+});
+
+export const renameNutrient = (id: string, name: string): Command => ({
+  needs: [],
+  run(edit) {
+    const nutrient = stored(edit, id);
+    if (isNutrientTaken(orderedNutrients(edit.diary.nutrients), name, nutrient.unit, id)) refuse(NUTRIENT_TAKEN);
+    edit.put('nutrients', { ...nutrient, name });
+    return `Переименовано: ${name}`;
   },
 });
 

@@ -14,7 +14,7 @@ function planned(weekdays = WEEKDAYS) {
   const subject = new TestDiary();
   subject.food('Овсянка', { kcal: 366 });
   subject.food('Банан', { kcal: 89 });
-  for (const weekday of weekdays) subject.run(addToPlan(weekday, 'breakfast', { foodId: 'Овсянка', grams: 200 }));
+  for (const weekday of weekdays) subject.run(addToPlan(weekday, 'breakfast', [{ foodId: 'Овсянка', grams: 200 }]));
   subject.run(setAutoFill(true));
   return subject;
 }
@@ -64,7 +64,7 @@ test('a day that has ever held an entry is not filled, nor one whose fill was un
 
 test('a deleted food is skipped with a notice', () => {
   const subject = planned([3]);
-  subject.run(addToPlan(3, 'snack', { foodId: 'Банан', grams: 100 }));
+  subject.run(addToPlan(3, 'snack', [{ foodId: 'Банан', grams: 100 }]));
   subject.run(deleteFood('Банан'));
   assert.match(
     subject.run(autoFill(subject.today)),
@@ -108,8 +108,8 @@ test('applying the plan adds only what the day lacks, or says that it is all the
   subject.run(autoFill(subject.today));
   assert.equal(subject.run(applyPlan(subject.today)), 'Всё из плана уже записано');
 
-  subject.run(addToPlan(3, 'breakfast', { foodId: 'Овсянка', grams: 50 }));
-  subject.run(addToPlan(3, 'snack', { foodId: 'Банан', grams: 100 }));
+  subject.run(addToPlan(3, 'breakfast', [{ foodId: 'Овсянка', grams: 50 }]));
+  subject.run(addToPlan(3, 'snack', [{ foodId: 'Банан', grams: 100 }]));
   subject.log('Банан', 120, subject.today, 'snack');
   subject.run(
     moveEntry(entriesOn(subject.diary, subject.today).find(isPlanned), { date: subject.today, sectionId: 'lunch' }),
@@ -144,6 +144,6 @@ test('deleting a planned food says so, the plan names it, and its day is filled 
     subject.run(applyPlanToRange('2027-01-04', '2027-01-10')),
     'Заполнено дней: 0 из 7. Без плана: 5. Только с удалённым из базы: 2. Пропущено, потому что удалено из базы: Овсянка',
   );
-  subject.run(addToPlan(3, 'snack', { foodId: 'Банан', grams: 100 }));
+  subject.run(addToPlan(3, 'snack', [{ foodId: 'Банан', grams: 100 }]));
   assert.equal(countAfterOpening(subject), 1);
 });

@@ -8,7 +8,7 @@ import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
 import { entriesOn, settingsOf } from '../model/diary';
 import { FOODS } from '../model/partitions';
-import type { DiaryDay, IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
+import type { Amount, Complete, DiaryDay, IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
 import { inSection } from '../model/sections';
 import { sourceOf } from '../model/source';
 import {
@@ -22,25 +22,37 @@ import {
 } from '../nutrition/plan';
 import { portionAgain } from '../nutrition/snapshots';
 import { counted, namesText, NOUNS } from '../text/labels';
-import { portionText } from '../text/portionText';
+import { portionsText } from '../text/portionText';
 
 const stored = (edit: Edit, id: string): PlanEntry =>
   edit.diary.planEntries.get(id) ?? refuse('Этой записи уже нет в плане');
 
-export const addToPlan = (weekday: Weekday, sectionId: string, portion: Portion): Command => ({
+export const addToPlan = (weekday: Weekday, sectionId: string, portions: readonly Portion[]): Command => ({
   needs: [],
   run(edit) {
-    const order = nextOrder(inSection(planOf(edit.diary, weekday), sectionId));
-    const id = edit.context.newId();
-    edit.put('planEntries', { ...sourceOf(portion), id, weekday, sectionId, grams: portion.grams, order });
-    return `${weekdayName(weekday)}, ${sectionNamed(edit, sectionId)}: ${portionText(portion)}`;
+    const first = nextOrder(inSection(planOf(edit.diary, weekday), sectionId));
+    portions.forEach((portion, index) => {
+      const { grams, unit } = portion;
+      const line: Complete<PlanEntry> = {
+        ...sourceOf(portion),
+        id: edit.context.newId(),
+        weekday,
+        sectionId,
+        grams,
+        unit,
+        order: first + index,
+        deletedName: undefined,
+      };
+      edit.put('planEntries', line);
+    });
+    return `${weekdayName(weekday)}, ${sectionNamed(edit, sectionId)}: ${portionsText(portions)}`;
   },
 });
 
-export const setPlanGrams = (id: string, grams: number): Command => ({
+export const setPlanAmount = (id: string, { grams, unit }: Amount): Command => ({
   needs: [],
   run(edit) {
-    edit.put('planEntries', { ...stored(edit, id), grams });
+    edit.put('planEntries', { ...stored(edit, id), grams, unit });
     return 'План изменён';
   },
 });

@@ -1,25 +1,50 @@
-import { FIELDS, type Checked } from './fields';
-import { dropNoise } from '../lib/numbers';
+import { FIELDS, saysGrams, type Checked } from './fields';
+import { dropNoise, isWeighing, roundTo, shownValue, toFieldText, toShortFieldText } from '../lib/numbers';
 import { BOUNDS, within } from '../model/bounds';
+import type { Amount, CountUnit } from '../model/records';
 import { rangeText } from '../model/validators';
+import { countOf } from '../nutrition/amounts';
 import { gramsText } from '../text/portionText';
 
-/** Reads an amount into grams. With `gramsPerServing`, the text counts servings. */
-export function readAmount(text: string, gramsPerServing?: number): Checked<number> {
-  if (gramsPerServing === undefined) return FIELDS.grams(text);
-  const servings = FIELDS.servingsEaten(text);
-  if (servings.error !== undefined) return servings;
-  const grams = dropNoise(servings.value * gramsPerServing);
-  if (within(grams, BOUNDS.grams)) return { value: grams };
+const COUNT_WORD = /(?:шт|ломт|порц|стак)[а-я]*\.?|(?:ст|ч)\.? ?л\.?/gi;
+
+/**
+ * Reads an amount. With `counted`, the text counts that unit, unless it plainly speaks of grams: `150 г`, `2*55`
+ * or `420-180`.
+ */
+export function readAmount(text: string, counted?: CountUnit): Checked<Amount> {
+  if (!counted || saysGrams(text) || isWeighing(text)) {
+    const grams = FIELDS.grams(text);
+    return grams.error === undefined ? { value: { grams: grams.value } } : grams;
+  }
+  const count = FIELDS.count(text.replace(COUNT_WORD, ''));
+  if (count.error !== undefined) return count;
+  const grams = dropNoise(count.value * counted.grams);
+  if (within(grams, BOUNDS.grams)) return { value: { grams, unit: counted } };
   return { error: `Это ${gramsText(grams)}, а нужно ${rangeText(BOUNDS.grams)} г` };
 }
 
-/** Adds a + or − to an amount, in place of one that is already at its end. */
-export const withSign = (text: string, sign: '+' | '-'): string => text.replace(/[+\-−\s]*$/, sign);
+/** The same, for a text that may still be waiting for its next number. */
+export const amountSoFar = (text: string, counted?: CountUnit): Amount | undefined =>
+  readAmount(text.replace(/[-+−*xх×\s]+$/i, ''), counted).value;
 
-/** Grams as a count of servings, if two decimals say it exactly. */
-export function asServings(grams: number | undefined, gramsPerServing: number | undefined): number | undefined {
-  if (grams === undefined || gramsPerServing === undefined) return undefined;
-  const servings = Math.round((grams / gramsPerServing) * 100) / 100;
-  return dropNoise(servings * gramsPerServing) === grams ? servings : undefined;
+/** An amount as a field shows it: in its own unit, and never with a computed number's long tail. */
+export function amountFieldText({ grams, unit }: Amount): string {
+  if (!unit) return toShortFieldText(grams);
+  const count = countOf(grams, unit);
+  return toFieldText(roundTo(count, 2) || shownValue(count));
+}
+
+/** Ends a text with a minus, ready for the plate's weight. */
+export const withMinus = (text: string): string => text.replace(/[+\-−\s]*$/, '-');
+
+/** The next round amount up or down: by 10 g, a piece or half a serving, and more finely near zero. */
+export function stepped({ grams, unit }: Amount, direction: 1 | -1): Amount {
+  const size = dropNoise(unit ? countOf(grams, unit) : grams);
+  const [coarse, fine] = !unit ? [10, 1] : unit.kind === 'serving' ? [0.5, 0.5] : [1, 0.5];
+  const step = size < coarse || (size === coarse && direction < 0) ? fine : coarse;
+  const steps = roundTo(size / step, 6);
+  const next = ((direction > 0 ? Math.floor(steps) : Math.ceil(steps)) + direction) * step;
+  const nextGrams = dropNoise(next * (unit?.grams ?? 1));
+  return within(nextGrams, BOUNDS.grams) ? { grams: nextGrams, unit } : { grams, unit };
 }

@@ -1,7 +1,8 @@
 import { number, string, ValidationError, type Schema } from 'yup';
 
-import { parseNumber } from '../lib/numbers';
+import { parseNumber, toShortFieldText } from '../lib/numbers';
 import { BOUNDS, type Range } from '../model/bounds';
+import type { ById } from '../model/records';
 import { rangeText } from '../model/validators';
 import { cleanName, fitsName } from '../search/names';
 
@@ -20,17 +21,22 @@ function rule<T>(schema: Schema<T>): FieldRule<T> {
   };
 }
 
+/** «150 г», «150гр.» or «150 граммов». */
+const GRAMS_WORD = /(?:грамм(?:а|ов)?|гр?|g)\.?(?![а-яa-z])/gi;
+
 function numeric(range: Range, { unit = '', sums = false } = {}) {
   const outside = `Нужно число ${rangeText(range)}${unit}`;
   return number()
-    .transform((_, text: string) => (text.trim() === '' ? undefined : parseNumber(text, { sums })))
+    .transform((_, text: string) =>
+      text.trim() === '' ? undefined : parseNumber(unit ? text.replace(GRAMS_WORD, '') : text, { sums }),
+    )
     .typeError(sums ? 'Введите число, например 150 или 420-180' : 'Введите число, например 12,5')
     .min(range.min, range.min === 0 ? 'Значение не может быть отрицательным' : outside)
     .max(range.max, outside);
 }
 
 const grams = numeric(BOUNDS.grams, { unit: ' г', sums: true });
-const servings = numeric({ min: 0.001, max: BOUNDS.servings.max }, { sums: true });
+const count = numeric({ min: 0.001, max: BOUNDS.grams.max }, { sums: true });
 const text = string()
   .transform(cleanName)
   .test('length', `Не длиннее ${BOUNDS.nameLength} знаков`, (name) => fitsName(name ?? ''));
@@ -40,7 +46,7 @@ export const FIELDS = {
   optionalName: rule(text.defined()),
   grams: rule(grams.required('Введите вес в граммах')),
   optionalGrams: rule(grams),
-  servingsEaten: rule(servings.required('Введите число порций')),
+  count: rule(count.required('Введите количество')),
   servingsMade: rule(numeric(BOUNDS.servings)),
   cookedGrams: rule(numeric(BOUNDS.cookedGrams, { unit: ' г', sums: true })),
   kcal: rule(numeric(BOUNDS.value, { sums: true }).required('Введите калории')),
@@ -63,12 +69,19 @@ export type Texts = ReadonlyMap<string, string>;
 export class FormReader {
   readonly errors = new Map<string, string>();
 
-  constructor(private readonly texts: Texts) {}
+  constructor(readonly texts: Texts) {}
 
   read<T>(key: string, fieldRule: FieldRule<T>): T | undefined {
     const { value, error } = fieldRule(this.texts.get(key) ?? '');
     if (error) this.errors.set(key, error);
     return value;
+  }
+
+  /** A number whose field showed it cut short keeps all its digits while that text stands. */
+  readOrKeep(key: string, fieldRule: FieldRule<number | undefined>, stored: number | undefined): number | undefined {
+    return stored !== undefined && this.texts.get(key) === toShortFieldText(stored)
+      ? stored
+      : this.read(key, fieldRule);
   }
 
   /** The value, unless some field was wrong. */
@@ -85,16 +98,14 @@ export interface FormResult<T> {
 export const NAME = 'name';
 export const valueKey = (nutrientId: string): string => `value:${nutrientId}`;
 
-/** The nutrient values that were filled in. */
-export function readValues(form: FormReader, nutrientIds: readonly string[]): [string, number][] {
-  return nutrientIds.flatMap((id): [string, number][] => {
-    const value = form.read(valueKey(id), FIELDS.value);
-    return value === undefined ? [] : [[id, value]];
-  });
-}
+/** The values that were filled in. */
+export const knownValues = (values: readonly (readonly [string, number | undefined])[]): ById<number> =>
+  Object.fromEntries(values.flatMap(([id, value]) => (value === undefined ? [] : [[id, value]])));
 
 /** A form that is one name. */
 export function readName(texts: Texts, isTaken: (name: string) => boolean, message: string): FormResult<string> {
   const form = new FormReader(texts);
   return form.result(form.read(NAME, uniqueName(isTaken, message)) ?? '');
 }
+
+export const saysGrams = (text: string): boolean => text.search(GRAMS_WORD) >= 0;

@@ -1,40 +1,51 @@
 import { FIELDS, FormReader, NAME, uniqueName, type FormResult, type Texts } from './fields';
 import { MEAL_NAME_TAKEN } from '../commands/foods';
-import { dropNoise, toFieldText } from '../lib/numbers';
+import { dropNoise, toShortFieldText } from '../lib/numbers';
 import { BOUNDS } from '../model/bounds';
 import type { Complete, Ingredient, MealTemplate, Portion } from '../model/records';
-import { foodOf, mealOf, type FoodBase } from '../model/source';
-import { clampGrams, mealGrams, rawGrams } from '../nutrition/snapshots';
-import { isNameTaken } from '../search/search';
+import { foodOf, isNameTaken, mealOf, type FoodBase } from '../model/source';
+import { rawGrams, scaledIngredients, type Recipe } from '../nutrition/amounts';
+import { gramsText } from '../text/portionText';
 
 export const SERVINGS = 'servings';
 export const COOKED = 'cooked';
 export const ITEMS = 'items';
 
-export type MealDraft = Omit<MealTemplate, 'id'>;
-
-export const mealTexts = (meal: MealDraft | undefined): Texts =>
+export const mealTexts = (meal: Recipe | undefined, name = ''): Texts =>
   new Map([
-    [NAME, meal?.name ?? ''],
-    [SERVINGS, toFieldText(meal?.servings)],
-    [COOKED, toFieldText(meal?.cookedGrams)],
+    [NAME, meal?.name ?? name],
+    [SERVINGS, toShortFieldText(meal?.servings)],
+    [COOKED, toShortFieldText(meal?.cookedGrams)],
   ]);
 
-function readRecipe(form: FormReader, items: readonly Ingredient[]) {
+function readRecipe(form: FormReader, items: readonly Ingredient[], stored?: Recipe) {
   return {
     items,
-    servings: form.read(SERVINGS, FIELDS.servingsMade),
-    cookedGrams: form.read(COOKED, FIELDS.cookedGrams),
+    servings: form.readOrKeep(SERVINGS, FIELDS.servingsMade, stored?.servings),
+    cookedGrams: form.readOrKeep(COOKED, FIELDS.cookedGrams, stored?.cookedGrams),
   };
 }
 
+/** Cooking does not change a weight this many times over. */
+const MOST_COOKING_CHANGE = 20;
+
+/** A hint, never an error, at a cooked weight that was probably typed in other units. */
+export function cookedWeightHint({ items, cookedGrams }: Recipe): string | undefined {
+  const raw = rawGrams({ items });
+  if (cookedGrams === undefined || raw === 0) return undefined;
+  const isPlausible = cookedGrams * MOST_COOKING_CHANGE >= raw && cookedGrams <= raw * MOST_COOKING_CHANGE * 10;
+  return isPlausible
+    ? undefined
+    : `Из ${gramsText(raw)} продуктов не выйдет ${gramsText(cookedGrams)} блюда. Вес нужен в граммах`;
+}
+
 /** The meal as far as it is typed, for live totals. */
-export const mealSoFar = (texts: Texts, items: readonly Ingredient[]): MealDraft => ({
+export const mealSoFar = (texts: Texts, items: readonly Ingredient[]): Recipe => ({
   name: texts.get(NAME) ?? '',
   ...readRecipe(new FormReader(texts), items),
 });
 
-export function itemsProblem(items: readonly Ingredient[]): string | undefined {
+function itemsProblem(items: readonly Ingredient[]): string | undefined {
   if (items.length === 0) return 'Добавьте хотя бы один продукт';
   if (items.length > BOUNDS.ingredients) return `В блюде может быть не больше ${BOUNDS.ingredients} продуктов`;
 }
@@ -47,7 +58,7 @@ export function readMeal(
 ): FormResult<Complete<MealTemplate>> {
   const form = new FormReader(texts);
   const name = uniqueName((typed) => isNameTaken(base, { templateId: id }, typed), MEAL_NAME_TAKEN);
-  const meal = { id, name: form.read(NAME, name) ?? '', ...readRecipe(form, items) };
+  const meal = { id, name: form.read(NAME, name) ?? '', ...readRecipe(form, items, base.templates.get(id)) };
   const problem = itemsProblem(items);
   if (problem) form.errors.set(ITEMS, problem);
   return form.result(meal);
@@ -57,7 +68,7 @@ export function readMeal(
  * A logged section as a recipe. A meal in it is expanded into its ingredients; what has no food in the base
  * cannot be an ingredient, and is named in `left`.
  */
-export function recipeFrom(base: FoodBase, portions: readonly Portion[]): { draft: MealDraft; left: string[] } {
+export function recipeFrom(base: FoodBase, portions: readonly Portion[]): { draft: Recipe; left: string[] } {
   const items: Complete<Ingredient>[] = [];
   const left: string[] = [];
   let weight = 0;
@@ -65,8 +76,7 @@ export function recipeFrom(base: FoodBase, portions: readonly Portion[]): { draf
     const meal = mealOf(base, portion);
     const food = foodOf(base, portion);
     if (meal) {
-      const share = portion.grams / mealGrams(meal);
-      items.push(...meal.items.map(({ foodId, grams }) => ({ foodId, grams: clampGrams(grams * share) })));
+      items.push(...scaledIngredients(meal, portion.grams));
     } else if (food) {
       items.push({ foodId: food.id, grams: portion.grams });
     } else {

@@ -37,26 +37,48 @@ export const formatExact = (value: number): string => russian(plainDigits(Math.a
 export const toFieldText = (value: number | undefined): string =>
   value === undefined ? '' : plainDigits(value).replace('.', ',');
 
+const TYPED_DECIMALS = 4;
+
+/** The same, but a value that was computed rather than typed is cut short: 333,33 and not 333,333333333. */
+export function toShortFieldText(value: number | undefined): string {
+  if (value === undefined || roundTo(value, TYPED_DECIMALS) === value) return toFieldText(value);
+  return toFieldText(value >= 1 ? roundTo(value, 2) : Number(value.toPrecision(3)));
+}
+
 const DECIMAL = /^(?:(?:\d{1,3}(?: \d{3})+|\d+)(?: ?[.,] ?\d*)?|[.,] ?\d+)$/;
 const LONGEST_INPUT = 400;
 
-/** Reads any number field. With `sums`, also `420-180` and `120+35`. `NaN` if it is not a number. */
+const TIMES = /[*x×х·]/i;
+
+function parseDecimal(text: string): number {
+  const digits = text.trim();
+  return DECIMAL.test(digits) ? Number(digits.replace(/ /g, '').replace(',', '.')) : NaN;
+}
+
+/** Reads any number field. With `sums`, also `420-180`, `120+35` and `2*55`. `NaN` if it is not a number. */
 export function parseNumber(text: string, { sums = false } = {}): number {
   if (text.length > LONGEST_INPUT) return NaN;
   const tidy = text
     .replace(/[\u200b-\u200f\u2060]/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/[−–—]/g, '-');
-  const terms = tidy.trim().split(/(?=[+-])/);
-  if (terms.length > 1 && !sums) return NaN;
+    .replace(/[−–—]/g, '-')
+    .trim();
+  const terms = tidy.split(/(?=[+-])/);
+  const isComputed = terms.length > 1 || TIMES.test(tidy);
+  if (isComputed && !sums) return NaN;
   let total = 0;
   for (const term of terms) {
-    const digits = term.replace(/^[+-]/, '').trim();
-    if (!DECIMAL.test(digits)) return NaN;
-    total += Number(digits.replace(/ /g, '').replace(',', '.')) * (term.startsWith('-') ? -1 : 1);
+    const product = term
+      .replace(/^[+-]/, '')
+      .split(TIMES)
+      .reduce((result, factor) => result * parseDecimal(factor), 1);
+    total += term.startsWith('-') ? -product : product;
   }
-  return terms.length > 1 ? dropNoise(total) : total;
+  return isComputed ? dropNoise(total) : total;
 }
+
+/** Whether a text multiplies or subtracts, as people do with weights and not with pieces. */
+export const isWeighing = (text: string): boolean => TIMES.test(text) || /\d\s*[-−–—]/.test(text);
 
 /** 0,1 + 0,2 becomes 0,3, so that a computed amount can be stored and shown in a field. */
 export const dropNoise = (value: number): number => Number(value.toFixed(9)) + 0;

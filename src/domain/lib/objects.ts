@@ -52,3 +52,9 @@ export const nextOrder = (rows: readonly { order: number }[]): number =>
 
 export const withValues = <T>(map: ById<T>, values: readonly (readonly [string, T])[]): ById<T> =>
   Object.fromEntries([...Object.entries(map), ...values]);
+
+/** Computes a value when it is first needed. */
+export function once<T>(compute: () => T): () => T {
+  let result: { value: T } | undefined;
+  return () => (result ??= { value: compute() }).value;
+}

@@ -5,30 +5,45 @@ import { applyPatch, counterpart, entriesOn, FRESH_DIARY } from './diary';
 import { SCHEMA_VERSION } from './migrations';
 import { EXPORTED_COLLECTIONS } from './records';
 import { validateRecord } from './schemas';
-import { contentsIn, contextOn, diaryFrom, fileOf, finished, limitSet, TestDiary } from '../../../testing/diaries';
+import { contentsIn, contextOn, diaryFrom, fileOf, limitSet, TestDiary } from '../../../testing/diaries';
 import { diaryOf, relaunched, sessionWith } from '../../../testing/sessions';
 import { mergePatch } from '../backup/merge';
 import { setDayType } from '../commands/days';
-import { logPortions, moveEntry, setEntryAmount, updateFromBase } from '../commands/entries';
+import { logPortions, moveEntry, setEntryAmount, setEntryValues, updateFromBase } from '../commands/entries';
 import { saveFood, saveMeal } from '../commands/foods';
 import { saveLimits } from '../commands/limits';
-import { showNutrient } from '../commands/nutrients';
-import { setAutoFill, setPlanGrams } from '../commands/plan';
+import { renameNutrient, showNutrient } from '../commands/nutrients';
+import { setAutoFill, setPlanAmount } from '../commands/plan';
 import { saveSection } from '../commands/sections';
+import { caloriesTexts, readCalories } from '../forms/caloriesForm';
 import { foodTexts, readFood } from '../forms/foodForm';
 import { limitTexts, readLimits } from '../forms/limitsForm';
 import { mealTexts, readMeal } from '../forms/mealForm';
+import { runToEnd } from '../lib/scheduler';
 import { currentLimits } from '../nutrition/limits';
 import { measuresOf } from '../nutrition/measures';
 
 const STAMP = '2027-01-04T06:30:00.000Z';
 const LIMITS = { kcal: { min: 1, max: 2 } };
+const PIECE = { kind: 'piece', grams: 2.5 };
 const PLACE = { date: '2027-01-05', sectionId: 'lunch' };
 
 /** A record of each kind with every field set. A new field belongs here, and then must survive all that follows. */
 const FULL = {
-  nutrients: [{ id: 'zinc', name: 'Цинк', unit: 'mg', builtin: false, visible: false, order: 20 }],
-  foods: [{ id: 'f', name: 'Рис', per100: { kcal: 344, zinc: 1 }, pricePer100: 9, defaultGrams: 60, createdAt: STAMP }],
+  nutrients: [
+    { id: 'zinc', name: 'Цинк', unit: 'mg', builtin: false, visible: false, order: 20, referenceKey: 'zinc' },
+  ],
+  foods: [
+    {
+      id: 'f',
+      name: 'Рис',
+      per100: { kcal: 344, zinc: 1 },
+      pricePer100: 9,
+      defaultGrams: 60,
+      unit: { ...PIECE, approximate: true, without: 'peel' },
+      createdAt: STAMP,
+    },
+  ],
   templates: [{ id: 't', name: 'Плов', items: [{ foodId: 'f', grams: 50 }], servings: 2, cookedGrams: 120 }],
   sections: [{ id: 'lunch', name: 'Ланч', order: 7 }],
   days: [
@@ -48,6 +63,7 @@ const FULL = {
       foodId: 'f',
       name: 'Рис',
       grams: 5,
+      unit: PIECE,
       nutrients: { kcal: 344, zinc: 1 },
       price: 9,
       order: 0,
@@ -69,7 +85,7 @@ const FULL = {
     },
   ],
   planEntries: [
-    { id: 'p', weekday: 2, sectionId: 'lunch', foodId: 'f', grams: 5, order: 0 },
+    { id: 'p', weekday: 2, sectionId: 'lunch', foodId: 'f', grams: 5, unit: PIECE, order: 0 },
     { id: 'q', weekday: 2, sectionId: 'lunch', templateId: 't', grams: 5, order: 1, deletedName: 'Плов' },
   ],
   settings: [{ autoFill: true, schemaVersion: SCHEMA_VERSION }],
@@ -102,7 +118,7 @@ test('the full records have every field that the schemas know', () => {
 test('every field survives storage, export and a merge', async () => {
   assertWhole(diaryOf(await relaunched(await sessionWith(FILE))));
   assertWhole(diaryFrom(contentsIn(fileOf(fullDiary().diary))));
-  assertWhole(applyPatch(FRESH_DIARY, finished(mergePatch(FRESH_DIARY, contentsIn(FILE), contextOn()))), {
+  assertWhole(applyPatch(FRESH_DIARY, runToEnd(mergePatch(FRESH_DIARY, contentsIn(FILE), contextOn()))), {
     nutrients: ['order'],
   });
 });
@@ -124,12 +140,14 @@ test('every other field survives a change of one', () => {
   const [entry] = FULL.entries;
   for (const command of [
     updateFromBase(entry),
-    setEntryAmount(entry, 7),
+    setEntryAmount(entry, { grams: 7, unit: PIECE }),
+    setEntryValues(FULL.entries[2], readCalories(caloriesTexts(FULL.entries[2]), FULL.entries[2]).value),
     moveEntry(entry, { ...PLACE, sectionId: 'lunch' }),
     setDayType(PLACE.date, 'activeRest'),
     showNutrient('zinc', true),
+    renameNutrient('zinc', 'Zn'),
     saveSection('Обед', 'lunch'),
-    setPlanGrams('p', 7),
+    setPlanAmount('p', { grams: 7, unit: PIECE }),
     setAutoFill(false),
   ]) {
     subject.run(command);
@@ -137,7 +155,7 @@ test('every other field survives a change of one', () => {
   assertWhole(subject.diary, {
     entries: ['grams'],
     days: ['dayType', 'typeChangedAt'],
-    nutrients: ['visible'],
+    nutrients: ['visible', 'name'],
     sections: ['name'],
     planEntries: ['grams'],
     settings: ['autoFill'],

@@ -1,4 +1,5 @@
 import type { Collection } from './records';
+import { referenceKeyFor } from '../reference/referenceNutrients';
 
 type RawRecord = Record<string, unknown>;
 
@@ -14,5 +15,16 @@ export const MIGRATION_STEPS: readonly MigrationStep[] = [
   {
     // A day's one stamp stood for its type and its marks alike. Where it has a type, that is the type's stamp.
     upgrades: { days: (day) => (day.dayType ? { typeChangedAt: day.updatedAt, ...day } : day) },
+  },
+  {
+    // A custom nutrient that the reference knows by its name takes its values from now on.
+    upgrades: {
+      nutrients(nutrient) {
+        const { name, unit, builtin } = nutrient;
+        return builtin || typeof name !== 'string'
+          ? nutrient
+          : { referenceKey: referenceKeyFor(name, unit), ...nutrient };
+      },
+    },
   },
 ];

@@ -8,6 +8,26 @@ export type Timestamp = string;
 export const UNITS = ['g', 'mg', 'µg', 'kcal'] as const;
 export type Unit = (typeof UNITS)[number];
 
+export const HOUSEHOLD_UNITS = ['piece', 'slice', 'tablespoon', 'teaspoon', 'glass'] as const;
+export type HouseholdUnit = (typeof HOUSEHOLD_UNITS)[number];
+
+export const INEDIBLE_PARTS = ['peel', 'shell', 'bone', 'stone', 'core'] as const;
+export type InediblePart = (typeof INEDIBLE_PARTS)[number];
+
+/** What an amount is counted in, other than grams, and what one of those weighs. */
+export interface CountUnit {
+  kind: HouseholdUnit | 'serving';
+  grams: number;
+}
+
+export interface FoodUnit extends CountUnit {
+  kind: HouseholdUnit;
+  /** The weight is a typical one, not a measured one. */
+  approximate?: boolean;
+  /** What the weight leaves out. */
+  without?: InediblePart;
+}
+
 export const DAY_TYPES = ['regular', 'training', 'postTraining', 'activeRest'] as const;
 export type DayType = (typeof DAY_TYPES)[number];
 
@@ -42,6 +62,8 @@ export interface Nutrient extends NutrientLabel, Stamped {
   builtin: boolean;
   visible: boolean;
   order: number;
+  /** Which of the reference's values a custom nutrient takes, whatever it is named. */
+  referenceKey?: string;
 }
 
 export interface Food extends Stamped {
@@ -50,6 +72,7 @@ export interface Food extends Stamped {
   per100: ById<number>;
   pricePer100?: number;
   defaultGrams: number;
+  unit?: FoodUnit;
   createdAt?: Timestamp;
 }
 
@@ -101,9 +124,13 @@ export interface Snapshot {
   weightUnknown?: boolean;
 }
 
-export interface Portion extends Source, Snapshot {
+/** How much was eaten. Grams are what counts; the unit, as it then was, is how the user said it. */
+export interface Amount {
   grams: number;
+  unit?: CountUnit;
 }
+
+export interface Portion extends Source, Snapshot, Amount {}
 
 /** A position among a day's rows. */
 export interface Placed {
@@ -118,9 +145,8 @@ export interface Entry extends Portion, Placed, Stamped {
   plannedAt?: Timestamp;
 }
 
-export interface PlanEntry extends Source, Placed, Stamped {
+export interface PlanEntry extends Source, Amount, Placed, Stamped {
   weekday: Weekday;
-  grams: number;
   /** The name that its food or meal had when that was deleted. */
   deletedName?: string;
 }

@@ -2,7 +2,7 @@ import { BOUNDS } from './bounds';
 import { DEFAULT_GRAMS } from './defaults';
 import { SCHEMA_VERSION } from './migrations';
 import type * as R from './records';
-import { DAY_TYPES, UNITS, WEEKDAYS } from './records';
+import { DAY_TYPES, HOUSEHOLD_UNITS, INEDIBLE_PARTS, UNITS, WEEKDAYS } from './records';
 import {
   boolean,
   check,
@@ -45,6 +45,8 @@ const unit = oneOf(UNITS);
 const dayType = oneOf(DAY_TYPES);
 const weekday = oneOf(WEEKDAYS);
 
+const countUnit = optional(objectOf<R.CountUnit>({ kind: oneOf([...HOUSEHOLD_UNITS, 'serving'] as const), grams }));
+
 const MEASURES = BOUNDS.nutrients + 2;
 const values = mapOf(id, value, MEASURES);
 
@@ -66,6 +68,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
     builtin: orElse(boolean, false),
     visible: orElse(boolean, true),
     order,
+    referenceKey: optional(id),
     updatedAt,
   }),
   foods: objectOf<R.Food>({
@@ -74,6 +77,14 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
     per100: values,
     pricePer100: optional(value),
     defaultGrams: orElse(grams, DEFAULT_GRAMS),
+    unit: optional(
+      objectOf<R.FoodUnit>({
+        kind: oneOf(HOUSEHOLD_UNITS),
+        grams,
+        approximate: optional(boolean),
+        without: optional(oneOf(INEDIBLE_PARTS)),
+      }),
+    ),
     createdAt: optional(instant),
     updatedAt,
   }),
@@ -107,6 +118,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
     templateId: optional(id),
     name,
     grams,
+    unit: countUnit,
     nutrients: values,
     price: optional(value),
     partial: optional(listOf(id, MEASURES)),
@@ -134,6 +146,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
       foodId: optional(id),
       templateId: optional(id),
       grams,
+      unit: countUnit,
       order,
       deletedName: optional(name),
       updatedAt,

@@ -1,5 +1,7 @@
 import type { Diary } from './diary';
 import type { Complete, Food, MealTemplate, Source } from './records';
+import { cached } from '../lib/objects';
+import { foldedNameOf, foldName } from '../search/names';
 
 export type SourceRef = { kind: 'food' | 'meal'; id: string };
 
@@ -26,3 +28,29 @@ export const foodOf = (base: FoodBase, { foodId }: Source): Food | undefined =>
 
 export const mealOf = (base: FoodBase, { templateId }: Source): MealTemplate | undefined =>
   templateId === undefined ? undefined : base.templates.get(templateId);
+
+const idsByName = cached((table: ReadonlyMap<string, { id: string; name: string }>) => {
+  const ids = new Map<string, string>();
+  table.forEach((record) => ids.set(foldedNameOf(record), record.id));
+  return ids;
+});
+
+/** The food, or the meal, that has this name. */
+export function sourceNamed(base: FoodBase, kind: SourceRef['kind'], name: string): Source | undefined {
+  const id = idsByName(kind === 'food' ? base.foods : base.templates).get(foldName(name));
+  if (id === undefined) return undefined;
+  return kind === 'food' ? { foodId: id } : { templateId: id };
+}
+
+/** Whether another food, or another meal, already has this name. */
+export function isNameTaken(base: FoodBase, owner: Source, name: string): boolean {
+  const holder = sourceNamed(base, kindOf(owner) ?? 'food', name);
+  return !!holder && sourceKey(holder) !== sourceKey(owner);
+}
+
+/** What an entry's food or meal is now: itself or, if it was deleted and made anew, its namesake. */
+export function currentSource(base: FoodBase, entry: Source & { name: string }): Source {
+  const kind = kindOf(entry);
+  if (!kind || foodOf(base, entry) || mealOf(base, entry)) return entry;
+  return sourceNamed(base, kind, entry.name) ?? entry;
+}

@@ -1,3 +1,4 @@
+import { amountAgain, unitOf } from './amounts';
 import { freshPortion, GONE_FOOD } from './snapshots';
 import { addDays, weekdayOf } from '../lib/dates';
 import { byOrder } from '../lib/objects';
@@ -27,7 +28,7 @@ export interface PlannedPortion extends PlanEntry, Portion {
 
 export function plannedPortions(diary: FoodBase & Pick<Diary, 'planEntries'>, weekday: Weekday): PlannedPortion[] {
   return planOf(diary, weekday).map((entry) => {
-    const fresh = freshPortion(diary, entry, entry.grams);
+    const fresh = freshPortion(diary, entry, amountAgain(entry, unitOf(diary, entry)));
     const name = entry.deletedName ?? (kindOf(entry) === 'meal' ? 'Удалённое блюдо' : GONE_FOOD);
     return { ...entry, ...(fresh ?? { name, nutrients: {} }), gone: !fresh };
   });

@@ -1,12 +1,10 @@
+import { amountAgain, mealGrams, scaledIngredients, unitOf, type Recipe } from './amounts';
 import { COST, WEIGHT, type Measure } from './measures';
 import { amountIn, isPartial, totalOf } from './totals';
-import { dropNoise } from '../lib/numbers';
-import { BOUNDS, NOISE } from '../model/bounds';
+import { NOISE } from '../model/bounds';
 import type { Diary } from '../model/diary';
-import type { Complete, Food, Ingredient, MealTemplate, Portion, Snapshot, Source } from '../model/records';
-import { foodOf, mealOf, sourceOf, type FoodBase } from '../model/source';
-
-type Recipe = Omit<MealTemplate, 'id'>;
+import type { Amount, Complete, Food, Ingredient, Portion, Snapshot, Source } from '../model/records';
+import { currentSource, foodOf, mealOf, sourceOf, type FoodBase } from '../model/source';
 
 export const foodSnapshot = (food: Food): Complete<Snapshot> => ({
   name: food.name,
@@ -16,18 +14,11 @@ export const foodSnapshot = (food: Food): Complete<Snapshot> => ({
   weightUnknown: undefined,
 });
 
-export const rawGrams = (meal: Pick<Recipe, 'items'>): number =>
-  dropNoise(meal.items.reduce((sum, item) => sum + item.grams, 0));
-export const mealGrams = (meal: Recipe): number => meal.cookedGrams ?? rawGrams(meal);
-export const servingGrams = (meal: Recipe): number => mealGrams(meal) / (meal.servings ?? 1);
-export const clampGrams = (grams: number): number =>
-  Math.min(BOUNDS.grams.max, Math.max(BOUNDS.grams.min, dropNoise(grams)));
-
 export const GONE_FOOD = 'Удалённый продукт';
 
 export function ingredientPortion({ foodId, grams }: Ingredient, foods: Diary['foods']): Portion {
   const food = foods.get(foodId);
-  return { ...(food ? foodSnapshot(food) : { name: GONE_FOOD, nutrients: {} }), grams };
+  return { ...(food ? foodSnapshot(food) : { name: GONE_FOOD, nutrients: {} }), foodId, grams };
 }
 
 export function mealSnapshot(meal: Recipe, foods: Diary['foods']): Complete<Snapshot> {
@@ -61,18 +52,22 @@ export function freshSnapshot(base: FoodBase, source: Source): Complete<Snapshot
   return food ? foodSnapshot(food) : meal && mealSnapshot(meal, base.foods);
 }
 
-export function freshPortion(base: FoodBase, source: Source, grams: number): Complete<Portion> | undefined {
+/** The same amount with the base's present values. */
+export function freshPortion(base: FoodBase, source: Source, { grams, unit }: Amount): Complete<Portion> | undefined {
   const snapshot = freshSnapshot(base, source);
-  return snapshot && { ...sourceOf(source), ...snapshot, grams };
+  return snapshot && { ...sourceOf(source), ...snapshot, grams, unit };
 }
 
 /** Logging again takes a fresh snapshot; where the food is gone, the old one. */
-export const portionAgain = (base: FoodBase, earlier: Portion): Complete<Portion> =>
-  freshPortion(base, earlier, earlier.grams) ?? {
-    ...sourceOf(earlier),
-    ...keptSnapshot(earlier),
-    grams: earlier.grams,
-  };
+export function portionAgain(base: FoodBase, earlier: Portion): Complete<Portion> {
+  const source = currentSource(base, earlier);
+  const fresh = freshPortion(base, source, amountAgain(earlier, unitOf(base, source)));
+  return fresh ?? { ...sourceOf(earlier), ...keptSnapshot(earlier), grams: earlier.grams, unit: earlier.unit };
+}
+
+/** A meal's portion as one portion for each ingredient. */
+export const ingredientPortions = (base: FoodBase, meal: Recipe, grams: number): Portion[] =>
+  scaledIngredients(meal, grams).map((item) => ingredientPortion(item, base.foods));
 
 /** The measures in which two portions of the same weight differ. */
 export function changedMeasures(measures: readonly Measure[], old: Portion, fresh: Portion): Measure[] {
@@ -86,6 +81,6 @@ export function changedMeasures(measures: readonly Measure[], old: Portion, fres
 
 /** The entry's food is still in the base, and has changed since it was logged. */
 export function isOutdated(base: FoodBase, measures: readonly Measure[], entry: Portion): boolean {
-  const fresh = freshPortion(base, entry, entry.grams);
+  const fresh = freshPortion(base, entry, entry);
   return !!fresh && (fresh.name !== entry.name || changedMeasures(measures, entry, fresh).length > 0);
 }

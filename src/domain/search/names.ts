@@ -1,3 +1,4 @@
+import { cached } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
 
 /** A name as it is stored. */
@@ -25,3 +26,5 @@ export function freeName(name: string, isTaken: (name: string) => boolean, first
   }
   return candidate;
 }
+
+export const foldedNameOf = cached((record: { name: string }) => foldName(record.name));

@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { habitDates, habitsFrom, recentEntries, sectionAtHour, usualToOffer } from './habits';
-import { allItems, byKcal, recentItems, search } from './search';
-import { TestDiary } from '../../../testing/diaries';
+import { allItems } from './foodIndex';
+import { entriesWithoutFood, habitDates, habitsFrom, recentEntries, sectionAtHour, usualToOffer } from './habits';
+import { byKcal, recentItems } from './items';
+import { bestMatches, searchText } from './matching';
+import { TestDiary, TODAY } from '../../../testing/diaries';
+import { holds, play, steps } from '../../../testing/randomCommands';
 import { FOOD_NAMES, QUERIES } from '../../../testing/tables/search';
+import { logPortions } from '../commands/entries';
 import { deleteFood } from '../commands/foods';
 import { entriesOn } from '../model/diary';
+import { UNNAMED } from '../text/labels';
 
 function diaryWith(names) {
   const subject = new TestDiary();
@@ -16,20 +21,21 @@ function diaryWith(names) {
 
 const recentOf = ({ diary, today }) => recentItems(diary, recentEntries(diary, today), { keepGone: true });
 const found = (subject, query) =>
-  search(allItems(subject.diary), recentOf(subject), query).map((item) => item.snapshot.name);
+  bestMatches(allItems(subject.diary), recentOf(subject), query).map((item) => item.snapshot.name);
 
-test('search folds case and ё, and takes words in any order', () => {
+test('search takes words in any order, case, form and spelling', () => {
   const subject = diaryWith(FOOD_NAMES);
   for (const [query, names] of QUERIES) assert.deepEqual(found(subject, query), names, query);
 });
 
-test('recent items rank first, then name starts, then word starts, then the rest', () => {
+test('whole words rank first, then recent items, then name starts, then word starts, then the rest', () => {
   const subject = diaryWith(['Барбарис', 'Бурый рис', 'Ирис', 'Рис', 'Рисовая каша', 'Хлеб']);
   subject.log('Ирис', 10);
-  assert.deepEqual(found(subject, 'рис'), ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис', 'Барбарис']);
+  assert.deepEqual(found(subject, 'рис'), ['Рис', 'Бурый рис', 'Ирис', 'Рисовая каша', 'Барбарис']);
+  assert.deepEqual(found(subject, 'ри'), ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис', 'Барбарис']);
   assert.deepEqual(
-    search(allItems(subject.diary), recentOf(subject), 'рис', 4).map((item) => item.key),
-    ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис'].map((id) => `food:${id}`),
+    bestMatches(allItems(subject.diary), recentOf(subject), 'рис', 4).map((item) => item.key),
+    ['Рис', 'Бурый рис', 'Ирис', 'Рисовая каша'].map((id) => `food:${id}`),
   );
   assert.deepEqual(found(subject, '').slice(0, 2), ['Ирис', 'Барбарис']);
 });
@@ -61,7 +67,7 @@ test('recents carry the last amount, outlive a long break and a deleted food, an
   subject.log('Торт', 100, '2027-02-01');
   subject.run(deleteFood('Рис'));
   assert.deepEqual(
-    recentOf(subject).map((item) => [item.snapshot.name, item.grams]),
+    recentOf(subject).map((item) => [item.snapshot.name, item.amount.grams]),
     [
       ['Гречка', 95],
       ['Рис', 60],
@@ -80,11 +86,14 @@ test('a section’s usual foods come at their usual amounts, without what is log
     subject.log('Овсянка', grams, `2027-01-0${day}`, 'breakfast');
   for (const day of [3, 4]) subject.log('Кофе', 200, `2027-01-0${day}`, 'breakfast');
   subject.log('Торт', 100, '2027-01-02', 'breakfast');
-  const habits = habitsFrom(habitDates(subject.today).map((date) => entriesOn(subject.diary, date)));
+  const habits = habitsFrom(
+    subject.diary,
+    habitDates(subject.today).map((date) => entriesOn(subject.diary, date)),
+  );
   const brief = (entries) => entries.map(({ name, grams }) => `${name} ${grams}`);
   const { usual, lastMeal } = habits.get('breakfast');
-  assert.deepEqual(brief(usualToOffer(usual, [])), ['Овсянка 60', 'Кофе 200']);
-  assert.deepEqual(brief(usualToOffer(usual, [{ foodId: 'Овсянка' }])), ['Кофе 200']);
+  assert.deepEqual(brief(usualToOffer(subject.diary, usual, [])), ['Овсянка 60', 'Кофе 200']);
+  assert.deepEqual(brief(usualToOffer(subject.diary, usual, [{ foodId: 'Овсянка' }])), ['Кофе 200']);
   assert.deepEqual(brief(lastMeal), ['Овсянка 75', 'Кофе 200']);
   assert.equal(habits.get('lunch'), undefined);
 });
@@ -106,9 +115,45 @@ test('a food is usual only if it fills a fifth of the section’s days', () => {
       if (index < 3) subject.log('Кофе', 200, date);
       if (index < 2) subject.log('Торт', 100, date);
     });
-  const habits = habitsFrom(habitDates(subject.today).map((date) => entriesOn(subject.diary, date)));
+  const habits = habitsFrom(
+    subject.diary,
+    habitDates(subject.today).map((date) => entriesOn(subject.diary, date)),
+  );
   assert.deepEqual(
     habits.get('lunch').usual.map(({ name }) => name),
     ['Овсянка', 'Кофе'],
   );
+});
+
+test('a calories-only entry is found again by its name, however long ago it was', () => {
+  const subject = new TestDiary();
+  for (const [name, date, kcal] of [
+    ['Шаурма', '2020-01-01', 500],
+    ['шаурма', '2021-01-01', 600],
+    [UNNAMED, TODAY, 1],
+  ]) {
+    subject.run(
+      logPortions({ date, sectionId: 'lunch' }, [{ name, grams: 100, weightUnknown: true, nutrients: { kcal } }]),
+    );
+  }
+  const items = recentItems(subject.diary, entriesWithoutFood(subject.diary.entries), { keepGone: true });
+  assert.deepEqual(
+    [items.length, bestMatches([], items, 'шаурму').map(({ snapshot }) => snapshot.nutrients.kcal)],
+    [1, [600]],
+  );
+});
+
+test('the index stays whole and sorted through any changes to the base', () => {
+  holds(steps(['addFood', 'editFood', 'deleteFood', 'saveMeal']), (list) => {
+    const subject = new TestDiary();
+    for (const step of list) {
+      play(subject, [step]);
+      const { foods, templates } = subject.diary;
+      const texts = [...foods.values(), ...templates.values()].map(({ name }) => searchText(name)).sort();
+      assert.deepEqual(
+        allItems(subject.diary).map(({ text }) => text),
+        texts,
+      );
+    }
+  });
 });

@@ -1,5 +1,5 @@
 import { formatFigure } from '../lib/numbers';
-import type { Collection, DayType, Unit } from '../model/records';
+import type { Collection, CountUnit, DayType, InediblePart, Unit } from '../model/records';
 
 export const DAY_TYPE_NAMES: Record<DayType, string> = {
   regular: 'Обычный',
@@ -8,9 +8,29 @@ export const DAY_TYPE_NAMES: Record<DayType, string> = {
   activeRest: 'Активный отдых',
 };
 
+export const REFERENCE_CREDIT = 'Средние значения по данным Минсельхоза США (USDA)';
+export const UNNAMED = 'Без названия';
 export const NO_DATA = 'нет данных';
 
 export const UNIT_NAMES: Record<Unit, string> = { g: 'г', mg: 'мг', µg: 'мкг', kcal: 'ккал' };
+
+/** How a count of each unit is written, and what the unit is called where one is chosen. */
+export const COUNT_UNITS: Record<CountUnit['kind'], { short: string; plural: string }> = {
+  piece: { short: 'шт.', plural: 'Штуки' },
+  slice: { short: 'ломт.', plural: 'Ломтики' },
+  tablespoon: { short: 'ст. л.', plural: 'Ст. ложки' },
+  teaspoon: { short: 'ч. л.', plural: 'Ч. ложки' },
+  glass: { short: 'стак.', plural: 'Стаканы' },
+  serving: { short: 'порц.', plural: 'Порции' },
+};
+
+export const WITHOUT_PARTS: Record<InediblePart, string> = {
+  peel: 'без кожуры',
+  shell: 'без скорлупы',
+  bone: 'без кости',
+  stone: 'без косточки',
+  core: 'без сердцевины',
+};
 
 export const COLLECTION_NAMES: Record<Collection, string> = {
   nutrients: 'Нутриенты',

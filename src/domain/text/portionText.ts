@@ -1,6 +1,7 @@
-import { NO_DATA } from './labels';
-import { formatFigure } from '../lib/numbers';
-import type { Portion } from '../model/records';
+import { COUNT_UNITS, counted, NO_DATA, NOUNS, WITHOUT_PARTS } from './labels';
+import { formatExact, formatFigure, roundTo, shownValue } from '../lib/numbers';
+import type { Amount, CountUnit, FoodUnit, Portion } from '../model/records';
+import { countOf } from '../nutrition/amounts';
 import { KCAL, MACROS, shortNameOf, type MacroId, type Measure } from '../nutrition/measures';
 import { amountIn, totalOf, type Total } from '../nutrition/totals';
 
@@ -59,6 +60,28 @@ export const spokenWatched = (portion: Portion, watched: readonly Measure[]): st
 
 export const gramsText = (grams: number): string => `${formatFigure(grams)} г`;
 
-/** «Гречка, 150 г», or the name alone where the weight is unknown. */
-export const portionText = (portion: Portion): string =>
-  portion.weightUnknown ? portion.name : `${portion.name}, ${gramsText(portion.grams)}`;
+/** «2 шт.» where it was counted, or else «150 г». */
+export const quantityText = ({ grams, unit }: Amount): string =>
+  unit
+    ? `${formatExact(roundTo(countOf(grams, unit), 2) || shownValue(countOf(grams, unit)))} ${COUNT_UNITS[unit.kind].short}`
+    : gramsText(grams);
+
+/** «1 шт. ≈ 118 г без кожуры» */
+export function unitText({
+  kind,
+  grams,
+  approximate,
+  without,
+}: CountUnit & Pick<FoodUnit, 'approximate' | 'without'>): string {
+  return `1 ${COUNT_UNITS[kind].short} ${approximate ? '≈' : '='} ${gramsText(grams)}${without ? ` ${WITHOUT_PARTS[without]}` : ''}`;
+}
+
+/** «Гречка, 150 г» or «Яйцо, 2 шт. (100 г)»; the name alone where the weight is unknown. */
+export function portionText(portion: Portion): string {
+  if (portion.weightUnknown) return portion.name;
+  return `${portion.name}, ${quantityText(portion)}${portion.unit ? ` (${gramsText(portion.grams)})` : ''}`;
+}
+
+/** One portion in full, or how many there are. */
+export const portionsText = (portions: readonly Portion[]): string =>
+  portions.length === 1 && portions[0] ? portionText(portions[0]) : counted(portions.length, NOUNS.entry);

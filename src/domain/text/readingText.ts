@@ -98,17 +98,22 @@ const lowerNames = (readings: readonly Reading[]) =>
     2,
   );
 
-/** The one thing most worth knowing of a day: what is red, else what cannot be checked, else its leading total. */
-export function headlineOf(day: Report): string {
+/** What is red in a day or, failing that, which maximums cannot be checked. */
+export function warningOf(day: Report): string | undefined {
   const red = (['over', 'under'] as const).flatMap((verdict) => {
     const readings = day.readings.filter((reading) => reading.verdict === verdict);
     return readings.length > 0 ? `${VERDICT_WORDS[verdict]}: ${lowerNames(readings)}` : [];
   });
   if (red.length > 0) return red.join('; ');
   const unchecked = day.readings.filter(({ limit, lacking }) => limit?.max !== undefined && lacking > 0);
-  if (unchecked.length > 0) return `не хватает данных: ${lowerNames(unchecked)}`;
+  return unchecked.length > 0 ? `не хватает данных: ${lowerNames(unchecked)}` : undefined;
+}
+
+/** The one thing most worth knowing of a day: its warning, or else how its leading measure stands. */
+export function headlineOf(day: Report): string {
+  const warning = warningOf(day);
   const leading = leadingReading(day);
-  if (!leading) return '';
+  if (warning || !leading) return warning ?? '';
   const [left] = remainders(leading);
   const standing = !left
     ? amountText(leading)

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { MonthGrid } from './MonthGrid';
@@ -15,12 +17,23 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDamaged, useLoaded } from '../../hooks/useDiary';
 import type { ScreenProps } from '../routes';
 
+const PRELOAD_AFTER_MS = 100;
+
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const today = useCurrentDate();
   const month = route.params?.month ?? monthOf(today);
   const setMonth = (next: IsoMonth) => navigation.setParams({ month: next });
   const loaded = useLoaded([month]);
   const damaged = useDamaged([month]);
+
+  // A day's screen is built ahead while the user looks at the month, so that a tap only fills it in.
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => navigation.preload('Day', { fromCalendar: true }), PRELOAD_AFTER_MS);
+      return () => clearTimeout(timer);
+    }, [navigation]),
+  );
+
   const step = (months: number) => {
     const next = addMonths(month, months);
     return { disabled: !isDate(`${next}-01`), onPress: () => setMonth(next) };
@@ -30,14 +43,14 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
     <Screen header={<Header title="Календарь" />}>
       <Body>
         <View className="flex-row items-center justify-between">
-          <IconButton icon="chevron-left" testID="month-previous" label="Предыдущий месяц" {...step(-1)} />
+          <IconButton icon="chevron-left" repeats testID="month-previous" label="Предыдущий месяц" {...step(-1)} />
           <Chip
             icon="expand-more"
             text={formatMonth(month)}
             label={`${formatMonth(month)}. Выбрать месяц и год`}
             onPress={() => openSheet(<MonthSheet month={month} onChoose={setMonth} />)}
           />
-          <IconButton icon="chevron-right" testID="month-next" label="Следующий месяц" {...step(1)} />
+          <IconButton icon="chevron-right" repeats testID="month-next" label="Следующий месяц" {...step(1)} />
         </View>
         <Card className="-mx-2 py-2">
           {loaded ? (

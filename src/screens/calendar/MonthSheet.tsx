@@ -28,6 +28,7 @@ export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(mont
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-left"
+          repeats
           label="Более ранние годы"
           disabled={first <= BOUNDS.years.min}
           onPress={() => setFirst(first - YEARS_SHOWN)}
@@ -35,6 +36,7 @@ export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(mont
         <AppText kind="strong">{`${first}–${last}`}</AppText>
         <IconButton
           icon="chevron-right"
+          repeats
           label="Более поздние годы"
           disabled={last >= BOUNDS.years.max}
           onPress={() => setFirst(first + YEARS_SHOWN)}

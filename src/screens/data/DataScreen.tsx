@@ -1,3 +1,5 @@
+import { usePreventRemove } from '@react-navigation/native';
+
 import { ImportPreview } from './ImportPreview';
 import { useImport } from './useImport';
 import { AppText } from '../../components/AppText';
@@ -11,6 +13,7 @@ import { Heading } from '../../components/Title';
 import { deviceOf } from '../../domain/model/diary';
 import { lastExportText } from '../../domain/text/exportAge';
 import { counted, NOUNS } from '../../domain/text/labels';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSession } from '../../hooks/useDiary';
 import { useProgress } from '../../hooks/useProgress';
@@ -30,6 +33,10 @@ export function DataScreen() {
   const copyBehind = useSession((state) => state.copyBehind);
   const { progress, track } = useProgress();
   const { backup, outcome, pick, cancel, apply, undo } = useImport(track);
+
+  useAnnouncement(outcome?.ok ? outcome.notice : undefined);
+  // The preview is a step of this screen, so the system's Back leaves the step first.
+  usePreventRemove(!!backup && !progress, cancel);
 
   if (backup) {
     return (

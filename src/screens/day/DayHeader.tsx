@@ -44,6 +44,7 @@ export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalenda
         )}
         <IconButton
           icon="chevron-left"
+          repeats
           testID="day-previous"
           label="Предыдущий день"
           disabled={!isDate(previous)}
@@ -51,6 +52,7 @@ export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalenda
         />
         <IconButton
           icon="chevron-right"
+          repeats
           testID="day-next"
           label="Следующий день"
           disabled={!isDate(next)}

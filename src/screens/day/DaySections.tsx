@@ -8,7 +8,7 @@ import { UsualTiles } from './UsualTiles';
 import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { deleteEntry, setEntryAmount } from '../../domain/commands/entries';
+import { deleteEntry, setEntryAmount, setEntryValues } from '../../domain/commands/entries';
 import type { Entry } from '../../domain/model/records';
 import { inSection, withLostSections } from '../../domain/model/sections';
 import { watchedMeasures, type DayReport } from '../../domain/nutrition/report';
@@ -35,6 +35,7 @@ export function DaySections({ report, onAdd, onTile }: Props) {
   const actions: RowActions<Entry> = {
     onOpen: (entry) => openSheet(<EntrySheet stack={stack} entry={entry} />),
     onAmount: (entry, amount) => perform(setEntryAmount(entry, amount)),
+    onValues: (entry, values) => perform(setEntryValues(entry, values)),
     onDelete: (entry) => void perform(deleteEntry(entry)),
   };
 

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { DayTypeSheet } from './DayTypeSheet';
+import { GapRow } from './GapRow';
 import { WeekSheet } from './WeekSheet';
 import { AppText } from '../../components/AppText';
 import { Chip, IconButton } from '../../components/Buttons';
@@ -29,7 +30,6 @@ import { useStable } from '../../hooks/useStable';
 import { speak } from '../../services/speech';
 import { copyToClipboard } from '../../state/clipboardActions';
 import { perform } from '../../state/perform';
-import { GapRow } from '../food/GapRow';
 import { useStack, type Stack } from '../routes';
 
 /** Tells a screen reader when a change turns a value red. */

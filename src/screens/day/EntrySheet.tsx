@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { EditCaloriesSheet } from './EditCaloriesSheet';
 import { PlaceSheet } from './PlaceSheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Buttons';
@@ -13,14 +14,21 @@ import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
 import { deleteEntry, logPortions, moveEntry, updateFromBase } from '../../domain/commands/entries';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry } from '../../domain/model/records';
-import { kindOf } from '../../domain/model/source';
+import { kindOf, mealOf } from '../../domain/model/source';
 import { isBasic, titleOf, WEIGHT } from '../../domain/nutrition/measures';
-import { changedMeasures, freshPortion, isOutdated } from '../../domain/nutrition/snapshots';
-import { amountIn } from '../../domain/nutrition/totals';
-import { uncapitalized } from '../../domain/text/labels';
-import { figureOf, gramsText, valueText } from '../../domain/text/portionText';
+import {
+  changedMeasures,
+  freshPortion,
+  freshSnapshot,
+  ingredientPortions,
+  isOutdated,
+} from '../../domain/nutrition/snapshots';
+import { amountIn, leftOut } from '../../domain/nutrition/totals';
+import { NO_DATA, uncapitalized } from '../../domain/text/labels';
+import { figureOf, gramsText, quantityText, valueText } from '../../domain/text/portionText';
 import { useFoodBase, useLoaded, useMeasures } from '../../hooks/useDiary';
 import { useOnce } from '../../hooks/useOnce';
+import { useDayReport } from '../../hooks/useReports';
 import { perform } from '../../state/perform';
 import { openEditor, type Stack } from '../routes';
 
@@ -35,7 +43,7 @@ function BaseUpdate({ entry }: { entry: Entry }) {
   const base = useFoodBase();
   const measures = useMeasures();
   const update = useOnce(() => closingSheet(perform(updateFromBase(entry))));
-  const fresh = freshPortion(base, entry, entry.grams);
+  const fresh = freshPortion(base, entry, entry);
 
   if (!useLoaded([FOODS])) return <Loading />;
   if (!fresh) return <Note>{NO_SOURCE[kindOf(entry) ?? 'none']}</Note>;
@@ -79,11 +87,32 @@ function SnapshotFacts({ entry }: { entry: Entry }) {
   );
 }
 
+/** A meal's ingredients that lack a limited nutrient, each a tap from its food. */
+function IngredientGaps({ stack, entry }: { stack: Stack; entry: Entry }) {
+  const base = useFoodBase();
+  const report = useDayReport(entry.date);
+  const meal = mealOf(base, entry);
+  if (!meal || !report) return null;
+  const ingredients = ingredientPortions(base, meal, entry.grams);
+  return report.readings.map(({ measure, limit }) =>
+    (limit ? leftOut(ingredients, measure.id) : []).map(({ foodId, name }, index) => (
+      <Row
+        key={`${measure.id} ${index}`}
+        icon="help-outline"
+        title={name}
+        detail={`${measure.name}: ${NO_DATA}`}
+        onPress={() => stack.navigate('Food', { id: foodId, gap: measure.id })}
+      />
+    )),
+  );
+}
+
 export function EntrySheet({ stack, entry }: { stack: Stack; entry: Entry }) {
   const remove = useOnce(() => closingSheet(perform(deleteEntry(entry))));
   const again = useOnce(() =>
     closingSheet(perform(logPortions({ date: entry.date, sectionId: entry.sectionId }, [entry]))),
   );
+  const inBase = !!freshSnapshot(useFoodBase(), entry);
   const move = () =>
     openSheet(
       <PlaceSheet
@@ -94,12 +123,34 @@ export function EntrySheet({ stack, entry }: { stack: Stack; entry: Entry }) {
       />,
     );
   return (
-    <Sheet title={entry.name} detail={entry.weightUnknown ? 'Без веса' : gramsText(entry.grams)}>
+    <Sheet
+      title={entry.name}
+      detail={
+        entry.weightUnknown
+          ? 'Без веса'
+          : [entry.unit && quantityText(entry), gramsText(entry.grams)].filter(Boolean).join(' · ')
+      }
+    >
       <SnapshotFacts entry={entry} />
       <BaseUpdate entry={entry} />
       <Card>
         <Row icon="replay" title="Ещё раз" end={false} onPress={again} />
-        <Row icon="edit" title="Открыть в базе" onPress={() => openEditor(stack, entry)} />
+        {entry.weightUnknown && (
+          <Row
+            icon="edit"
+            title="Изменить"
+            detail="Название, калории и Б/Ж/У"
+            onPress={() => openSheet(<EditCaloriesSheet entry={entry} />)}
+          />
+        )}
+        {inBase && (
+          <Row
+            icon="edit"
+            title={kindOf(entry) === 'food' ? 'Открыть продукт' : 'Открыть блюдо'}
+            onPress={() => openEditor(stack, entry)}
+          />
+        )}
+        <IngredientGaps stack={stack} entry={entry} />
         <Row icon="drive-file-move-outline" title="Перенести" detail="В другой раздел или день" onPress={move} />
         <Row icon="delete-outline" title="Удалить" end={false} onPress={remove} />
       </Card>

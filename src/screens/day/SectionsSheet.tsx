@@ -6,6 +6,7 @@ import { Button, IconButton } from '../../components/Buttons';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { Loading } from '../../components/Loading';
+import { ProgressBar } from '../../components/Meters';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -24,7 +25,8 @@ import { isSectionNameTaken } from '../../domain/model/sections';
 import { useDiary, useLoaded, useSections } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
-import { perform } from '../../state/perform';
+import { useProgress } from '../../hooks/useProgress';
+import { perform, performLong } from '../../state/perform';
 
 type Step = { kind: 'name'; section?: Section } | { kind: 'delete'; section: Section };
 
@@ -79,16 +81,28 @@ function Deleting({ section, run }: StepProps<Section>) {
 export function SectionsSheet() {
   const sections = useSections();
   const [step, setStep] = useState<Step>();
-  const run = async (command: Command) => {
-    const done = await perform(command);
+  const { progress, track } = useProgress();
+  async function finishStep(action: Promise<boolean | undefined>) {
+    const done = !!(await action);
     if (done) setStep(undefined);
     return done;
-  };
+  }
+  const run = (command: Command) => finishStep(perform(command));
+  const runLong = (command: Command) =>
+    finishStep(track('Перенос записей', (onProgress) => performLong(command, onProgress)));
+
+  if (progress) {
+    return (
+      <Sheet title="Разделы" locked>
+        <ProgressBar {...progress} />
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet title="Разделы" detail={step ? undefined : 'Нажмите на название, чтобы изменить его'} holdOpen={!!step}>
       {step?.kind === 'name' && <Naming section={step.section} run={run} />}
-      {step?.kind === 'delete' && <Deleting section={step.section} run={run} />}
+      {step?.kind === 'delete' && <Deleting section={step.section} run={runLong} />}
       {step ? (
         <Button label="Отмена" onPress={() => setStep(undefined)} />
       ) : (

@@ -6,10 +6,9 @@ import { useScroller } from '../../components/Body';
 import { Touchable } from '../../components/Touchable';
 import { logPortions } from '../../domain/commands/entries';
 import type { Entry, IsoDate, Section } from '../../domain/model/records';
-import { sourceKey } from '../../domain/model/source';
 import { portionAgain } from '../../domain/nutrition/snapshots';
-import { usualToOffer } from '../../domain/search/habits';
-import { gramsText, portionText } from '../../domain/text/portionText';
+import { currentKey, usualToOffer } from '../../domain/search/habits';
+import { portionText, quantityText } from '../../domain/text/portionText';
 import { useFoodBase } from '../../hooks/useDiary';
 import { useTextScale } from '../../hooks/useTextScale';
 import { performOrOfferRetry } from '../../state/perform';
@@ -76,8 +75,8 @@ export function UsualTiles({ date, section, usual, entries, onTile }: Props) {
   const row = useRef<View>(null);
   const anchor = useAnchor(row, entries.length);
   const [held, hold] = useState<{ date: IsoDate; offers: readonly Entry[] }>();
-  const offers = held?.date === date ? held.offers : usualToOffer(usual, entries);
-  const isTaken = (offer: Entry) => entries.some((entry) => sourceKey(entry) === sourceKey(offer));
+  const offers = held?.date === date ? held.offers : usualToOffer(base, usual, entries);
+  const isTaken = (offer: Entry) => entries.some((entry) => currentKey(base, entry) === currentKey(base, offer));
   const allTaken = offers.every(isTaken);
   useEffect(() => {
     const timer = held && allTaken ? setTimeout(() => hold(undefined), SETTLE_MS) : undefined;
@@ -104,7 +103,7 @@ export function UsualTiles({ date, section, usual, entries, onTile }: Props) {
               taken ? `${section.name}: ${portion.name} добавлено` : `${section.name}: добавить ${portionText(portion)}`
             }
             name={portion.name}
-            amount={gramsText(portion.grams)}
+            amount={quantityText(portion)}
             taken={taken}
             onPress={() => log(offer)}
           />

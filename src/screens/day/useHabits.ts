@@ -4,12 +4,13 @@ import { entriesOn } from '../../domain/model/diary';
 import { monthsAround } from '../../domain/model/partitions';
 import type { IsoDate } from '../../domain/model/records';
 import { habitDates, habitsFrom } from '../../domain/search/habits';
-import { useDiarySlices, useLoaded } from '../../hooks/useDiary';
+import { useDiarySlices, useFoodBase, useLoaded } from '../../hooks/useDiary';
 
 /** What the weeks before a date suggest for each section. */
 export function useHabits(date: IsoDate) {
   const dates = useMemo(() => habitDates(date), [date]);
   useLoaded(useMemo(() => monthsAround(date), [date]));
   const days = useDiarySlices((diary) => dates.map((day) => entriesOn(diary, day)));
-  return useMemo(() => habitsFrom(days), [days]);
+  const base = useFoodBase();
+  return useMemo(() => habitsFrom(base, days), [base, days]);
 }

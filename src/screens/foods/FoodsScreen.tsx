@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Chip } from '../../components/Buttons';
@@ -9,9 +9,10 @@ import { ItemList } from '../../components/ItemList';
 import { Loading } from '../../components/Loading';
 import { Header, Screen } from '../../components/Screen';
 import { Wrap } from '../../components/Wrap';
-import { FOODS } from '../../domain/model/partitions';
-import { allItems, byKcal, matching, type Item } from '../../domain/search/search';
-import { useFoodBase, useLoaded } from '../../hooks/useDiary';
+import { allItems } from '../../domain/search/foodIndex';
+import { byKcal, type Item } from '../../domain/search/items';
+import { bestMatches, isExactMatch } from '../../domain/search/matching';
+import { useIndexedBase } from '../../hooks/useIndexedBase';
 import { openEditor, useStack, type ScreenProps } from '../routes';
 
 const ORDERS = [
@@ -20,16 +21,31 @@ const ORDERS = [
 ] as const;
 
 export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
-  const base = useFoodBase();
-  const loaded = useLoaded([FOODS]);
+  const base = useIndexedBase();
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<(typeof ORDERS)[number]['value']>('name');
-  const all = allItems(base);
-  const items = useMemo(() => matching(order === 'kcal' ? byKcal(all) : all, query), [all, order, query]);
+  const all = base ? allItems(base) : [];
+  const find = (most: number) =>
+    order === 'name'
+      ? bestMatches(all, [], query, most)
+      : byKcal(query ? bestMatches(all, [], query) : all).slice(0, most);
 
   const stack = useStack();
   const edit = useCallback(({ source }: Item) => openEditor(stack, source), [stack]);
-  const create = () => navigation.navigate('Food', { name: items.length === 0 ? query : '' });
+  function create() {
+    const [first] = bestMatches(all, [], query, 1);
+    navigation.navigate('Food', { name: first && isExactMatch(first, query) ? '' : query });
+  }
+  const nothing = (
+    <EmptyState
+      icon={all.length > 0 ? 'search-off' : 'restaurant'}
+      title={all.length > 0 ? 'Ничего не найдено' : 'В базе пока нет продуктов'}
+      text="Перепишите значения с упаковки один раз. Продукты из справочника попадают сюда сами, когда вы их записываете."
+    >
+      <Button main icon="add" label="Создать продукт" onPress={create} />
+    </EmptyState>
+  );
+  const rowsOf = (items: readonly Item[]) => (items.length > 0 ? items : [nothing]);
 
   return (
     <Screen header={<Header title="Продукты и блюда" />}>
@@ -43,22 +59,8 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
           <Segments label="Сортировка" options={ORDERS} value={order} onChange={setOrder} />
         </View>
       )}
-      {loaded ? (
-        <ItemList
-          per100
-          find={(most) => items.slice(0, most)}
-          query={`${order} ${query}`}
-          onPick={edit}
-          empty={
-            <EmptyState
-              icon={all.length > 0 ? 'search-off' : 'restaurant'}
-              title={all.length > 0 ? 'Ничего не найдено' : 'В базе пока нет продуктов'}
-              text="Перепишите значения с упаковки один раз, а дальше добавляйте продукт в дневник одним касанием."
-            >
-              <Button main icon="add" label="Создать продукт" onPress={create} />
-            </EmptyState>
-          }
-        />
+      {base ? (
+        <ItemList per100 find={(most) => rowsOf(find(most))} query={`${order} ${query}`} onPick={edit} />
       ) : (
         <Loading />
       )}

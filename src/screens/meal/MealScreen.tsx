@@ -14,12 +14,13 @@ import { Heading } from '../../components/Title';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { deleteMeal, saveMeal } from '../../domain/commands/foods';
 import { NAME } from '../../domain/forms/fields';
-import { COOKED, ITEMS, mealSoFar, mealTexts, readMeal, SERVINGS } from '../../domain/forms/mealForm';
-import { toFieldText } from '../../domain/lib/numbers';
+import { COOKED, cookedWeightHint, ITEMS, mealSoFar, mealTexts, readMeal, SERVINGS } from '../../domain/forms/mealForm';
+import { toShortFieldText } from '../../domain/lib/numbers';
 import { sameData } from '../../domain/lib/objects';
 import { FOODS } from '../../domain/model/partitions';
 import type { Portion } from '../../domain/model/records';
-import { ingredientPortion, rawGrams } from '../../domain/nutrition/snapshots';
+import { rawGrams } from '../../domain/nutrition/amounts';
+import { ingredientPortion } from '../../domain/nutrition/snapshots';
 import { useFoodBase } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
@@ -27,29 +28,37 @@ import { newId } from '../../services/ids';
 import type { ScreenProps } from '../routes';
 
 function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
-  const { draft, picked } = route.params;
+  const { draft, picked, name, forPicker } = route.params;
   const isNew = route.params.id === undefined;
   const [id] = useState(() => route.params.id ?? newId());
   const base = useFoodBase();
-  const [stored] = useState(() => base.templates.get(id));
-  const ingredients = useIngredients((stored ?? draft)?.items ?? [], picked);
+  const stored = base.templates.get(id);
+  const ingredients = useIngredients((stored ?? draft)?.items ?? [], picked, base.foods);
   const { items } = ingredients;
-  const form = useForm({ stored: () => mealTexts(stored ?? draft), read: (texts) => readMeal(texts, id, items, base) });
+  const form = useForm({
+    stored: () => mealTexts(stored ?? draft, name),
+    read: (texts) => readMeal(texts, id, items, base),
+  });
   const finishWith = useLeaveGuard(form.dirty || !sameData(items, stored?.items ?? []));
 
   const save = useOnce(async () => {
     const meal = form.check().value;
-    return !!meal && finishWith(saveMeal(meal));
+    const toAmount =
+      forPicker && (() => navigation.popTo('Picker', { target: forPicker, created: { templateId: id } }));
+    return !!meal && finishWith(saveMeal(meal), toAmount);
   });
   const remove = useOnce(() => finishWith(deleteMeal(id)));
   const field = form.fields([NAME, SERVINGS, COOKED], save);
 
+  const soFar = mealSoFar(form.texts, items);
+  const hint = cookedWeightHint(soFar);
+
   const actions: RowActions<Portion & { id: string }> = {
-    onAmount: async (row, grams) => {
+    onAmount: async (row, { grams }) => {
       ingredients.setGrams(row.id, grams);
       return true;
     },
-    onDelete: (row) => ingredients.remove(row.id),
+    onDelete: (row) => ingredients.remove(row.id, row.name),
   };
 
   return (
@@ -80,18 +89,23 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
           onPress={() => navigation.navigate('Picker', { target: { kind: 'meal' } })}
         />
         <FieldGrid>
-          <Field numeric label="Число порций" placeholder="1" share={136} {...field(SERVINGS)} />
+          <Field numeric label="Число порций" share={136} {...field(SERVINGS)} />
           <Field
             numeric
             label="Вес готового, г"
-            placeholder={toFieldText(rawGrams({ items }))}
+            placeholder={toShortFieldText(rawGrams({ items }))}
             share={136}
             {...field(COOKED)}
           />
         </FieldGrid>
+        {hint && (
+          <Note icon="help-outline" tone="caution">
+            {hint}
+          </Note>
+        )}
         <Note>Если при готовке вес меняется, взвесьте готовое блюдо: значения на 100 г считаются по нему.</Note>
-        {items.length > 0 && <MealTotals meal={mealSoFar(form.texts, items)} />}
-        {!isNew && <Button icon="delete-outline" label="Удалить блюдо" onPress={remove} />}
+        {items.length > 0 && <MealTotals meal={soFar} />}
+        {stored && <Button icon="delete-outline" label="Удалить блюдо" onPress={remove} />}
       </Body>
     </Screen>
   );

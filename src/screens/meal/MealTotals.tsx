@@ -4,15 +4,15 @@ import { Card } from '../../components/Card';
 import { Basics } from '../../components/diary/Macros';
 import { Fact } from '../../components/Rows';
 import { Heading } from '../../components/Title';
-import type { MealDraft } from '../../domain/forms/mealForm';
+import { mealGrams, servingGrams, type Recipe } from '../../domain/nutrition/amounts';
 import { isBasic, WEIGHT } from '../../domain/nutrition/measures';
-import { mealGrams, mealSnapshot, servingGrams } from '../../domain/nutrition/snapshots';
+import { mealSnapshot } from '../../domain/nutrition/snapshots';
 import { amountIn } from '../../domain/nutrition/totals';
 import { gramsText, valueText } from '../../domain/text/portionText';
 import { useDiary, useMeasures } from '../../hooks/useDiary';
 
 /** The whole meal, 100 g of it and, where there are several, one serving. */
-export function MealTotals({ meal }: { meal: MealDraft }) {
+export function MealTotals({ meal }: { meal: Recipe }) {
   const snapshot = mealSnapshot(
     meal,
     useDiary((diary) => diary.foods),

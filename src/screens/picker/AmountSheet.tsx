@@ -1,124 +1,164 @@
 import { useRef, useState } from 'react';
-import { View, type TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { ForecastView } from './ForecastView';
+import { useAmountInput } from './useAmountInput';
 import { useConfirm } from './useConfirm';
 import { useDestination } from './useDestination';
 import { Button, Chip, IconButton } from '../../components/Buttons';
+import { Card } from '../../components/Card';
 import { Basics } from '../../components/diary/Macros';
 import { SectionSwitch } from '../../components/diary/SectionSwitch';
 import { Field } from '../../components/form/Field';
 import { Segments } from '../../components/form/Segments';
-import { ErrorText } from '../../components/Note';
+import { ErrorText, Note } from '../../components/Note';
+import { SwitchRow } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Wrap } from '../../components/Wrap';
-import { asServings, readAmount, withSign } from '../../domain/forms/amountForm';
-import { toFieldText } from '../../domain/lib/numbers';
-import { mealOf } from '../../domain/model/source';
-import { allowanceFor } from '../../domain/nutrition/forecast';
+import { sameData } from '../../domain/lib/objects';
+import type { Amount } from '../../domain/model/records';
+import { foodOf, mealOf } from '../../domain/model/source';
+import { countUnitOf, opensInUnit, unitOf } from '../../domain/nutrition/amounts';
+import { allowanceFor, type Allowance } from '../../domain/nutrition/forecast';
 import { KCAL } from '../../domain/nutrition/measures';
-import { servingGrams } from '../../domain/nutrition/snapshots';
-import { itemOf, type Item } from '../../domain/search/search';
-import { figureOf, gramsText } from '../../domain/text/portionText';
+import { ingredientPortions } from '../../domain/nutrition/snapshots';
+import { itemOf, portionOf, type Item } from '../../domain/search/items';
+import { COUNT_UNITS, REFERENCE_CREDIT, uncapitalized } from '../../domain/text/labels';
+import { figureOf, gramsText, quantityText, unitText } from '../../domain/text/portionText';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFoodBase } from '../../hooks/useDiary';
 import type { Stack, Target } from '../routes';
 
-const UNITS = [
-  { value: 'servings', text: 'Порции' },
-  { value: 'grams', text: 'Граммы' },
-] as const;
+const openingAmount = (amount: Amount | undefined): Amount | undefined =>
+  amount?.unit && !opensInUnit(amount.unit) ? { grams: amount.grams } : amount;
 
-interface Amount {
-  text: string;
-  unit: (typeof UNITS)[number]['value'];
-  /** Set along with a text that the user did not type, until they move the caret. */
-  selection?: { start: number; end: number };
+function allowanceText({ grams, binding, incomplete }: Allowance): string {
+  return `Ещё можно ${incomplete.length > 0 ? 'не больше ' : ''}${gramsText(grams)}: ${uncapitalized(binding.name)}`;
 }
 
-const inGrams = (grams: number): Amount => ({ text: toFieldText(grams), unit: 'grams' });
+function AllowanceNote({ grams, binding, incomplete }: Allowance) {
+  if (grams === 0) return <Note>{`В лимит «${binding.name}» не уложится даже самая маленькая порция`}</Note>;
+  if (incomplete.length === 0) return null;
+  const names = incomplete.map(({ name }) => uncapitalized(name)).join(', ');
+  return (
+    <Note
+      icon="help-outline"
+      tone="caution"
+    >{`Может уложиться и меньше: не у всех записей дня есть данные (${names})`}</Note>
+  );
+}
 
-export function AmountSheet({ stack, target, item }: { stack: Stack; target: Target; item: Item }) {
+export function AmountSheet({ stack, target, item: picked }: { stack: Stack; target: Target; item: Item }) {
   const base = useFoodBase();
+  const today = useCurrentDate();
   const destination = useDestination(stack, target);
+  const inBase = itemOf(base, picked.source);
+  const item = { ...picked, snapshot: inBase?.snapshot ?? picked.snapshot };
+  const food = picked.copy ?? foodOf(base, item.source);
   const meal = mealOf(base, item.source);
-  const serving = meal && servingGrams(meal);
+  const unit = (picked.copy ? countUnitOf(picked.copy) : unitOf(base, item.source)) ?? item.amount?.unit;
+
   const input = useRef<TextInput>(null);
+  const amount = useAmountInput(openingAmount(item.amount));
   const [sectionId, setSectionId] = useState(destination.sectionId);
+  const [asIngredients, setAsIngredients] = useState(false);
   const [refused, setRefused] = useState(false);
-  const [{ text, unit, selection }, setAmount] = useState<Amount>(() => {
-    const servings = asServings(item.grams, serving);
-    return servings === undefined ? inGrams(item.grams) : { text: toFieldText(servings), unit: 'servings' };
-  });
-
-  const { value: grams, error } = readAmount(text, unit === 'servings' ? serving : undefined);
-  const portionOf = (amount: number) => ({ ...item.snapshot, ...item.source, grams: amount });
-  const confirm = useConfirm(destination, sectionId, () => {
-    setRefused(grams === undefined);
-    return grams === undefined ? undefined : portionOf(grams);
-  });
-
-  /** The next digit goes after the sign. */
-  function addSign(sign: '+' | '-') {
-    const signed = withSign(text, sign);
-    input.current?.focus();
-    setAmount({ text: signed, unit, selection: { start: signed.length, end: signed.length } });
-  }
-
-  /** The next digit replaces the suggested amount. */
-  const suggest = (amount: Amount) => setAmount({ ...amount, selection: { start: 0, end: amount.text.length } });
-
-  function switchUnit(next: Amount['unit']) {
-    const servings = toFieldText(asServings(grams, serving) ?? 1);
-    if (next !== unit) suggest(next === 'grams' ? inGrams(grams ?? item.grams) : { text: servings, unit: next });
-  }
+  const confirm = useConfirm(
+    destination,
+    sectionId,
+    () => {
+      const { value } = amount.checked;
+      setRefused(!value);
+      if (!value) return [];
+      return meal && asIngredients ? ingredientPortions(base, meal, value.grams) : [portionOf(item, value)];
+    },
+    picked.copy,
+  );
 
   const { report } = destination;
-  const fits = report && allowanceFor(report, item.snapshot)?.grams;
-  const usual = itemOf(base, item.source)?.grams;
-  const per100 = `${figureOf([portionOf(100)], KCAL)} ккал на 100 г`;
-  const chip = (amount: number, name?: string) => (
-    <Chip
-      text={[name, gramsText(amount)].filter(Boolean).join(' ')}
-      keepsKeyboard
-      onPress={() => suggest(inGrams(amount))}
-    />
+  const { counted, soFar } = amount;
+  const readAs = soFar ? soFar.unit : counted;
+  const portion = portionOf(item, soFar ?? { grams: 0 });
+  const allowance = report && allowanceFor(report, item.snapshot);
+  const usual = inBase?.amount;
+  const last = item.recent && !sameData(item.amount, usual) ? item.amount : undefined;
+  const details = [
+    `${figureOf([portionOf(item, { grams: 100 })], KCAL)} ккал на 100 г`,
+    unit && unitText(food?.unit ?? unit),
+    destination.date && destination.date !== today && destination.name,
+  ];
+  const chip = (text: string, offered: Amount) => (
+    <Chip text={text} keepsKeyboard onPress={() => amount.suggest(offered)} />
   );
 
   return (
-    <Sheet title={item.snapshot.name} detail={serving ? `${per100} · порция ${gramsText(serving)}` : per100}>
-      <Wrap className="-my-1">
-        {item.recent && item.grams !== usual && chip(item.grams, 'В прошлый раз')}
-        {usual !== undefined && chip(usual, 'Порция')}
-        {!!fits && chip(fits, 'Ещё можно')}
-      </Wrap>
-      {meal && <Segments label="Единица" options={UNITS} value={unit} onChange={switchUnit} keepsKeyboard />}
+    <Sheet
+      title={item.snapshot.name}
+      detail={details.filter(Boolean).join(' · ')}
+      footer={<Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />}
+    >
+      {unit && (
+        <Segments
+          label="Единица"
+          options={[
+            { value: 'count', text: COUNT_UNITS[unit.kind].plural },
+            { value: 'grams', text: 'Граммы' },
+          ]}
+          columns={2}
+          value={counted ? 'count' : 'grams'}
+          onChange={(chosen) => amount.switchTo(chosen === 'count' ? unit : undefined)}
+          keepsKeyboard
+        />
+      )}
       <View className="flex-row items-center gap-2">
-        <IconButton disc icon="remove" label="Вычесть" keepsKeyboard onPress={() => addSign('-')} />
+        <IconButton disc repeats icon="remove" label="Меньше" keepsKeyboard onPress={() => amount.step(-1)} />
         <View className="flex-1">
           <Field
             numeric
             autoFocus
             ref={input}
             testID="amount"
-            label={unit === 'grams' ? 'Вес, г' : 'Число порций'}
+            label={counted ? COUNT_UNITS[counted.kind].plural : 'Вес, г'}
             caption=""
-            unit={unit === 'grams' ? 'г' : 'порц.'}
-            value={text}
-            selection={selection}
-            onSelectionChange={selection && (() => setAmount((now) => ({ ...now, selection: undefined })))}
-            onChangeText={(typed) => setAmount({ text: typed, unit })}
+            unit={readAs ? COUNT_UNITS[readAs.kind].short : 'г'}
+            {...amount.field}
             returnKeyType="done"
             onSubmitEditing={confirm}
             className="text-center font-heavy text-24"
           />
         </View>
-        <IconButton disc icon="add" label="Прибавить" keepsKeyboard onPress={() => addSign('+')} />
+        <IconButton disc repeats icon="add" label="Больше" keepsKeyboard onPress={() => amount.step(1)} />
       </View>
-      <ErrorText>{refused ? error : undefined}</ErrorText>
-      <Basics portion={portionOf(grams ?? 0)} />
-      {report && <ForecastView report={report} portion={portionOf(grams ?? 0)} />}
-      {report && <SectionSwitch value={sectionId} onChange={setSectionId} />}
-      <Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />
+      <ErrorText>{refused ? amount.checked.error : undefined}</ErrorText>
+      <Basics portion={portion} weight={gramsText(portion.grams)} />
+      <Wrap className="-my-1">
+        <Chip
+          text="Минус тарелка"
+          keepsKeyboard
+          onPress={() => {
+            input.current?.focus();
+            amount.startSubtracting();
+          }}
+        />
+        {last && chip(`В прошлый раз ${quantityText(last)}`, last)}
+        {usual && !usual.unit && chip(`Порция ${quantityText(usual)}`, usual)}
+        {!!allowance?.grams && chip(allowanceText(allowance), { grams: allowance.grams })}
+      </Wrap>
+      {allowance && <AllowanceNote {...allowance} />}
+      {report && <ForecastView report={report} portion={portion} />}
+      {meal && (
+        <Card>
+          <SwitchRow
+            title="По ингредиентам"
+            detail="Отдельными записями, чтобы изменить состав на этот раз"
+            keepsKeyboard
+            on={asIngredients}
+            onChange={setAsIngredients}
+          />
+        </Card>
+      )}
+      {destination.accepts.meals && <SectionSwitch value={sectionId} onChange={setSectionId} />}
+      {picked.copy && <Note>{`${REFERENCE_CREDIT}. Продукт попадёт в вашу базу, и его можно будет изменить.`}</Note>}
     </Sheet>
   );
 }

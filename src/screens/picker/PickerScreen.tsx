@@ -1,92 +1,70 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { AmountSheet } from './AmountSheet';
 import { CaloriesSheet } from './CaloriesSheet';
+import { openAmountSheet } from './openAmountSheet';
+import { PickerResults } from './PickerResults';
 import { RunningTotal } from './RunningTotal';
-import { useDestination, type Destination } from './useDestination';
-import { usePickerItems } from './usePickerItems';
+import { useDestination } from './useDestination';
 import { Button, Chip } from '../../components/Buttons';
-import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/Field';
-import { ItemList } from '../../components/ItemList';
-import { Loading } from '../../components/Loading';
+import { Note } from '../../components/Note';
 import { Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Wrap';
-import { itemOf, type Item } from '../../domain/search/search';
+import { formatDate } from '../../domain/lib/dates';
+import type { Source } from '../../domain/model/records';
+import { itemOf } from '../../domain/search/items';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useFoodBase } from '../../hooks/useDiary';
 import { useStable } from '../../hooks/useStable';
-import { useStack, type ScreenProps, type Target } from '../routes';
+import { useStack, type ScreenProps } from '../routes';
 
-interface ResultsProps {
-  target: Target;
-  query: string;
-  destination: Destination;
-  onCreate(): void;
-}
-
-function Results({ target, query, destination, onCreate }: ResultsProps) {
+export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
+  const { target, created } = route.params;
   const stack = useStack();
-  const find = usePickerItems(destination, query);
-  const pick = useCallback(
-    (item: Item) => openSheet(<AmountSheet stack={stack} target={target} item={item} />),
-    [stack, target],
-  );
-  const plus = ({ source, snapshot, grams }: Item) =>
-    destination.add({ ...snapshot, ...source, grams }, destination.sectionId);
-  const create = (main: boolean) => (
-    <Button main={main} icon="add" label="Создать продукт" onPress={onCreate} className="mt-3" />
-  );
-  return (
-    <ItemList
-      find={find}
-      query={query}
-      onPick={pick}
-      onPlus={destination.report && plus}
-      footer={create(false)}
-      empty={
-        <EmptyState
-          icon={query ? 'search-off' : 'restaurant'}
-          title={query ? 'Ничего не найдено' : 'В базе пока нет продуктов'}
-          text="Создайте продукт один раз, и он всегда будет под рукой."
-        >
-          {create(true)}
-        </EmptyState>
-      }
-    />
-  );
-}
-
-export function PickerScreen({ route }: ScreenProps<'Picker'>) {
-  const { target, createdFoodId } = route.params;
-  const stack = useStack();
+  const today = useCurrentDate();
+  const [openedOn] = useState(today);
   const [query, setQuery] = useState('');
   const destination = useDestination(stack, target);
-  const { loaded, name, report, sectionId } = destination;
+  const { date, name, report, sectionId, accepts } = destination;
   const section = useDiary((diary) => diary.sections.get(sectionId)?.name);
 
   const base = useFoodBase();
-  const askAmount = useStable((foodId?: string) => {
-    const item = itemOf(base, { foodId });
-    if (item) openSheet(<AmountSheet stack={stack} target={target} item={item} />);
+  const askAmount = useStable((source?: Source) => {
+    const item = source && itemOf(base, source);
+    if (item) openAmountSheet(stack, target, item);
   });
-  useEffect(() => askAmount(createdFoodId), [askAmount, createdFoodId]);
+  useEffect(() => askAmount(created), [askAmount, created]);
 
   return (
     <Screen
       header={
         <Header title={section ?? 'Продукт для блюда'} detail={name}>
-          {report && <Button label="Готово" onPress={() => stack.goBack()} />}
+          {accepts.meals && <Button label="Готово" onPress={() => stack.goBack()} />}
         </Header>
       }
     >
       <View className="w-full max-w-reading self-center px-4">
         <SearchField autoFocus value={query} onChangeText={setQuery} />
-        {report && loaded && (
+        {date && openedOn !== today && date !== today && (
+          <View testID="other-day" className="pt-2">
+            <Note
+              icon="schedule"
+              tone="caution"
+            >{`Записи пойдут на ${formatDate(date)}, а сегодня уже ${formatDate(today)}.`}</Note>
+            <Chip
+              icon="today"
+              text="Записывать на сегодня"
+              className="self-start"
+              onPress={() => navigation.setParams({ target: { kind: 'diary', date: today, sectionId } })}
+            />
+          </View>
+        )}
+        {report && (
           <Wrap className="min-h-12 content-center items-center justify-between">
             <RunningTotal report={report} />
-            {destination.accepts.entriesWithoutFood && (
+            {accepts.entriesWithoutFood && (
               <Chip
                 icon="bolt"
                 text="Только калории"
@@ -96,16 +74,7 @@ export function PickerScreen({ route }: ScreenProps<'Picker'>) {
           </Wrap>
         )}
       </View>
-      {loaded ? (
-        <Results
-          target={target}
-          query={query}
-          destination={destination}
-          onCreate={() => stack.navigate('Food', { name: query, forPicker: target })}
-        />
-      ) : (
-        <Loading />
-      )}
+      <PickerResults target={target} destination={destination} query={query} />
     </Screen>
   );
 }

@@ -1,33 +1,29 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { spokenAs } from '../../components/spokenAs';
 import { toneOf } from '../../components/totals/verdictLook';
-import { KCAL } from '../../domain/nutrition/measures';
-import { readingOf, type Report } from '../../domain/nutrition/report';
-import { VERDICT_WORDS } from '../../domain/nutrition/verdict';
+import { leadingReading, markOf, type Report } from '../../domain/nutrition/report';
 import { capitalized } from '../../domain/text/labels';
-import { standingText } from '../../domain/text/readingText';
+import { remainders, remainderText, standingText, warningOf } from '../../domain/text/readingText';
 
-/** The day's calories so far, and the maximums that are already passed. */
+/** The day's leading total so far, and what else is most worth knowing. Always two lines, so that rows stay put. */
 export function RunningTotal({ report }: { report: Report }) {
-  const kcal = readingOf(report, KCAL);
-  const over = report.readings.filter(({ verdict }) => verdict === 'over');
-  const remark =
-    over.length > 0
-      ? `превышено: ${over.map(({ measure }) => measure.name.toLowerCase()).join(', ')}`
-      : kcal && VERDICT_WORDS[kcal.verdict];
+  const leading = leadingReading(report);
+  if (!leading) return null;
+  const headline = capitalized(warningOf(report) ?? remainders(leading).map(remainderText)[0] ?? '\u00a0');
   return (
-    <View accessible testID="running-total" className="min-w-[8rem] flex-1 px-1">
-      {kcal && (
-        <AppText kind="label" tone={toneOf(kcal, 'soft')}>
-          {standingText(kcal)}
-        </AppText>
-      )}
-      {remark && (
-        <AppText kind="tiny" tone={over.length > 0 ? 'red' : 'soft'} numberOfLines={1}>
-          {capitalized(remark)}
-        </AppText>
-      )}
+    <View
+      {...spokenAs(`${standingText(leading)}. ${headline}`)}
+      testID="running-total"
+      className="min-w-[8rem] flex-1 px-1"
+    >
+      <AppText kind="label" tone={toneOf(leading, 'soft')} numberOfLines={1}>
+        {standingText(leading)}
+      </AppText>
+      <AppText kind="tiny" tone={markOf(report) === 'red' ? 'red' : 'soft'} numberOfLines={1}>
+        {headline}
+      </AppText>
     </View>
   );
 }

@@ -1,20 +1,21 @@
 import type { Destination } from './useDestination';
-import { shieldFromSecondTap } from '../../components/DoubleTapShield';
 import { closeSheet } from '../../components/sheet/SheetHost';
-import type { Portion } from '../../domain/model/records';
-import { useHeldDate } from '../../hooks/useCurrentDate';
+import type { Complete, Food, Portion } from '../../domain/model/records';
 import { useOnce } from '../../hooks/useOnce';
 
 /** Adds what a sheet holds, once, and leaves the picker at once. If the write fails, its toast offers a retry. */
-export function useConfirm(destination: Destination, sectionId: string, read: () => Portion | undefined) {
-  useHeldDate();
+export function useConfirm(
+  destination: Destination,
+  sectionId: string,
+  read: () => readonly Portion[],
+  copy?: Complete<Food>,
+) {
   return useOnce(async () => {
-    const portion = read();
-    if (!portion) return false;
-    shieldFromSecondTap();
+    const portions = read();
+    if (!portions[0]) return false;
     closeSheet();
-    destination.finish(portion);
-    destination.add(portion, sectionId);
+    destination.add(portions, sectionId, copy);
+    destination.finish(portions[0]);
     return true;
   });
 }

@@ -1,20 +1,21 @@
+import type { Command } from '../../domain/commands/command';
 import { logPortions } from '../../domain/commands/entries';
+import { withReferenceFood } from '../../domain/commands/foods';
 import { addToPlan } from '../../domain/commands/plan';
-import { formatDate, monthOf, nearName, weekdayName } from '../../domain/lib/dates';
-import { FOODS } from '../../domain/model/partitions';
-import type { IsoDate, Portion } from '../../domain/model/records';
+import { formatDate, nearName, weekdayName } from '../../domain/lib/dates';
+import type { Complete, Food, IsoDate, Portion } from '../../domain/model/records';
 import type { Report } from '../../domain/nutrition/report';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useLoaded } from '../../hooks/useDiary';
 import { useDayReport, usePlanReport } from '../../hooks/useReports';
 import { performOrOfferRetry } from '../../state/perform';
 import type { Stack, Target } from '../routes';
 
 export interface Destination {
-  loaded: boolean;
+  /** The date of a day in the diary. */
+  date?: IsoDate;
   /** The section that is chosen at first. Empty for an ingredient. */
   sectionId: string;
-  /** What can be put there besides foods. */
+  /** What can be put there besides foods. What takes meals is a day, of the diary or the plan. */
   accepts: { meals: boolean; entriesWithoutFood: boolean };
   /** Recent foods are those eaten up to this date. */
   recentUpTo: IsoDate;
@@ -22,50 +23,51 @@ export interface Destination {
   name?: string;
   /** How the day stands. An ingredient goes to no day. */
   report?: Report;
-  add(portion: Portion, sectionId: string): void;
+  /** `copy` is a reference food that must go into the base with it. */
+  add(portions: readonly Portion[], sectionId: string, copy?: Complete<Food>): void;
   /** Leaves the picker. */
   finish(portion: Portion): void;
 }
 
+const run = (command: Command, copy?: Complete<Food>) =>
+  performOrOfferRetry(copy ? withReferenceFood(copy, command) : command);
+
 /** The one place that knows how the picker differs for a day, a plan and a meal. */
 export function useDestination(stack: Stack, target: Target): Destination {
   const today = useCurrentDate();
-  const date = (target.kind === 'diary' && target.date) || today;
+  const date = target.kind === 'diary' ? target.date : today;
   const day = useDayReport(date);
   const plan = usePlanReport(target.kind === 'plan' ? target.weekday : 1);
-  const loaded = useLoaded([FOODS, monthOf(date)]);
   const finish = () => stack.goBack();
 
   switch (target.kind) {
     case 'diary':
       return {
-        loaded,
+        date,
         sectionId: target.sectionId,
         accepts: { meals: true, entriesWithoutFood: true },
         recentUpTo: date > today ? date : today,
-        name: nearName(date, today) ?? formatDate(date),
+        name: date === today ? 'Сегодня' : [nearName(date, today), formatDate(date)].filter(Boolean).join(', '),
         report: day,
-        add: (portion, sectionId) => performOrOfferRetry(logPortions({ date, sectionId }, [portion])),
+        add: (portions, sectionId, copy) => run(logPortions({ date, sectionId }, portions), copy),
         finish,
       };
     case 'plan':
       return {
-        loaded,
         sectionId: target.sectionId,
         accepts: { meals: true, entriesWithoutFood: false },
         recentUpTo: today,
         name: `План, ${weekdayName(target.weekday).toLowerCase()}`,
         report: plan,
-        add: (portion, sectionId) => performOrOfferRetry(addToPlan(target.weekday, sectionId, portion)),
+        add: (portions, sectionId, copy) => run(addToPlan(target.weekday, sectionId, portions), copy),
         finish,
       };
     case 'meal':
       return {
-        loaded,
         sectionId: '',
         accepts: { meals: false, entriesWithoutFood: false },
         recentUpTo: today,
-        add: () => undefined,
+        add: (_portions, _sectionId, copy) => copy && performOrOfferRetry(withReferenceFood(copy)),
         finish: ({ foodId = '', grams }) => stack.popTo('Meal', { picked: { foodId, grams } }, { merge: true }),
       };
   }

@@ -2,18 +2,34 @@ import { useMemo } from 'react';
 
 import type { Destination } from './useDestination';
 import { kindOf } from '../../domain/model/source';
-import { recentEntries } from '../../domain/search/habits';
-import { allItems, foodItems, recentItems, search } from '../../domain/search/search';
-import { useDiaryOnce, useFoodBase } from '../../hooks/useDiary';
+import { allItems, foodItems } from '../../domain/search/foodIndex';
+import { entriesWithoutFood, recentEntries } from '../../domain/search/habits';
+import { recentItems, referenceItems } from '../../domain/search/items';
+import { bestMatches } from '../../domain/search/matching';
+import { useDiary, useDiaryOnce, useFoodBase } from '../../hooks/useDiary';
+import { useIndexedBase } from '../../hooks/useIndexedBase';
 
-/** Finds the rows for a query. Recents are taken once, so that rows keep their places while the plus is tapped. */
+/**
+ * Finds the user's own items and the reference's for a query. Recent ones come from the entries, so they show
+ * before the base has loaded. They are taken once, so that rows keep their places while the plus is tapped.
+ */
 export function usePickerItems({ accepts, recentUpTo }: Destination, query: string) {
   const base = useFoodBase();
+  const indexed = useIndexedBase();
+  const nutrients = useDiary((diary) => diary.nutrients);
   const eaten = useDiaryOnce((diary) => recentEntries(diary, recentUpTo));
-  const { meals, entriesWithoutFood } = accepts;
+  const { meals, entriesWithoutFood: keepGone } = accepts;
+  const withoutFood = useDiary((diary) => (keepGone && query ? entriesWithoutFood(diary.entries) : undefined));
+
   const recent = useMemo(() => {
-    const items = recentItems(base, eaten, { keepGone: entriesWithoutFood });
+    const items = recentItems(base, eaten.concat(withoutFood ?? []), { keepGone });
     return meals ? items : items.filter(({ source }) => kindOf(source) === 'food');
-  }, [base, eaten, meals, entriesWithoutFood]);
-  return (most: number) => search(meals ? allItems(base) : foodItems(base.foods), recent, query, most);
+  }, [base, eaten, withoutFood, meals, keepGone]);
+
+  return {
+    isReady: !!indexed,
+    findOwn: (most: number) =>
+      bestMatches(!indexed ? [] : meals ? allItems(indexed) : foodItems(indexed.foods), recent, query, most),
+    findInReference: (most: number) => (indexed ? referenceItems({ ...indexed, nutrients }, query, most) : []),
+  };
 }

@@ -8,7 +8,7 @@ import { openSheet } from '../../components/sheet/SheetHost';
 import { Heading } from '../../components/Title';
 import { BreakdownSheet } from '../../components/totals/BreakdownSheet';
 import { TotalsPanel } from '../../components/totals/TotalsPanel';
-import { removeFromPlan, setPlanGrams } from '../../domain/commands/plan';
+import { removeFromPlan, setPlanAmount } from '../../domain/commands/plan';
 import { weekdayName } from '../../domain/lib/dates';
 import type { Weekday } from '../../domain/model/records';
 import { inSection, withLostSections } from '../../domain/model/sections';
@@ -18,11 +18,11 @@ import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useSections } from '../../hooks/useDiary';
 import { usePlanReport } from '../../hooks/useReports';
 import { perform } from '../../state/perform';
-import { GapRow } from '../food/GapRow';
+import { GapRow } from '../day/GapRow';
 import { useStack } from '../routes';
 
 const ACTIONS: RowActions<PlannedPortion> = {
-  onAmount: ({ id }, grams) => perform(setPlanGrams(id, grams)),
+  onAmount: ({ id }, amount) => perform(setPlanAmount(id, amount)),
   onDelete: ({ id }) => void perform(removeFromPlan(id)),
 };
 

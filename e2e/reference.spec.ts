@@ -1,0 +1,166 @@
+import { expect, test } from './app';
+import { fixture } from '../testing/fixtures';
+
+test.beforeEach(async ({ app, context, page }) => {
+  await app.open();
+  await page.evaluate(() => document.fonts.ready);
+  await context.setOffline(true);
+});
+
+async function logFromReference(app, query, amount) {
+  await app.tap(app.id('add-breakfast'));
+  await app.pickReference(query, amount);
+  await app.confirm();
+}
+
+test('a fresh, offline app logs two eggs, a banana and 150 g of buckwheat, with potassium, in ten taps', async ({
+  app,
+  page,
+}) => {
+  await app.tap(app.id('add-breakfast'));
+  await app.pickReference('яйца');
+  await app.tap('Больше');
+  await app.confirm();
+  await logFromReference(app, 'банан');
+  await logFromReference(app, 'гречка', '150');
+  expect(app.taps).toBe(10);
+  await expect(app.id('entry')).toHaveText([/Яйцо куриное.*2 шт\./s, /Банан.*1 шт\./s, /Гречка варёная.*150 г/s]);
+  await app.total('potassium', 'Калий: 680,4 мг');
+
+  await app.tap('Отменить');
+  await app.tap(/^Изменить вес: Яйцо/);
+  await expect(app.id('inline-amount')).toHaveValue('2');
+  await page.keyboard.type('3\n');
+  await expect(app.entry('Яйцо')).toContainText(/3 шт\.\s*150 г/);
+  await app.menu('Продукты');
+  await expect(app.id('pick')).toHaveText([/Банан/, /Яйцо/]);
+  await app.id('search').fill('гречка');
+  await expect(app.text('Ничего не найдено')).toBeVisible();
+});
+
+test('own foods come first, then "Create food", then the reference; guesses do not hide the offer', async ({ app }) => {
+  await app.createFood('Брокколи с сыром');
+  await app.tap(app.id('add-lunch'));
+  const tops = () =>
+    Promise.all(
+      [app.id('pick'), app.button('Создать продукт'), app.id('pick-reference').first()].map(
+        async (row) => (await row.boundingBox()).y,
+      ),
+    );
+  await app.id('search').fill('брокколи');
+  await expect(app.text('USDA')).toBeVisible();
+  const [own, create, reference] = await tops();
+  expect([own < create, create < reference]).toEqual([true, true]);
+  await app.id('search').fill('броколи');
+  await expect.poll(async () => (await tops())[1]).toBeLessThan(create);
+});
+
+test('spoons open in grams, switching keeps the amount, and − and + step', async ({ app, page }) => {
+  await app.tap(app.id('add-lunch'));
+  await app.pickReference('сахар', '21');
+  await app.tap(app.choice('Ч. ложки'));
+  await expect(app.id('amount')).toHaveValue('5');
+  await app.button('Меньше').dblclick();
+  await expect(app.id('amount')).toHaveValue('3');
+  await app.confirm();
+  await expect(app.id('entry')).toContainText(/3 ч\. л\.\s*12,6 г/);
+
+  await app.tap(app.id('add-lunch'));
+  await app.pick('сахар');
+  await expect(app.id('amount')).toHaveValue('12,6');
+  await expect(app.button('В прошлый раз 3 ч. л.')).toBeVisible();
+  await page.keyboard.insertText('2х55');
+  await app.confirm();
+  await app.saved('Сахар, 110 г');
+});
+
+test('a pot made in the picker asks for grams, and can be logged as its ingredients', async ({ app, page }) => {
+  await app.tap(app.id('add-lunch'));
+  await page.keyboard.insertText('Супчик');
+  await app.tap('Создать блюдо');
+  for (const [query, grams] of [
+    ['картошка', '1500 г'],
+    ['морковь', '400 г'],
+    ['вода', '5000'],
+  ]) {
+    await app.tap('Добавить продукт');
+    await app.pickReference(query, grams);
+    await app.confirm();
+    if (query === 'морковь') await app.tap('Отменить');
+  }
+  await expect(app.id('ingredient')).toHaveText([/Картофель/, /Вода/]);
+  await app.tap('Сохранить');
+  await expect(app.id('amount')).toHaveValue('');
+  await app.tap('Закрыть');
+  await app.tap('Указать вес: Супчик');
+  await app.id('amount').fill('325');
+  await app.tap(page.getByRole('switch', { name: /^По ингредиентам/ }));
+  await app.confirm();
+  await expect(app.id('entry')).toHaveText([/Картофель.*75 г/, /Вода.*250 г/]);
+});
+
+test('a calories-only entry is edited, and found again', async ({ app }) => {
+  await app.tap(app.id('add-lunch'));
+  await app.tap('Только калории');
+  await app.id('amount').fill('650');
+  await app.confirm();
+  await app.tap(/^Без названия, Б/);
+  await app.tap(/^Изменить\./);
+  await app.fill({ Название: 'Шаурма', 'Белки, г': '30' });
+  await app.tap('Сохранить');
+  await app.tap(app.id('add-dinner'));
+  await app.pick('шаурму');
+  await app.confirm();
+  await app.total('protein', 'Белки: 60 г');
+});
+
+test('a gap is mended from the total, with the reference’s value, in every entry of the food', async ({ app }) => {
+  await app.setLimits({ Обычный: { 'Калий, максимум': '2000' } });
+  await app.createFood('Курага с рынка', { 'Калории, ккал': '215' });
+  await app.log('курага', '200');
+  await app.tap(app.id('day-previous'));
+  await app.log('курага', '50');
+  await app.tap(app.id('day-next'));
+  await app.tap(app.id('total-potassium'));
+  await app.tap(/Открыть продукт/);
+  await app.tap('Заполнить из справочника');
+  await app.tap(app.id('pick-reference').first());
+  await app.tap('Сохранить');
+  await app.tap('Заполнить в 2 записях');
+  await app.total('potassium', /^Калий: 2324 из 2000 мг.*превышено$/);
+  await app.total('kcal', 'Калории: 430 ккал');
+  await app.tap('Отменить');
+  await app.total('potassium', /^Калий: нет данных/);
+});
+
+test('a meal’s gap names the ingredient, and then offers "Update from base"', async ({ app, context }) => {
+  await context.setOffline(false);
+  await app.startWith(JSON.parse(fixture('sample-backup.json')));
+  await app.log('курицей', '1');
+  await app.tap(app.id('total-fiber'));
+  await app.tap(/Нет данных у ингредиента: Куриная грудка/);
+  await app.fill({ 'Клетчатка, г': '0' });
+  await app.tap('Сохранить');
+  await app.tap(app.id('total-fiber'));
+  await app.tap(/^Обновить из базы/);
+  await app.tap('Закрыть');
+  await app.total('fiber', 'Клетчатка: 5 г');
+});
+
+test('adding a nutrient that the reference knows fills its foods, and offers to fill their entries', async ({
+  app,
+}) => {
+  await logFromReference(app, 'гречка', '100');
+  await app.menu('Нутриенты');
+  await app.tap('Добавить нутриент');
+  await app.tap('Фосфор');
+  await app.tap('Сохранить');
+  await app.tap('Заполнить в 1 записи');
+  await app.tap('Переименовать: Фосфор');
+  await app.fill({ Название: 'Фосфаты' });
+  await app.tap('Сохранить');
+  await app.saved('Переименовано');
+  await app.home();
+  await logFromReference(app, 'банан', '100 г');
+  await expect(app.page.getByLabel('Фосфаты: 92 мг')).toBeVisible();
+});

@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+import { Platform, View, type GestureResponderEvent } from 'react-native';
+import { create } from 'zustand';
+
+const GUARD_MS = 300;
+const GUARD_SIZE = 48;
+
+interface Spot {
+  id: number;
+  x: number;
+  y: number;
+  /** The control that was tapped, if it is made for repeating and so may be tapped there again. */
+  repeater?: object;
+}
+
+const useSpots = create<{ spots: readonly Spot[] }>(() => ({ spots: [] }));
+
+let lastId = 0;
+
+const covers = (spot: Spot, x: number, y: number) =>
+  Math.max(Math.abs(spot.x - x), Math.abs(spot.y - y)) < GUARD_SIZE / 2;
+
+/**
+ * The one rule against double taps: for a moment after a tap, a second touch on that spot does nothing. Returns
+ * whether this tap counts, and if so guards its spot. A key or a screen reader has no spot, and always counts.
+ */
+export function admitTap(event: GestureResponderEvent | undefined, repeater?: object): boolean {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  if (!x || !y) return true;
+  const { spots } = useSpots.getState();
+  if (spots.some((spot) => covers(spot, x, y) && (!repeater || spot.repeater !== repeater))) return false;
+  useSpots.setState({ spots: [...spots, { id: ++lastId, x, y, repeater }] });
+  return true;
+}
+
+// A browser would otherwise blur the focused field, or make a click of the touch once the guard is gone.
+const swallow = (event: { preventDefault(): void }) => event.preventDefault();
+const WEB_PROPS = Platform.OS === 'web' ? { onMouseDown: swallow } : undefined;
+
+/** A real view over the spot, so that not even a field or a swipe beneath it hears the touch. */
+function Guard({ spot }: { spot: Spot }) {
+  const [isOver, setOver] = useState(false);
+  const [isTouched, setTouched] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOver(true), GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  useEffect(() => {
+    if (isOver && !isTouched) useSpots.setState(({ spots }) => ({ spots: spots.filter((other) => other !== spot) }));
+  }, [isOver, isTouched, spot]);
+
+  if (spot.repeater) return null;
+  return (
+    <View
+      testID="tap-guard"
+      collapsable={false}
+      {...WEB_PROPS}
+      onTouchStart={() => setTouched(true)}
+      onTouchCancel={() => setTouched(false)}
+      onTouchEnd={(event) => {
+        swallow(event);
+        setTouched(false);
+      }}
+      style={{
+        position: 'absolute',
+        left: spot.x - GUARD_SIZE / 2,
+        top: spot.y - GUARD_SIZE / 2,
+        width: GUARD_SIZE,
+        height: GUARD_SIZE,
+      }}
+    />
+  );
+}
+
+export function TapGuards() {
+  return useSpots().spots.map((spot) => <Guard key={spot.id} spot={spot} />);
+}

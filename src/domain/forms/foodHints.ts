@@ -1,0 +1,64 @@
+import { FIELDS, valueKey, type Texts } from './fields';
+import { VALUES_PER, weightIn } from './foodForm';
+import { formatFigure, roundTo } from '../lib/numbers';
+import { NOISE } from '../model/bounds';
+import type { Nutrient } from '../model/records';
+import { KCAL, MACROS } from '../nutrition/measures';
+import { perGram } from '../reference/referenceNutrients';
+import { UNIT_NAMES } from '../text/labels';
+import { gramsText } from '../text/portionText';
+
+const ENERGY_TOLERANCE = 0.2;
+/** Pure fat, the densest food. */
+const MOST_KCAL = 902;
+/** Labels round each of Б/Ж/У on its own. */
+const MOST_MACRO_GRAMS = 103;
+
+/** Parts that cannot exceed their whole. */
+const PARTS = [
+  ['saturatedFat', 'fat', 'Насыщенных жиров больше, чем всех жиров'],
+  ['addedSugar', 'carbs', 'Сахара больше, чем углеводов'],
+  ['leucine', 'protein', 'Лейцина больше, чем белка'],
+] as const;
+
+const typedValue = (texts: Texts, id: string) => FIELDS.value(texts.get(valueKey(id)) ?? '').value;
+
+const energyOf = (texts: Texts) =>
+  MACROS.reduce((sum, { id, kcalPerGram }) => sum + (typedValue(texts, id) ?? 0) * kcalPerGram, 0);
+const typedMacros = (texts: Texts) => MACROS.filter(({ id }) => typedValue(texts, id) !== undefined).length;
+
+/** 4Б + 9Ж + 4У, where calories are blank beside all three. */
+export const computedCalories = (texts: Texts): number | undefined =>
+  !texts.get(valueKey(KCAL))?.trim() && typedMacros(texts) === MACROS.length ? roundTo(energyOf(texts), 1) : undefined;
+
+/** A hint, never an error, when calories differ from 4Б + 9Ж + 4У by more than a fifth. */
+export function energyHint(texts: Texts): string | undefined {
+  const kcal = typedValue(texts, KCAL);
+  if (kcal === undefined || typedMacros(texts) === 0) return undefined;
+  const expected = energyOf(texts);
+  // A blank macro is unknown and may account for any surplus.
+  if (kcal > expected && typedMacros(texts) < MACROS.length) return undefined;
+  if (Math.abs(kcal - expected) <= expected * ENERGY_TOLERANCE + NOISE) return undefined;
+  return `По белкам, жирам и углеводам выходит ${formatFigure(expected)} ккал`;
+}
+
+/** What no food can hold. None of it blocks saving. */
+export function impossibleValues(texts: Texts, nutrients: readonly Nutrient[]): string[] {
+  const grams = weightIn(texts, VALUES_PER);
+  const per100 = (id: string) => ((typedValue(texts, id) ?? 0) * 100) / grams;
+  const tooHeavy = nutrients.filter(({ id, unit }) => per100(id) > (perGram(unit) ?? Infinity) * 100 + NOISE);
+  const hints = tooHeavy.map(
+    ({ id, name, unit }) =>
+      `${name}: ${formatFigure(typedValue(texts, id) ?? 0)} ${UNIT_NAMES[unit]} не поместятся в ${gramsText(grams)} продукта`,
+  );
+  if (per100(KCAL) > MOST_KCAL + NOISE)
+    hints.push(`Выходит ${formatFigure(per100(KCAL))} ккал на 100 г, а даже в чистом жире около 900`);
+  if (tooHeavy.length > 0) return hints;
+
+  if (MACROS.reduce((sum, { id }) => sum + per100(id), 0) > MOST_MACRO_GRAMS)
+    hints.push(`Белки, жиры и углеводы вместе весят больше ${gramsText(grams)}`);
+  for (const [part, whole, hint] of PARTS) {
+    if ((typedValue(texts, part) ?? 0) > (typedValue(texts, whole) ?? Infinity)) hints.push(hint);
+  }
+  return hints;
+}

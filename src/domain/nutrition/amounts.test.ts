@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { usualFoodAmount } from './amounts';
+import { ingredientPortions } from './snapshots';
+import { sampleDiary, TestDiary } from '../../../testing/diaries';
+import { logPortions, updateFromBase } from '../commands/entries';
+import { deleteFood } from '../commands/foods';
+import { addToPlan, applyPlan } from '../commands/plan';
+import { amountFieldText, readAmount } from '../forms/amountForm';
+import { entriesOn } from '../model/diary';
+import { recentEntries, usualToOffer } from '../search/habits';
+import { mealItem, recentItems } from '../search/items';
+import { figureOf, portionText, quantityText } from '../text/portionText';
+
+const EGG = { kind: 'piece', grams: 50 };
+const todays = (subject) => entriesOn(subject.diary, subject.today);
+const logAgain = (subject, entry) => subject.run(logPortions({ date: subject.today, sectionId: 'lunch' }, [entry]));
+
+test('two eggs keep their grams and unit whatever becomes of the food’s, and are two eggs again', () => {
+  const subject = new TestDiary();
+  subject.food('Яйцо', { kcal: 143 }, { unit: EGG });
+  const entry = subject.log('Яйцо', readAmount('2', EGG).value);
+  assert.deepEqual([portionText(entry), amountFieldText(entry)], ['Яйцо, 2 шт. (100 г)', '2']);
+
+  subject.food('Яйцо', { kcal: 143 }, { unit: { ...EGG, grams: 60 } });
+  subject.run(updateFromBase(entry));
+  logAgain(subject, entry);
+  subject.food('Яйцо', { kcal: 143 });
+  logAgain(subject, entry);
+  assert.deepEqual(todays(subject).map(portionText), ['Яйцо, 2 шт. (100 г)', 'Яйцо, 2 шт. (120 г)', 'Яйцо, 100 г']);
+});
+
+test('a planned count reaches the diary as a count', () => {
+  const subject = new TestDiary();
+  subject.food('Яйцо', { kcal: 143 }, { unit: EGG });
+  subject.run(addToPlan(3, 'lunch', [{ foodId: 'Яйцо', name: 'Яйцо', grams: 100, unit: EGG }]));
+  subject.run(applyPlan(subject.today));
+  assert.equal(quantityText(todays(subject)[0]), '2 шт.');
+});
+
+test('pieces are offered one at a time, and spoons in grams', () => {
+  const usual = (unit, defaultGrams = 100) => quantityText(usualFoodAmount({ unit, defaultGrams }));
+  assert.deepEqual(
+    [usual(EGG), usual(EGG, 150), usual({ kind: 'tablespoon', grams: 14 }, 14)],
+    ['1 шт.', '3 шт.', '14 г'],
+  );
+});
+
+test('a pot is not a portion: over 1000 g with no servings has no amount to offer', () => {
+  const offered = (grams, more) =>
+    mealItem({ id: 'm', name: 'Суп', items: [{ foodId: 'x', grams: 500 }], cookedGrams: grams, ...more }, new Map())
+      .amount;
+  assert.deepEqual([offered(6500), offered(1001), offered(13_000, { servings: 2 })], [undefined, undefined, undefined]);
+  assert.deepEqual(
+    [offered(1000), offered(6500, { servings: 13 })].map(({ grams, unit }) => [grams, unit.kind]),
+    [
+      [1000, 'serving'],
+      [500, 'serving'],
+    ],
+  );
+});
+
+test('a meal logged as its ingredients has the same totals', () => {
+  const { diary } = new TestDiary(sampleDiary());
+  const portions = ingredientPortions(diary, diary.templates.get('t-buckwheat-chicken'), 200);
+  assert.deepEqual(
+    [portions.map(portionText), figureOf(portions, 'kcal')],
+    [['Гречка, 50 г', 'Куриная грудка, 100 г'], '284,5'],
+  );
+});
+
+test('a food that was deleted and made anew is logged, offered and listed as the new one', () => {
+  const subject = new TestDiary();
+  subject.food('Творог', { kcal: 121 });
+  const [old] = ['2027-01-04', '2027-01-05'].map((date) => subject.log('Творог', 100, date));
+  subject.run(deleteFood('Творог'));
+  subject.food('творог', { kcal: 71 });
+  logAgain(subject, old);
+  assert.deepEqual([subject.reading('kcal').total, todays(subject)[0].foodId], [71, 'творог']);
+  assert.deepEqual(usualToOffer(subject.diary, [old], todays(subject)), []);
+  assert.equal(recentItems(subject.diary, recentEntries(subject.diary, subject.today), { keepGone: true }).length, 1);
+});

@@ -1,0 +1,83 @@
+import { perGram, REFERENCE_NUTRIENTS } from './referenceNutrients';
+import table from './table.json';
+import { dropNoise } from '../lib/numbers';
+import { once } from '../lib/objects';
+import { BOUNDS, within } from '../model/bounds';
+import { DEFAULT_GRAMS } from '../model/defaults';
+import type { Complete, Food, FoodUnit, Nutrient } from '../model/records';
+import { matchesInOrder, searchText, type Searchable } from '../search/matching';
+
+/** A row of the table, which `npm run reference` builds. A value is per 100 g, and `null` where USDA has none. */
+type Row = [
+  number: string,
+  name: string,
+  synonyms: string,
+  description: string,
+  unit: FoodUnit | null,
+  values: (number | null)[],
+];
+
+export interface ReferenceFood extends Searchable {
+  /** The id that its copy has in any diary, so that copies made on two phones are one food. */
+  id: string;
+  name: string;
+  /** USDA's own. */
+  description: string;
+  unit?: FoodUnit;
+  values: readonly (number | null)[];
+}
+
+const ID_PREFIX = 'usda:';
+
+/** The table is first touched here, and so not at launch. */
+const referenceFoods = once((): readonly ReferenceFood[] =>
+  (table.foods as Row[]).map(([number, name, synonyms, description, unit, values]) => ({
+    id: ID_PREFIX + number,
+    name,
+    description,
+    unit: unit ?? undefined,
+    values,
+    text: searchText(`${name} ${synonyms}`),
+  })),
+);
+
+const byId = once(() => new Map(referenceFoods().map((food) => [food.id, food])));
+
+export const isReferenceId = (foodId: string): boolean => foodId.startsWith(ID_PREFIX);
+
+/** The record that a food was copied from. */
+export const referenceOf = (foodId: string): ReferenceFood | undefined =>
+  isReferenceId(foodId) ? byId().get(foodId) : undefined;
+
+function valueOf(food: ReferenceFood, nutrient: Nutrient): number | undefined {
+  const key = nutrient.builtin ? nutrient.id : nutrient.referenceKey;
+  const value = food.values[table.columns.indexOf(key ?? '')] ?? undefined;
+  if (value === undefined || nutrient.builtin) return value;
+  const from = perGram(REFERENCE_NUTRIENTS.find((known) => known.key === key)?.unit);
+  const to = perGram(nutrient.unit);
+  const converted = from && to ? dropNoise((value * to) / from) : undefined;
+  return converted !== undefined && within(converted, BOUNDS.value) ? converted : undefined;
+}
+
+/** What a reference food has of these nutrients, by their ids and in their units. */
+export function referenceValues(food: ReferenceFood, nutrients: readonly Nutrient[]): [string, number][] {
+  return nutrients.flatMap((nutrient): [string, number][] => {
+    const value = valueOf(food, nutrient);
+    return value === undefined ? [] : [[nutrient.id, value]];
+  });
+}
+
+/** A reference food as an ordinary one. It has no stamp, so an edited copy beats it in a merge. */
+export const copyOfReference = (food: ReferenceFood, nutrients: readonly Nutrient[]): Complete<Food> => ({
+  id: food.id,
+  name: food.name,
+  per100: Object.fromEntries(referenceValues(food, nutrients)),
+  pricePer100: undefined,
+  defaultGrams: food.unit?.grams ?? DEFAULT_GRAMS,
+  unit: food.unit,
+  createdAt: undefined,
+});
+
+/** The reference's matches, the commonest first. An empty query finds nothing. */
+export const searchReference = (query: string): ReferenceFood[] =>
+  searchText(query).trim() === '' ? [] : matchesInOrder(referenceFoods(), query);

@@ -1,0 +1,143 @@
+import { foldName } from './names';
+import { matcherFor } from './wordForms';
+import { groupBy, once } from '../lib/objects';
+
+export interface Searchable {
+  /** As `searchText` gives it. */
+  text: string;
+}
+
+const PUNCTUATION = /(\d)[.,](?=\d)|[.,;:!?%()[\]/"'«»„“”’–—-]/g;
+
+/** A folded name's words, each between spaces. Punctuation is dropped, and «2.5» is «2,5». */
+export const wordsOfFolded = (folded: string): string =>
+  ` ${folded.replace(PUNCTUATION, (_, digit?: string) => (digit ? `${digit},` : ' '))} `.replace(/ {2,}/g, ' ');
+
+export const searchText = (name: string): string => wordsOfFolded(foldName(name));
+
+/** How a name matches a typed word, the best first. */
+const WHOLE = 0;
+const START = 1;
+const INSIDE = 2;
+const FORM = 3;
+const SYNONYM = 4;
+const TYPO = 5;
+const NONE = 6;
+
+const LIKENESS_GRADES = { form: FORM, synonym: SYNONYM, typo: TYPO };
+
+/** A shorter word that stands alone is a preposition, not what is being typed. */
+const WHOLE_FROM_LETTERS = 3;
+
+function parseQuery(query: string) {
+  const phrase = searchText(query).trim();
+  const words = phrase
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => ({
+      word,
+      start: ` ${word}`,
+      whole: ` ${word} `,
+      matcher: once(() => matcherFor(word)),
+    }));
+  return { phrase, words };
+}
+type QueryWord = ReturnType<typeof parseQuery>['words'][number];
+
+function exactGrade(text: string, { word, start, whole }: QueryWord): number {
+  if (!text.includes(word)) return NONE;
+  return text.includes(whole) ? WHOLE : text.includes(start) ? START : INSIDE;
+}
+
+function grade(text: string, typed: QueryWord): number {
+  let best = exactGrade(text, typed);
+  if (best !== NONE) return best;
+  const { initials, likeness } = typed.matcher();
+  for (const initial of initials) {
+    for (let at = text.indexOf(` ${initial}`); at >= 0; at = text.indexOf(` ${initial}`, at + 1)) {
+      const like = likeness(text.slice(at + 1, text.indexOf(' ', at + 1)));
+      if (like) best = Math.min(best, LIKENESS_GRADES[like]);
+    }
+  }
+  return best;
+}
+
+/** A name matches as well as its worst-matched word. */
+function worst(text: string, words: readonly QueryWord[], gradeOf: typeof grade): number {
+  let result = WHOLE;
+  for (const word of words) {
+    result = Math.max(result, gradeOf(text, word));
+    if (result === NONE) break;
+  }
+  return result;
+}
+
+/**
+ * The first `most` matches. Exact ones lead: whole words, then word starts, then the rest, and among each the names
+ * that begin with the query. Recent items go before all that match no better. Other forms and synonyms follow, and
+ * misspellings only where nothing else is found.
+ */
+export function bestMatches<T extends Searchable & { key: string }>(
+  items: readonly T[],
+  recent: readonly T[],
+  query: string,
+  most = Infinity,
+): T[] {
+  const { phrase, words } = parseQuery(query);
+  const recentKeys = new Set(recent.map(({ key }) => key));
+  const wantsWhole = phrase.length >= WHOLE_FROM_LETTERS;
+  const [opening, wholeOpening] = [` ${phrase}`, ` ${phrase} `];
+  const list = (): T[] => [];
+  const [recentWhole, leadingWhole, whole, recentPart, leading, starts, inside] = [
+    list(),
+    list(),
+    list(),
+    list(),
+    list(),
+    list(),
+    list(),
+  ];
+
+  for (const item of recent) {
+    const match = worst(item.text, words, exactGrade);
+    if (match !== NONE) (wantsWhole && match === WHOLE ? recentWhole : recentPart).push(item);
+  }
+  const first = wantsWhole ? leadingWhole : leading;
+  for (const item of items) {
+    if (first.length >= most) break;
+    const match = worst(item.text, words, exactGrade);
+    if (match === NONE || recentKeys.has(item.key)) continue;
+    if (wantsWhole && match === WHOLE) (item.text.startsWith(wholeOpening) ? leadingWhole : whole).push(item);
+    else if (item.text.startsWith(opening)) leading.push(item);
+    else (match === INSIDE ? inside : starts).push(item);
+  }
+  const exact = recentWhole.concat(leadingWhole, whole, recentPart, leading, starts, inside);
+  if (exact.length >= most || words.length === 0) return exact.slice(0, most);
+
+  const [forms, synonyms, typos] = [list(), list(), list()];
+  const guess = (item: T) => {
+    const match = worst(item.text, words, grade);
+    if (match === FORM) forms.push(item);
+    if (match === SYNONYM) synonyms.push(item);
+    if (match === TYPO) typos.push(item);
+  };
+  recent.forEach(guess);
+  for (const item of items) if (!recentKeys.has(item.key)) guess(item);
+  const found = exact.concat(forms, synonyms);
+  return (found.length > 0 ? found : typos).slice(0, most);
+}
+
+/** Matches in a list whose own order matters most, so that another form of a word counts as the word itself. */
+export function matchesInOrder<T extends Searchable>(items: readonly T[], query: string): T[] {
+  const { words } = parseQuery(query);
+  const formAsWhole = (text: string, word: QueryWord) => {
+    const match = grade(text, word);
+    return match === FORM ? WHOLE : match;
+  };
+  const byGrade = groupBy(items, ({ text }) => worst(text, words, formAsWhole));
+  const found = [WHOLE, START, SYNONYM, INSIDE].flatMap((match) => byGrade.get(match) ?? []);
+  return found.length > 0 ? found : (byGrade.get(TYPO) ?? []);
+}
+
+export const isExactMatch = ({ text }: Searchable, query: string): boolean =>
+  worst(text, parseQuery(query).words, exactGrade) !== NONE;

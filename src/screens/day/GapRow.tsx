@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+import { EditCaloriesSheet } from './EditCaloriesSheet';
+import { Icon } from '../../components/Icon';
+import { Fact, Row } from '../../components/Rows';
+import { openSheet } from '../../components/sheet/SheetHost';
+import { updateFromBase } from '../../domain/commands/entries';
+import { FOODS } from '../../domain/model/partitions';
+import type { Entry, Portion } from '../../domain/model/records';
+import { foodOf, mealOf } from '../../domain/model/source';
+import { isBasic, type Measure } from '../../domain/nutrition/measures';
+import { changedMeasures, freshPortion, ingredientPortions } from '../../domain/nutrition/snapshots';
+import { leftOut } from '../../domain/nutrition/totals';
+import { NO_DATA } from '../../domain/text/labels';
+import { portionText } from '../../domain/text/portionText';
+import { useFoodBase, useLoaded } from '../../hooks/useDiary';
+import { perform } from '../../state/perform';
+import type { Stack } from '../routes';
+
+interface Props {
+  stack: Stack;
+  portion: Portion;
+  measure: Measure;
+  /** The portion itself, where it is in the diary and so has a snapshot to update. */
+  entry?: Entry;
+}
+
+/** A portion that a total leaves out, and the tap that mends it. */
+export function GapRow({ stack, portion, measure, entry }: Props) {
+  const base = useFoodBase();
+  const loaded = useLoaded([FOODS]);
+  const title = portionText(portion);
+  const openFood = (id: string) => stack.navigate('Food', { id, gap: measure.id });
+  const food = foodOf(base, portion);
+  const meal = mealOf(base, portion);
+
+  if (food) return <Row title={title} detail="Нет данных. Открыть продукт" onPress={() => openFood(food.id)} />;
+  if (meal && loaded) {
+    const lacking = leftOut(ingredientPortions(base, meal, portion.grams), measure.id);
+    return (
+      <>
+        {lacking.map(({ foodId = '', name }, index) => (
+          <Row
+            key={index}
+            title={title}
+            detail={`Нет данных у ингредиента: ${name}`}
+            disabled={!base.foods.has(foodId)}
+            onPress={() => openFood(foodId)}
+          />
+        ))}
+        {entry && changedMeasures([measure], entry, freshPortion(base, entry, entry) ?? entry).length > 0 && (
+          <Row
+            title="Обновить из базы"
+            detail={`${title}: в базе данных больше`}
+            end={<Icon name="sync" />}
+            onPress={() => void perform(updateFromBase(entry))}
+          />
+        )}
+      </>
+    );
+  }
+  if (entry?.weightUnknown && isBasic(measure.id)) {
+    return (
+      <Row
+        title={title}
+        detail="Нет данных. Изменить запись"
+        onPress={() => openSheet(<EditCaloriesSheet entry={entry} />)}
+      />
+    );
+  }
+  return (
+    <View className="p-4">
+      <Fact name={title}>{NO_DATA}</Fact>
+    </View>
+  );
+}

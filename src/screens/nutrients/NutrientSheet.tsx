@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import { Button, Chip } from '../../components/Buttons';
+import { Field } from '../../components/form/Field';
+import { Segments } from '../../components/form/Segments';
+import { Note } from '../../components/Note';
+import { Sheet } from '../../components/sheet/Sheet';
+import { closingSheet } from '../../components/sheet/SheetHost';
+import { Heading } from '../../components/Title';
+import { Wrap } from '../../components/Wrap';
+import { addNutrient, isNutrientTaken, NUTRIENT_TAKEN, renameNutrient } from '../../domain/commands/nutrients';
+import { NAME, readName } from '../../domain/forms/fields';
+import { FOODS } from '../../domain/model/partitions';
+import { UNITS, type Nutrient, type Unit } from '../../domain/model/records';
+import { isReferenceId } from '../../domain/reference/reference';
+import {
+  REFERENCE_NUTRIENTS,
+  referenceKeyFor,
+  type ReferenceNutrient,
+} from '../../domain/reference/referenceNutrients';
+import { UNIT_NAMES } from '../../domain/text/labels';
+import { useFoodBase, useLoaded, useNutrients } from '../../hooks/useDiary';
+import { useForm } from '../../hooks/useForm';
+import { useOnce } from '../../hooks/useOnce';
+import { newId } from '../../services/ids';
+import { perform } from '../../state/perform';
+import { offerToFill } from '../food/offerToFill';
+
+const UNIT_OPTIONS = UNITS.map((value) => ({ value, text: UNIT_NAMES[value] }));
+
+/** Adds a custom nutrient, or renames one. */
+export function NutrientSheet({ nutrient }: { nutrient?: Nutrient }) {
+  const nutrients = useNutrients();
+  const { foods } = useFoodBase();
+  useLoaded([FOODS]);
+  const [unit, setUnit] = useState<Unit>(nutrient?.unit ?? 'mg');
+  const form = useForm({
+    stored: () => new Map([[NAME, nutrient?.name ?? '']]),
+    read: (texts) => readName(texts, (typed) => isNutrientTaken(nutrients, typed, unit, nutrient?.id), NUTRIENT_TAKEN),
+  });
+
+  const save = useOnce(async () => {
+    const name = form.check().value;
+    if (name === undefined) return false;
+    if (nutrient) return closingSheet(perform(renameNutrient(nutrient.id, name)));
+    const id = newId();
+    if (!(await closingSheet(perform(addNutrient(name, unit, id))))) return false;
+    if (referenceKeyFor(name, unit))
+      void offerToFill({ foodIds: [...foods.keys()].filter(isReferenceId), measureIds: [id] }, [name]);
+    return true;
+  });
+
+  const offered = REFERENCE_NUTRIENTS.filter(({ key }) => !nutrients.some(({ referenceKey }) => referenceKey === key));
+  function choose(known: ReferenceNutrient) {
+    form.set([[NAME, known.name]]);
+    setUnit(known.unit);
+  }
+
+  return (
+    <Sheet
+      title={nutrient ? 'Название нутриента' : 'Новый нутриент'}
+      holdOpen={form.dirty}
+      footer={<Button main label="Сохранить" keepsKeyboard onPress={save} />}
+    >
+      <Field
+        autoFocus={!!nutrient}
+        label="Название"
+        placeholder="Например, магний"
+        {...form.fields([NAME], save)(NAME)}
+      />
+      {nutrient?.referenceKey && <Note>Значения из справочника останутся теми же при любом названии.</Note>}
+      {!nutrient && (
+        <Segments label="Единица" options={UNIT_OPTIONS} columns={4} value={unit} onChange={setUnit} keepsKeyboard />
+      )}
+      {!nutrient && offered.length > 0 && (
+        <>
+          <Heading>Есть в справочнике</Heading>
+          <Wrap>
+            {offered.map((known) => (
+              <Chip key={known.key} text={known.name} onPress={() => choose(known)} />
+            ))}
+          </Wrap>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import { AmountSheet } from './AmountSheet';
+import { CaloriesSheet } from './CaloriesSheet';
+import { openSheet } from '../../components/sheet/SheetHost';
+import { portionOf, type Item } from '../../domain/search/items';
+import type { Stack, Target } from '../routes';
+
+export function openAmountSheet(stack: Stack, target: Target, item: Item): void {
+  const sheet = item.snapshot.weightUnknown ? (
+    <CaloriesSheet stack={stack} target={target} earlier={portionOf(item, item.amount ?? { grams: 100 })} />
+  ) : (
+    <AmountSheet stack={stack} target={target} item={item} />
+  );
+  openSheet(sheet);
+}
