@@ -16,8 +16,6 @@ const project = (platform) => {
       ...preset.moduleNameMapper,
       // Metro takes this library's source; its CommonJS build has worklets that capture all of React Native.
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '\\.css$': '<rootDir>/phone-tests/styles.js',
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],

@@ -5,3 +5,8 @@ declare module 'moment/locale/ru';
 declare module 'react-native-root-toast' {
   export { default as Manager } from 'react-native-root-siblings';
 }
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

@@ -41,7 +41,7 @@ const MILLILITRES = {
   glass: 250,
 };
 
-export const TABLE_PATH = join(__dirname, '../src/domain/reference/table.json');
+export const TABLE_PATH = join(__dirname, '../src/domain/reference/table.ts');
 
 /** One of USDA's files, as each record's fields by its number. */
 export function readUsda(name) {
@@ -83,7 +83,18 @@ export function buildTable() {
     const valueAt = (index) => (fields[index] === '' ? null : Number(fields[index]));
     const addedSugar = { none: 0, all: valueAt(FIELDS.sugars), '': null }[row.addedSugar];
     const values = [...Object.values(FIELDS).map(valueAt), addedSugar];
-    return JSON.stringify([row.number, row.name, row.synonyms, row.description, unitOf(row, fields), values]);
+    return `  ${JSON.stringify([row.number, row.name, row.synonyms, unitOf(row, fields), values])}, // ${row.description}`;
   });
-  return `{"columns": ${JSON.stringify([...Object.keys(FIELDS), 'addedSugar'])},\n"foods": [\n${lines.join(',\n')}\n]}\n`;
+  return `// Made by \`npm run reference\` from reference/foods.csv and USDA's Standard Reference, Release 28. Do not edit.
+import type { FoodUnit } from '../model/records';
+
+/** A value is per 100 g, and \`null\` where USDA has none. USDA's own description follows each row. */
+type Row = [number: string, name: string, synonyms: string, unit: FoodUnit | null, values: (number | null)[]];
+
+export const COLUMNS = ${JSON.stringify([...Object.keys(FIELDS), 'addedSugar'])};
+
+export const ROWS: Row[] = [
+${lines.join('\n')}
+];
+`;
 }

@@ -17,6 +17,7 @@ export async function opened(main = new MemoryStore(), copy = new MemoryStore(),
 export async function launched(...args) {
   const session = await opened(...args);
   await session.loadTheRest();
+  await session.load('everything');
   await session.idle();
   return session;
 }

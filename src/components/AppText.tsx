@@ -31,3 +31,12 @@ interface Props extends Omit<TextProps, 'style'> {
 export const AppText = memo(function AppText({ kind = 'body', tone = 'ink', className = '', ...rest }: Props) {
   return <Text className={`${KINDS[kind]} ${className}`} style={TONES[tone]} {...rest} />;
 });
+
+/** A part of a text in another colour. It has no classes, and so skips the styling library's wrapper. */
+export const Span = memo(function Span({ tone, children }: { tone?: Color; children?: string }) {
+  return (
+    <Text cssInterop={false} style={tone && TONES[tone]}>
+      {children}
+    </Text>
+  );
+});

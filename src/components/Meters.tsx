@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from './AppText';
@@ -36,10 +36,15 @@ export function Ring({ children, ...arc }: ArcProps & { children: ReactNode }) {
   );
 }
 
+const BAR = StyleSheet.create({
+  track: { height: 4, borderRadius: 2, width: '100%', overflow: 'hidden', backgroundColor: colors.raised },
+  fill: { height: 4, borderRadius: 2 },
+});
+
 export const Bar = memo(function Bar({ share, tone }: MeterProps) {
   return (
-    <View className="h-1 w-full overflow-hidden rounded-full bg-raised">
-      <View className="h-1 rounded-full" style={{ width: `${share * 100}%`, backgroundColor: colors[tone] }} />
+    <View cssInterop={false} style={BAR.track}>
+      <View cssInterop={false} style={[BAR.fill, { width: `${share * 100}%`, backgroundColor: colors[tone] }]} />
     </View>
   );
 });

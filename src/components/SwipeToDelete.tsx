@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createContext, memo, useContext, useRef, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Swipeable } from 'react-native-gesture-handler';
 
 import { Icon } from './Icon';
 import { useStable } from '../hooks/useStable';
@@ -14,24 +14,37 @@ const renderBin = () => (
   </View>
 );
 
-/** A swipe to the left deletes. The row must offer the same by tap. */
-export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
-  const row = useRef<SwipeableMethods>(null);
+// The swipeable is costly to draw again, so a row's content reaches its place through a context.
+const Content = createContext<ReactNode>(null);
+const ContentSlot = () => useContext(Content);
+
+const Shell = memo(function Shell({ onDelete }: { onDelete(): void }) {
+  const row = useRef<Swipeable>(null);
   // The row goes back at once: it is about to show the next entry, or this one again if the write fails.
-  const remove = useStable(() => {
+  function remove() {
     row.current?.reset();
     onDelete();
-  });
+  }
   return (
     <Swipeable
       ref={row}
+      useNativeAnimations={Platform.OS !== 'web'}
       dragOffsetFromRightEdge={STARTS_AT}
       dragOffsetFromLeftEdge={STARTS_AT}
       rightThreshold={DELETES_AT}
       renderRightActions={renderBin}
       onSwipeableOpen={remove}
     >
-      {children}
+      <ContentSlot />
     </Swipeable>
+  );
+});
+
+/** A swipe to the left deletes. The row must offer the same by tap. */
+export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
+  return (
+    <Content value={children}>
+      <Shell onDelete={useStable(onDelete)} />
+    </Content>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useStable } from './useStable';
 import { orderedSections, type Diary } from '../domain/model/diary';
 import type { Needs } from '../domain/model/partitions';
 import type { FoodBase } from '../domain/model/source';
@@ -28,6 +29,16 @@ export function useLoaded(needs: Needs): boolean {
     if (!loaded) void session.load(needs);
   });
   return loaded;
+}
+
+/** Has these partitions brought into memory when the user pauses, ahead of their being needed. */
+export function usePrefetch(needs: Needs): void {
+  const loaded = useSession((state) => isLoaded(state, needs));
+  const prefetch = useStable(() => void session.load(needs, { inBackground: true }));
+  const wanted = JSON.stringify(needs);
+  useEffect(() => {
+    if (!loaded) prefetch();
+  }, [loaded, prefetch, wanted]);
 }
 
 /** Whether some of these partitions could not be read whole. */

@@ -26,6 +26,8 @@ const tabs = new BroadcastChannel('diary');
 tabs.onmessage = ({ data }: MessageEvent<number>) => hear(data);
 
 function objectStore(name: string, durability: IDBTransactionDurability): Store {
+  let reading: { get(key: string): Promise<unknown> } | undefined;
+
   async function putMany(puts: readonly Put[]) {
     const transaction = (await connected()).transaction([name, OWNER], 'readwrite', { durability });
     const change = async () => {
@@ -43,7 +45,11 @@ function objectStore(name: string, durability: IDBTransactionDurability): Store 
   }
   return {
     async get(key) {
-      const value: unknown = await (await connected()).get(name, key);
+      const open = await connected();
+      // Reads that start together share a transaction, which costs more than a read.
+      if (!reading) void Promise.resolve().then(() => (reading = undefined));
+      reading ??= open.transaction(name).store;
+      const value: unknown = await reading.get(key);
       return value === undefined ? null : typeof value === 'string' ? value : JSON.stringify(value);
     },
     set: (key, value) => putMany([[key, value]]),

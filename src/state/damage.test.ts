@@ -3,9 +3,10 @@ import { test } from 'node:test';
 
 import { repairDiary } from './repair';
 import { damagedDataFile, revertImport } from './transfer';
-import { contentsIn, fileOf, sorted } from '../../testing/diaries';
+import { contentsIn, fileOf, sorted, TODAY } from '../../testing/diaries';
 import { fixture } from '../../testing/fixtures';
 import { MemoryStore } from '../../testing/memoryStore';
+import { seededBackup } from '../../testing/seededDiary';
 import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } from '../../testing/sessions';
 import { setDayType } from '../domain/commands/days';
 import { logPortions, setEntryAmount } from '../domain/commands/entries';
@@ -217,4 +218,52 @@ test('what can be salvaged from a page beats an older copy of it', async () => {
   const again = await launched(main, stale);
   await repairDiary(again, 'copy');
   assert.deepEqual(shown(again), shown(session));
+});
+
+/** Half a year of entries, launched as the app launches: older months are checked but not parsed. */
+async function halfAYear(strike = () => {}) {
+  const start = await sessionWith(JSON.stringify(seededBackup({ days: 180, foods: 20, last: TODAY })));
+  const stores = { main: start.stores.main.clone(), copy: start.stores.copy.clone() };
+  strike(stores);
+  const session = await opened(stores.main, stores.copy);
+  await session.loadTheRest();
+  await session.idle();
+  return { start, session, ...stores };
+}
+
+test('a launch reads every page once, and an old month is parsed from memory when it is needed', async () => {
+  const { start, session, main } = await halfAYear();
+  assert.deepEqual([...stateOf(session).waiting], ['2026-10', '2026-09', '2026-08', '2026-07']);
+  main.readFault = () => 'reject';
+  await session.load('everything');
+  assert.deepEqual([stateOf(session).damages, shown(session)], [[], shown(start)]);
+});
+
+test('a launch finds any damage in an old month, though it parses none that is sound', async () => {
+  const key = 'entries/2026-08';
+  const strikes = [
+    ...Object.values(DAMAGE).map(
+      (damage) =>
+        ({ main }) =>
+          damage(main, key),
+    ),
+    ({ main }) => main.values.set(key, main.values.get(key).replace('"grams":60', '"grams":-6')),
+    ({ main }) => main.values.set(key, main.values.get('foods')),
+    ({ copy }) =>
+      [key, 'index'].map((name) =>
+        copy.values.set(name, copy.values.get(name).replace(/("revision"|2026-08"):1/, '$1:2')),
+      ),
+  ];
+  for (const strike of strikes) {
+    const { session } = await halfAYear(strike);
+    assert.deepEqual(
+      stateOf(session).damages.map((damage) => damage.key),
+      [key],
+    );
+  }
+});
+
+test('an old month that the copy has lost is copied again at launch', async () => {
+  const { main, copy } = await halfAYear((stores) => stores.copy.values.delete('entries/2026-08'));
+  assert.equal(copy.values.get('entries/2026-08'), main.values.get('entries/2026-08'));
 });

@@ -73,6 +73,7 @@ test('a full disk at launch shows the whole diary as it was, and it exports', as
   assert.match((await repairDiary(session, 'without')).problem, /нет места/);
   main.fault = () => undefined;
   await session.reopen();
+  await session.load('everything');
   assert.deepEqual([damagesOf(session), shown(session)], [[], before]);
 });
 

@@ -5,16 +5,24 @@ import { ELSEWHERE, NOT_SAVED, READ_ONLY, type Outcome } from './outcome';
 import { RestorePoints } from './restorePoints';
 import { INITIAL_STATE, isLoaded, isWritable, type DiaryState } from './status';
 import type { Command, CommandContext } from '../domain/commands/command';
-import { createYielder, type OnProgress } from '../domain/lib/scheduler';
-import { applyPatch, BLANK_DIARY, deviceOf, type Diary } from '../domain/model/diary';
-import { CORE, isNeeded, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
+import { monthOf } from '../domain/lib/dates';
+import { createYielder, untilIdle, type OnProgress } from '../domain/lib/scheduler';
+import { BLANK_DIARY, deviceOf, withLoaded, type Diary, type Loaded } from '../domain/model/diary';
+import { CORE, FOODS, isNeeded, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
 import { DiaryStorage, type Stores } from '../storage/diaryStorage';
 
 interface Connection {
   storage: DiaryStorage;
   queue: CommandQueue;
-  loads: Map<Partition, Promise<void>>;
+  /** Each partition is read once, whoever asks for it. */
+  reads: Map<Partition, Promise<Loaded[]>>;
 }
+
+/** Every addition to the diary copies its tables and wakes the screens, so months are added a year at a time. */
+const PARTITIONS_AT_ONCE = 12;
+
+/** The latest logged months are parsed at launch even after a long break, for the picker's recent foods. */
+const RECENT_MONTHS = 3;
 
 /** The diary in memory: opens storage, loads its partitions, and runs each command once those it needs are in. */
 export class Session {
@@ -43,7 +51,7 @@ export class Session {
 
     const stored = storage.partitions();
     const first = [CORE, ...monthsAround(this.context().today)];
-    const diary = applyPatch(
+    const diary = withLoaded(
       BLANK_DIARY,
       (await Promise.all(first.map((partition) => storage.load(partition)))).flat(),
     );
@@ -54,7 +62,7 @@ export class Session {
         this.connection?.storage === storage ? storage.commit(patch, onProgress) : Promise.reject(),
       (shown) => this.connection?.storage === storage && this.state.setState({ diary: shown }),
     );
-    this.connection = { storage, queue, loads: new Map() };
+    this.connection = { storage, queue, reads: new Map() };
     const waiting = new Set(stored.filter((partition) => !first.includes(partition)));
     this.state.setState({
       phase: 'ready',
@@ -74,25 +82,52 @@ export class Session {
     this.state.setState({ phase: 'elsewhere' });
   }
 
-  async load(needs: Needs, onProgress?: OnProgress): Promise<void> {
+  /** Resolves once these partitions are in memory. In the background it stands still while the user is busy. */
+  async load(
+    needs: Needs,
+    { onProgress, inBackground }: { onProgress?: OnProgress; inBackground?: boolean } = {},
+  ): Promise<void> {
     const { connection } = this;
-    const { waiting } = this.state.getState();
-    const partitions = [...waiting].filter((partition) => isNeeded(needs, partition));
+    const partitions = [...this.state.getState().waiting].filter((partition) => isNeeded(needs, partition));
     const yieldIfDue = createYielder();
+    let batch = new Map<Partition, Loaded[]>();
     for (const [index, partition] of partitions.entries()) {
+      if (inBackground) await untilIdle();
       if (!connection || connection !== this.connection) return;
-      if (!connection.loads.has(partition)) connection.loads.set(partition, this.loadPartition(connection, partition));
-      await connection.loads.get(partition);
+      const read = connection.reads.get(partition) ?? connection.storage.load(partition);
+      connection.reads.set(partition, read);
+      batch.set(partition, await read);
+      if (batch.size === PARTITIONS_AT_ONCE || index === partitions.length - 1) {
+        this.addLoaded(connection, batch);
+        batch = new Map();
+      }
       onProgress?.((index + 1) / partitions.length);
       await yieldIfDue();
     }
   }
 
-  /** Reads whatever today's screen did not need, then checks the second copy and drops leftovers. */
+  /**
+   * Reads whatever today's screen did not need, then checks the second copy and drops leftovers. Older months
+   * that are sound stay as text until something needs them.
+   */
   async loadTheRest(): Promise<void> {
     const { connection } = this;
-    await this.load('everything');
-    if (!connection || connection !== this.connection) return;
+    if (!connection) return;
+    await this.load([FOODS]);
+    const thisMonth = monthOf(this.context().today);
+    const past = connection.storage.partitions().filter((partition) => partition <= thisMonth);
+    await this.load({ monthsFrom: past.slice(0, RECENT_MONTHS).at(-1) ?? thisMonth }, { inBackground: true });
+
+    const doubtful: Partition[] = [];
+    const yieldIfDue = createYielder();
+    for (const partition of this.state.getState().waiting) {
+      await untilIdle();
+      if (connection !== this.connection) return;
+      if (!(await connection.storage.verify(partition))) doubtful.push(partition);
+      await yieldIfDue();
+    }
+    await this.load(doubtful, { inBackground: true });
+    if (connection !== this.connection) return;
     await connection.queue.enqueue(() => connection.storage.tidy()).catch(() => undefined);
     await this.restorePoints.sweep();
   }
@@ -143,13 +178,15 @@ export class Session {
     this.connection = undefined;
   }
 
-  private async loadPartition(connection: Connection, partition: Partition): Promise<void> {
-    const patch = await connection.storage.load(partition);
-    if (connection !== this.connection) return;
-    this.state.setState(({ waiting }) => ({
-      diary: connection.queue.addLoaded(patch),
-      waiting: new Set([...waiting].filter((other) => other !== partition)),
+  /** A partition that someone else has added meanwhile may have changed since, and is passed over. */
+  private addLoaded(connection: Connection, batch: ReadonlyMap<Partition, Loaded[]>): void {
+    const { waiting } = this.state.getState();
+    const loaded = [...batch].flatMap(([partition, groups]) => (waiting.has(partition) ? groups : []));
+    if (connection !== this.connection || loaded.length === 0) return;
+    this.state.setState({
+      diary: connection.queue.addLoaded(loaded),
+      waiting: new Set([...waiting].filter((partition) => !batch.has(partition))),
       damages: connection.storage.damages,
-    }));
+    });
   }
 }

@@ -22,7 +22,7 @@ const failure = (error: unknown): Outcome =>
   error instanceof Refusal ? { ok: false, problem: error.message } : NOT_SAVED;
 
 async function wholeDiary(session: Session, onProgress?: OnProgress) {
-  await session.load('everything', onProgress);
+  await session.load('everything', { onProgress });
   await session.idle();
   const { diary, waiting, phase } = session.state.getState();
   if (phase !== 'ready' || waiting.size > 0) refuse('Дневник ещё не прочитан целиком. Попробуйте снова');

@@ -4,15 +4,15 @@ import { Journal, type Write } from './journal';
 import { openStore, type Opened } from './opening';
 import { checkPage } from './pageCheck';
 import { collectionOf, groupOfChange, pageKey, partitionOfGroup, UNDATED_GROUPS, type PageGroup } from './pageGroups';
-import { encodePage, repack, type Page } from './pages';
+import { encodePage, repack, soundRevision, type Page } from './pages';
 import { damagedFile, planRepair, repairedRecords, type RepairMode } from './repair';
 import { SecondCopy, type CopyInfo, type CopyWrite } from './secondCopy';
 import { putAll, tryGet, type ReadOnlyStore, type Store } from './store';
 import { groupBy } from '../domain/lib/objects';
 import { createYielder, type OnProgress } from '../domain/lib/scheduler';
-import { absentDefaults, additions, type Change, type Patch } from '../domain/model/diary';
+import { absentDefaults, additions, type Change, type Loaded, type Patch } from '../domain/model/diary';
 import { CORE, FOODS, type Partition } from '../domain/model/partitions';
-import type { Timestamp } from '../domain/model/records';
+import type { AnyRecord, Timestamp } from '../domain/model/records';
 
 export interface Stores {
   main: Store;
@@ -25,6 +25,12 @@ interface OpenOptions {
   evenIfNewer: boolean;
 }
 
+/** A page's text as `tryGet` gave it, with its revision if it is sound and the second copy has it too. */
+interface ReadText {
+  text: string | null | undefined;
+  revision?: number;
+}
+
 /** How many of the second copy's pages each launch reads back, to find any that have gone bad. */
 const PAGES_VERIFIED = 32;
 
@@ -33,7 +39,10 @@ export class DiaryStorage {
   damages: readonly Damage[];
   private catalog: Catalog;
   private readonly view: ReadOnlyStore;
+  private readonly storedGroups: ReadonlyMap<Partition, readonly PageGroup[]>;
   private readonly groups = new Map<PageGroup, readonly Page[]>();
+  /** Pages that are read, but that nothing has needed yet. */
+  private readonly unparsed = new Map<string, ReadText>();
   /** Default records that are in memory but on no page yet. They go out with the next commit. */
   private unsaved: Change[] = [];
 
@@ -45,6 +54,7 @@ export class DiaryStorage {
   ) {
     this.catalog = opened.catalog;
     this.damages = opened.damages;
+    this.storedGroups = groupBy(new Set([...UNDATED_GROUPS, ...opened.catalog.pageCounts.keys()]), partitionOfGroup);
     this.view = journal.view(opened.journalState);
   }
 
@@ -57,7 +67,7 @@ export class DiaryStorage {
 
   /** Every partition that has something to load: the core, the foods, then the months from the latest back. */
   partitions(): Partition[] {
-    const stored = [...this.catalog.pageCounts.keys()].map(partitionOfGroup).sort().reverse();
+    const stored = [...this.storedGroups.keys()].sort().reverse();
     return [...new Set([CORE, FOODS, ...stored])];
   }
 
@@ -75,12 +85,29 @@ export class DiaryStorage {
   }
 
   /** Reads a partition, once. Never rejects: what cannot be read becomes damage. */
-  async load(partition: Partition): Promise<Patch> {
-    const groups = [...new Set([...UNDATED_GROUPS, ...this.catalog.pageCounts.keys()])];
-    const loaded = await Promise.all(
-      groups.filter((group) => partitionOfGroup(group) === partition).map((group) => this.loadGroup(group)),
+  async load(partition: Partition): Promise<Loaded[]> {
+    return Promise.all((this.storedGroups.get(partition) ?? []).map((group) => this.loadGroup(group)));
+  }
+
+  /**
+   * Reads a partition into memory and checks it, without parsing it. False if that cannot vouch for every page,
+   * and only loading it will tell.
+   */
+  async verify(partition: Partition): Promise<boolean> {
+    const reads = (this.storedGroups.get(partition) ?? []).flatMap((group) =>
+      pageKeysOf(this.catalog, group).map((key) => ({ group, key, read: tryGet(this.view, key) })),
     );
-    return loaded.flat();
+    let isSound = this.opened.journalState.kind === 'clean';
+    for (const { group, key, read } of reads) {
+      const text = await read;
+      const revision = soundRevision(group, text);
+      // A group that was loaded meanwhile may have been rewritten since.
+      if (this.groups.has(group)) continue;
+      const isVouchedFor = revision !== undefined && this.copy.holds(key, revision);
+      this.unparsed.set(key, { text, revision: isVouchedFor ? revision : undefined });
+      isSound &&= isVouchedFor;
+    }
+    return isSound;
   }
 
   async commit(patch: Patch, onProgress?: OnProgress): Promise<void> {
@@ -146,10 +173,13 @@ export class DiaryStorage {
     await this.journal.supersede(serviceTexts(catalog));
   }
 
-  /** Once everything is loaded and found sound: brings the second copy up to date, and drops leftovers. */
+  /** Once everything is read and found sound: brings the second copy up to date, and drops leftovers. */
   async tidy(): Promise<void> {
     if (this.damages.length > 0) return;
     const all = [...this.groups].flatMap(([group, pages]) => pages.map((page) => copyWriteOf(group, page)));
+    for (const [key, { text, revision }] of this.unparsed) {
+      if (text && revision !== undefined) all.push({ key, revision, text: () => text });
+    }
     const start = Math.floor(Math.random() * all.length);
     const isSampled = (index: number) => (index + start) % all.length < PAGES_VERIFIED;
     const due = all.filter(({ key, revision }, index) => !this.copy.holds(key, revision) || isSampled(index));
@@ -168,25 +198,29 @@ export class DiaryStorage {
     await this.copy.idle();
   }
 
-  private async loadGroup(group: PageGroup): Promise<Patch> {
+  private async loadGroup(group: PageGroup): Promise<Loaded> {
     const collection = collectionOf(group);
     const sources = { copy: this.copy, mayBeTorn: this.opened.journalState.kind === 'lost' };
-    const reads = pageKeysOf(this.catalog, group).map((key) => ({ key, read: tryGet(this.view, key) }));
+    const reads = pageKeysOf(this.catalog, group).map((key) => ({
+      key,
+      read: this.unparsed.get(key) ?? tryGet(this.view, key).then((text) => ({ text })),
+    }));
     const yieldIfDue = createYielder();
     const pages: Page[] = [];
     const damages: Damage[] = [];
     for (const { key, read } of reads) {
-      const { page, damage } = await checkPage(group, key, await read, sources);
+      const { page, damage } = await checkPage(group, key, (await read).text, sources);
       pages.push(page);
       if (damage) damages.push(damage);
       await yieldIfDue();
     }
-    const records = pages.flatMap((page) => page.records);
-    const defaults = additions(collection, absentDefaults(collection, records));
+    const records = ([] as AnyRecord[]).concat(...pages.map((page) => page.records));
+    const defaults = absentDefaults(collection, records);
     this.groups.set(group, pages);
+    for (const { key } of pages) this.unparsed.delete(key);
     if (damages.length > 0) this.damages = [...this.damages, ...damages];
-    this.unsaved.push(...defaults);
-    return additions(collection, records).concat(defaults);
+    this.unsaved.push(...additions(collection, defaults));
+    return { collection, records: records.concat(defaults) };
   }
 
   /** The last line of defence: commands wait for their partitions, and are refused where there is damage. */

@@ -51,11 +51,14 @@ export async function openStore(
   copy: SecondCopy,
   evenIfNewer: boolean,
 ): Promise<Opened | 'newer'> {
-  let found = await survey(store);
-  const mainIsNewer = [...found.texts.values()].some(isNewer);
+  const surveying = survey(store);
+  const findingNewer = surveying.then(({ texts }) => [...texts.values()].some(isNewer));
+  const copyOpening = copy.open(findingNewer.then((newer) => !newer));
+  let found = await surveying;
+  const mainIsNewer = await findingNewer;
   if (mainIsNewer && !evenIfNewer) return 'newer';
 
-  const [inspected] = await Promise.all([journal.inspect(found.keys ?? []), copy.open()]);
+  const [inspected] = await Promise.all([journal.inspect(found.keys ?? []), copyOpening]);
   const journalState = mainIsNewer ? inspected : await journal.replay(inspected);
   if (inspected.kind === 'unfinished') found = await survey(journal.view(journalState));
   const { keys, texts } = found;

@@ -1,3 +1,4 @@
+import { checksumOf, isIntact, withChecksum } from './checksum';
 import { collectionOf, type PageGroup } from './pageGroups';
 import { parseJson } from './store';
 import { isObject } from '../domain/lib/objects';
@@ -20,8 +21,32 @@ export interface Page {
  */
 const PAGE_CHARACTERS = 64_000;
 
-export const encodePage = (collection: Collection, { revision, records }: Omit<Page, 'key'>): string =>
+type PageContents = Omit<Page, 'key'>;
+
+export const pageJson = (collection: Collection, { revision, records }: PageContents): string =>
   JSON.stringify({ version: SCHEMA_VERSION, collection, revision, records });
+
+/** A page is encoded several times on its way into both stores, and summed once. */
+const checksums = new WeakMap<PageContents, number>();
+
+export function encodePage(collection: Collection, page: PageContents): string {
+  const json = pageJson(collection, page);
+  const checksum = checksums.get(page) ?? checksumOf(json, json.length - 1);
+  checksums.set(page, checksum);
+  return withChecksum(json, checksum);
+}
+
+const HEAD = /^\{"version":(\d+),"collection":"(\w+)","revision":(\d+),/;
+
+/**
+ * The revision of a page that is exactly as this release wrote it. Its records were validated then, so it is
+ * known to be sound without being parsed.
+ */
+export function soundRevision(group: PageGroup, text: string | null | undefined): number | undefined {
+  const [, version, collection, revision] = HEAD.exec(text ?? '') ?? [];
+  const isOurs = Number(version) === SCHEMA_VERSION && collection === collectionOf(group);
+  return text && isOurs && isIntact(text) ? Number(revision) : undefined;
+}
 
 export interface DecodedPage {
   collection: Collection;

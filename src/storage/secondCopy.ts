@@ -56,12 +56,12 @@ export class SecondCopy {
     this.view = store;
   }
 
-  /** Never rejects. */
-  async open(): Promise<void> {
+  /** Never rejects. It rolls an unfinished commit back only if `mayWrite` turns out true. */
+  async open(mayWrite: Promise<boolean>): Promise<void> {
     try {
       const listed = await this.store.keys();
       const found = await this.journal.inspect(listed);
-      const state = await this.journal.replay(found);
+      const state = (await mayWrite) ? await this.journal.replay(found) : found;
       this.view = this.journal.view(state);
       this.isWhole = state.kind === 'clean';
       this.keys = new Set(found.kind === 'unfinished' ? await this.view.keys() : listed);

@@ -1,4 +1,4 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import material from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
@@ -10,6 +10,6 @@ export { colors };
 export type Color = keyof typeof colors;
 
 /** The icons' font is among them, or icons would be blank on the first frame. */
-export const FONTS = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold, ...MaterialIcons.font };
+export const FONTS = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold, material };
 
 export const MOTION_MS = 200;

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Portion } from '../../domain/model/records';
 import { KCAL, MACROS } from '../../domain/nutrition/measures';
 import { basicsText, figureOf, macroFigures, type MacroFigures } from '../../domain/text/portionText';
-import { AppText, toneStyle } from '../AppText';
+import { AppText, Span } from '../AppText';
 import { spokenAs } from '../spokenAs';
 
 interface LineProps extends MacroFigures {
@@ -20,10 +20,10 @@ export const MacroLine = memo(function MacroLine({ lead, known, unknown, ...figu
     <AppText kind="note" tone="soft">
       {!!lead && `${lead} · `}
       {MACROS.map(({ id, letter }) => (
-        <Text key={id} style={toneStyle(id)}>{`${letter}\u00a0${figures[id]}\u00a0 `}</Text>
+        <Span key={id} tone={id}>{`${letter}\u00a0${figures[id]}\u00a0 `}</Span>
       ))}
       {!!known && `${known}\u00a0 `}
-      {!!unknown && <Text style={toneStyle('caution')}>{unknown}</Text>}
+      {!!unknown && <Span tone="caution">{unknown}</Span>}
     </AppText>
   );
 });

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { meterTone, ownTone, shareOf, toneOf, VERDICT_LOOKS } from './verdictLook';
 import type { Reading } from '../../domain/nutrition/report';
@@ -7,7 +7,8 @@ import type { Verdict } from '../../domain/nutrition/verdict';
 import { NO_DATA } from '../../domain/text/labels';
 import { boundsText, limitText, readingFigure, remainders } from '../../domain/text/readingText';
 import { useTextScale } from '../../hooks/useTextScale';
-import { AppText } from '../AppText';
+import type { Color } from '../../theme';
+import { AppText, Span } from '../AppText';
 import { Icon } from '../Icon';
 import { Bar, Ring } from '../Meters';
 
@@ -25,7 +26,7 @@ export function Remainders({ reading, most, className }: { reading: Reading; mos
       {parts.map(({ words, figure }, index) => (
         <Fragment key={index}>
           {`${index > 0 ? ' · ' : ''}${words} `}
-          <Text>{figure}</Text>
+          <Span>{figure}</Span>
         </Fragment>
       ))}
     </AppText>
@@ -46,22 +47,40 @@ export function ReadingBar({ reading, leftOut }: { reading: Reading; leftOut?: s
   const { measure, limit, verdict } = reading;
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-x-0.5">
-        <AppText kind="label" tone={ownTone(measure)} className="max-w-full grow pr-1">
-          {measure.name}
-        </AppText>
-        <VerdictIcon verdict={verdict} size={14} />
-        <AppText kind="note" tone="soft" className="max-w-full">
-          <AppText kind="label" tone={toneOf(reading)}>
-            {readingFigure(reading)}
-          </AppText>
-          {`${limit ? ` /\u00a0${boundsText(limit)}` : ''}\u00a0${measure.unit}`}
-        </AppText>
-      </View>
+      <BarCaption
+        name={measure.name}
+        nameTone={ownTone(measure)}
+        verdict={verdict}
+        figure={readingFigure(reading)}
+        against={`${limit ? ` /\u00a0${boundsText(limit)}` : ''}\u00a0${measure.unit}`}
+      />
       {limit && <Bar share={shareOf(reading)} tone={meterTone(reading)} />}
       {limit && <Remainders reading={reading} />}
-      <LeftOutLine>{leftOut}</LeftOutLine>
+      {leftOut && <LeftOutLine>{leftOut}</LeftOutLine>}
     </>
+  );
+}
+
+interface CaptionProps {
+  name: string;
+  nameTone: Color;
+  verdict: Verdict;
+  figure: string;
+  against: string;
+}
+
+function BarCaption({ name, nameTone, verdict, figure, against }: CaptionProps) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-0.5">
+      <AppText kind="label" tone={nameTone} className="max-w-full grow pr-1">
+        {name}
+      </AppText>
+      <VerdictIcon verdict={verdict} size={14} />
+      <AppText kind="label" tone={VERDICT_LOOKS[verdict]?.tone} className="max-w-full">
+        {figure}
+        <Span tone="soft">{against}</Span>
+      </AppText>
+    </View>
   );
 }
 

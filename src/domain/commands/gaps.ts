@@ -2,7 +2,6 @@ import type { Command } from './command';
 import { own, withValues } from '../lib/objects';
 import type { Change, Diary, Patch } from '../model/diary';
 import type { Food, Snapshot } from '../model/records';
-import { validateRecord } from '../model/schemas';
 import { COST } from '../nutrition/measures';
 import { foodSnapshot } from '../nutrition/snapshots';
 import { counted, NOUNS } from '../text/labels';
@@ -37,7 +36,7 @@ export function fillingPatch(diary: Diary, { foodIds, measureIds }: Gaps): Patch
         if (value === undefined || valueIn(before, id) !== undefined) continue;
         after =
           id === COST
-            ? validateRecord('entries', { ...after, price: value })
+            ? { ...after, price: value }
             : { ...after, nutrients: withValues(after.nutrients, [[id, value]]) };
       }
       if (after !== before) patch.push({ collection: 'entries', before, after });

@@ -11,6 +11,8 @@ const DATE = /^(\d{4})-(\d\d)-(\d\d)$/;
 const TIME = /(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?|24:00(?::00(?:\.0{1,9})?)?/;
 const OFFSET = /([+-](?:[01]\d|2[0-3])):?([0-5]\d)/;
 const INSTANT = new RegExp(`^(.{10})[T ](${TIME.source})(?:(Z)|${OFFSET.source})?$`);
+/** As the app writes them, which needs no taking apart. */
+const OWN_INSTANT = new RegExp(`^.{10}T(?:${TIME.source})Z$`);
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 /** Calendar arithmetic runs in UTC, where no day is skipped, doubled or shifted. */
@@ -18,20 +20,28 @@ const calendar = (date: IsoDate | IsoMonth) => moment.utc(new Date(date)).locale
 
 const isLeapYear = (year: number) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
+/** Stored records come in runs of one date. */
+let lastDate = '2000-01-01';
+
 /** Plain arithmetic, because engines disagree: Hermes rolls month 13 and hour 25 over where others refuse them. */
 export function isDate(value: unknown): value is IsoDate {
+  if (value === lastDate) return true;
   const match = typeof value === 'string' && DATE.exec(value);
   if (!match) return false;
   const year = Number(match[1]);
   const month = Number(match[2]);
   const day = Number(match[3]);
   const monthLength = month === 2 && isLeapYear(year) ? 29 : (MONTH_LENGTHS[month - 1] ?? 0);
-  return within(year, BOUNDS.years) && day >= 1 && day <= monthLength;
+  const exists = within(year, BOUNDS.years) && day >= 1 && day <= monthLength;
+  if (exists) lastDate = value;
+  return exists;
 }
 
 /** An instant in ISO 8601, which may be spelt with a space for `T` or with no colon in its offset. */
 export function asTimestamp(value: unknown): Timestamp | undefined {
-  const match = typeof value === 'string' && INSTANT.exec(value);
+  if (typeof value !== 'string') return undefined;
+  if (OWN_INSTANT.test(value)) return isDate(value.slice(0, 10)) ? value : undefined;
+  const match = INSTANT.exec(value);
   if (!match) return undefined;
   const [, date, time, utc = '', offsetHours, offsetMinutes] = match;
   if (!isDate(date)) return undefined;

@@ -58,27 +58,46 @@ export function listOf<T>(read: Validator<T>, most: number): Validator<T[]> {
   return (raw) => aList(raw).map((item, index) => at(index + 1, read, item));
 }
 
-/** A map by id. A `null` value is the same as an absent one. */
+/** A map by id. A `null` value is the same as an absent one. A map that is clean already is not copied. */
 export function mapOf<T>(readId: Validator<string>, read: Validator<T>, most: number): Validator<ById<T>> {
   return (raw) => {
     const map = anObject(raw);
-    const ids = Object.keys(map).filter((id) => map[id] !== null && map[id] !== undefined);
-    if (ids.length > most) throw new SchemaError(`значений больше ${most}`);
-    return Object.fromEntries(ids.map((id) => [readId(id), at(id, read, map[id])]));
+    const ids = Object.keys(map);
+    let isClean = true;
+    let count = 0;
+    for (const id of ids) {
+      const value = map[id];
+      const isAbsent = value === null || value === undefined;
+      if (!isAbsent && ++count > most) throw new SchemaError(`значений больше ${most}`);
+      if (isAbsent || at(readId(id), read, value) !== value) isClean = false;
+    }
+    if (isClean) return map as ById<T>;
+    return Object.fromEntries(
+      ids.flatMap((id) => (map[id] === null || map[id] === undefined ? [] : [[id, read(map[id])]])),
+    );
   };
 }
 
-/** An object with exactly these fields: unknown keys and empty optional ones are dropped. */
+/** An object with exactly these fields: unknown keys and empty optional ones are dropped. A clean one is not copied. */
 export function objectOf<T>(fields: { [K in keyof T]-?: Validator<T[K]> }): Validator<T> {
-  const readers = Object.entries<Validator<unknown>>(fields);
+  const keys = Object.keys(fields);
+  const validators = Object.values<Validator<unknown>>(fields);
+
+  function cleanCopy(source: Record<string, unknown>): T {
+    const values = keys.map((key, index) => [key, at(key, validators[index] as Validator<unknown>, source[key])]);
+    return Object.fromEntries(values.filter(([, value]) => value !== undefined)) as T;
+  }
+
   return (raw) => {
     const source = anObject(raw);
-    const clean: Record<string, unknown> = {};
-    for (const [key, read] of readers) {
-      const value = at(key, read, source[key]);
-      if (value !== undefined) clean[key] = value;
+    let present = 0;
+    for (let index = 0; index < keys.length; index++) {
+      const key = keys[index] as string;
+      const value = source[key];
+      if (at(key, validators[index] as Validator<unknown>, value) !== value) return cleanCopy(source);
+      if (value !== undefined) present++;
     }
-    return clean as T;
+    return present === Object.keys(source).length ? (source as T) : cleanCopy(source);
   };
 }
 

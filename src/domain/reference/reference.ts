@@ -1,5 +1,5 @@
 import { perGram, REFERENCE_NUTRIENTS } from './referenceNutrients';
-import table from './table.json';
+import { COLUMNS, ROWS } from './table';
 import { dropNoise } from '../lib/numbers';
 import { once } from '../lib/objects';
 import { BOUNDS, within } from '../model/bounds';
@@ -7,22 +7,10 @@ import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Complete, Food, FoodUnit, Nutrient } from '../model/records';
 import { matchesInOrder, searchText, type Searchable } from '../search/matching';
 
-/** A row of the table, which `npm run reference` builds. A value is per 100 g, and `null` where USDA has none. */
-type Row = [
-  number: string,
-  name: string,
-  synonyms: string,
-  description: string,
-  unit: FoodUnit | null,
-  values: (number | null)[],
-];
-
 export interface ReferenceFood extends Searchable {
   /** The id that its copy has in any diary, so that copies made on two phones are one food. */
   id: string;
   name: string;
-  /** USDA's own. */
-  description: string;
   unit?: FoodUnit;
   values: readonly (number | null)[];
 }
@@ -31,10 +19,9 @@ const ID_PREFIX = 'usda:';
 
 /** The table is first touched here, and so not at launch. */
 const referenceFoods = once((): readonly ReferenceFood[] =>
-  (table.foods as Row[]).map(([number, name, synonyms, description, unit, values]) => ({
+  ROWS.map(([number, name, synonyms, unit, values]) => ({
     id: ID_PREFIX + number,
     name,
-    description,
     unit: unit ?? undefined,
     values,
     text: searchText(`${name} ${synonyms}`),
@@ -51,7 +38,7 @@ export const referenceOf = (foodId: string): ReferenceFood | undefined =>
 
 function valueOf(food: ReferenceFood, nutrient: Nutrient): number | undefined {
   const key = nutrient.builtin ? nutrient.id : nutrient.referenceKey;
-  const value = food.values[table.columns.indexOf(key ?? '')] ?? undefined;
+  const value = food.values[COLUMNS.indexOf(key ?? '')] ?? undefined;
   if (value === undefined || nutrient.builtin) return value;
   const from = perGram(REFERENCE_NUTRIENTS.find((known) => known.key === key)?.unit);
   const to = perGram(nutrient.unit);

@@ -5,12 +5,7 @@ import type { Diary } from '../model/diary';
 import type { Food } from '../model/records';
 import type { FoodBase } from '../model/source';
 
-/** Numbers sort by their value, so that «Творог 5%» comes before «Творог 18%». */
-const sortKeyOf = cached(({ text }: Item) =>
-  text.replace(/(,?)(\d+)/g, (whole, comma: string, digits: string) => (comma ? whole : digits.padStart(6, '0'))),
-);
-
-const byName = (a: Item, b: Item) => compareText(sortKeyOf(a), sortKeyOf(b));
+const byName = (a: Item, b: Item) => compareText(a.sortKey, b.sortKey);
 
 /** Two sorted lists as one. It is quickest when the second is short. */
 function mergeSorted(long: readonly Item[], short: readonly Item[]): Item[] {
@@ -48,9 +43,9 @@ export function* indexFoods(foods: Diary['foods']): Work<readonly Item[]> {
   const from = latest;
   if (from.foods === foods) return from.items;
   const { added, dropped } = changesSince(from.foods, foods);
-  const keyed: { item: Item; key: string }[] = [];
-  yield* forEach(added, (food) => keyed.push({ item: foodItem(food), key: sortKeyOf(foodItem(food)) }));
-  const sorted = keyed.sort((a, b) => compareText(a.key, b.key)).map(({ item }) => item);
+  const items: Item[] = [];
+  yield* forEach(added, (food) => items.push(foodItem(food)));
+  const sorted = items.sort(byName);
   const kept = dropped.size === 0 ? from.items : from.items.filter((item) => !dropped.has(item));
   latest = { foods, items: kept.length === 0 ? sorted : mergeSorted(kept, sorted) };
   return latest.items;

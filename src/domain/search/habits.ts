@@ -20,7 +20,10 @@ export const habitDates = (date: IsoDate): IsoDate[] => datesFrom(addDays(date, 
 export const habitKey = (entry: Portion): string => sourceKey(entry) || `name:${foldName(entry.name)}`;
 
 /** The same for an entry whose food may since have been deleted and made anew. */
-export const currentKey = (base: FoodBase, entry: Portion): string => sourceKey(currentSource(base, entry));
+export const currentKey = (base: FoodBase, entry: Portion): string => keyOfSource(currentSource(base, entry));
+
+/** Four weeks of entries are grouped by it for every day that is shown. */
+const keyOfSource = cached(sourceKey);
 
 export interface SectionHabits {
   /** For each often-eaten food, its latest entry at its usual amount. Most frequent first. */

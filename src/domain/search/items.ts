@@ -13,6 +13,8 @@ import { copyOfReference, searchReference } from '../reference/reference';
 /** A food, a meal or an earlier calories-only entry, ready to be listed, searched and logged. */
 export interface Item extends Searchable {
   key: string;
+  /** Its text with numbers padded, so that «Творог 5%» comes before «Творог 18%». */
+  sortKey: string;
   source: Source;
   snapshot: Snapshot;
   /** The last amount of a recent item, or else the usual one. A pot has none. */
@@ -22,6 +24,9 @@ export interface Item extends Searchable {
   copy?: Complete<Food>;
 }
 
+const padded = (number: string) => ' ' + number.slice(1).padStart(6, '0');
+const textsOf = (text: string) => ({ text, sortKey: text.replace(/ \d+/g, padded) });
+
 export const foodItem = cached((food: Food): Item => {
   const source = { foodId: food.id };
   return {
@@ -29,7 +34,7 @@ export const foodItem = cached((food: Food): Item => {
     source,
     snapshot: foodSnapshot(food),
     amount: usualFoodAmount(food),
-    text: wordsOfFolded(foldedNameOf(food)),
+    ...textsOf(wordsOfFolded(foldedNameOf(food))),
   };
 });
 
@@ -41,7 +46,7 @@ export function mealItem(meal: MealTemplate, foods: Diary['foods']): Item {
     source,
     snapshot: mealSnapshot(meal, foods),
     amount: unit && { grams: unit.grams, unit },
-    text: searchText(meal.name),
+    ...textsOf(searchText(meal.name)),
   };
 }
 
@@ -75,7 +80,7 @@ export function recentItems(base: FoodBase, entries: readonly Portion[], { keepG
       snapshot: portion,
       amount,
       recent: true,
-      text: searchText(portion.name),
+      ...textsOf(searchText(portion.name)),
     });
   }
   return [...items.values()];

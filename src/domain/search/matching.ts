@@ -7,11 +7,20 @@ export interface Searchable {
   text: string;
 }
 
-const PUNCTUATION = /(\d)[.,](?=\d)|[.,;:!?%()[\]/"'«»„“”’–—-]/g;
+/** A point or comma before a digit may be part of a number. */
+const MARK = /[;:!?%()[\]/"'«»„“”’–—-]|[.,](?!\d)/.source;
+const SEPARATORS = new RegExp(` ?(?:${MARK})(?: |${MARK})*`, 'g');
 
 /** A folded name's words, each between spaces. Punctuation is dropped, and «2.5» is «2,5». */
-export const wordsOfFolded = (folded: string): string =>
-  ` ${folded.replace(PUNCTUATION, (_, digit?: string) => (digit ? `${digit},` : ' '))} `.replace(/ {2,}/g, ' ');
+export function wordsOfFolded(folded: string): string {
+  const words = ` ${folded} `.replace(SEPARATORS, ' ');
+  return /[.,]/.test(words)
+    ? words
+        .replace(/(\D)[.,]/g, '$1 ')
+        .replace(/\./g, ',')
+        .replace(/ {2,}/g, ' ')
+    : words;
+}
 
 export const searchText = (name: string): string => wordsOfFolded(foldName(name));
 

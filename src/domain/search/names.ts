@@ -1,16 +1,21 @@
 import { cached } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
 
+/** Ordinary letters and signs, with single spaces between words: nearly every name, and nothing to clean. */
+const PLAIN = /^[!-~А-яЁё«»№]+(?: [!-~А-яЁё«»№]+)*$/;
+
 /** A name as it is stored. */
 export const cleanName = (text: string): string =>
-  text
-    .replace(/[\u200b\u2060\u00ad]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .normalize('NFC');
+  PLAIN.test(text)
+    ? text
+    : text
+        .replace(/[\u200b\u2060\u00ad]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+        .normalize('NFC');
 
 /** A name as it is compared and searched. */
-export const foldName = (text: string): string => cleanName(text).toLowerCase().replace(/ё/g, 'е');
+export const foldName = (text: string): string => cleanName(text).toLowerCase().replaceAll('ё', 'е');
 
 /** In characters as people count them: an emoji is one, not two. */
 export const fitsName = (name: string): boolean =>

@@ -14,7 +14,7 @@ import { openSheet } from '../../components/sheet/SheetHost';
 import { addMonths, formatMonth, isDate, monthOf } from '../../domain/lib/dates';
 import type { IsoMonth } from '../../domain/model/records';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useDamaged, useLoaded } from '../../hooks/useDiary';
+import { useDamaged, useLoaded, usePrefetch } from '../../hooks/useDiary';
 import type { ScreenProps } from '../routes';
 
 const PRELOAD_AFTER_MS = 100;
@@ -24,6 +24,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const month = route.params?.month ?? monthOf(today);
   const setMonth = (next: IsoMonth) => navigation.setParams({ month: next });
   const loaded = useLoaded([month]);
+  usePrefetch([addMonths(month, -1), addMonths(month, 1)]);
   const damaged = useDamaged([month]);
 
   // A day's screen is built ahead while the user looks at the month, so that a tap only fills it in.

@@ -1,12 +1,13 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DamageCard } from './DamageCard';
 import { DayHeader } from './DayHeader';
 import { DaySections } from './DaySections';
 import { DayTotals } from './DayTotals';
 import { FirstSteps } from './FirstSteps';
+import { useShownDate } from './useShownDate';
 import { WeekNavigator } from './WeekNavigator';
 import { AppText } from '../../components/AppText';
 import { Body } from '../../components/Body';
@@ -24,7 +25,6 @@ import { sectionAtHour } from '../../domain/search/habits';
 import { counted, NOUNS } from '../../domain/text/labels';
 import { headlineOf } from '../../domain/text/readingText';
 import { useAutoFill } from '../../hooks/useAutoFill';
-import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useLoaded, useSections } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 import { useStable } from '../../hooks/useStable';
@@ -32,6 +32,9 @@ import type { ScreenProps } from '../routes';
 
 /** How much of the totals is still in sight when the pinned bars take over. */
 const PINNED_OVERLAP = 96;
+/** The least that the header and the dock take, and the week with the totals of a day that has entries. */
+const BARS_HEIGHT = 120;
+const LEAST_TOP_HEIGHT = 200;
 
 function DayStatus({ report }: { report: DayReport }) {
   const count = report.portions.length;
@@ -45,31 +48,27 @@ function DayStatus({ report }: { report: DayReport }) {
   );
 }
 
-function DayView({ route, navigation }: ScreenProps<'Day'>) {
-  const today = useCurrentDate();
-  const pinned = route.params?.date;
-  const date = pinned ?? today;
-  const goTo = useStable((next: IsoDate) => navigation.setParams({ date: next === today ? undefined : next }));
-
-  // A view that is showing today follows it past midnight, however it got there.
-  useEffect(() => {
-    if (pinned === today) navigation.setParams({ date: undefined });
-  }, [navigation, pinned, today]);
-
+function DayView(props: ScreenProps<'Day'>) {
+  const { route, navigation } = props;
+  const [date, goTo] = useShownDate(props);
   const loaded = useLoaded([monthOf(date)]);
   const report = useDayReport(date);
   const sections = useSections();
   useAutoFill(date);
 
-  const totalsEnd = useRef(Infinity);
-  const [isScrolled, setScrolled] = useState(false);
+  const [topHeight, setTopHeight] = useState(LEAST_TOP_HEIGHT);
+  const [scroll, setScroll] = useState<'top' | 'totals' | 'entries'>('top');
+  const windowHeight = useWindowDimensions().height;
+  const onScroll = (offset: number) =>
+    setScroll(offset <= 0 ? 'top' : offset > topHeight - PINNED_OVERLAP ? 'entries' : 'totals');
 
   // Scrolling can make up for totals that grow above a tapped tile, but at the very top not for ones that shrink.
   const top = useRef<View>(null);
   const [floor, setFloor] = useState<{ date: IsoDate; height: number }>();
   const keepTopTall = useStable(() => setFloor({ date, height: top.current?.getBoundingClientRect?.().height ?? 0 }));
 
-  const add = useStable((sectionId: string | undefined = sectionAtHour(sections, new Date().getHours())) => {
+  const add = useStable((chosenId?: string) => {
+    const sectionId = chosenId ?? sectionAtHour(sections, new Date().getHours());
     if (sectionId) navigation.navigate('Picker', { target: { kind: 'diary', date, sectionId } });
   });
 
@@ -88,19 +87,26 @@ function DayView({ route, navigation }: ScreenProps<'Day'>) {
         </Touchable>
       }
     >
-      <Body width="reading" onScroll={(offset) => setScrolled(offset > totalsEnd.current - PINNED_OVERLAP)}>
+      <Body width="reading" onScroll={onScroll}>
         <DamageCard />
         <View>
           <View
             ref={top}
             collapsable={false}
             style={floor?.date === date && { minHeight: floor.height }}
-            onLayout={({ nativeEvent }) => (totalsEnd.current = nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setTopHeight(nativeEvent.layout.height)}
           >
             <WeekNavigator date={date} onGo={goTo} />
             {report && <DayTotals report={report} />}
           </View>
-          {report && <DaySections report={report} onAdd={add} onTile={keepTopTall} />}
+          {report && (
+            <DaySections
+              report={report}
+              visibleHeight={scroll === 'top' ? windowHeight - BARS_HEIGHT - topHeight : Infinity}
+              onAdd={add}
+              onTile={keepTopTall}
+            />
+          )}
           {!loaded && <Loading />}
           {loaded && !report && (
             <EmptyState icon="help-outline" title="День не прочитан" text="Возможно, за этот день есть записи." />
@@ -108,7 +114,7 @@ function DayView({ route, navigation }: ScreenProps<'Day'>) {
         </View>
         <FirstSteps />
       </Body>
-      {isScrolled && report && <PinnedTotals report={report} />}
+      {scroll === 'entries' && report && <PinnedTotals report={report} />}
     </Screen>
   );
 }

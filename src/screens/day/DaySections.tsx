@@ -5,6 +5,7 @@ import { RepeatMealChip } from './RepeatMealChip';
 import { SectionSheet } from './SectionSheet';
 import { useHabits } from './useHabits';
 import { UsualTiles } from './UsualTiles';
+import { BelowFold } from '../../components/BelowFold';
 import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
 import { openSheet } from '../../components/sheet/SheetHost';
@@ -14,17 +15,24 @@ import { inSection, withLostSections } from '../../domain/model/sections';
 import { watchedMeasures, type DayReport } from '../../domain/nutrition/report';
 import { isOutdated } from '../../domain/nutrition/snapshots';
 import { useFoodBase, useMeasures, useSections } from '../../hooks/useDiary';
+import { useIsPainted } from '../../hooks/useIsPainted';
 import { perform } from '../../state/perform';
 import { useStack } from '../routes';
+
+/** The least that they take. */
+const HEADER_HEIGHT = 48;
+const ROW_HEIGHT = 60;
 
 interface Props {
   report: DayReport;
   onAdd(sectionId: string): void;
+  /** How much of the sections can be in sight. What lies lower is drawn just after a new day's first frame. */
+  visibleHeight: number;
   /** A tile is about to change what is above it. */
   onTile(): void;
 }
 
-export function DaySections({ report, onAdd, onTile }: Props) {
+export function DaySections({ report, visibleHeight, onAdd, onTile }: Props) {
   const stack = useStack();
   const base = useFoodBase();
   const measures = useMeasures();
@@ -39,31 +47,39 @@ export function DaySections({ report, onAdd, onTile }: Props) {
     onDelete: (entry) => void perform(deleteEntry(entry)),
   };
 
-  return sections.map((section) => {
-    const entries = inSection(portions, section.id);
+  const isNewDay = !useIsPainted(date);
+  const waitsAt = (top: number) => isNewDay && top > visibleHeight;
+  const grouped = sections.map((section) => inSection(portions, section.id));
+
+  return sections.map((section, index) => {
+    const entries = grouped[index] ?? [];
+    const top = index * HEADER_HEIGHT + grouped.slice(0, index).flat().length * ROW_HEIGHT;
     const { usual, lastMeal } = habits.get(section.id) ?? {};
     return (
       <View key={section.id} className="gap-1 pb-1">
-        <SectionHeader
-          section={section}
-          portions={entries}
-          testIDPrefix="add"
-          onAdd={() => onAdd(section.id)}
-          onMore={() => openSheet(<SectionSheet stack={stack} date={date} section={section} entries={entries} />)}
-        >
-          {lastMeal && <RepeatMealChip date={date} section={section} meal={lastMeal} />}
-        </SectionHeader>
-        {usual && <UsualTiles date={date} section={section} usual={usual} entries={entries} onTile={onTile} />}
+        <BelowFold waits={waitsAt(top)}>
+          <SectionHeader
+            section={section}
+            portions={entries}
+            testIDPrefix="add"
+            onAdd={() => onAdd(section.id)}
+            onMore={() => openSheet(<SectionSheet stack={stack} date={date} section={section} entries={entries} />)}
+          >
+            {lastMeal && <RepeatMealChip date={date} section={section} meal={lastMeal} />}
+          </SectionHeader>
+          {usual && <UsualTiles date={date} section={section} usual={usual} entries={entries} onTile={onTile} />}
+        </BelowFold>
         {/* Keyed by position, so that another day reuses these rows and their gesture handlers. */}
         {entries.map((entry, position) => (
-          <PortionRow
-            key={position}
-            testID="entry"
-            portion={entry}
-            actions={actions}
-            watched={watched}
-            remark={isOutdated(base, measures, entry) ? 'В базе есть изменения' : undefined}
-          />
+          <BelowFold key={position} waits={waitsAt(top + HEADER_HEIGHT + position * ROW_HEIGHT)}>
+            <PortionRow
+              testID="entry"
+              portion={entry}
+              actions={actions}
+              watched={watched}
+              remark={isOutdated(base, measures, entry) ? 'В базе есть изменения' : undefined}
+            />
+          </BelowFold>
         ))}
       </View>
     );

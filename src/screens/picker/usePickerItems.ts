@@ -6,7 +6,7 @@ import { allItems, foodItems } from '../../domain/search/foodIndex';
 import { entriesWithoutFood, recentEntries } from '../../domain/search/habits';
 import { recentItems, referenceItems } from '../../domain/search/items';
 import { bestMatches } from '../../domain/search/matching';
-import { useDiary, useDiaryOnce, useFoodBase } from '../../hooks/useDiary';
+import { useDiary, useDiaryOnce, useFoodBase, usePrefetch } from '../../hooks/useDiary';
 import { useIndexedBase } from '../../hooks/useIndexedBase';
 
 /**
@@ -19,6 +19,7 @@ export function usePickerItems({ accepts, recentUpTo }: Destination, query: stri
   const nutrients = useDiary((diary) => diary.nutrients);
   const eaten = useDiaryOnce((diary) => recentEntries(diary, recentUpTo));
   const { meals, entriesWithoutFood: keepGone } = accepts;
+  usePrefetch(keepGone && query ? 'everything' : []);
   const withoutFood = useDiary((diary) => (keepGone && query ? entriesWithoutFood(diary.entries) : undefined));
 
   const recent = useMemo(() => {
