@@ -7,7 +7,7 @@ const port = process.env.PORT ?? '8723';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 10_000 },

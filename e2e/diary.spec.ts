@@ -162,6 +162,7 @@ test.describe('with a history', () => {
     await app.tap('Добавить: Миндаль, 15 г');
     await app.saved('Ужин, 06.01.2027: Миндаль, 15 г');
     await app.tap('Записывать на сегодня');
+    await app.id('search').focus();
     await app.pick('лосось', '333');
     await app.confirm();
     await expect(page.getByRole('heading', { name: '07.01.2027' })).toBeVisible();

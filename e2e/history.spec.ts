@@ -76,3 +76,16 @@ test('deleting a custom nutrient asks first and says what it touches', async ({ 
   const { limitHistory, ...rest } = await app.exported();
   expect([limitHistory.length, JSON.stringify(rest).includes('magnesium')]).toEqual([2, false]);
 });
+
+test('long work shows its progress, and offers no cancel that it cannot honour', async ({ app, page }) => {
+  await app.menu('Нутриенты');
+  await app.tap('Удалить: Магний');
+  await expect(app.button('Отмена')).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await app.touch(await app.centreOf(app.button('Удалить')));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(app.button('Отмена')).toBeHidden();
+  await expect(app.button('Закрыть')).toBeDisabled();
+  await page.clock.resume();
+  await app.saved('Удалено: Магний');
+});

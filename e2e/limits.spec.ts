@@ -102,7 +102,7 @@ test('with a potassium maximum, missing data never passes for a low total', asyn
   await expect(app.sheet()).toContainText('не у всех записей дня есть данные (калий)');
   await app.confirm();
   await app.total('potassium', 'Калий: не менее 910 из 1000 мг, осталось не больше 90, без учёта: Хлеб');
-  await expect(app.id('entry')).toHaveText([/Калий.\?/, /Калий.910/]);
+  await expect(app.id('entry')).toHaveText([/Калий: нет данных/, /Калий.910/]);
   await expect(app.button(/^Ср 6/)).toHaveAccessibleName(/не хватает данных/);
   await app.menu('Календарь');
   await expect(app.id('calendar-2027-01-06').getByTestId('dot-hollow')).toBeVisible();

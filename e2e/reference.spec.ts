@@ -136,7 +136,7 @@ test('a gap is mended from the total, with the reference’s value, in every ent
 test('a meal’s gap names the ingredient, and then offers "Update from base"', async ({ app, context }) => {
   await context.setOffline(false);
   await app.startWith(JSON.parse(fixture('sample-backup.json')));
-  await app.log('курицей', '1');
+  await app.log('курицей', '200');
   await app.tap(app.id('total-fiber'));
   await app.tap(/Нет данных у ингредиента: Куриная грудка/);
   await app.fill({ 'Клетчатка, г': '0' });
@@ -163,4 +163,22 @@ test('adding a nutrient that the reference knows fills its foods, and offers to 
   await app.home();
   await logFromReference(app, 'банан', '100 г');
   await expect(app.page.getByLabel('Фосфаты: 92 мг')).toBeVisible();
+});
+
+test('the table is not read at launch, nor by the picker until something is typed', async ({ app, context, page }) => {
+  await context.setOffline(false);
+  async function readsTable(action) {
+    await page.coverage.startJSCoverage();
+    await app.open();
+    await app.tap(app.id('add'));
+    await action();
+    const [{ source, functions }] = (await page.coverage.stopJSCoverage()).filter(({ url }) => url.endsWith('.js'));
+    const at = source.indexOf('["20008"');
+    const around = functions
+      .map(({ ranges: [whole] }) => whole)
+      .filter(({ startOffset, endOffset }) => startOffset < at && at < endOffset);
+    return around.length > 1 && around.every(({ count }) => count > 0);
+  }
+  expect(await readsTable(() => expect(app.text('Начните вводить')).toBeVisible())).toBe(false);
+  expect(await readsTable(() => app.pickReference('гречка'))).toBe(true);
 });

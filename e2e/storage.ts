@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** Makes the next write to IndexedDB fail, as a full disk would. */
 export const failNextWrite = (page) =>
   page.evaluate(() => {
@@ -40,3 +42,35 @@ export const copyIsCurrent = (page) =>
         };
       }),
   );
+
+/** Reads both stores whole or, given what it read, puts that back and takes the diary from the open page. */
+const swapStorage = (page, saved) =>
+  page.evaluate(
+    (stores) =>
+      new Promise((resolve) => {
+        indexedDB.open('diary').onsuccess = ({ target: { result } }) => {
+          const transaction = result.transaction(['main', 'copy', 'owner'], 'readwrite');
+          if (stores) transaction.objectStore('owner').put(0, 'owner');
+          const reads = ['main', 'copy'].map((name, index) => {
+            const store = transaction.objectStore(name);
+            if (stores) store.clear();
+            for (const [key, value] of stores?.[index] ?? []) store.put(value, key);
+            return [store.getAllKeys(), store.getAll()];
+          });
+          transaction.oncomplete = () => {
+            result.close();
+            resolve(reads.map(([keys, values]) => keys.result.map((key, index) => [key, values.result[index]])));
+          };
+        };
+      }),
+    saved,
+  );
+
+export const readStorage = (page) => swapStorage(page);
+
+/** Returns what puts storage back as it is now. The page must be opened anew after that. */
+export async function keepStorage(page) {
+  await expect.poll(() => copyIsCurrent(page)).toBe(true);
+  const saved = await swapStorage(page);
+  return () => swapStorage(page, saved);
+}

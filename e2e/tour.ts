@@ -1,10 +1,11 @@
-import { expect, history, TODAY } from './app';
+import { history, TODAY } from './app';
+import { keepStorage, tamper } from './storage';
 
 const LONG = 'Суперэкстрамегакалорийный творожно-шоколадный десерт с черносливом и миндалём 18';
 
 /** 80-character names, five-digit totals, 30 nutrients, a meal and a plan. */
 export function crowdedBackup() {
-  const backup = history({ last: TODAY, days: 8 });
+  const backup = sceneBackup();
   const custom = Array.from({ length: 21 }, (_, index) => ({
     id: `n${index}`,
     name: index === 0 ? LONG : `Витамин № ${index}`,
@@ -34,7 +35,7 @@ export function crowdedBackup() {
   const limits = { ...backup.dayTypeLimits[0].limits, kcal: { min: 10_000, max: 12_000 }, n0: { max: 25_000 } };
   return {
     ...backup,
-    nutrients: [...backup.nutrients, ...custom],
+    nutrients: [...backup.nutrients.slice(0, 9), ...custom],
     foods: [...backup.foods, food],
     sections: [{ id: 'long', name: LONG, order: -1 }, ...backup.sections],
     entries: [
@@ -43,7 +44,12 @@ export function crowdedBackup() {
       ...[4, 5].map((day) => ({ ...entry, id: `long${day}`, date: `2027-01-0${day}` })),
     ],
     templates: [
-      { id: 'meal', name: `Блюдо ${LONG}`.slice(0, 80), items: [{ foodId: 'long', grams: 5000 }], servings: 3 },
+      {
+        id: 'meal',
+        name: `Блюдо ${LONG}`.slice(0, 80),
+        items: [{ foodId: 'long', grams: 5000 }, ...backup.templates[0].items],
+        servings: 3,
+      },
     ],
     planEntries: [{ id: 'plan', weekday: 3, sectionId: 'lunch', foodId: 'long', grams: 4999.5, order: 0 }],
     dayTypeLimits: backup.dayTypeLimits.map((row) => ({ ...row, limits })),
@@ -68,55 +74,138 @@ export async function emptyTour(app, look) {
   await look('meal');
 }
 
-/** The ten screens and every sheet of the crowded diary. */
-export async function crowdedTour(app, look) {
-  const sheet = async (name, ...taps) => {
-    for (const target of taps) await app.tap(target);
-    await expect(app.sheet()).toBeVisible();
-    await look(name);
-    await app.tap('Закрыть');
-  };
-  await look('day');
-  await sheet('day-type', app.id('day-type'));
-  await sheet('breakdown', app.id('total-kcal'));
-  await sheet('menu', 'Меню');
-  await sheet('sections', 'Меню', /^Разделы/);
-  await sheet('entry', /^Суперэкстра.* 18, Б/);
-  await sheet('copy', /^Действия с разделом: Супер/, 'Скопировать на другой день');
-  await look('entries');
-  await app.tap(app.id('day-next'));
-  await app.id('repeat-long').scrollIntoViewIfNeeded();
-  await look('suggestions');
-  await app.tap(app.id('day-previous'));
-  await app.tap(app.id('add-long'));
-  await app.id('search').fill('суперэкстра');
-  await look('picker');
-  await sheet('amount', app.id('pick').first());
-  await sheet('calories', 'Только калории');
+const ENTRY = /^[^:]+, Б /;
+const ADD = /^Добавить в раздел/;
 
-  await app.open('/foods');
-  await app.id('search').fill('суперэкстра');
-  await look('foods');
-  await app.tap(/^Суперэкстра/);
-  await look('food');
-  await app.tap('Назад');
-  await app.tap(/^Блюдо Супер/);
-  await look('meal');
-  await app.open('/limits');
-  await app.tap(/^Среда/);
-  await look('limits');
-  await app.open('/nutrients');
-  await look('nutrients');
-  await sheet('nutrient', 'Добавить нутриент');
-  await app.open('/plan');
-  await look('plan');
-  await sheet('range', /^Применить к периоду/);
-  await app.open('/calendar');
-  await look('calendar');
-  await sheet('month', /Выбрать месяц/);
-  await app.open('/data');
-  await look('data');
-  await app.chooseFile(history());
-  await expect(app.id('import-merge')).toBeVisible();
-  await look('preview');
+/**
+ * Every screen and sheet: the address to open, then what to tap or do. A name or a pattern is the first button
+ * that has it. They suit any diary with entries today, a usual food, a meal, a plan and a custom nutrient.
+ */
+export const SCENES = {
+  day: ['/'],
+  suggestions: ['/day/2027-01-07'],
+  menu: ['/', 'Меню'],
+  'day-type': ['/', /^Тип дня/],
+  breakdown: ['/', (app) => app.tap(app.id('total-leucine'))],
+  week: ['/', 'Итоги недели'],
+  entry: ['/', ENTRY],
+  'inline-amount': ['/', /^Изменить вес/],
+  move: ['/', ENTRY, /^Перенести/],
+  'edit-calories': ['/', /^Кафе, Б/, /^Изменить\./],
+  section: ['/', /^Действия с разделом/],
+  sections: ['/', 'Меню', /^Разделы/],
+  'section-name': ['/', 'Меню', /^Разделы/, 'Добавить раздел'],
+  'section-delete': [
+    '/',
+    'Меню',
+    /^Разделы/,
+    'Удалить: Ужин',
+    (app) =>
+      app
+        .button(/^Перенести в/)
+        .first()
+        .waitFor(),
+  ],
+  picker: ['/', ADD, (app) => app.id('search').fill('банан')],
+  amount: ['/', ADD, (app) => app.pick('блюдо')],
+  'reference-amount': ['/', ADD, (app) => app.pickReference('яйцо пашот')],
+  calories: ['/', ADD, 'Только калории'],
+  foods: ['/foods', (app) => app.id('search').fill('блюдо')],
+  food: ['/foods', openFood('банан')],
+  reference: ['/foods', openFood('банан'), 'Заполнить из справочника'],
+  leave: ['/foods', openFood('банан'), (app) => app.fill({ 'Лейцин, г': '1' }), 'Назад'],
+  'fill-gaps': [
+    '/foods',
+    openFood('банан'),
+    (app) => app.fill({ 'Лейцин, г': '1' }),
+    'Сохранить',
+    (app) => app.sheet().waitFor(),
+  ],
+  'in-meals': ['/foods', openFood('банан'), 'Удалить продукт'],
+  meal: ['/foods', openFood('блюдо')],
+  limits: ['/limits'],
+  overrides: ['/limits', 'Особые лимиты: Среда'],
+  'weekday-type': ['/limits', /^Среда — /],
+  nutrients: ['/nutrients'],
+  nutrient: ['/nutrients', 'Добавить нутриент', 'Натрий'],
+  'nutrient-name': ['/nutrients', /^Переименовать/],
+  'nutrient-delete': ['/nutrients', /^Удалить: /, (app) => app.button('Удалить').waitFor()],
+  plan: ['/plan'],
+  range: ['/plan', /^Применить к периоду/],
+  calendar: ['/calendar'],
+  month: ['/calendar', /Выбрать месяц/],
+  data: ['/data'],
+  'import-undo': ['/data', /^Отменить импорт/, (app) => app.sheet().waitFor()],
+  preview: ['/data', (app) => app.chooseFile(history({ days: 2 })), (app) => app.id('import-merge').waitFor()],
+  damage: [
+    '/',
+    (app) => tamper(app.page, 'limitHistory', '{'),
+    (app) => app.open(),
+    (app) => app.button('Начать заново').waitFor(),
+  ],
+  closed: [
+    '/',
+    (app) => tamper(app.page, 'schemaVersion', '99'),
+    (app) => app.page.reload(),
+    (app) => app.button('Проверить снова').waitFor(),
+  ],
+};
+
+function openFood(query) {
+  return async (app) => {
+    await app.id('search').fill(query);
+    await app.tap(app.id('pick').first());
+  };
+}
+
+export async function enterScene(app, [path, ...steps]) {
+  await app.open(path);
+  for (const step of steps) await (typeof step === 'function' ? step(app) : app.tap(app.button(step).first()));
+}
+
+/** A small diary that suits the scenes. */
+export function sceneBackup() {
+  const backup = history({ last: TODAY, days: 4, foods: 16 });
+  const banana = backup.foods.find(({ name }) => name === 'Банан');
+  const cafe = {
+    id: 'cafe',
+    date: TODAY,
+    sectionId: 'dinner',
+    name: 'Кафе',
+    grams: 100,
+    weightUnknown: true,
+    nutrients: { kcal: 650 },
+    order: 9,
+  };
+  return {
+    ...backup,
+    nutrients: [...backup.nutrients, { id: 'iodine', name: 'Йод', unit: 'µg', order: 9 }],
+    entries: [...backup.entries.filter(({ date, order }) => date < TODAY || order === 0), cafe],
+    templates: [
+      {
+        id: 'meal',
+        name: 'Блюдо дня',
+        items: [banana, backup.foods[0]].map(({ id }) => ({ foodId: id, grams: 150 })),
+        servings: 2,
+      },
+    ],
+    planEntries: [0, 1].map((order) => ({
+      id: `plan${order}`,
+      weekday: 3,
+      sectionId: 'lunch',
+      foodId: banana.id,
+      grams: 100 + order,
+      order,
+    })),
+  };
+}
+
+/** Every screen and sheet of the crowded diary. */
+export async function crowdedTour(app, look) {
+  const restore = await keepStorage(app.page);
+  for (const [name, scene] of Object.entries(SCENES)) {
+    await restore();
+    await enterScene(app, scene);
+    await look(name);
+  }
 }

@@ -8,14 +8,7 @@ import { Touchable } from './Touchable';
 import { kindOf } from '../domain/model/source';
 import { KCAL, type Measure } from '../domain/nutrition/measures';
 import { portionOf, type Item } from '../domain/search/items';
-import {
-  figureOf,
-  macroFigures,
-  macrosText,
-  quantityText,
-  spokenWatched,
-  watchedTexts,
-} from '../domain/text/portionText';
+import { figureOf, macroFigures, macrosText, quantityText, watchedTexts } from '../domain/text/portionText';
 
 interface RowProps {
   item: Item;
@@ -36,20 +29,19 @@ const ItemRow = memo(function ItemRow({ item, per100, watched = NOTHING_WATCHED,
   const amount = weightUnknown ? 'без веса' : own ? quantityText(own) : 'на 100 г';
   const kcal = `${figureOf([portion], KCAL)} ккал`;
   const macros = macroFigures([portion]);
+  const { known, unknown } = watchedTexts(portion, watched);
   const kind = kindOf(item.source) === 'meal' ? 'Блюдо' : undefined;
   return (
     <View className="flex-row items-center border-b border-hair">
       <Touchable
         testID={item.copy ? 'pick-reference' : 'pick'}
-        label={[name, kind, macrosText(macros), spokenWatched(portion, watched), kcal, amount]
-          .filter(Boolean)
-          .join(', ')}
+        label={[name, kind, macrosText(macros), known, unknown, kcal, amount].filter(Boolean).join(', ')}
         onPress={() => onPick(item)}
         className="min-h-16 flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-1 py-2"
       >
         <View className="min-w-[7rem] flex-1 gap-0.5">
           <AppText kind="strong">{name}</AppText>
-          <MacroLine {...macros} {...watchedTexts(portion, watched)} lead={kind} />
+          <MacroLine {...macros} known={known} unknown={unknown} lead={kind} />
         </View>
         <View className="items-end gap-0.5">
           <AppText kind="label">{kcal}</AppText>

@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
 import { Icon } from './Icon';
+import { noteDragStart } from './TapGuard';
 import { useStable } from '../hooks/useStable';
 
 const STARTS_AT = 16;
@@ -33,6 +34,7 @@ const Shell = memo(function Shell({ onDelete }: { onDelete(): void }) {
       dragOffsetFromLeftEdge={STARTS_AT}
       rightThreshold={DELETES_AT}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={noteDragStart}
       onSwipeableOpen={remove}
     >
       <ContentSlot />

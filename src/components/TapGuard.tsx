@@ -17,6 +17,16 @@ const useSpots = create<{ spots: readonly Spot[] }>(() => ({ spots: [] }));
 
 let lastId = 0;
 
+let isDragging = false;
+
+/** A browser takes the release of a mouse that dragged a row for a click on it. That click is no tap. */
+export function noteDragStart(): void {
+  if (Platform.OS !== 'web') return;
+  isDragging = true;
+  const end = () => setTimeout(() => (isDragging = false));
+  for (const type of ['pointerup', 'pointercancel']) addEventListener(type, end, { once: true, capture: true });
+}
+
 const covers = (spot: Spot, x: number, y: number) =>
   Math.max(Math.abs(spot.x - x), Math.abs(spot.y - y)) < GUARD_SIZE / 2;
 
@@ -25,6 +35,7 @@ const covers = (spot: Spot, x: number, y: number) =>
  * whether this tap counts, and if so guards its spot. A key or a screen reader has no spot, and always counts.
  */
 export function admitTap(event: GestureResponderEvent | undefined, repeater?: object): boolean {
+  if (isDragging) return false;
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   if (!x || !y) return true;
   const { spots } = useSpots.getState();

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { useCurrentDate } from './useCurrentDate';
 import { useSession } from './useDiary';
@@ -54,6 +55,10 @@ export function useLaunch(): Phase {
   const phase = fontsLoaded || fontError ? opened : 'opening';
 
   useEffect(() => void launch(), []);
+  useEffect(() => {
+    // A browser fetches a font when it is first used, which may be after the network has gone.
+    if (fontsLoaded && Platform.OS === 'web') document.fonts.forEach((font) => void font.load().catch(() => undefined));
+  }, [fontsLoaded]);
   useEffect(followClock, []);
   useEffect(() => watchForeground(setForeground), []);
   useRedatedLimits();

@@ -16,7 +16,6 @@ import {
   macroFigures,
   macrosText,
   quantityText,
-  spokenWatched,
   watchedTexts,
   type MacroFigures,
 } from '../../domain/text/portionText';
@@ -60,7 +59,6 @@ interface FaceProps extends MacroFigures {
   name: string;
   known: string;
   unknown: string;
-  spoken: string;
   remark?: string;
   kcal: string;
   /** Absent where the weight is unknown. */
@@ -77,7 +75,6 @@ interface FaceProps extends MacroFigures {
 const Face = memo(function Face({
   testID,
   name,
-  spoken,
   remark,
   kcal,
   grams,
@@ -97,7 +94,9 @@ const Face = memo(function Face({
         className="flex-row flex-wrap items-center justify-end rounded-entry border border-hair bg-card py-1 pr-2"
       >
         <Touchable
-          label={[name, macrosText(macros), spoken, remark, `${kcal} ккал`].filter(Boolean).join(', ')}
+          label={[name, macrosText(macros), macros.known, macros.unknown, remark, `${kcal} ккал`]
+            .filter(Boolean)
+            .join(', ')}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={onDelete}
           onPress={onOpen ?? onEdit}
@@ -117,17 +116,18 @@ const Face = memo(function Face({
         {editor ?? (
           <View className="flex-row items-center">
             <Touchable
-              label={`Изменить ${grams ? 'вес' : 'калории'}: ${name}, ${amount}`}
+              label={`Изменить ${grams ? 'вес' : 'калории'}: ${name}, ${amount}${count ? `, ${grams}` : ''}`}
               onPress={onEdit}
               className="min-w-14 justify-center"
             >
-              <AppText
-                kind="label"
-                className={`overflow-hidden rounded-field bg-field px-2 text-center ${count ? 'py-1' : 'py-2'}`}
-              >
-                {amount}
-                {count && <AppText kind="tiny" tone="hint">{`\n${grams}`}</AppText>}
-              </AppText>
+              <View className={`items-center rounded-field bg-field px-2 ${count ? 'py-1' : 'py-2'}`}>
+                <AppText kind="label">{amount}</AppText>
+                {count && (
+                  <AppText kind="tiny" tone="hint">
+                    {grams}
+                  </AppText>
+                )}
+              </View>
             </Touchable>
             {grams !== undefined && (
               <AppText aria-hidden kind="strong" className="min-w-16 pl-2 pr-1 text-right">
@@ -194,7 +194,6 @@ export function PortionRow<P extends Portion & { id: string }>({
       name={name}
       {...macroFigures([portion])}
       {...watchedTexts(portion, watched)}
-      spoken={spokenWatched(portion, watched)}
       remark={remark}
       kcal={figureOf([portion], KCAL)}
       grams={weightUnknown ? undefined : gramsText(grams)}

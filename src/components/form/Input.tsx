@@ -56,7 +56,7 @@ export function Input({ label, numeric, autoFocus, ref, onFocus, ...rest }: Inpu
         if (numeric && !selectsItself(autoFocus)) selectAll(input.current, rest.value?.length ?? 0);
         onFocus?.(event);
       }}
-      onKeyPress={noteInput}
+      onChange={noteInput}
       submitBehavior="submit"
       blurOnSubmit={false}
       maxLength={LONGEST_TEXT}

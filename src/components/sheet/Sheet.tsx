@@ -28,7 +28,7 @@ const SHEET_INPUT = {
 const Background = ({ style }: Pick<ViewProps, 'style'>) => (
   <View pointerEvents="none" style={style} className="rounded-t-card border border-b-0 border-hair bg-sheet" />
 );
-const Handle = () => <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />;
+const Handle = () => <View testID="sheet-handle" className="mt-2 h-1 w-10 self-center rounded-full bg-line" />;
 
 const FOOTER_HEIGHT = 60;
 
@@ -69,12 +69,14 @@ interface Props extends TitleProps {
   holdOpen?: boolean;
   /** Its work is under way and cannot be cancelled, so nothing closes it. */
   locked?: boolean;
+  /** Cuts a long title short, where it would push a field out of sight. */
+  titleLines?: number;
   /** The main button. It stays in sight, above the keyboard, however much the rest must scroll. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, detail, holdOpen, locked, footer, children }: Props) {
+export function Sheet({ title, detail, holdOpen, locked, titleLines, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const messageStrip = MESSAGE_STRIP * useTextScale();
   const [footerHeight, setFooterHeight] = useState(FOOTER_HEIGHT);
@@ -110,7 +112,7 @@ export function Sheet({ title, detail, holdOpen, locked, footer, children }: Pro
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View className="flex-row items-center pl-5 pr-1">
-                <Title title={title} detail={detail} />
+                <Title title={title} detail={detail} lines={titleLines} />
                 <IconButton icon="close" label="Закрыть" disabled={locked} onPress={close} />
               </View>
               <View className="gap-2 px-4 pt-1" style={{ paddingBottom: bottom + (footer ? footerHeight + 4 : 16) }}>

@@ -75,11 +75,13 @@ function BarCaption({ name, nameTone, verdict, figure, against }: CaptionProps) 
       <AppText kind="label" tone={nameTone} className="max-w-full grow pr-1">
         {name}
       </AppText>
-      <VerdictIcon verdict={verdict} size={14} />
-      <AppText kind="label" tone={VERDICT_LOOKS[verdict]?.tone} className="max-w-full">
-        {figure}
-        <Span tone="soft">{against}</Span>
-      </AppText>
+      <View className="max-w-full flex-row items-center gap-0.5">
+        <VerdictIcon verdict={verdict} size={14} />
+        <AppText kind="label" tone={VERDICT_LOOKS[verdict]?.tone} className="shrink">
+          {figure}
+          <Span tone="soft">{against}</Span>
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -95,8 +95,8 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, onExplain }: Prop
       {content}
     </Cell>
   );
-  const bar = (reading: Reading) =>
-    cell(reading, 'gap-0.5', <ReadingBar reading={reading} leftOut={leftOutOf(reading)} />);
+  const bar = (reading: Reading, spacing: string) =>
+    cell(reading, `gap-0.5 ${spacing}`, <ReadingBar reading={reading} leftOut={leftOutOf(reading)} />);
   const ringLeftOut = ring && leftOutOf(ring);
 
   return (
@@ -118,10 +118,10 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, onExplain }: Prop
               <LeftOutLine>{ringLeftOut}</LeftOutLine>
             </>,
           )}
-          <View className="flex-1 justify-around self-stretch">{beside.map(bar)}</View>
+          <View className="flex-1 justify-around self-stretch">{beside.map((reading) => bar(reading, ''))}</View>
         </View>
       )}
-      {bars.map(bar)}
+      {bars.map((reading) => bar(reading, 'pb-1'))}
       {compact.length > 0 && (
         <View className={`flex-row flex-wrap gap-y-0.5 ${ring || bars.length > 0 ? 'border-t border-hair pt-1' : ''}`}>
           {compact.map((reading) =>

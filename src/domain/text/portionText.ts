@@ -40,23 +40,15 @@ export const macrosText = (figures: MacroFigures): string =>
 export const basicsText = (portions: readonly Portion[]): string =>
   `${figureOf(portions, KCAL)} ккал, ${macrosText(macroFigures(portions))}`;
 
-/** What a row says of the limited nutrients: «Калий 210», and apart from it «Натрий ?» for those that it lacks. */
+/** What a row says of the limited nutrients: «Калий 210», and apart from it «Натрий: нет данных». */
 export function watchedTexts(portion: Portion, watched: readonly Measure[]): { known: string; unknown: string } {
-  const has = (measure: Measure) => amountIn(portion, measure.id) !== undefined;
+  const lacking = watched.filter(({ id }) => amountIn(portion, id) === undefined);
+  const known = watched.filter((measure) => !lacking.includes(measure));
   return {
-    known: watched
-      .filter(has)
-      .map((measure) => `${shortNameOf(measure)}\u00a0${figureOf([portion], measure.id)}`)
-      .join('\u00a0 '),
-    unknown: watched
-      .filter((measure) => !has(measure))
-      .map((measure) => `${shortNameOf(measure)}\u00a0?`)
-      .join('\u00a0 '),
+    known: known.map((measure) => `${shortNameOf(measure)}\u00a0${figureOf([portion], measure.id)}`).join('\u00a0 '),
+    unknown: lacking.length > 0 ? `${lacking.map(shortNameOf).join(', ')}: ${NO_DATA}` : '',
   };
 }
-
-export const spokenWatched = (portion: Portion, watched: readonly Measure[]): string =>
-  watched.map((measure) => `${measure.name}: ${valueText([portion], measure)}`).join(', ');
 
 export const gramsText = (grams: number): string => `${formatFigure(grams)} г`;
 

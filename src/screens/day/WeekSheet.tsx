@@ -32,12 +32,14 @@ const CHART_HEIGHT = 40;
 /** Where a day's limit stands in its bar, which leaves room to show an excess. */
 const LIMIT_AT = 0.75;
 
+const FIGURE_LETTERS = { narrow: 0, small: 5, regular: 6, wide: 12 };
+
 /** A column is too narrow for the decimals of a large figure. Its label and the copied text have them. */
 const briefFigure = (reading: Reading) =>
   reading.total < 100 ? readingFigure(reading) : totalText(reading, formatExact(Math.round(reading.total)));
 
 function DayColumn({ day, reading, largest }: { day: DayReport; reading?: Reading; largest: number }) {
-  const hasRoom = useScreenSize() !== 'narrow';
+  const room = FIGURE_LETTERS[useScreenSize()];
   const target = targetOf(reading?.limit);
   const share = !reading?.total
     ? 0
@@ -53,7 +55,7 @@ function DayColumn({ day, reading, largest }: { day: DayReport; reading?: Readin
           <View className="absolute inset-x-0 h-px bg-ink" style={{ bottom: LIMIT_AT * CHART_HEIGHT }} />
         )}
       </View>
-      {hasRoom && reading && (
+      {reading && briefFigure(reading).length <= room && (
         <AppText kind="tiny" tone={toneOf(reading, 'soft')} numberOfLines={1}>
           {briefFigure(reading)}
         </AppText>

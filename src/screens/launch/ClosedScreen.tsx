@@ -26,7 +26,7 @@ export function ClosedScreen({ reason }: { reason: keyof typeof REASONS }) {
   return (
     <Page>
       <Body>
-        <EmptyState {...message}>
+        <EmptyState isPage {...message}>
           <Button main label={action} onPress={() => void openAgain()} />
           {reason === 'newer' && <Button label="Открыть то, что читается" onPress={() => void openWhatIsReadable()} />}
         </EmptyState>

@@ -16,6 +16,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
     <Page>
       <Body>
         <EmptyState
+          isPage
           icon="error-outline"
           title="Что-то пошло не так"
           text="Экран не открылся, но записи целы. На всякий случай сохраните их в файл."

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { DayTypeSegments } from './DayTypeSegments';
 import { LimitFields } from './LimitFields';
 import { WeekdayRow } from './WeekdayRow';
-import { AppText } from '../../components/AppText';
 import { Body } from '../../components/Body';
 import { Button, Chip } from '../../components/Buttons';
 import { Card } from '../../components/Card';
@@ -63,13 +62,6 @@ export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
   const sources = DAY_TYPES.filter((other) => other !== dayType && Object.keys(limitsOfType(soFar, other)).length > 0);
   return (
     <Screen
-      status={
-        <AppText kind="note" tone="soft">
-          {reachesPast
-            ? 'Первые лимиты подействуют на все дни, включая прошлые. С завтрашнего дня правки прошлое не меняют.'
-            : 'Изменения подействуют с сегодняшнего дня. Прошлые дни останутся с прежними лимитами.'}
-        </AppText>
-      }
       header={
         <Header title="Лимиты">
           <Button main label="Сохранить" onPress={save} />
@@ -77,6 +69,11 @@ export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
       }
     >
       <Body>
+        <Note>
+          {reachesPast
+            ? 'Это ваши первые лимиты: они подействуют на все дни, включая прошлые. С завтрашнего дня правки уже не будут менять прошлое.'
+            : 'Изменения подействуют на сегодня и будущие дни. Прошлые дни останутся с прежними лимитами.'}
+        </Note>
         <DayTypeSegments tabs label="Тип дня" value={dayType} onChange={setDayType} />
         {sources.length > 0 && (
           <Wrap className="-my-1">

@@ -15,7 +15,7 @@ import { weekdayName } from '../../domain/lib/dates';
 import { own } from '../../domain/lib/objects';
 import type { LimitSet, Weekday } from '../../domain/model/records';
 import { isSet, overridesOf, usualDayType } from '../../domain/nutrition/limits';
-import type { Measure } from '../../domain/nutrition/measures';
+import { shortNameOf, type Measure } from '../../domain/nutrition/measures';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { limitsSummary } from '../../domain/text/readingText';
 import { useMeasures } from '../../hooks/useDiary';
@@ -54,8 +54,8 @@ function Overrides({ form, weekday }: Pick<Props, 'form' | 'weekday'>) {
               <Chip
                 key={measure.id}
                 icon="add"
-                text={measure.name}
-                label={`${name}. Добавить: ${measure.name}`}
+                text={shortNameOf(measure)}
+                label={`${name}. Добавить: ${shortNameOf(measure)}`}
                 onPress={() => add(measure)}
               />
             ))

@@ -94,6 +94,7 @@ export function AmountSheet({ stack, target, item: picked }: { stack: Stack; tar
   return (
     <Sheet
       title={item.snapshot.name}
+      titleLines={2}
       detail={details.filter(Boolean).join(' · ')}
       footer={<Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />}
     >

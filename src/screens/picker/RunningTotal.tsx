@@ -6,10 +6,12 @@ import { toneOf } from '../../components/totals/verdictLook';
 import { leadingReading, markOf, type Report } from '../../domain/nutrition/report';
 import { capitalized } from '../../domain/text/labels';
 import { remainders, remainderText, standingText, warningOf } from '../../domain/text/readingText';
+import { useScreenSize } from '../../hooks/useScreenSize';
 
-/** The day's leading total so far, and what else is most worth knowing. Always two lines, so that rows stay put. */
+/** The day's leading total so far, and what else is most worth knowing. Two lines where they fit, so that rows stay put. */
 export function RunningTotal({ report }: { report: Report }) {
   const leading = leadingReading(report);
+  const lines = useScreenSize() === 'narrow' ? undefined : 1;
   if (!leading) return null;
   const headline = capitalized(warningOf(report) ?? remainders(leading).map(remainderText)[0] ?? '\u00a0');
   return (
@@ -18,10 +20,10 @@ export function RunningTotal({ report }: { report: Report }) {
       testID="running-total"
       className="min-w-[8rem] flex-1 px-1"
     >
-      <AppText kind="label" tone={toneOf(leading, 'soft')} numberOfLines={1}>
+      <AppText kind="label" tone={toneOf(leading, 'soft')} numberOfLines={lines}>
         {standingText(leading)}
       </AppText>
-      <AppText kind="tiny" tone={markOf(report) === 'red' ? 'red' : 'soft'} numberOfLines={1}>
+      <AppText kind="tiny" tone={markOf(report) === 'red' ? 'red' : 'soft'} numberOfLines={lines}>
         {headline}
       </AppText>
     </View>

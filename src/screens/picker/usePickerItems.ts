@@ -20,17 +20,26 @@ export function usePickerItems({ accepts, recentUpTo }: Destination, query: stri
   const eaten = useDiaryOnce((diary) => recentEntries(diary, recentUpTo));
   const { meals, entriesWithoutFood: keepGone } = accepts;
   usePrefetch(keepGone && query ? 'everything' : []);
-  const withoutFood = useDiary((diary) => (keepGone && query ? entriesWithoutFood(diary.entries) : undefined));
+  const withoutFood = useDiary((diary) => (keepGone ? entriesWithoutFood(diary.entries) : undefined));
 
   const recent = useMemo(() => {
-    const items = recentItems(base, eaten.concat(withoutFood ?? []), { keepGone });
+    const items = recentItems(base, eaten, { keepGone });
     return meals ? items : items.filter(({ source }) => kindOf(source) === 'food');
-  }, [base, eaten, withoutFood, meals, keepGone]);
+  }, [base, eaten, meals, keepGone]);
+  const searchable = useMemo(() => {
+    const older = recentItems(base, withoutFood ?? [], { keepGone });
+    return recent.concat(older.filter((item) => !recent.some(({ key }) => key === item.key)));
+  }, [base, recent, withoutFood, keepGone]);
 
   return {
     isReady: !!indexed,
     findOwn: (most: number) =>
-      bestMatches(!indexed ? [] : meals ? allItems(indexed) : foodItems(indexed.foods), recent, query, most),
+      bestMatches(
+        !indexed ? [] : meals ? allItems(indexed) : foodItems(indexed.foods),
+        query ? searchable : recent,
+        query,
+        most,
+      ),
     findInReference: (most: number) => (indexed ? referenceItems({ ...indexed, nutrients }, query, most) : []),
   };
 }
