@@ -70,6 +70,7 @@ test('an everyday word finds what people mean by it first', () => {
     овсянка: /овс/i,
     банан: /^Банан$/,
     сыр: /^Сыр /,
+    свинина: /^Свинина /,
     печень: /^Печень /,
     слива: /^Слива/,
     помидоры: /^Помидор$/,
@@ -82,4 +83,15 @@ test('an everyday word finds what people mean by it first', () => {
     [searchReference(' '), searchReference('курица').filter(({ name }) => name.startsWith('Корица'))],
     [[], []],
   );
+});
+
+test('a word does not find another that only shares its stem or letters', () => {
+  for (const [query, unwanted] of [
+    ['варенье', /варён/],
+    ['печень', /печён/],
+    ['щи', /вощ/],
+  ]) {
+    const found = searchReference(query).filter(({ name }) => unwanted.test(name));
+    assert.deepEqual(found, [], query);
+  }
 });

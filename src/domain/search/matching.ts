@@ -136,12 +136,18 @@ export function bestMatches<T extends Searchable & { key: string }>(
   return (found.length > 0 ? found : typos).slice(0, most);
 }
 
-/** Matches in a list whose own order matters most, so that another form of a word counts as the word itself. */
+/**
+ * Matches in a list whose own order matters most. Another form of a name's first word counts as the word itself;
+ * further on it tends to be an ingredient, as in «Колбаса из свинины».
+ */
 export function matchesInOrder<T extends Searchable>(items: readonly T[], query: string): T[] {
   const { words } = parseQuery(query);
   const formAsWhole = (text: string, word: QueryWord) => {
     const match = grade(text, word);
-    return match === FORM ? WHOLE : match;
+    if (match === INSIDE && word.word.length < WHOLE_FROM_LETTERS) return NONE;
+    if (match !== FORM) return match;
+    const firstWord = text.slice(0, text.indexOf(' ', 1) + 1);
+    return grade(firstWord, word) === FORM ? WHOLE : START;
   };
   const byGrade = groupBy(items, ({ text }) => worst(text, words, formAsWhole));
   const found = [WHOLE, START, SYNONYM, INSIDE].flatMap((match) => byGrade.get(match) ?? []);

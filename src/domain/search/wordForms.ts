@@ -29,7 +29,10 @@ const stemOf = (word: string): string => stemmer(word).replace(/(.{3})[ео]([ц
 /** «Печёный» has the stem of «печень», but is no form of it. */
 const isAdjective = (word: string) => /(ый|ий|ой|ая|яя|ое|ее|ые|ие|ого|его|ых|их|ую|ым)$/.test(word);
 
-const synonymGroups = once(() => SYNONYMS.map((group) => group.split(' ').map(stemOf)));
+const isFormOf = (word: string, other: string) =>
+  word[0] === other[0] && isAdjective(word) === isAdjective(other) && stemOf(word) === stemOf(other);
+
+const synonymGroups = once(() => SYNONYMS.map((group) => group.split(' ')));
 
 /** Shorter words are too like each other to guess at. */
 const allowedEdits = ({ length }: string) => (length >= 9 ? 2 : length >= 5 ? 1 : 0);
@@ -46,13 +49,15 @@ export interface WordMatcher {
 export function matcherFor(typed: string): WordMatcher {
   if (!/^[а-я]{3,}$/.test(typed)) return { initials: [], likeness: () => undefined };
   const stem = stemOf(typed);
-  const stems = synonymGroups().find((group) => group.includes(stem)) ?? [stem];
+  const synonyms = synonymGroups().find((group) => group.some((word) => isFormOf(word, typed)));
+  const stems = synonyms?.map(stemOf) ?? [stem];
   const starts = stems.map((other) => other.slice(0, 3));
   const edits = allowedEdits(typed);
 
   function likenessOf(word: string): Likeness {
     if (starts.some((start) => word.startsWith(start)) && stems.includes(stemOf(word))) {
-      return stemOf(word) === stem && isAdjective(word) === isAdjective(typed) ? 'form' : 'synonym';
+      if (isFormOf(word, typed)) return 'form';
+      return synonyms ? 'synonym' : undefined;
     }
     if (edits === 0 || word[0] !== typed[0] || Math.abs(word.length - typed.length) > edits + 2) return undefined;
     const apart = distance(word, typed);
