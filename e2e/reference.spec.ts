@@ -55,6 +55,16 @@ test('own foods come first, then "Create food", then the reference; guesses do n
   await expect.poll(async () => (await tops())[1]).toBeLessThan(create);
 });
 
+test('a copied food is still found by the reference’s synonym, at its last amount', async ({ app }) => {
+  await app.tap(app.id('add-lunch'));
+  await app.pickReference('батон', '3');
+  await app.confirm();
+  await app.tap(app.id('add-dinner'));
+  await app.id('search').fill('батон');
+  await expect(app.id('pick')).toHaveText([/Хлеб белый/]);
+  await expect(app.button(/^Добавить: Хлеб белый, 3/)).toBeVisible();
+});
+
 test('spoons open in grams, switching keeps the amount, and − and + step', async ({ app, page }) => {
   await app.tap(app.id('add-lunch'));
   await app.pickReference('сахар', '21');

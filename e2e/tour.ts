@@ -76,6 +76,21 @@ export async function emptyTour(app, look) {
 
 const ENTRY = /^[^:]+, Б /;
 const ADD = /^Добавить в раздел/;
+const DAMAGED = [
+  '/',
+  (app) => tamper(app.page, 'limitHistory', '{'),
+  (app) => app.open(),
+  (app) => app.button('Начать заново').waitFor(),
+];
+
+/** Makes the next text field throw as it is drawn. The error is expected, so it is kept out of the console. */
+export const breakRendering = (page) =>
+  page.evaluate(() => {
+    const create = document.createElement.bind(document);
+    document.createElement = (tag) => (tag === 'input' ? create('not a tag') : create(tag));
+    const { error } = console;
+    console.error = (...parts) => parts.join().includes('not a tag') || error(...parts);
+  });
 
 /**
  * Every screen and sheet: the address to open, then what to tap or do. A name or a pattern is the first button
@@ -93,6 +108,7 @@ export const SCENES = {
   move: ['/', ENTRY, /^Перенести/],
   'edit-calories': ['/', /^Кафе, Б/, /^Изменить\./],
   section: ['/', /^Действия с разделом/],
+  'section-copy': ['/', /^Действия с разделом/, /^Скопировать на другой/],
   sections: ['/', 'Меню', /^Разделы/],
   'section-name': ['/', 'Меню', /^Разделы/, 'Добавить раздел'],
   'section-delete': [
@@ -137,12 +153,9 @@ export const SCENES = {
   data: ['/data'],
   'import-undo': ['/data', /^Отменить импорт/, (app) => app.sheet().waitFor()],
   preview: ['/data', (app) => app.chooseFile(history({ days: 2 })), (app) => app.id('import-merge').waitFor()],
-  damage: [
-    '/',
-    (app) => tamper(app.page, 'limitHistory', '{'),
-    (app) => app.open(),
-    (app) => app.button('Начать заново').waitFor(),
-  ],
+  damage: DAMAGED,
+  afresh: [...DAMAGED, 'Начать заново'],
+  crash: ['/', (app) => breakRendering(app.page), ADD, (app) => app.button('Открыть снова').waitFor()],
   closed: [
     '/',
     (app) => tamper(app.page, 'schemaVersion', '99'),

@@ -57,7 +57,7 @@ function dice(random, diary) {
       freshPortion(diary, one([{ foodId: any('foods')?.id }, { templateId: any('templates')?.id }]), {
         grams: grams(),
       }),
-    reference: () => referenceItems(diary, one(['банан', 'молоко']), 1)[0],
+    reference: () => referenceItems(diary, one(['банан', 'молоко']), 1).fresh[0],
     custom: () => one(recordsOf(diary, 'nutrients').filter((nutrient) => !nutrient.builtin)),
   };
 }

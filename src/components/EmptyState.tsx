@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, text, isPage, children }: EmptyProps) 
       <View className="h-14 w-14 items-center justify-center rounded-full bg-field">
         <Icon name={icon} size={26} />
       </View>
-      <AppText role={isPage ? 'heading' : undefined} kind="title" className="max-w-full text-center">
+      <AppText {...(isPage && { role: 'heading', 'aria-level': 1 })} kind="title" className="max-w-full text-center">
         {title}
       </AppText>
       <AppText tone="soft" className="max-w-full text-center">

@@ -11,7 +11,7 @@ export interface TitleProps {
 export function Title({ title, detail, lines }: TitleProps & { lines?: number }) {
   return (
     <View className="min-w-[7rem] flex-1 py-1.5">
-      <AppText role="heading" kind="title" numberOfLines={lines}>
+      <AppText role="heading" aria-level={1} kind="title" numberOfLines={lines}>
         {title}
       </AppText>
       {detail !== undefined && (

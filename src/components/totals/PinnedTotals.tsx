@@ -2,11 +2,10 @@ import { View } from 'react-native';
 
 import { VerdictIcon } from './ReadingParts';
 import { meterTone, ownTone, shareOf, toneOf } from './verdictLook';
-import { formatExact } from '../../domain/lib/numbers';
 import { shortNameOf } from '../../domain/nutrition/measures';
 import type { Report } from '../../domain/nutrition/report';
-import { isRed, targetOf } from '../../domain/nutrition/verdict';
-import { readingFigure } from '../../domain/text/readingText';
+import { isRed } from '../../domain/nutrition/verdict';
+import { readingFigure, targetText } from '../../domain/text/readingText';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { AppText } from '../AppText';
 import { Bar } from '../Meters';
@@ -36,7 +35,7 @@ export function PinnedTotals({ report }: { report: Report }) {
                 <VerdictIcon verdict={reading.verdict} size={12} />
               </View>
               <AppText kind="tiny" tone={toneOf(reading)}>
-                {`${readingFigure(reading)} /\u00a0${formatExact(targetOf(reading.limit) ?? 0)}`}
+                {`${readingFigure(reading)} /\u00a0${targetText(reading.limit)}`}
               </AppText>
               <Bar share={shareOf(reading)} tone={meterTone(reading)} />
             </View>

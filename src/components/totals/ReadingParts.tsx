@@ -97,7 +97,7 @@ export function ReadingRing({ reading }: { reading: Reading }) {
   const scale = useTextScale();
   return (
     <Ring size={RING_SIZE * scale} stroke={6} share={shareOf(reading)} tone={meterTone(reading)}>
-      <View className="absolute top-2.5">
+      <View className="absolute top-3">
         <VerdictIcon verdict={reading.verdict} size={16} />
       </View>
       <AppText

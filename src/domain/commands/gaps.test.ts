@@ -17,7 +17,7 @@ const eitherWay = (a, b) => [mergedInto(a, b), mergedInto(b, a)];
 
 /** Picks the reference's first match and logs 100 g of it. */
 function pickFromReference(subject, query) {
-  const [item] = referenceItems(subject.diary, query, 1);
+  const [item] = referenceItems(subject.diary, query, 1).fresh;
   subject.run(
     withReferenceFood(
       item.copy,
@@ -27,7 +27,8 @@ function pickFromReference(subject, query) {
   return item.copy.id;
 }
 
-const namesFound = (subject, query) => referenceItems(subject.diary, query, 99).map(({ snapshot }) => snapshot.name);
+const namesFound = (subject, query) =>
+  referenceItems(subject.diary, query, 99).fresh.map(({ snapshot }) => snapshot.name);
 
 test('a reference food is copied and logged as one change, and then no longer offered', () => {
   const subject = new TestDiary();

@@ -86,16 +86,23 @@ export function recentItems(base: FoodBase, entries: readonly Portion[], { keepG
   return [...items.values()];
 }
 
-/** The reference's first matches that the base does not hold yet, by record or by name. */
-export function referenceItems(diary: FoodBase & Pick<Diary, 'nutrients'>, query: string, most: number): Item[] {
-  const items: Item[] = [];
+/**
+ * The reference's matches. `held` are the user's foods that stand for some of them, by record or by name, so that
+ * «батон» still finds «Хлеб белый» once it is copied. `fresh` are the first of the others.
+ */
+export function referenceItems(diary: FoodBase & Pick<Diary, 'nutrients'>, query: string, most: number) {
+  const held = new Set<Item>();
+  const fresh: Item[] = [];
   for (const food of most > 0 ? searchReference(query) : []) {
-    if (items.length >= most) break;
-    if (diary.foods.has(food.id) || sourceNamed(diary, 'food', food.name)) continue;
-    const copy = copyOfReference(food, orderedNutrients(diary.nutrients));
-    items.push({ ...foodItem(copy), copy });
+    const holder = diary.foods.get(food.id) ?? foodOf(diary, sourceNamed(diary, 'food', food.name) ?? {});
+    if (holder) {
+      held.add(foodItem(holder));
+    } else if (fresh.length < most) {
+      const copy = copyOfReference(food, orderedNutrients(diary.nutrients));
+      fresh.push({ ...foodItem(copy), copy });
+    }
   }
-  return items;
+  return { held: [...held], fresh };
 }
 
 /** Highest first, unknown last. */

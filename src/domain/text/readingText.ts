@@ -37,6 +37,9 @@ export const MARK_NAMES: Record<DayMark, string> = {
 export const boundsText = (limit: Limit): string =>
   limit.min === undefined ? formatExact(limit.max ?? 0) : limitText(limit);
 
+/** The same where there is room for one figure: «2000» or «от 120». */
+export const targetText = ({ min, max }: Limit = {}): string => boundsText(max === undefined ? { min } : { max });
+
 export const readingFigure = (reading: Reading): string =>
   totalText(reading, formatExact(shownTotal(reading.total, reading.limit)));
 

@@ -34,7 +34,7 @@ export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalenda
         <AppText kind="note" tone="soft" numberOfLines={1}>
           {name}
         </AppText>
-        <AppText role="heading" kind="title">
+        <AppText role="heading" aria-level={1} kind="title">
           {formatDate(date)}
         </AppText>
       </Touchable>

@@ -27,7 +27,7 @@ interface Props {
 /** The user's own matches, the offer to create one, and then the reference's. */
 export function PickerResults({ target, destination, query }: Props) {
   const stack = useStack();
-  const { isReady, findOwn, findInReference } = usePickerItems(destination, query);
+  const { isReady, find } = usePickerItems(destination, query);
   const { accepts, report, sectionId } = destination;
   const watched = useShallowStable(report && watchedMeasures(report));
   const pick = useStable((item: Item) => openAmountSheet(stack, target, item));
@@ -52,11 +52,10 @@ export function PickerResults({ target, destination, query }: Props) {
     </Wrap>
   );
 
-  function find(most: number): ListRow[] {
-    const own = findOwn(most);
+  function rowsUpTo(most: number): ListRow[] {
+    const { own, reference } = find(most);
     if (!isReady) return [...own, <Loading key="loading" />];
     if (own.length >= most && isExactMatch(own[0] as Item, query)) return own;
-    const reference = findInReference(most - own.length);
     if (own.length + reference.length === 0) return [<NothingFound key="nothing" query={query} />, create];
     // Guesses may all be wrong, so they do not push the offer out of sight.
     const rows: ListRow[] = own[0] && !isExactMatch(own[0], query) ? [create, ...own] : [...own, create];
@@ -64,7 +63,7 @@ export function PickerResults({ target, destination, query }: Props) {
   }
 
   return (
-    <ItemList find={find} query={query} watched={watched} onPick={pick} onPlus={accepts.meals ? plus : undefined} />
+    <ItemList find={rowsUpTo} query={query} watched={watched} onPick={pick} onPlus={accepts.meals ? plus : undefined} />
   );
 }
 

@@ -31,15 +31,16 @@ export function usePickerItems({ accepts, recentUpTo }: Destination, query: stri
     return recent.concat(older.filter((item) => !recent.some(({ key }) => key === item.key)));
   }, [base, recent, withoutFood, keepGone]);
 
-  return {
-    isReady: !!indexed,
-    findOwn: (most: number) =>
-      bestMatches(
-        !indexed ? [] : meals ? allItems(indexed) : foodItems(indexed.foods),
-        query ? searchable : recent,
-        query,
-        most,
-      ),
-    findInReference: (most: number) => (indexed ? referenceItems({ ...indexed, nutrients }, query, most) : []),
-  };
+  function find(most: number) {
+    const listed = !indexed ? [] : meals ? allItems(indexed) : foodItems(indexed.foods);
+    const own = bestMatches(listed, query ? searchable : recent, query, most);
+    if (!indexed) return { own, reference: [] };
+    const { held, fresh } = referenceItems({ ...indexed, nutrients }, query, most - own.length);
+    const bySynonym = held
+      .filter((item) => !own.some(({ key }) => key === item.key))
+      .map((item) => recent.find(({ key }) => key === item.key) ?? item);
+    return { own: own.concat(bySynonym), reference: fresh };
+  }
+
+  return { isReady: !!indexed, find };
 }

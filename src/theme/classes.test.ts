@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import postcss from 'postcss';
+import tailwind from 'tailwindcss';
+
+import config from '../../tailwind.config';
+
+const SOURCE = join(__dirname, '..');
+
+/** The literal words of a `className`, without the expressions between them. */
+const classesIn = (text) =>
+  [...text.matchAll(/className=(?:"([^"]*)"|\{`([^`]*)`\})/g)].flatMap(([, plain, template]) =>
+    (plain ?? template.replace(/\$\{[^}]*\}/g, (code) => code.match(/(?<=[?:] ')[^']*/g)?.join(' ') ?? '')).split(' '),
+  );
+
+test('every class in the source exists in the theme, since an unknown one is silently ignored', async () => {
+  const files = readdirSync(SOURCE, { recursive: true }).filter((path) => path.endsWith('.tsx'));
+  const used = new Set(files.flatMap((path) => classesIn(readFileSync(join(SOURCE, path), 'utf8'))).filter(Boolean));
+  const plugin = tailwind({ ...config, content: [{ raw: [...used].join(' ') }] });
+  const { css } = await postcss(plugin).process('@tailwind utilities', { from: undefined });
+  const made = new Set(css.replaceAll('\\', '').match(/(?<=^\.)\S+?(?=(:active|:focus)?,? ?\{?$)/gm));
+  assert.ok(used.size > 100);
+  assert.deepEqual(
+    [...used].filter((name) => !made.has(name)),
+    [],
+  );
+});
