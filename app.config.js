@@ -14,13 +14,13 @@ module.exports = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: id,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     infoPlist: { CFBundleDevelopmentRegion: 'ru', RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: id,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     // Under edge-to-edge this moves nothing, and each screen shrinks its own body. 'pan' would push the header off.
     softwareKeyboardLayoutMode: 'resize',

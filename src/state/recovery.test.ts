@@ -77,6 +77,22 @@ test('a full disk at launch shows the whole diary as it was, and it exports', as
   assert.deepEqual([damagesOf(session), shown(session)], [[], before]);
 });
 
+test('a copy that is cut short amid several pages rolls itself back', async () => {
+  for (let pages = 1; pages <= 3; pages++) {
+    const session = await sessionWith(backupOf(100, 1));
+    const before = shown(session);
+    const { copy } = session.stores;
+    let written = 0;
+    copy.fault = (_, key) => parsePageKey(key) && ++written === pages && 'land-then-die';
+    await importBackup(session, contentsIn(backupOf(100, 2)), 'replace');
+    await copy.death;
+    const wiped = await launched(new MemoryStore(), copy.clone());
+    assert.equal(wiped.stores.copy.values.get('journal'), '[]');
+    assert.match((await repairDiary(wiped, 'copy')).notice, /^Данные восстановлены/);
+    assert.deepEqual(shown(await relaunched(wiped)), before);
+  }
+});
+
 test('a stale copy is restored with its age', async () => {
   const main = new MemoryStore();
   const old = await launched(main, new MemoryStore(), () => contextOn('2026-11-07'));
