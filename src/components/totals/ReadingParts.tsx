@@ -18,7 +18,7 @@ export function VerdictIcon({ verdict, size }: { verdict: Verdict; size: number 
 }
 
 /** «осталось 14,5». Always a line high, so that logging moves nothing. */
-export function Remainders({ reading, most, className }: { reading: Reading; most?: number; className?: string }) {
+function Remainders({ reading, most, className }: { reading: Reading; most?: number; className?: string }) {
   const parts = remainders(reading).slice(0, most);
   return (
     <AppText kind="tiny" tone={toneOf(reading, 'soft')} className={className}>

@@ -20,7 +20,7 @@ export const weightIn = (texts: Texts, key: typeof VALUES_PER | typeof PRICE_PER
   FIELDS.optionalGrams(texts.get(key) ?? '').value ?? 100;
 
 /** A value per 100 g as it is for another weight. */
-export const forWeight = (per100: number, grams: number): number =>
+const forWeight = (per100: number, grams: number): number =>
   grams === 100 ? per100 : dropNoise((per100 * grams) / 100);
 
 /** A food's fields. Those that are untouched follow the weight that they are typed for. */

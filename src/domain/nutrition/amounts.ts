@@ -10,8 +10,7 @@ export const rawGrams = (meal: Pick<Recipe, 'items'>): number =>
   dropNoise(meal.items.reduce((sum, item) => sum + item.grams, 0));
 export const mealGrams = (meal: Recipe): number => meal.cookedGrams ?? rawGrams(meal);
 export const servingGrams = (meal: Recipe): number => mealGrams(meal) / (meal.servings ?? 1);
-export const clampGrams = (grams: number): number =>
-  Math.min(BOUNDS.grams.max, Math.max(BOUNDS.grams.min, dropNoise(grams)));
+const clampGrams = (grams: number): number => Math.min(BOUNDS.grams.max, Math.max(BOUNDS.grams.min, dropNoise(grams)));
 
 /** A heavier meal with no servings is a pot, not a portion. */
 const LARGEST_SINGLE_SERVING = 1000;

@@ -5,7 +5,7 @@ import { countOf } from '../nutrition/amounts';
 import { KCAL, MACROS, shortNameOf, type MacroId, type Measure } from '../nutrition/measures';
 import { amountIn, totalOf, type Total } from '../nutrition/totals';
 
-export const AT_LEAST = '≥\u00a0';
+const AT_LEAST = '≥\u00a0';
 export const AT_MOST = '≤\u00a0';
 
 /** Spells out the signs, which not every screen reader pronounces. */
