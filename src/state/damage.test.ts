@@ -11,6 +11,7 @@ import { diaryOf, launched, opened, relaunched, sessionWith, shown, stateOf } fr
 import { setDayType } from '../domain/commands/days';
 import { logPortions, setEntryAmount } from '../domain/commands/entries';
 import { saveFood } from '../domain/commands/foods';
+import { deviceOf } from '../domain/model/diary';
 import { SCHEMA_VERSION } from '../domain/model/migrations';
 import { damageText } from '../storage/damage';
 
@@ -111,6 +112,25 @@ test('a damaged month leaves other months writable, and a retry can end the dama
   main.unreadable.clear();
   await session.reopen();
   assert.deepEqual([stateOf(session).damages, shown(session).entries.length], [[], 7]);
+});
+
+test('the copy stands still while there is damage, even for a change to a sound month', async () => {
+  const { main, copy } = (await settled()).stores;
+  const copied = new Map(copy.values);
+  main.unreadable.add('entries/2025-05');
+  const session = await launched(main, copy);
+  assert.equal((await session.run(logOn('2027-01-06'))).ok, true);
+  await session.idle();
+  assert.deepEqual(copy.values, copied);
+});
+
+test('a restore point that only the copy remembers is not offered, since its pages may have been reused', async () => {
+  const imported = await sessionWith();
+  assert.ok(deviceOf(diaryOf(imported)).beforeImport);
+  imported.stores.main.values.set('device', '{');
+  const session = await relaunched(imported);
+  assert.equal((await repairDiary(session, 'copy')).ok, true);
+  assert.equal(deviceOf(diaryOf(session)).beforeImport, undefined);
 });
 
 test('damage that the user has not seen yet is not given up with the rest', async () => {

@@ -64,6 +64,16 @@ for (const [name, strike] of Object.entries(SECOND_FAULTS)) {
   });
 }
 
+test('the old values of a lost journal are set aside, and can be exported after the repair', async () => {
+  const { main } = await killedReplace(8);
+  const oldValue = main.values.get('before/3');
+  main.values.delete('journal');
+  const session = await launched(main, new MemoryStore());
+  assert.equal((await repairDiary(session, 'without')).ok, true);
+  const setAside = JSON.parse((await damagedDataFile(session)).text);
+  assert.equal(setAside.find(({ key }) => key === 'before/3').text, oldValue);
+});
+
 test('a full disk at launch shows the whole diary as it was, and it exports', async () => {
   const { main, copy, before } = await killedReplace(8);
   main.fault = () => 'reject';

@@ -112,6 +112,15 @@ test('the next change ends an import’s undo and frees its room', async () => {
   );
 });
 
+test('a second import is refused while one is under way, and the first can still be undone', async () => {
+  const session = await launched();
+  const before = shown(session);
+  const [first, second] = await Promise.all(['replace', 'merge'].map((mode) => importBackup(session, SAMPLE, mode)));
+  assert.deepEqual([first.ok, second.problem], [true, 'Дождитесь окончания предыдущего импорта']);
+  await revertImport(session);
+  assert.deepEqual(shown(session), before);
+});
+
 test('a change made during an import is not lost to it', async () => {
   const session = await launched();
   let change;

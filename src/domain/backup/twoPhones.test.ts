@@ -9,7 +9,7 @@ import { holds } from '../../../testing/randomCommands';
 import { altered } from '../../../testing/tables/badFiles';
 import { setDayType } from '../commands/days';
 import { deleteEntry, moveEntry, setEntryAmount, updateFromBase } from '../commands/entries';
-import { saveFood } from '../commands/foods';
+import { saveFood, saveMeal } from '../commands/foods';
 import { saveLimits } from '../commands/limits';
 import { deleteNutrient } from '../commands/nutrients';
 import { applyPlan, applyPlanToRange, autoFill, setPlanAmount } from '../commands/plan';
@@ -297,4 +297,19 @@ test('two phones that edit and merge both ways keep every user’s latest edit, 
     ]);
     assert.deepEqual(a, b);
   });
+});
+
+test('a meal’s partial value that returns with its deleted nutrient is still a lower bound', () => {
+  const subject = new TestDiary(sampleDiary());
+  const { id } = recordsOf(subject.diary, 'nutrients').find(({ name }) => name === 'Магний');
+  subject.food('Тыква', { [id]: 12 });
+  subject.food('Пшено');
+  const items = ['Тыква', 'Пшено'].map((foodId) => ({ foodId, grams: 100 }));
+  subject.run(saveMeal({ id: 'porridge', name: 'Каша', items }));
+  subject.log({ templateId: 'porridge' }, 200, TUESDAY);
+  const exported = new TestDiary(subject.diary);
+  subject.run(deleteNutrient(id));
+  mergeInto(subject, exported);
+  const { total, lacking } = subject.reading(id, TUESDAY);
+  assert.deepEqual([total, lacking], [12, 1]);
 });

@@ -161,3 +161,16 @@ test('a meal’s price is its ingredients’ cost over its weight', () => {
   assert.equal(subject.log({ templateId: 'm' }, 200).price, 20);
   assert.equal(subject.reading('cost').total, 40);
 });
+
+test('a meal’s entry is outdated once a blank ingredient is known, even as a zero', () => {
+  const subject = new TestDiary();
+  subject.food('Рис', { potassium: 100 });
+  subject.food('Вода', {});
+  const items = ['Рис', 'Вода'].map((foodId) => ({ foodId, grams: 100 }));
+  subject.run(saveMeal({ id: 'm', name: 'Каша', items }));
+  const entry = subject.log({ templateId: 'm' }, 200);
+  const outdated = () => isOutdated(subject.diary, measuresOf(subject.diary.nutrients), entry);
+  assert.equal(outdated(), false);
+  subject.food('Вода', { potassium: 0 });
+  assert.equal(outdated(), true);
+});
