@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { DamageCard } from './DamageCard';
@@ -119,10 +119,18 @@ function DayView(props: ScreenProps<'Day'>) {
   );
 }
 
-/** A day opened from the calendar stands on top of the stack, and the one beneath it then draws nothing. */
+/**
+ * A day opened from the calendar stands on top of the stack, and the one beneath it then draws nothing. Nor does
+ * the one that the calendar built ahead, once the calendar is gone.
+ */
 export function DayScreen(props: ScreenProps<'Day'>) {
-  const isTopmostDay = useNavigationState(
-    ({ routes }) => routes.findLast(({ name }) => name === 'Day')?.key === props.route.key,
+  const { key, params } = props.route;
+  const isNeeded = useNavigationState(({ routes }) =>
+    params?.fromCalendar
+      ? routes.some(({ name }) => name === 'Calendar')
+      : routes.findLast(({ name }) => name === 'Day')?.key === key,
   );
-  return isTopmostDay || props.route.params?.fromCalendar ? <DayView {...props} /> : null;
+  // Taking a day down can wait until the next screen is shown.
+  const wasNeeded = useDeferredValue(isNeeded);
+  return isNeeded || wasNeeded ? <DayView {...props} /> : null;
 }
