@@ -1,6 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { DamageCard } from './DamageCard';
 import { DayHeader } from './DayHeader';
@@ -36,6 +37,9 @@ const PINNED_OVERLAP = 96;
 const BARS_HEIGHT = 120;
 const LEAST_TOP_HEIGHT = 200;
 
+/** The height of the week with the totals. It is shared, because a day that is built ahead cannot measure its own. */
+const topHeightStore = createStore(() => LEAST_TOP_HEIGHT);
+
 function DayStatus({ report }: { report: DayReport }) {
   const count = report.portions.length;
   const text = count === 0 ? 'Запишите, что вы съели' : `${counted(count, NOUNS.entry)} · ${headlineOf(report)}`;
@@ -54,9 +58,10 @@ function DayView(props: ScreenProps<'Day'>) {
   const loaded = useLoaded([monthOf(date)]);
   const report = useDayReport(date);
   const sections = useSections();
+  const isBuiltAhead = !useNavigationState(({ routes }) => routes.some(({ key }) => key === route.key));
   useAutoFill(date);
 
-  const [topHeight, setTopHeight] = useState(LEAST_TOP_HEIGHT);
+  const topHeight = useStore(topHeightStore);
   const [scroll, setScroll] = useState<'top' | 'totals' | 'entries'>('top');
   const windowHeight = useWindowDimensions().height;
   const onScroll = (offset: number) =>
@@ -94,7 +99,9 @@ function DayView(props: ScreenProps<'Day'>) {
             ref={top}
             collapsable={false}
             style={floor?.date === date && { minHeight: floor.height }}
-            onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setTopHeight(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) =>
+              nativeEvent.layout.height > 0 && topHeightStore.setState(nativeEvent.layout.height)
+            }
           >
             <WeekNavigator date={date} onGo={goTo} />
             {report && <DayTotals report={report} />}
@@ -103,6 +110,7 @@ function DayView(props: ScreenProps<'Day'>) {
             <DaySections
               report={report}
               visibleHeight={scroll === 'top' ? windowHeight - BARS_HEIGHT - topHeight : Infinity}
+              isBuiltAhead={isBuiltAhead}
               onAdd={add}
               onTile={keepTopTall}
             />

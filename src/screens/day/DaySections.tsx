@@ -28,11 +28,13 @@ interface Props {
   onAdd(sectionId: string): void;
   /** How much of the sections can be in sight. What lies lower is drawn just after a new day's first frame. */
   visibleHeight: number;
+  /** The screen is not shown yet, so it has had no first frame. */
+  isBuiltAhead: boolean;
   /** A tile is about to change what is above it. */
   onTile(): void;
 }
 
-export function DaySections({ report, visibleHeight, onAdd, onTile }: Props) {
+export function DaySections({ report, visibleHeight, isBuiltAhead, onAdd, onTile }: Props) {
   const stack = useStack();
   const base = useFoodBase();
   const measures = useMeasures();
@@ -47,7 +49,8 @@ export function DaySections({ report, visibleHeight, onAdd, onTile }: Props) {
     onDelete: (entry) => void perform(deleteEntry(entry)),
   };
 
-  const isNewDay = !useIsPainted(date);
+  const isPainted = useIsPainted(isBuiltAhead ? undefined : date);
+  const isNewDay = isBuiltAhead || !isPainted;
   const waitsAt = (top: number) => isNewDay && top > visibleHeight;
   const grouped = sections.map((section) => inSection(portions, section.id));
 
