@@ -21,6 +21,9 @@ interface Connection {
 /** Every addition to the diary copies its tables and wakes the screens, so months are added a year at a time. */
 const PARTITIONS_AT_ONCE = 12;
 
+/** Reads that start together cost less, but one that the user is waiting for queues behind them. */
+const VERIFIED_AT_ONCE = 6;
+
 /** The latest logged months are parsed at launch even after a long break, for the picker's recent foods. */
 const RECENT_MONTHS = 3;
 
@@ -118,12 +121,13 @@ export class Session {
     const past = connection.storage.partitions().filter((partition) => partition <= thisMonth);
     await this.load({ monthsFrom: past.slice(0, RECENT_MONTHS).at(-1) ?? thisMonth }, { inBackground: true });
 
+    const older = [...this.state.getState().waiting];
     const doubtful: Partition[] = [];
     const yieldIfDue = createYielder();
-    for (const partition of this.state.getState().waiting) {
+    for (let start = 0; start < older.length; start += VERIFIED_AT_ONCE) {
       await untilIdle();
       if (connection !== this.connection) return;
-      if (!(await connection.storage.verify(partition))) doubtful.push(partition);
+      doubtful.push(...(await connection.storage.verify(older.slice(start, start + VERIFIED_AT_ONCE))));
       await yieldIfDue();
     }
     await this.load(doubtful, { inBackground: true });

@@ -9,7 +9,7 @@ import { damagedFile, planRepair, repairedRecords, type RepairMode } from './rep
 import { SecondCopy, type CopyInfo, type CopyWrite } from './secondCopy';
 import { putAll, tryGet, type ReadOnlyStore, type Store } from './store';
 import { groupBy } from '../domain/lib/objects';
-import { createYielder, type OnProgress } from '../domain/lib/scheduler';
+import { createYielder, untilIdle, type OnProgress } from '../domain/lib/scheduler';
 import { absentDefaults, additions, type Change, type Loaded, type Patch } from '../domain/model/diary';
 import { CORE, FOODS, type Partition } from '../domain/model/partitions';
 import type { AnyRecord, Timestamp } from '../domain/model/records';
@@ -90,24 +90,27 @@ export class DiaryStorage {
   }
 
   /**
-   * Reads a partition into memory and checks it, without parsing it. False if that cannot vouch for every page,
-   * and only loading it will tell.
+   * Reads partitions into memory and checks them in the background, without parsing them. Returns those with a page
+   * that this cannot vouch for, of which only loading will tell.
    */
-  async verify(partition: Partition): Promise<boolean> {
-    const reads = (this.storedGroups.get(partition) ?? []).flatMap((group) =>
-      pageKeysOf(this.catalog, group).map((key) => ({ group, key, read: tryGet(this.view, key) })),
-    );
-    let isSound = this.opened.journalState.kind === 'clean';
+  async verify(partitions: readonly Partition[]): Promise<Partition[]> {
+    const reads = partitions
+      .flatMap((partition) => this.storedGroups.get(partition) ?? [])
+      .flatMap((group) => pageKeysOf(this.catalog, group).map((key) => ({ group, key, read: tryGet(this.view, key) })));
+    const doubtful = new Set(this.opened.journalState.kind === 'clean' ? [] : partitions);
+    const yieldIfDue = createYielder();
     for (const { group, key, read } of reads) {
+      await yieldIfDue();
+      await untilIdle();
       const text = await read;
       const revision = soundRevision(group, text);
       // A group that was loaded meanwhile may have been rewritten since.
       if (this.groups.has(group)) continue;
       const isVouchedFor = revision !== undefined && this.copy.holds(key, revision);
       this.unparsed.set(key, { text, revision: isVouchedFor ? revision : undefined });
-      isSound &&= isVouchedFor;
+      if (!isVouchedFor) doubtful.add(partitionOfGroup(group));
     }
-    return isSound;
+    return [...doubtful];
   }
 
   async commit(patch: Patch, onProgress?: OnProgress): Promise<void> {
