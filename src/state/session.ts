@@ -6,7 +6,7 @@ import { RestorePoints } from './restorePoints';
 import { INITIAL_STATE, isLoaded, isWritable, type DiaryState } from './status';
 import type { Command, CommandContext } from '../domain/commands/command';
 import { monthOf } from '../domain/lib/dates';
-import { createYielder, untilIdle, type OnProgress } from '../domain/lib/scheduler';
+import { createYielder, noteInput, untilIdle, type OnProgress } from '../domain/lib/scheduler';
 import { BLANK_DIARY, deviceOf, withLoaded, type Diary, type Loaded } from '../domain/model/diary';
 import { CORE, FOODS, isNeeded, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
 import { DiaryStorage, type Stores } from '../storage/diaryStorage';
@@ -138,7 +138,11 @@ export class Session {
 
   /** Applies a command at once if its partitions are in memory, and resolves when it is stored or rolled back. */
   async run(command: Command, onProgress?: OnProgress): Promise<Outcome> {
-    if (!isLoaded(this.state.getState(), command.needs)) await this.load(command.needs);
+    if (!isLoaded(this.state.getState(), command.needs)) {
+      await this.load(command.needs);
+      // The tap takes effect only now, so background work must stand still for it now.
+      noteInput();
+    }
     const state = this.state.getState();
     if (!this.connection || !isLoaded(state, command.needs)) return NOT_SAVED;
     if (!isWritable(state, command.needs)) return READ_ONLY;

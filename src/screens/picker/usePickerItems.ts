@@ -15,7 +15,7 @@ import { useIndexedBase } from '../../hooks/useIndexedBase';
  */
 export function usePickerItems({ accepts, recentUpTo }: Destination, query: string) {
   const base = useFoodBase();
-  const indexed = useIndexedBase();
+  const indexed = useIndexedBase({ isAwaited: query !== '' });
   const nutrients = useDiary((diary) => diary.nutrients);
   const eaten = useDiaryOnce((diary) => recentEntries(diary, recentUpTo));
   const { meals, entriesWithoutFood: keepGone } = accepts;
