@@ -45,6 +45,8 @@ export function* indexFoods(foods: Diary['foods']): Work<readonly Item[]> {
   const { added, dropped } = changesSince(from.foods, foods);
   const items: Item[] = [];
   yield* forEach(added, (food) => items.push(foodItem(food)));
+  // Launch and the picker may both be at it, and the other may have finished meanwhile.
+  if (latest.foods === foods) return latest.items;
   const sorted = items.sort(byName);
   const kept = dropped.size === 0 ? from.items : from.items.filter((item) => !dropped.has(item));
   latest = { foods, items: kept.length === 0 ? sorted : mergeSorted(kept, sorted) };
