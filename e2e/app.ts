@@ -104,6 +104,11 @@ export class App {
   /** Touches a point as a finger does, without waiting for anything. */
   touch = ({ x, y }) => this.page.mouse.click(x, y);
 
+  /** Lets pending timers run out, and then holds the page's clock still. */
+  async stopClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 2000);
+  }
+
   async centreOf(target) {
     const { x, y, width, height } = await target.boundingBox();
     return { x: x + width / 2, y: y + height / 2 };

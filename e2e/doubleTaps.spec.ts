@@ -92,7 +92,7 @@ for (const [name, scene] of Object.entries(SCENES)) {
       const point = label === 'backdrop' ? { x: 200, y: 30 } : await app.centreOf(control);
 
       // The clock stands but for 200 ms between the touches, so the first has had its effect when the second comes.
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+      await app.stopClock();
       await app.touch(point);
       for (let step = 0; step < 4; step++) {
         await page.evaluate('storageIdle()');
@@ -110,7 +110,7 @@ test('quick taps on different spots all count, and a blocked touch does not exte
   await app.startWith(sceneBackup());
   await app.tap(app.id('add-snack'));
   const [first, second] = await Promise.all([0, 1].map((row) => app.centreOf(app.button(/^Добавить: /).nth(row))));
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await app.stopClock();
   for (const [point, wait] of [
     [first, 0],
     [second, 280],
@@ -132,7 +132,7 @@ test.describe(() => {
     await app.startWith(sceneBackup());
     await app.tap(app.id('add-snack'));
     const { x, y } = await app.centreOf(app.button(/^Добавить: /).first());
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+    await app.stopClock();
     for (const wait of [120, 160, 0]) {
       await page.touchscreen.tap(x, y);
       await page.clock.runFor(wait);

@@ -83,7 +83,7 @@ test('long work shows its progress, and offers no cancel that it cannot honour',
   await expect(app.button('Отмена')).toBeVisible();
   // The sheet must have stopped sliding before the clock does.
   await app.button('Удалить').click({ trial: true });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await app.stopClock();
   await app.touch(await app.centreOf(app.button('Удалить')));
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect(app.button('Отмена')).toBeHidden();
