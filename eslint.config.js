@@ -6,11 +6,15 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 
 /** Top to bottom. A folder imports only from those after it. */
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'state', 'services', 'storage', 'theme', 'domain'];
+const DOMAIN = ['backup', 'forms', 'commands', 'search', 'reference', 'text', 'nutrition', 'model', 'lib'];
 
-const zones = LAYERS.slice(1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
-}));
+const oneWay = (parent, folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `${parent}/${folder}`,
+    from: folders.slice(0, index + 1).map((above) => `${parent}/${above}`),
+  }));
+
+const zones = [...oneWay('./src', LAYERS), ...oneWay('./src/domain', DOMAIN)];
 
 zones.push({
   target: ['./src/screens', './src/components'],

@@ -16,7 +16,7 @@ import {
 import { formatFigure } from '../src/domain/lib/numbers';
 import { entriesOn, orderedSections } from '../src/domain/model/diary';
 import { dayReport } from '../src/domain/nutrition/report';
-import { searchReference } from '../src/domain/reference/reference';
+import { searchReference } from '../src/domain/search/referenceSearch';
 import { allItems } from '../src/domain/search/foodIndex';
 import { bestMatches } from '../src/domain/search/matching';
 import { dayText } from '../src/domain/text/dayText';

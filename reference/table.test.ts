@@ -5,9 +5,10 @@ import { test } from 'node:test';
 import { buildTable, readList, TABLE_PATH } from './buildTable';
 import { DEFAULTS } from '../src/domain/model/defaults';
 import { validateRecord } from '../src/domain/model/schemas';
-import { copyOfReference, referenceOf, searchReference } from '../src/domain/reference/reference';
-import { REFERENCE_NUTRIENTS } from '../src/domain/reference/referenceNutrients';
-import { foldName } from '../src/domain/search/names';
+import { copyOfReference, referenceOf } from '../src/domain/reference/reference';
+import { searchReference } from '../src/domain/search/referenceSearch';
+import { REFERENCE_NUTRIENTS } from '../src/domain/model/referenceNutrients';
+import { foldName } from '../src/domain/model/names';
 
 const FOODS = readList();
 const copyOf = (number, nutrients = DEFAULTS.nutrients) => copyOfReference(referenceOf(`usda:${number}`), nutrients);

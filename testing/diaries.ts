@@ -9,7 +9,8 @@ import { saveLimits } from '../src/domain/commands/limits';
 import { runToEnd } from '../src/domain/lib/scheduler';
 import { applyPatch, contentsOf, FRESH_DIARY, keyOf } from '../src/domain/model/diary';
 import { SCHEMA_VERSION } from '../src/domain/model/migrations';
-import { DAY_TYPES, WEEKDAYS } from '../src/domain/model/records';
+import { DAY_TYPES } from '../src/domain/model/records';
+import { WEEKDAYS } from '../src/domain/lib/dates';
 import { dayReport, readingOf } from '../src/domain/nutrition/report';
 import { freshPortion } from '../src/domain/nutrition/snapshots';
 

@@ -14,6 +14,8 @@ const FORBIDDEN = [
   ['src/services/files.ts', "export { Linking } from 'react-native';", 'no-restricted-imports'],
   ['src/domain/nutrition/plan.ts', "export { useState } from 'react';", 'no-restricted-imports'],
   ['src/domain/nutrition/plan.ts', "export { put } from '../../storage/store';", 'import/no-restricted-paths'],
+  ['src/domain/lib/refusal.ts', "export { BOUNDS } from '../model/bounds';", 'import/no-restricted-paths'],
+  ['src/domain/model/bounds.ts', "export { NOUNS } from '../text/labels';", 'import/no-restricted-paths'],
   ['src/state/app.ts', "export { useCurrentDate } from '../hooks/useCurrentDate';", 'import/no-restricted-paths'],
   [
     'src/domain/lib/numbers.ts',

@@ -11,13 +11,13 @@ import { saveLimits } from '../src/domain/commands/limits';
 import { addNutrient, deleteNutrient, renameNutrient, showNutrient } from '../src/domain/commands/nutrients';
 import * as plan from '../src/domain/commands/plan';
 import { deleteSection, saveSection, shiftSection } from '../src/domain/commands/sections';
-import { addDays } from '../src/domain/lib/dates';
 import { Refusal } from '../src/domain/lib/refusal';
 import { recordsOf } from '../src/domain/model/diary';
-import { DAY_TYPES, UNITS, WEEKDAYS } from '../src/domain/model/records';
+import { DAY_TYPES, UNITS } from '../src/domain/model/records';
+import { addDays, WEEKDAYS } from '../src/domain/lib/dates';
 import { freshPortion } from '../src/domain/nutrition/snapshots';
 import { portionOf, referenceItems } from '../src/domain/search/items';
-import { cleanName } from '../src/domain/search/names';
+import { cleanName } from '../src/domain/model/names';
 
 const NAMES = [
   'Гречка',

@@ -5,8 +5,8 @@ import { AppText } from './AppText';
 import { IconButton } from './Buttons';
 import { MacroLine } from './diary/Macros';
 import { Touchable } from './Touchable';
+import { KCAL, type Measure } from '../domain/model/measures';
 import { kindOf } from '../domain/model/source';
-import { KCAL, type Measure } from '../domain/nutrition/measures';
 import { portionOf, type Item } from '../domain/search/items';
 import { figureOf, macroFigures, macrosText, quantityText, watchedTexts } from '../domain/text/portionText';
 

@@ -2,8 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { autoFill } from '../domain/commands/plan';
-import { monthOf } from '../domain/lib/dates';
-import type { IsoDate } from '../domain/model/records';
+import { monthOf, type IsoDate } from '../domain/lib/dates';
 import { isDueForAutoFill } from '../domain/nutrition/plan';
 import { useLoaded, useSession } from '../hooks/useDiary';
 import { session } from '../state/app';

@@ -4,9 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useStable } from './useStable';
 import { orderedSections, type Diary } from '../domain/model/diary';
+import { measuresOf, orderedNutrients } from '../domain/model/measures';
 import type { Needs } from '../domain/model/partitions';
 import type { FoodBase } from '../domain/model/source';
-import { measuresOf, orderedNutrients } from '../domain/nutrition/measures';
 import { session } from '../state/app';
 import { isDamaged, isLoaded, type DiaryState } from '../state/status';
 

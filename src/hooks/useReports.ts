@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 
 import { useCurrentDate } from './useCurrentDate';
 import { useDamaged, useDiary, useDiarySlices, useLoaded } from './useDiary';
-import { monthOf, weekOf } from '../domain/lib/dates';
-import type { IsoDate, Weekday } from '../domain/model/records';
+import { monthOf, weekOf, type IsoDate, type Weekday } from '../domain/lib/dates';
 import { plannedPortions } from '../domain/nutrition/plan';
 import { dayReport, weekdayReport, type DayReport } from '../domain/nutrition/report';
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Ingredient, IsoDate, IsoMonth, Source, Weekday } from '../domain/model/records';
+import { type IsoDate, type IsoMonth, type Weekday } from '../domain/lib/dates';
+import { type Ingredient, type Source } from '../domain/model/records';
 import { refOf } from '../domain/model/source';
 import type { Recipe } from '../domain/nutrition/amounts';
 import type { Scope } from '../domain/nutrition/limitCells';

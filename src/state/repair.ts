@@ -1,7 +1,7 @@
 import type { Failure, Outcome } from './outcome';
 import { Session } from './session';
+import { type IsoDate } from '../domain/lib/dates';
 import { own } from '../domain/lib/objects';
-import type { IsoDate } from '../domain/model/records';
 import { ageText } from '../domain/text/exportAge';
 import { isBeyondCopy, type RepairMode } from '../storage/repair';
 import type { CopyInfo } from '../storage/secondCopy';

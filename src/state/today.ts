@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { localDateOf } from '../domain/lib/dates';
-import type { IsoDate } from '../domain/model/records';
+import { localDateOf, type IsoDate } from '../domain/lib/dates';
 import { watchClock } from '../services/clock';
 
 /** The one source of "today" for screens. It stands still while an amount is being entered. */

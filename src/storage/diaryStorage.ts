@@ -8,11 +8,12 @@ import { encodePage, repack, soundRevision, type Page } from './pages';
 import { damagedFile, planRepair, repairedRecords, type RepairMode } from './repair';
 import { SecondCopy, type CopyInfo, type CopyWrite } from './secondCopy';
 import { putAll, tryGet, type ReadOnlyStore, type Store } from './store';
+import { type Timestamp } from '../domain/lib/dates';
 import { groupBy } from '../domain/lib/objects';
 import { createYielder, untilIdle, type OnProgress } from '../domain/lib/scheduler';
 import { absentDefaults, additions, type Change, type Loaded, type Patch } from '../domain/model/diary';
 import { CORE, FOODS, type Partition } from '../domain/model/partitions';
-import type { AnyRecord, Timestamp } from '../domain/model/records';
+import { type AnyRecord } from '../domain/model/records';
 
 export interface Stores {
   main: Store;

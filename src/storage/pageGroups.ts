@@ -1,7 +1,7 @@
-import { isDate } from '../domain/lib/dates';
+import { isDate, type IsoMonth } from '../domain/lib/dates';
 import { subjectOf, type Change } from '../domain/model/diary';
 import { isDated, monthOfRecord, partitionOf, type Partition } from '../domain/model/partitions';
-import { COLLECTIONS, type Collection, type IsoMonth } from '../domain/model/records';
+import { COLLECTIONS, type Collection } from '../domain/model/records';
 
 /** A run of pages: a whole collection (`foods`), or one month of a dated one (`entries/2027-01`). */
 export type PageGroup = string;

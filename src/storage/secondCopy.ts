@@ -1,11 +1,10 @@
 import { CATALOG_KEY } from './catalog';
 import { Journal, type Write } from './journal';
 import { parseJson, putAll, tryGet, type ReadOnlyStore, type Store } from './store';
-import { asTimestamp } from '../domain/lib/dates';
+import { asTimestamp, type Timestamp } from '../domain/lib/dates';
 import { isObject } from '../domain/lib/objects';
 import { createYielder } from '../domain/lib/scheduler';
 import { SerialQueue } from '../domain/lib/serialQueue';
-import type { Timestamp } from '../domain/model/records';
 
 /** Which revision of each page the copy holds, and since when. It saves reading the pages at every launch. */
 const INDEX_KEY = 'index';

@@ -1,5 +1,5 @@
 import { NAME, valueKey } from '../../domain/forms/fields';
-import { KCAL, MACROS } from '../../domain/nutrition/measures';
+import { KCAL, MACROS } from '../../domain/model/measures';
 import type { Form } from '../../hooks/useForm';
 import { Field, FieldGrid } from '../form/Field';
 

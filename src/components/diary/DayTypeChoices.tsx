@@ -1,5 +1,6 @@
 import { DAY_TYPE_ICONS } from './dayMarkLook';
-import { DAY_TYPES, type DayType, type LimitSet, type Weekday } from '../../domain/model/records';
+import { type Weekday } from '../../domain/lib/dates';
+import { DAY_TYPES, type DayType, type LimitSet } from '../../domain/model/records';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { limitsSummary } from '../../domain/text/readingText';
 import { useMeasures } from '../../hooks/useDiary';

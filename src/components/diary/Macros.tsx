@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { KCAL, MACROS } from '../../domain/model/measures';
 import type { Portion } from '../../domain/model/records';
-import { KCAL, MACROS } from '../../domain/nutrition/measures';
 import { basicsText, figureOf, macroFigures, type MacroFigures } from '../../domain/text/portionText';
 import { AppText, Span } from '../AppText';
 import { spokenAs } from '../spokenAs';

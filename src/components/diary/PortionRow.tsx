@@ -6,8 +6,8 @@ import { MacroLine } from './Macros';
 import { amountFieldText, readAmount } from '../../domain/forms/amountForm';
 import { withCalories } from '../../domain/forms/caloriesForm';
 import { toShortFieldText } from '../../domain/lib/numbers';
+import { KCAL, type Measure } from '../../domain/model/measures';
 import type { Amount, Portion } from '../../domain/model/records';
-import { KCAL, type Measure } from '../../domain/nutrition/measures';
 import { amountIn } from '../../domain/nutrition/totals';
 import { COUNT_UNITS } from '../../domain/text/labels';
 import {

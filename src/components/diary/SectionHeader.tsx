@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MacroLine } from './Macros';
+import { KCAL } from '../../domain/model/measures';
 import type { Portion, Section } from '../../domain/model/records';
-import { KCAL } from '../../domain/nutrition/measures';
 import { basicsText, figureOf, macroFigures } from '../../domain/text/portionText';
 import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';

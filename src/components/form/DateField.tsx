@@ -2,8 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { formatDate, localDateOf, localNoonOf } from '../../domain/lib/dates';
-import type { IsoDate } from '../../domain/model/records';
+import { formatDate, localDateOf, localNoonOf, type IsoDate } from '../../domain/lib/dates';
 import { Row } from '../Rows';
 
 export interface DateFieldProps {

@@ -2,13 +2,14 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { toneOf } from './verdictLook';
-import { formatDate, weekdayName } from '../../domain/lib/dates';
-import type { IsoDate, Portion } from '../../domain/model/records';
+import { formatDate, weekdayName, type IsoDate } from '../../domain/lib/dates';
+import { capitalized } from '../../domain/lib/strings';
+import { shortNameOf, type Measure } from '../../domain/model/measures';
+import { type Portion } from '../../domain/model/records';
 import type { Scope } from '../../domain/nutrition/limitCells';
-import { shortNameOf, type Measure } from '../../domain/nutrition/measures';
 import { readingOf, type Reading, type Report } from '../../domain/nutrition/report';
 import { contributions, leftOut } from '../../domain/nutrition/totals';
-import { capitalized, DAY_TYPE_NAMES } from '../../domain/text/labels';
+import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { portionText, valueText } from '../../domain/text/portionText';
 import { detailsText, limitText } from '../../domain/text/readingText';
 import { AppText } from '../AppText';

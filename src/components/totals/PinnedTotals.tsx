@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { VerdictIcon } from './ReadingParts';
 import { meterTone, ownTone, shareOf, toneOf } from './verdictLook';
-import { shortNameOf } from '../../domain/nutrition/measures';
+import { shortNameOf } from '../../domain/model/measures';
 import type { Report } from '../../domain/nutrition/report';
 import { isRed } from '../../domain/nutrition/verdict';
 import { readingFigure, targetText } from '../../domain/text/readingText';

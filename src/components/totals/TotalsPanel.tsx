@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { LeftOutLine, ReadingBar, ReadingRing } from './ReadingParts';
-import { isMacro, KCAL, shortNameOf } from '../../domain/nutrition/measures';
+import { uncapitalized } from '../../domain/lib/strings';
+import { isMacro, KCAL, shortNameOf } from '../../domain/model/measures';
 import { leadingReading, redReadings, type Reading, type Report } from '../../domain/nutrition/report';
-import { uncapitalized } from '../../domain/text/labels';
 import { leftOutText, readingFigure, spokenReading, verdictText } from '../../domain/text/readingText';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { AppText } from '../AppText';

@@ -1,4 +1,4 @@
-import { isMacro, KCAL, type Measure } from '../../domain/nutrition/measures';
+import { isMacro, KCAL, type Measure } from '../../domain/model/measures';
 import type { Reading } from '../../domain/nutrition/report';
 import { targetOf, type Verdict } from '../../domain/nutrition/verdict';
 import type { Color } from '../../theme';

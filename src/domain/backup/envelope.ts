@@ -1,11 +1,11 @@
 import { array, number, object } from 'yup';
 
-import { asTimestamp } from '../lib/dates';
+import { asTimestamp, type Timestamp } from '../lib/dates';
 import { isObject } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
 import { existedIn, SCHEMA_VERSION } from '../model/migrations';
-import { EXPORTED_COLLECTIONS, type ExportedCollection, type Timestamp } from '../model/records';
+import { EXPORTED_COLLECTIONS, type ExportedCollection } from '../model/records';
 import { COLLECTION_NAMES } from '../text/labels';
 
 export interface Envelope {

@@ -1,12 +1,13 @@
 import { unparse } from 'papaparse';
 
-import { formatDate, formatInstant, weekdayName } from '../lib/dates';
+import { formatDate, formatInstant, weekdayName, WEEKDAYS } from '../lib/dates';
 import { toFieldText } from '../lib/numbers';
+import { type ById } from '../lib/objects';
 import type { Diary } from '../model/diary';
-import { DAY_TYPES, WEEKDAYS, type ById, type Limit, type LimitHistoryRow, type Nutrient } from '../model/records';
+import { measuresFrom, orderedNutrients } from '../model/measures';
+import { DAY_TYPES, type Limit, type LimitHistoryRow, type Nutrient } from '../model/records';
 import { historyInOrder } from '../nutrition/limitHistory';
 import { isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
-import { measuresFrom, orderedNutrients } from '../nutrition/measures';
 import { DAY_TYPE_NAMES } from '../text/labels';
 
 const HEADERS = [

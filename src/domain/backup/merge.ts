@@ -14,12 +14,12 @@ import { forEach, type Work } from '../lib/scheduler';
 import { BOUNDS } from '../model/bounds';
 import { DEFAULTS } from '../model/defaults';
 import { applyPatch, contentsOf, keyOf, type Diary, type Patch } from '../model/diary';
+import { orderedNutrients } from '../model/measures';
 import type { Contents, ExportedCollection, Nutrient, Records, Section, Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { cellsOf, differingCells, existsAmong } from '../nutrition/limitCells';
 import { historyInOrder } from '../nutrition/limitHistory';
 import { currentLimits } from '../nutrition/limits';
-import { orderedNutrients } from '../nutrition/measures';
 
 /** Untouched defaults lose to everything, and a record with no stamp to any that has one. */
 function age<C extends ExportedCollection>(collection: C, record: Records[C]): number {

@@ -1,7 +1,7 @@
-import { timeOf } from '../lib/dates';
+import { timeOf, type Timestamp } from '../lib/dates';
 import { DEFAULTS } from '../model/defaults';
 import { keyOf } from '../model/diary';
-import type { Contents, DayType, Limit, LimitHistoryRow, Records, Timestamp } from '../model/records';
+import { type Contents, type DayType, type Limit, type LimitHistoryRow, type Records } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { cellsOf, copyCells, differingCells, existsAmong, setFromCells, splitCellKey } from '../nutrition/limitCells';
 import { inSaveOrder } from '../nutrition/limitHistory';

@@ -1,6 +1,6 @@
 import { timeOf } from '../lib/dates';
-import { own, withValues } from '../lib/objects';
-import type { ById, DiaryDay, Entry, Food, Stamped } from '../model/records';
+import { own, withValues, type ById } from '../lib/objects';
+import { type DiaryDay, type Entry, type Food, type Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { sourceKey } from '../model/source';
 import { withDismissed } from '../nutrition/plan';

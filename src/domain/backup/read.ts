@@ -1,7 +1,7 @@
 import { openEnvelope } from './envelope';
 import { schemaErrorText } from './schemaErrorText';
 import { byName, withUniqueNames } from './uniqueNames';
-import { asTimestamp, localDateOf } from '../lib/dates';
+import { asTimestamp, localDateOf, type Timestamp } from '../lib/dates';
 import { isObject } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BATCH, type Work } from '../lib/scheduler';
@@ -9,13 +9,7 @@ import { BOUNDS } from '../model/bounds';
 import { DEFAULTS } from '../model/defaults';
 import { absentDefaults, keyOf } from '../model/diary';
 import { migrate } from '../model/migrations';
-import {
-  EXPORTED_COLLECTIONS,
-  type AnyRecord,
-  type Contents,
-  type ExportedCollection,
-  type Timestamp,
-} from '../model/records';
+import { EXPORTED_COLLECTIONS, type AnyRecord, type Contents, type ExportedCollection } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { SchemaError } from '../model/validators';
 

@@ -1,6 +1,7 @@
 import { isObject, own } from '../lib/objects';
+import { shortened } from '../lib/strings';
 import type { Collection } from '../model/records';
-import { COLLECTION_NAMES, shortened } from '../text/labels';
+import { COLLECTION_NAMES } from '../text/labels';
 
 const FIELD_NAMES = {
   id: 'идентификатор',

@@ -1,4 +1,4 @@
-import { foldName, freeName } from '../search/names';
+import { foldName, freeName } from '../model/names';
 
 export const byName = (record: { name: string }): string => foldName(record.name);
 

@@ -1,7 +1,8 @@
+import { type Timestamp } from '../lib/dates';
 import { BATCH, type Work } from '../lib/scheduler';
 import { contentsOf, settingsOf, type Diary } from '../model/diary';
 import { SCHEMA_VERSION } from '../model/migrations';
-import { EXPORTED_COLLECTIONS, type Contents, type Entry, type Timestamp } from '../model/records';
+import { EXPORTED_COLLECTIONS, type Contents, type Entry } from '../model/records';
 import { withLostSections } from '../model/sections';
 
 /** A page restored from an older copy can hold an entry that has since moved to another month. */

@@ -1,9 +1,9 @@
-import { stampAfter } from '../lib/dates';
+import { stampAfter, type IsoDate, type Timestamp } from '../lib/dates';
 import { sameData } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { counterpart, inverse, type Change, type Diary, type Patch } from '../model/diary';
 import type { Needs } from '../model/partitions';
-import type { AnyRecord, Collection, IsoDate, Records, Stamped, Timestamp } from '../model/records';
+import { type AnyRecord, type Collection, type Records, type Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { SchemaError } from '../model/validators';
 

@@ -1,6 +1,6 @@
 import type { Command, Edit } from './command';
-import { monthOf, stampAfter, weekdayOf } from '../lib/dates';
-import type { DayType, DiaryDay, IsoDate } from '../model/records';
+import { monthOf, stampAfter, weekdayOf, type IsoDate } from '../lib/dates';
+import { type DayType, type DiaryDay } from '../model/records';
 import { limitSetOn } from '../nutrition/limitHistory';
 import { usualDayType } from '../nutrition/limits';
 import { DAY_TYPE_NAMES } from '../text/labels';

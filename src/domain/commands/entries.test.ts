@@ -13,7 +13,7 @@ import { withCalories } from '../forms/caloriesForm';
 import { formatFigure } from '../lib/numbers';
 import { deviceOf, entriesOn } from '../model/diary';
 import { servingGrams } from '../nutrition/amounts';
-import { measuresOf } from '../nutrition/measures';
+import { measuresOf } from '../model/measures';
 import { isOutdated, mealSnapshot } from '../nutrition/snapshots';
 
 const snapshotOf = ({ name, nutrients, price }) => ({ name, nutrients, price });

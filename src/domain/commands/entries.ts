@@ -1,14 +1,14 @@
 import type { Command, Edit } from './command';
 import { dayOf } from './days';
 import { sectionNamed } from './sections';
-import { formatDate, monthOf } from '../lib/dates';
+import { formatDate, monthOf, type IsoDate } from '../lib/dates';
 import { nextOrder } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { counterpart, entriesOn } from '../model/diary';
+import { KCAL } from '../model/measures';
 import { FOODS } from '../model/partitions';
-import type { Amount, Complete, Entry, IsoDate, Portion } from '../model/records';
+import { type Amount, type Complete, type Entry, type Portion } from '../model/records';
 import { inSection } from '../model/sections';
-import { KCAL } from '../nutrition/measures';
 import { isPlanned, withDismissed } from '../nutrition/plan';
 import { freshPortion, portionAgain } from '../nutrition/snapshots';
 import { figureOf, portionsText, portionText } from '../text/portionText';

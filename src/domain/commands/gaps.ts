@@ -1,8 +1,8 @@
 import type { Command } from './command';
 import { own, withValues } from '../lib/objects';
 import type { Change, Diary, Patch } from '../model/diary';
+import { COST } from '../model/measures';
 import type { Food, Snapshot } from '../model/records';
-import { COST } from '../nutrition/measures';
 import { foodSnapshot } from '../nutrition/snapshots';
 import { counted, NOUNS } from '../text/labels';
 

@@ -1,14 +1,14 @@
 import type { Command, CommandContext } from './command';
-import { addMonths, monthOf, stampAfter } from '../lib/dates';
+import { addMonths, monthOf, stampAfter, type IsoDate } from '../lib/dates';
 import { DEFAULTS } from '../model/defaults';
 import type { Diary } from '../model/diary';
+import { orderedNutrients } from '../model/measures';
 import type { Needs } from '../model/partitions';
-import type { Complete, DayType, IsoDate, LimitHistoryRow, LimitSet } from '../model/records';
+import { type Complete, type DayType, type LimitHistoryRow, type LimitSet } from '../model/records';
 import { effectiveDate, isClockBehind } from '../nutrition/clockCheck';
 import { cellsOf, differingCells, existsAmong, setFromCells } from '../nutrition/limitCells';
 import { historyInOrder, replaySaves, savedLimitsOn } from '../nutrition/limitHistory';
 import { currentLimits, limitsOfType } from '../nutrition/limits';
-import { orderedNutrients } from '../nutrition/measures';
 import { DAY_TYPE_NAMES } from '../text/labels';
 
 /** The row that records a set of limits as the latest. */

@@ -3,13 +3,13 @@ import { nextOrder, withValues } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
 import { recordsOf, type Change, type Diary } from '../model/diary';
+import { orderedNutrients } from '../model/measures';
+import { foldName } from '../model/names';
 import { NUTRIENT_HOLDERS, withNutrientIds } from '../model/nutrientIds';
 import { FOODS } from '../model/partitions';
 import type { Complete, Nutrient, Unit } from '../model/records';
-import { orderedNutrients } from '../nutrition/measures';
+import { referenceKeyFor } from '../model/referenceNutrients';
 import { referenceOf, referenceValues } from '../reference/reference';
-import { referenceKeyFor } from '../reference/referenceNutrients';
-import { foldName } from '../search/names';
 
 export const NUTRIENT_TAKEN = 'Нутриент с таким названием и единицей уже есть';
 

@@ -5,9 +5,8 @@ import { deleteEntry, moveEntry } from './entries';
 import { deleteFood } from './foods';
 import { addToPlan, applyPlan, applyPlanToRange, autoFill, setAutoFill } from './plan';
 import { TestDiary } from '../../../testing/diaries';
-import { datesFrom } from '../lib/dates';
 import { entriesOn, recordsOf } from '../model/diary';
-import { WEEKDAYS } from '../model/records';
+import { datesFrom, WEEKDAYS } from '../lib/dates';
 import { isPlanned, plannedPortions } from '../nutrition/plan';
 
 function planned(weekdays = WEEKDAYS) {

@@ -2,13 +2,13 @@ import type { Command, Edit } from './command';
 import { dayOf } from './days';
 import { append } from './entries';
 import { sectionNamed } from './sections';
-import { datesFrom, daysBetween, monthOf, weekdayName, weekdayOf } from '../lib/dates';
+import { datesFrom, daysBetween, monthOf, weekdayName, weekdayOf, type IsoDate, type Weekday } from '../lib/dates';
 import { groupBy, nextOrder } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
 import { entriesOn, settingsOf } from '../model/diary';
 import { FOODS } from '../model/partitions';
-import type { Amount, Complete, DiaryDay, IsoDate, PlanEntry, Portion, Weekday } from '../model/records';
+import { type Amount, type Complete, type DiaryDay, type PlanEntry, type Portion } from '../model/records';
 import { inSection } from '../model/sections';
 import { sourceOf } from '../model/source';
 import {

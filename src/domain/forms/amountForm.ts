@@ -1,6 +1,6 @@
 import { FIELDS, saysGrams, type Checked } from './fields';
-import { dropNoise, isWeighing, roundTo, shownValue, toFieldText, toShortFieldText } from '../lib/numbers';
-import { BOUNDS, within } from '../model/bounds';
+import { dropNoise, isWeighing, roundTo, shownValue, toFieldText, toShortFieldText, within } from '../lib/numbers';
+import { BOUNDS } from '../model/bounds';
 import type { Amount, CountUnit } from '../model/records';
 import { rangeText } from '../model/validators';
 import { countOf } from '../nutrition/amounts';

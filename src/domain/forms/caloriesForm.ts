@@ -1,7 +1,7 @@
 import { FIELDS, FormReader, knownValues, NAME, valueKey, type Checked, type FormResult, type Texts } from './fields';
 import { toShortFieldText } from '../lib/numbers';
+import { COST, KCAL, MACROS } from '../model/measures';
 import type { Portion } from '../model/records';
-import { COST, KCAL, MACROS } from '../nutrition/measures';
 import { amountIn } from '../nutrition/totals';
 import { UNNAMED } from '../text/labels';
 

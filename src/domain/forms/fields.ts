@@ -1,10 +1,10 @@
 import { number, string, ValidationError, type Schema } from 'yup';
 
-import { parseNumber, toShortFieldText } from '../lib/numbers';
-import { BOUNDS, type Range } from '../model/bounds';
-import type { ById } from '../model/records';
+import { parseNumber, toShortFieldText, type Range } from '../lib/numbers';
+import { type ById } from '../lib/objects';
+import { BOUNDS } from '../model/bounds';
+import { cleanName, fitsName } from '../model/names';
 import { rangeText } from '../model/validators';
-import { cleanName, fitsName } from '../search/names';
 
 /** A field's text read into a value, or the message to show beside it. */
 export type Checked<T> = { value: T; error?: undefined } | { value?: undefined; error: string };

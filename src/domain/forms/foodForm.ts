@@ -1,8 +1,8 @@
 import { FIELDS, FormReader, knownValues, NAME, uniqueName, valueKey, type FormResult, type Texts } from './fields';
 import { FOOD_NAME_TAKEN, type FoodDraft } from '../commands/foods';
-import { dropNoise, formatExact, toFieldText, toShortFieldText } from '../lib/numbers';
+import { dropNoise, formatExact, toFieldText, toShortFieldText, within } from '../lib/numbers';
 import { own } from '../lib/objects';
-import { BOUNDS, within } from '../model/bounds';
+import { BOUNDS } from '../model/bounds';
 import { DEFAULT_GRAMS } from '../model/defaults';
 import { HOUSEHOLD_UNITS, type Complete, type Food, type FoodUnit, type Nutrient } from '../model/records';
 import { isNameTaken, type FoodBase } from '../model/source';

@@ -1,11 +1,9 @@
 import { FIELDS, valueKey, type Texts } from './fields';
 import { VALUES_PER, weightIn } from './foodForm';
-import { formatFigure, roundTo } from '../lib/numbers';
-import { NOISE } from '../model/bounds';
+import { formatFigure, NOISE, roundTo } from '../lib/numbers';
+import { KCAL, MACROS, UNIT_NAMES } from '../model/measures';
 import type { Nutrient } from '../model/records';
-import { KCAL, MACROS } from '../nutrition/measures';
-import { perGram } from '../reference/referenceNutrients';
-import { UNIT_NAMES } from '../text/labels';
+import { perGram } from '../model/referenceNutrients';
 import { gramsText } from '../text/portionText';
 
 const ENERGY_TOLERANCE = 0.2;

@@ -14,7 +14,7 @@ import { dropNoise, toShortFieldText } from '../lib/numbers';
 import { DEFAULTS } from '../model/defaults';
 import { entriesOn } from '../model/diary';
 import { mealGrams } from '../nutrition/amounts';
-import { measuresOf } from '../nutrition/measures';
+import { measuresOf } from '../model/measures';
 import { mealSnapshot } from '../nutrition/snapshots';
 import { totalOf } from '../nutrition/totals';
 import { referenceOf } from '../reference/reference';

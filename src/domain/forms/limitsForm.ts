@@ -1,22 +1,21 @@
 import { FIELDS, FormReader, type FormResult, type Texts } from './fields';
+import { WEEKDAYS, type Weekday } from '../lib/dates';
 import { toFieldText } from '../lib/numbers';
+import { type ById } from '../lib/objects';
+import { capitalized } from '../lib/strings';
+import type { Measure } from '../model/measures';
 import {
   DAY_TYPES,
-  WEEKDAYS,
-  type ById,
   type Complete,
   type DayType,
   type DayTypeLimits,
   type Limit,
   type LimitSet,
-  type Weekday,
   type WeekdayRule,
 } from '../model/records';
 import { isOrdered, MIN_ABOVE_MAX } from '../model/schemas';
 import type { Scope } from '../nutrition/limitCells';
 import { isSet, limitsOfType, overridesOf, usualDayType } from '../nutrition/limits';
-import type { Measure } from '../nutrition/measures';
-import { capitalized } from '../text/labels';
 
 export const SIDES = ['min', 'max'] as const;
 export const limitKey = (scope: Scope, measureId: string, side: keyof Limit): string => `${scope}:${side}:${measureId}`;

@@ -1,9 +1,21 @@
 import moment from 'moment';
 import 'moment/locale/ru';
 
-import { BOUNDS, within } from '../model/bounds';
-import type { IsoDate, IsoMonth, Timestamp, Weekday } from '../model/records';
-import { capitalized } from '../text/labels';
+import { within } from './numbers';
+import { capitalized } from './strings';
+
+/** A local calendar day, `YYYY-MM-DD`. */
+export type IsoDate = string;
+/** A calendar month, `YYYY-MM`. */
+export type IsoMonth = string;
+/** An instant in ISO 8601. */
+export type Timestamp = string;
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+/** 1 is Monday. */
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export const YEARS = { min: 1900, max: 2199 } as const;
 
 const ISO = 'YYYY-MM-DD';
 const SHOWN = 'DD.MM.YYYY';
@@ -32,7 +44,7 @@ export function isDate(value: unknown): value is IsoDate {
   const month = Number(match[2]);
   const day = Number(match[3]);
   const monthLength = month === 2 && isLeapYear(year) ? 29 : (MONTH_LENGTHS[month - 1] ?? 0);
-  const exists = within(year, BOUNDS.years) && day >= 1 && day <= monthLength;
+  const exists = within(year, YEARS) && day >= 1 && day <= monthLength;
   if (exists) lastDate = value;
   return exists;
 }

@@ -1,4 +1,12 @@
-import { NOISE } from '../model/bounds';
+export interface Range {
+  readonly min: number;
+  readonly max: number;
+}
+
+export const within = (value: number, range: Range): boolean => value >= range.min && value <= range.max;
+
+/** Differences below this are floating-point noise. */
+export const NOISE = 1e-9;
 
 const MINUS = '−';
 const NO_BREAK_SPACE = '\u00a0';

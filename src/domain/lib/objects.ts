@@ -1,4 +1,5 @@
-import type { ById } from '../model/records';
+/** Keyed by id. Ids are opaque, so read it with `own`, never by index. */
+export type ById<T> = Readonly<Record<string, T>>;
 
 /** Looks an id up without ever reaching the prototype, so `constructor` is an id like any other. */
 export function own<T>(map: ById<T> | undefined, id: string): T | undefined {

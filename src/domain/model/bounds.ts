@@ -10,20 +10,9 @@ export const BOUNDS = {
   value: { min: 0, max: 1_000_000 },
   servings: { min: 0.1, max: 1000 },
   cookedGrams: { min: 0.1, max: 500_000 },
-  years: { min: 1900, max: 2199 },
   ingredients: 100,
   nutrients: 100,
   sections: 50,
   planRangeDays: 366,
   fileBytes: 250 * 1024 * 1024,
 } as const;
-
-export interface Range {
-  readonly min: number;
-  readonly max: number;
-}
-
-export const within = (value: number, range: Range): boolean => value >= range.min && value <= range.max;
-
-/** Differences below this are floating-point noise. */
-export const NOISE = 1e-9;

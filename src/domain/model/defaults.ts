@@ -1,5 +1,6 @@
 import { SCHEMA_VERSION } from './migrations';
-import { DAY_TYPES, WEEKDAYS, type Collection, type Records, type Unit } from './records';
+import { DAY_TYPES, type Collection, type Records, type Unit } from './records';
+import { WEEKDAYS } from '../lib/dates';
 
 const BUILT_IN_NUTRIENTS: readonly (readonly [string, string, Unit])[] = [
   ['kcal', 'Калории', 'kcal'],

@@ -8,11 +8,11 @@ import {
   type Device,
   type Entry,
   type ExportedCollection,
-  type IsoDate,
   type Records,
   type Section,
   type Settings,
 } from './records';
+import { type IsoDate } from '../lib/dates';
 import { byOrder, cached, groupBy } from '../lib/objects';
 
 type Table<C extends Collection> = ReadonlyMap<string, Records[C]>;

@@ -21,7 +21,7 @@ import { limitTexts, readLimits } from '../forms/limitsForm';
 import { mealTexts, readMeal } from '../forms/mealForm';
 import { runToEnd } from '../lib/scheduler';
 import { currentLimits } from '../nutrition/limits';
-import { measuresOf } from '../nutrition/measures';
+import { measuresOf } from './measures';
 
 const STAMP = '2027-01-04T06:30:00.000Z';
 const LIMITS = { kcal: { min: 1, max: 2 } };

@@ -1,5 +1,5 @@
 import type { Collection } from './records';
-import { referenceKeyFor } from '../reference/referenceNutrients';
+import { referenceKeyFor } from './referenceNutrients';
 
 type RawRecord = Record<string, unknown>;
 

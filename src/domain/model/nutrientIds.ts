@@ -1,4 +1,5 @@
-import type { ById, Collection, Records } from './records';
+import { type Collection, type Records } from './records';
+import { type ById } from '../lib/objects';
 
 /** Gives a nutrient id's new id, or `undefined` to drop its values. */
 type Rename = (id: string) => string | undefined;

@@ -1,5 +1,5 @@
-import type { AnyRecord, Collection, IsoDate, IsoMonth } from './records';
-import { addMonths, monthOf } from '../lib/dates';
+import { type AnyRecord, type Collection } from './records';
+import { addMonths, monthOf, type IsoDate, type IsoMonth } from '../lib/dates';
 
 /**
  * The diary loads in partitions, so that today's screen waits for neither the food base nor old months.

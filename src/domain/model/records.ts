@@ -1,9 +1,5 @@
-/** A local calendar day, `YYYY-MM-DD`. */
-export type IsoDate = string;
-/** A calendar month, `YYYY-MM`. */
-export type IsoMonth = string;
-/** An instant in ISO 8601. */
-export type Timestamp = string;
+import type { IsoDate, Timestamp, Weekday } from '../lib/dates';
+import type { ById } from '../lib/objects';
 
 export const UNITS = ['g', 'mg', 'µg', 'kcal'] as const;
 export type Unit = (typeof UNITS)[number];
@@ -30,13 +26,6 @@ export interface FoodUnit extends CountUnit {
 
 export const DAY_TYPES = ['regular', 'training', 'postTraining', 'activeRest'] as const;
 export type DayType = (typeof DAY_TYPES)[number];
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
-/** 1 is Monday. */
-export type Weekday = (typeof WEEKDAYS)[number];
-
-/** Keyed by nutrient or measure id. Ids are opaque, so read it with `own`, never by index. */
-export type ById<T> = Readonly<Record<string, T>>;
 
 /**
  * A record with every field spelt out, though an optional one may be `undefined`. Whatever builds a record

@@ -1,8 +1,10 @@
 import { BOUNDS } from './bounds';
 import { DEFAULT_GRAMS } from './defaults';
+import { COST, WEIGHT } from './measures';
 import { SCHEMA_VERSION } from './migrations';
+import { fitsName } from './names';
 import type * as R from './records';
-import { DAY_TYPES, HOUSEHOLD_UNITS, INEDIBLE_PARTS, UNITS, WEEKDAYS } from './records';
+import { DAY_TYPES, HOUSEHOLD_UNITS, INEDIBLE_PARTS, UNITS } from './records';
 import {
   boolean,
   check,
@@ -17,9 +19,7 @@ import {
   where,
   type Validator,
 } from './validators';
-import { asTimestamp, isDate } from '../lib/dates';
-import { COST, WEIGHT } from '../nutrition/measures';
-import { fitsName } from '../search/names';
+import { asTimestamp, isDate, WEEKDAYS, type IsoDate, type Timestamp } from '../lib/dates';
 
 const idUpTo = (most: number) =>
   check<string>(
@@ -35,8 +35,8 @@ const name = check<string>(
   (raw) => typeof raw === 'string' && raw.trim() !== '' && fitsName(raw),
   `нужно название длиной от 1 до ${BOUNDS.nameLength} знаков`,
 );
-const date = check<R.IsoDate>(isDate, 'такой даты нет или она не в виде ГГГГ-ММ-ДД');
-const instant: Validator<R.Timestamp> = (raw) => asTimestamp(raw) ?? invalid(raw, 'нужны дата и время');
+const date = check<IsoDate>(isDate, 'такой даты нет или она не в виде ГГГГ-ММ-ДД');
+const instant: Validator<Timestamp> = (raw) => asTimestamp(raw) ?? invalid(raw, 'нужны дата и время');
 const updatedAt = optional(instant);
 const order = orElse(check<number>(Number.isFinite, 'нужно число'), 0);
 const grams = numberIn(BOUNDS.grams);

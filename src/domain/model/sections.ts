@@ -1,6 +1,6 @@
+import { foldName, freeName } from './names';
 import type { Placed, Section } from './records';
 import { nextOrder } from '../lib/objects';
-import { foldName, freeName } from '../search/names';
 
 /** Stand-ins for sections that rows name but that were lost with a damaged page, so that no row is hidden. */
 export function withLostSections(sections: readonly Section[], rows: readonly Placed[]): readonly Section[] {

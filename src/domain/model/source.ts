@@ -1,7 +1,7 @@
 import type { Diary } from './diary';
+import { foldedNameOf, foldName } from './names';
 import type { Complete, Food, MealTemplate, Source } from './records';
 import { cached } from '../lib/objects';
-import { foldedNameOf, foldName } from '../search/names';
 
 export type SourceRef = { kind: 'food' | 'meal'; id: string };
 

@@ -1,7 +1,5 @@
-import { within, type Range } from './bounds';
-import type { ById } from './records';
-import { formatExact } from '../lib/numbers';
-import { isObject } from '../lib/objects';
+import { formatExact, within, type Range } from '../lib/numbers';
+import { isObject, type ById } from '../lib/objects';
 
 /**
  * Checks a raw value and returns its clean form, or throws `SchemaError`. These run on every record at launch

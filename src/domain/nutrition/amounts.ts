@@ -1,5 +1,5 @@
-import { dropNoise } from '../lib/numbers';
-import { BOUNDS, within } from '../model/bounds';
+import { dropNoise, within } from '../lib/numbers';
+import { BOUNDS } from '../model/bounds';
 import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Amount, Complete, CountUnit, Food, Ingredient, MealTemplate, Source } from '../model/records';
 import { foodOf, mealOf, type FoodBase } from '../model/source';

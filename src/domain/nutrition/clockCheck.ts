@@ -1,6 +1,6 @@
-import { addDays, isDate, localDateOf } from '../lib/dates';
+import { addDays, isDate, localDateOf, type IsoDate } from '../lib/dates';
 import { entriesOn, type Diary } from '../model/diary';
-import type { IsoDate, Stamped } from '../model/records';
+import { type Stamped } from '../model/records';
 
 /** As many days as someone might log before noticing that the clock is ahead. */
 const STRAY_DAYS = 3;

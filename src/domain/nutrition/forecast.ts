@@ -1,8 +1,9 @@
-import type { Measure } from './measures';
 import { leadingReading, watchedMeasures, withPortion, type Reading, type Report } from './report';
 import { amountIn, totalOf } from './totals';
 import { isOver } from './verdict';
-import { BOUNDS, NOISE } from '../model/bounds';
+import { NOISE } from '../lib/numbers';
+import { BOUNDS } from '../model/bounds';
+import type { Measure } from '../model/measures';
 import type { Portion, Snapshot } from '../model/records';
 
 export interface Allowance {

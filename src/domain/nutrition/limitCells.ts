@@ -1,17 +1,15 @@
 import { isSet } from './limits';
-import { measuresFrom } from './measures';
-import { cached, groupBy, sameData } from '../lib/objects';
+import { WEEKDAYS, type Weekday } from '../lib/dates';
+import { cached, groupBy, sameData, type ById } from '../lib/objects';
+import { measuresFrom } from '../model/measures';
 import {
   DAY_TYPES,
-  WEEKDAYS,
-  type ById,
   type Complete,
   type DayType,
   type DayTypeLimits,
   type Limit,
   type LimitSet,
   type NutrientLabel,
-  type Weekday,
   type WeekdayRule,
 } from '../model/records';
 

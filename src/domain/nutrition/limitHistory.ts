@@ -1,9 +1,9 @@
 import { cellsOf, copyCells, hasAnyLimit, setFromCells } from './limitCells';
 import { currentLimits, resolveLimit, type AppliedLimit, type LimitTables } from './limits';
-import { timeOf } from '../lib/dates';
+import { timeOf, type IsoDate, type Weekday } from '../lib/dates';
 import { cached, compareText, sameData } from '../lib/objects';
 import type { Diary } from '../model/diary';
-import type { DayType, IsoDate, LimitHistoryRow, LimitSet, Weekday } from '../model/records';
+import { type DayType, type LimitHistoryRow, type LimitSet } from '../model/records';
 
 type History = Diary['limitHistory'];
 

@@ -1,6 +1,7 @@
-import { own } from '../lib/objects';
+import { type Weekday } from '../lib/dates';
+import { own, type ById } from '../lib/objects';
 import type { Diary } from '../model/diary';
-import type { ById, DayType, Limit, LimitSet, Weekday } from '../model/records';
+import { type DayType, type Limit, type LimitSet } from '../model/records';
 
 export type LimitTables = Pick<Diary, 'dayTypeLimits' | 'weekdayRules' | 'limitHistory'>;
 

@@ -1,19 +1,10 @@
 import { amountAgain, unitOf } from './amounts';
 import { freshPortion, GONE_FOOD } from './snapshots';
-import { addDays, weekdayOf } from '../lib/dates';
+import { addDays, weekdayOf, WEEKDAYS, type IsoDate, type Weekday } from '../lib/dates';
 import { byOrder } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
 import { entriesOn, settingsOf, type Diary } from '../model/diary';
-import {
-  WEEKDAYS,
-  type DiaryDay,
-  type Entry,
-  type IsoDate,
-  type PlanEntry,
-  type Portion,
-  type Source,
-  type Weekday,
-} from '../model/records';
+import { type DiaryDay, type Entry, type PlanEntry, type Portion, type Source } from '../model/records';
 import { kindOf, sourceKey, type FoodBase } from '../model/source';
 
 const AUTO_FILL_DAYS_BACK = 7;

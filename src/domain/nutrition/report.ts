@@ -8,21 +8,13 @@ import {
   type AppliedLimit,
   type LimitTables,
 } from './limits';
-import { isBasic, isNutrient, KCAL, measuresOf, type Measure } from './measures';
 import { totalOf, type Total } from './totals';
 import { isRed, isUnder, judge, type Verdict } from './verdict';
-import { weekdayOf } from '../lib/dates';
+import { weekdayOf, type IsoDate, type Weekday } from '../lib/dates';
 import { own } from '../lib/objects';
 import { entriesOn, type Diary } from '../model/diary';
-import {
-  DAY_TYPES,
-  type DayType,
-  type Entry,
-  type IsoDate,
-  type LimitSet,
-  type Portion,
-  type Weekday,
-} from '../model/records';
+import { isBasic, isNutrient, KCAL, measuresOf, type Measure } from '../model/measures';
+import { DAY_TYPES, type DayType, type Entry, type LimitSet, type Portion } from '../model/records';
 
 /** One measure's standing against its limit. */
 export interface Reading extends Total {

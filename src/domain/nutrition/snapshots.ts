@@ -1,8 +1,8 @@
 import { amountAgain, mealGrams, scaledIngredients, unitOf, type Recipe } from './amounts';
-import { COST, WEIGHT, type Measure } from './measures';
 import { amountIn, isPartial, totalOf } from './totals';
-import { NOISE } from '../model/bounds';
+import { NOISE } from '../lib/numbers';
 import type { Diary } from '../model/diary';
+import { COST, WEIGHT, type Measure } from '../model/measures';
 import type { Amount, Complete, Food, Ingredient, Portion, Snapshot, Source } from '../model/records';
 import { currentSource, foodOf, mealOf, sourceOf, type FoodBase } from '../model/source';
 

@@ -1,5 +1,5 @@
-import { COST, WEIGHT } from './measures';
 import { own } from '../lib/objects';
+import { COST, WEIGHT } from '../model/measures';
 import type { Portion } from '../model/records';
 
 /** How much of a measure a portion holds. `undefined` is unknown, which is not zero. */

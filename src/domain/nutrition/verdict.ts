@@ -1,6 +1,5 @@
 import type { Total } from './totals';
-import { roundTo, shownValue } from '../lib/numbers';
-import { NOISE } from '../model/bounds';
+import { NOISE, roundTo, shownValue } from '../lib/numbers';
 import type { Limit } from '../model/records';
 
 export type Verdict = 'over' | 'under' | 'good' | 'neutral';

@@ -1,7 +1,7 @@
-import { isBasic, type Measure } from './measures';
 import { readingOf, type DayReport, type Reading } from './report';
 import type { Total } from './totals';
 import { isRed } from './verdict';
+import { isBasic, type Measure } from '../model/measures';
 
 export interface WeekLine {
   measure: Measure;

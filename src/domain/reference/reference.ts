@@ -1,16 +1,17 @@
-import { perGram, REFERENCE_NUTRIENTS } from './referenceNutrients';
 import { COLUMNS, ROWS } from './table';
-import { dropNoise } from '../lib/numbers';
+import { dropNoise, within } from '../lib/numbers';
 import { once } from '../lib/objects';
-import { BOUNDS, within } from '../model/bounds';
+import { BOUNDS } from '../model/bounds';
 import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Complete, Food, FoodUnit, Nutrient } from '../model/records';
-import { matchesInOrder, searchText, type Searchable } from '../search/matching';
+import { perGram, REFERENCE_NUTRIENTS } from '../model/referenceNutrients';
 
-export interface ReferenceFood extends Searchable {
+export interface ReferenceFood {
   /** The id that its copy has in any diary, so that copies made on two phones are one food. */
   id: string;
   name: string;
+  /** What else finds it, with commas between. */
+  synonyms: string;
   unit?: FoodUnit;
   values: readonly (number | null)[];
 }
@@ -18,13 +19,13 @@ export interface ReferenceFood extends Searchable {
 const ID_PREFIX = 'usda:';
 
 /** The table is first touched here, and so not at launch. */
-const referenceFoods = once((): readonly ReferenceFood[] =>
+export const referenceFoods = once((): readonly ReferenceFood[] =>
   ROWS.map(([number, name, synonyms, unit, values]) => ({
     id: ID_PREFIX + number,
     name,
+    synonyms,
     unit: unit ?? undefined,
     values,
-    text: searchText(`${name} ${synonyms}`),
   })),
 );
 
@@ -64,7 +65,3 @@ export const copyOfReference = (food: ReferenceFood, nutrients: readonly Nutrien
   unit: food.unit,
   createdAt: undefined,
 });
-
-/** The reference's matches, the commonest first. An empty query finds nothing. */
-export const searchReference = (query: string): ReferenceFood[] =>
-  searchText(query).trim() === '' ? [] : matchesInOrder(referenceFoods(), query);

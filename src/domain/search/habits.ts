@@ -1,8 +1,8 @@
-import { foldName } from './names';
-import { addDays, datesFrom, timeOf } from '../lib/dates';
+import { addDays, datesFrom, timeOf, type IsoDate } from '../lib/dates';
 import { cached, compareText, groupBy } from '../lib/objects';
 import { entriesOn, type Diary } from '../model/diary';
-import type { Entry, IsoDate, Portion } from '../model/records';
+import { foldName } from '../model/names';
+import { type Entry, type Portion } from '../model/records';
 import { currentSource, kindOf, sourceKey, type FoodBase } from '../model/source';
 import { UNNAMED } from '../text/labels';
 

@@ -1,14 +1,15 @@
 import { habitKey } from './habits';
 import { searchText, wordsOfFolded, type Searchable } from './matching';
-import { foldedNameOf } from './names';
+import { searchReference } from './referenceSearch';
 import { cached, own } from '../lib/objects';
 import type { Diary } from '../model/diary';
+import { KCAL, orderedNutrients } from '../model/measures';
+import { foldedNameOf } from '../model/names';
 import type { Amount, Complete, Food, MealTemplate, Portion, Snapshot, Source } from '../model/records';
 import { foodOf, mealOf, sourceKey, sourceNamed, sourceOf, type FoodBase } from '../model/source';
 import { servingOf, usualFoodAmount } from '../nutrition/amounts';
-import { KCAL, orderedNutrients } from '../nutrition/measures';
 import { foodSnapshot, freshSnapshot, mealSnapshot, portionAgain } from '../nutrition/snapshots';
-import { copyOfReference, searchReference } from '../reference/reference';
+import { copyOfReference } from '../reference/reference';
 
 /** A food, a meal or an earlier calories-only entry, ready to be listed, searched and logged. */
 export interface Item extends Searchable {

@@ -1,6 +1,6 @@
-import { foldName } from './names';
 import { matcherFor } from './wordForms';
 import { groupBy, once } from '../lib/objects';
+import { foldName } from '../model/names';
 
 export interface Searchable {
   /** As `searchText` gives it. */

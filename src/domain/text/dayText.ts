@@ -1,9 +1,9 @@
 import { DAY_TYPE_NAMES, namesText } from './labels';
 import { basicsText, portionText, totalText, valueText } from './portionText';
 import { formatDate } from '../lib/dates';
+import { isBasic, WEIGHT } from '../model/measures';
 import type { Section } from '../model/records';
 import { inSection, withLostSections } from '../model/sections';
-import { isBasic, WEIGHT } from '../nutrition/measures';
 import type { DayReport } from '../nutrition/report';
 import { leftOut, totalOf } from '../nutrition/totals';
 

@@ -1,6 +1,6 @@
 import { counted, NOUNS } from './labels';
-import { daysBetween, formatDate, localDateOf, timeOf } from '../lib/dates';
-import type { Device, IsoDate, Timestamp } from '../model/records';
+import { daysBetween, formatDate, localDateOf, timeOf, type IsoDate, type Timestamp } from '../lib/dates';
+import { type Device } from '../model/records';
 
 /** «01.01.2027, 5 дней назад» */
 export function ageText(instant: Timestamp, today: IsoDate): string {

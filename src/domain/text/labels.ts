@@ -1,5 +1,6 @@
 import { formatFigure } from '../lib/numbers';
-import type { Collection, CountUnit, DayType, InediblePart, Unit } from '../model/records';
+import { shortened } from '../lib/strings';
+import type { Collection, CountUnit, DayType, InediblePart } from '../model/records';
 
 export const DAY_TYPE_NAMES: Record<DayType, string> = {
   regular: 'Обычный',
@@ -11,8 +12,6 @@ export const DAY_TYPE_NAMES: Record<DayType, string> = {
 export const REFERENCE_CREDIT = 'Средние значения по данным Минсельхоза США (USDA)';
 export const UNNAMED = 'Без названия';
 export const NO_DATA = 'нет данных';
-
-export const UNIT_NAMES: Record<Unit, string> = { g: 'г', mg: 'мг', µg: 'мкг', kcal: 'ккал' };
 
 /** How a count of each unit is written, and what the unit is called where one is chosen. */
 export const COUNT_UNITS: Record<CountUnit['kind'], { short: string; plural: string }> = {
@@ -70,13 +69,6 @@ export function counted(count: number, [one, few, many]: Forms): string {
   return `${formatFigure(count)} ${form}`;
 }
 
-export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
-
-export function shortened(text: string, most = 40): string {
-  const letters = [...text.slice(0, most * 2 + 2)];
-  return letters.length > most ? `${letters.slice(0, most).join('').trimEnd()}…` : text;
-}
-
 /** «Хлеб, Сыр и ещё 3»: the first few different names. */
 export function namesText(named: readonly { name: string }[], most = 3): string {
   const names = [...new Set(named.map(({ name }) => name))];
@@ -88,4 +80,3 @@ export function namesText(named: readonly { name: string }[], most = 3): string 
       .join(', ') + (rest > 0 ? ` и ещё ${rest}` : '')
   );
 }
-export const uncapitalized = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);

@@ -1,8 +1,8 @@
 import { COUNT_UNITS, counted, NO_DATA, NOUNS, WITHOUT_PARTS } from './labels';
 import { formatExact, formatFigure, roundTo, shownValue } from '../lib/numbers';
+import { KCAL, MACROS, shortNameOf, type MacroId, type Measure } from '../model/measures';
 import type { Amount, CountUnit, FoodUnit, Portion } from '../model/records';
 import { countOf } from '../nutrition/amounts';
-import { KCAL, MACROS, shortNameOf, type MacroId, type Measure } from '../nutrition/measures';
 import { amountIn, totalOf, type Total } from '../nutrition/totals';
 
 const AT_LEAST = '≥\u00a0';

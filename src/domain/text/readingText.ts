@@ -1,9 +1,11 @@
-import { namesText, NO_DATA, uncapitalized } from './labels';
+import { namesText, NO_DATA } from './labels';
 import { AT_MOST, speakable, totalText } from './portionText';
+import { type Weekday } from '../lib/dates';
 import { dropNoise, formatExact } from '../lib/numbers';
-import type { DayType, Limit, LimitSet, Portion, Weekday } from '../model/records';
+import { uncapitalized } from '../lib/strings';
+import type { Measure } from '../model/measures';
+import { type DayType, type Limit, type LimitSet, type Portion } from '../model/records';
 import { resolveLimit } from '../nutrition/limits';
-import type { Measure } from '../nutrition/measures';
 import { leadingReading, type DayMark, type Reading, type Report } from '../nutrition/report';
 import { leftOut } from '../nutrition/totals';
 import { isUnder, shownTotal, targetOf, VERDICT_WORDS } from '../nutrition/verdict';

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
-import { cellName, monthGrid, weekdayShortName } from '../../domain/lib/dates';
-import { WEEKDAYS, type IsoDate, type IsoMonth } from '../../domain/model/records';
+import { cellName, monthGrid, WEEKDAYS, weekdayShortName, type IsoDate, type IsoMonth } from '../../domain/lib/dates';
 import { markOf, type DayMark } from '../../domain/nutrition/report';
 import { MARK_NAMES } from '../../domain/text/readingText';
 import { useCurrentDate } from '../../hooks/useCurrentDate';

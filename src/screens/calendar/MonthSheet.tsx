@@ -6,9 +6,8 @@ import { IconButton } from '../../components/Buttons';
 import { Segments } from '../../components/form/Segments';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closeSheet } from '../../components/sheet/SheetHost';
-import { addMonths, monthName } from '../../domain/lib/dates';
-import { BOUNDS, within } from '../../domain/model/bounds';
-import type { IsoMonth } from '../../domain/model/records';
+import { addMonths, monthName, YEARS, type IsoMonth } from '../../domain/lib/dates';
+import { within } from '../../domain/lib/numbers';
 import { useScreenSize } from '../../hooks/useScreenSize';
 
 const YEARS_SHOWN = 12;
@@ -20,7 +19,7 @@ export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(mont
   const columns = useScreenSize() === 'narrow' ? 2 : 3;
   const last = first + YEARS_SHOWN - 1;
   const years = Array.from({ length: YEARS_SHOWN }, (_, index) => first + index).filter((value) =>
-    within(value, BOUNDS.years),
+    within(value, YEARS),
   );
   const months = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
   return (
@@ -30,7 +29,7 @@ export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(mont
           icon="chevron-left"
           repeats
           label="Более ранние годы"
-          disabled={first <= BOUNDS.years.min}
+          disabled={first <= YEARS.min}
           onPress={() => setFirst(first - YEARS_SHOWN)}
         />
         <AppText kind="strong">{`${first}–${last}`}</AppText>
@@ -38,7 +37,7 @@ export function MonthSheet({ month, onChoose }: { month: IsoMonth; onChoose(mont
           icon="chevron-right"
           repeats
           label="Более поздние годы"
-          disabled={last >= BOUNDS.years.max}
+          disabled={last >= YEARS.max}
           onPress={() => setFirst(first + YEARS_SHOWN)}
         />
       </View>

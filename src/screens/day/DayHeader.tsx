@@ -5,8 +5,16 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Buttons';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Touchable } from '../../components/Touchable';
-import { addDays, formatDate, isDate, monthOf, nearName, weekdayName, weekdayOf } from '../../domain/lib/dates';
-import type { IsoDate } from '../../domain/model/records';
+import {
+  addDays,
+  formatDate,
+  isDate,
+  monthOf,
+  nearName,
+  weekdayName,
+  weekdayOf,
+  type IsoDate,
+} from '../../domain/lib/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useStack } from '../routes';
 

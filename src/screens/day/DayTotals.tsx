@@ -15,7 +15,7 @@ import { Wrap } from '../../components/Wrap';
 import { setDayType } from '../../domain/commands/days';
 import { takeRegularLimits } from '../../domain/commands/limits';
 import { applyPlan } from '../../domain/commands/plan';
-import type { IsoDate } from '../../domain/model/records';
+import { type IsoDate } from '../../domain/lib/dates';
 import { inForceSince } from '../../domain/nutrition/limitHistory';
 import { planOf } from '../../domain/nutrition/plan';
 import { lacksLimits, readingOf, redReadings, typeHasLimits, type DayReport } from '../../domain/nutrition/report';

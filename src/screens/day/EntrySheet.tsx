@@ -12,10 +12,11 @@ import { Fact, Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
 import { deleteEntry, logPortions, moveEntry, updateFromBase } from '../../domain/commands/entries';
+import { uncapitalized } from '../../domain/lib/strings';
+import { isBasic, titleOf, WEIGHT } from '../../domain/model/measures';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry } from '../../domain/model/records';
 import { kindOf, mealOf } from '../../domain/model/source';
-import { isBasic, titleOf, WEIGHT } from '../../domain/nutrition/measures';
 import {
   changedMeasures,
   freshPortion,
@@ -24,7 +25,7 @@ import {
   isOutdated,
 } from '../../domain/nutrition/snapshots';
 import { amountIn, leftOut } from '../../domain/nutrition/totals';
-import { NO_DATA, uncapitalized } from '../../domain/text/labels';
+import { NO_DATA } from '../../domain/text/labels';
 import { figureOf, gramsText, quantityText, valueText } from '../../domain/text/portionText';
 import { useFoodBase, useLoaded, useMeasures } from '../../hooks/useDiary';
 import { useOnce } from '../../hooks/useOnce';

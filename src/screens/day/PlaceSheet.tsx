@@ -7,8 +7,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Wrap';
 import type { Place } from '../../domain/commands/entries';
-import { addDays, datesFrom, nearName } from '../../domain/lib/dates';
-import type { IsoDate } from '../../domain/model/records';
+import { addDays, datesFrom, nearName, type IsoDate } from '../../domain/lib/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useOnce } from '../../hooks/useOnce';
 

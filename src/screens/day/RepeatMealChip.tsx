@@ -1,8 +1,8 @@
 import { Chip } from '../../components/Buttons';
 import { logPortions } from '../../domain/commands/entries';
-import { formatDayAndMonth, nearName } from '../../domain/lib/dates';
-import type { Entry, IsoDate, Section } from '../../domain/model/records';
-import { KCAL } from '../../domain/nutrition/measures';
+import { formatDayAndMonth, nearName, type IsoDate } from '../../domain/lib/dates';
+import { KCAL } from '../../domain/model/measures';
+import { type Entry, type Section } from '../../domain/model/records';
 import { portionAgain } from '../../domain/nutrition/snapshots';
 import { counted, NOUNS } from '../../domain/text/labels';
 import { figureOf } from '../../domain/text/portionText';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import { type IsoDate } from '../../domain/lib/dates';
 import { entriesOn } from '../../domain/model/diary';
 import { monthsAround } from '../../domain/model/partitions';
-import type { IsoDate } from '../../domain/model/records';
 import { habitDates, habitsFrom } from '../../domain/search/habits';
 import { useDiarySlices, useFoodBase, useLoaded } from '../../hooks/useDiary';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { IsoDate } from '../../domain/model/records';
+import { type IsoDate } from '../../domain/lib/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useIsPainted } from '../../hooks/useIsPainted';
 import { useStable } from '../../hooks/useStable';

@@ -32,9 +32,9 @@ import {
 import { computedCalories, energyHint, impossibleValues } from '../../domain/forms/foodHints';
 import { weekdayShortName } from '../../domain/lib/dates';
 import { formatFigure, toFieldText } from '../../domain/lib/numbers';
+import { COST, isBasic, isNutrient, KCAL, titleOf, type Measure } from '../../domain/model/measures';
 import { FOODS } from '../../domain/model/partitions';
 import { HOUSEHOLD_UNITS } from '../../domain/model/records';
-import { COST, isBasic, isNutrient, KCAL, titleOf, type Measure } from '../../domain/nutrition/measures';
 import { weekdaysUsing } from '../../domain/nutrition/plan';
 import type { ReferenceFood } from '../../domain/reference/reference';
 import { COUNT_UNITS } from '../../domain/text/labels';

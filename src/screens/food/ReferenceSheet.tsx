@@ -8,7 +8,8 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { closeSheet } from '../../components/sheet/SheetHost';
 import { DEFAULTS } from '../../domain/model/defaults';
 import { foodSnapshot } from '../../domain/nutrition/snapshots';
-import { copyOfReference, searchReference, type ReferenceFood } from '../../domain/reference/reference';
+import { copyOfReference, type ReferenceFood } from '../../domain/reference/reference';
+import { searchReference } from '../../domain/search/referenceSearch';
 import { REFERENCE_CREDIT } from '../../domain/text/labels';
 import { basicsText } from '../../domain/text/portionText';
 

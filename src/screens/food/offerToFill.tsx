@@ -2,7 +2,8 @@ import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { isSheetOpen, openSheet } from '../../components/sheet/SheetHost';
 import { fillGaps, type Gaps } from '../../domain/commands/gaps';
 import { pause } from '../../domain/lib/scheduler';
-import { counted, NOUNS, uncapitalized } from '../../domain/text/labels';
+import { uncapitalized } from '../../domain/lib/strings';
+import { counted, NOUNS } from '../../domain/text/labels';
 import { countGaps, performLong } from '../../state/perform';
 
 /** Offers to give logged entries the values that their foods have just gained, if any entry lacks them. */

@@ -4,8 +4,8 @@ import { AppText } from '../../components/AppText';
 import { Field } from '../../components/form/Field';
 import { ErrorText } from '../../components/Note';
 import { limitKey, SIDES } from '../../domain/forms/limitsForm';
+import type { Measure } from '../../domain/model/measures';
 import type { Scope } from '../../domain/nutrition/limitCells';
-import type { Measure } from '../../domain/nutrition/measures';
 import type { Form } from '../../hooks/useForm';
 import { useTextScale } from '../../hooks/useTextScale';
 

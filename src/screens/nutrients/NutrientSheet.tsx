@@ -10,15 +10,11 @@ import { Heading } from '../../components/Title';
 import { Wrap } from '../../components/Wrap';
 import { addNutrient, isNutrientTaken, NUTRIENT_TAKEN, renameNutrient } from '../../domain/commands/nutrients';
 import { NAME, readName } from '../../domain/forms/fields';
+import { UNIT_NAMES } from '../../domain/model/measures';
 import { FOODS } from '../../domain/model/partitions';
 import { UNITS, type Nutrient, type Unit } from '../../domain/model/records';
+import { REFERENCE_NUTRIENTS, referenceKeyFor, type ReferenceNutrient } from '../../domain/model/referenceNutrients';
 import { isReferenceId } from '../../domain/reference/reference';
-import {
-  REFERENCE_NUTRIENTS,
-  referenceKeyFor,
-  type ReferenceNutrient,
-} from '../../domain/reference/referenceNutrients';
-import { UNIT_NAMES } from '../../domain/text/labels';
 import { useFoodBase, useLoaded, useNutrients } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';

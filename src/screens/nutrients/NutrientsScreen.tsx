@@ -14,8 +14,9 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Heading } from '../../components/Title';
 import { deleteNutrient, nutrientUse, showNutrient } from '../../domain/commands/nutrients';
+import { UNIT_NAMES } from '../../domain/model/measures';
 import type { Nutrient } from '../../domain/model/records';
-import { counted, NOUNS, UNIT_NAMES } from '../../domain/text/labels';
+import { counted, NOUNS } from '../../domain/text/labels';
 import { useDiary, useLoaded, useNutrients } from '../../hooks/useDiary';
 import { perform, performLong } from '../../state/perform';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spokenAs } from '../../components/spokenAs';
 import { toneOf } from '../../components/totals/verdictLook';
+import { capitalized } from '../../domain/lib/strings';
 import { leadingReading, markOf, type Report } from '../../domain/nutrition/report';
-import { capitalized } from '../../domain/text/labels';
 import { remainders, remainderText, standingText, warningOf } from '../../domain/text/readingText';
 import { useScreenSize } from '../../hooks/useScreenSize';
 

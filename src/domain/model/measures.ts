@@ -1,11 +1,13 @@
+import type { Diary } from './diary';
+import type { Nutrient, NutrientLabel, Unit } from './records';
 import { byOrder, cached, own } from '../lib/objects';
-import type { Diary } from '../model/diary';
-import type { Nutrient, NutrientLabel } from '../model/records';
-import { shortened, UNIT_NAMES } from '../text/labels';
+import { shortened } from '../lib/strings';
 
 export const KCAL = 'kcal';
 export const WEIGHT = 'weight';
 export const COST = 'cost';
+
+export const UNIT_NAMES: Record<Unit, string> = { g: 'г', mg: 'мг', µg: 'мкг', kcal: 'ккал' };
 
 export const MACROS = [
   { id: 'protein', letter: 'Б', name: 'Белки', kcalPerGram: 4 },

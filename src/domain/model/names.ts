@@ -1,5 +1,5 @@
+import { BOUNDS } from './bounds';
 import { cached } from '../lib/objects';
-import { BOUNDS } from '../model/bounds';
 
 /** Ordinary letters and signs, with single spaces between words: nearly every name, and nothing to clean. */
 const PLAIN = /^[!-~А-яЁё«»№]+(?: [!-~А-яЁё«»№]+)*$/;

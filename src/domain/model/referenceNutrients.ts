@@ -1,6 +1,6 @@
+import { foldName } from './names';
+import type { Unit } from './records';
 import { own } from '../lib/objects';
-import type { Unit } from '../model/records';
-import { foldName } from '../search/names';
 
 export interface ReferenceNutrient {
   key: string;
