@@ -1,15 +1,10 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { InlineAmount } from './InlineAmount';
 import { MacroLine } from './Macros';
-import { amountFieldText, readAmount } from '../../domain/forms/amountForm';
-import { withCalories } from '../../domain/forms/caloriesForm';
-import { toShortFieldText } from '../../domain/lib/numbers';
+import { RowEditor, type EditActions } from './RowEditor';
 import { KCAL, type Measure } from '../../domain/model/measures';
-import type { Amount, Portion } from '../../domain/model/records';
-import { amountIn } from '../../domain/nutrition/totals';
-import { COUNT_UNITS } from '../../domain/text/labels';
+import type { Portion } from '../../domain/model/records';
 import {
   figureOf,
   gramsText,
@@ -26,12 +21,9 @@ import { IconButton } from '../Buttons';
 import { SwipeToDelete } from '../SwipeToDelete';
 import { Touchable } from '../Touchable';
 
-export interface RowActions<P> {
+export interface RowActions<P> extends EditActions<P> {
   /** Without it, the row shows a delete button instead. */
   onOpen?(portion: P): void;
-  onAmount(portion: P, amount: Amount): Promise<boolean>;
-  /** For an entry with no weight, whose calories are edited instead. */
-  onValues?(portion: P, values: Portion): Promise<boolean>;
   onDelete(portion: P): void;
 }
 
@@ -142,35 +134,6 @@ const Face = memo(function Face({
     </SwipeToDelete>
   );
 });
-
-function RowEditor<P extends Portion>({
-  portion,
-  actions,
-  onClose,
-}: Pick<Props<P>, 'portion' | 'actions'> & { onClose(): void }) {
-  const { name, unit, weightUnknown } = portion;
-  const { onValues } = actions;
-  if (weightUnknown && onValues) {
-    return (
-      <InlineAmount
-        label={`Калории: ${name}`}
-        storedText={toShortFieldText(amountIn(portion, KCAL))}
-        read={(text) => withCalories(portion, text)}
-        onSave={(values) => onValues(portion, values)}
-        onClose={onClose}
-      />
-    );
-  }
-  return (
-    <InlineAmount
-      label={`${unit ? COUNT_UNITS[unit.kind].plural : 'Вес'}: ${name}`}
-      storedText={amountFieldText(portion)}
-      read={(text) => readAmount(text, unit)}
-      onSave={(amount) => actions.onAmount(portion, amount)}
-      onClose={onClose}
-    />
-  );
-}
 
 /** An entry of a day, a plan or a meal: name, Б/Ж/У, an amount that edits in place, and calories. */
 export function PortionRow<P extends Portion & { id: string }>({
