@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import { type IsoDate, type IsoMonth, type Weekday } from '../domain/lib/dates';
-import { type Ingredient, type Source } from '../domain/model/records';
+import { type Source } from '../domain/model/records';
 import { refOf } from '../domain/model/source';
 import type { Recipe } from '../domain/nutrition/amounts';
 import type { Scope } from '../domain/nutrition/limitCells';
@@ -20,7 +20,7 @@ export type Routes = {
   /** `gap` is a measure that the food's entries lack. */
   Food: { id?: string; name?: string; forPicker?: Target; gap?: string };
   Foods: undefined;
-  Meal: { id?: string; draft?: Recipe; picked?: Ingredient; name?: string; forPicker?: Target };
+  Meal: { id?: string; draft?: Recipe; name?: string; forPicker?: Target };
   Nutrients: undefined;
   Limits: { scope?: Scope } | undefined;
   Plan: undefined;

@@ -63,23 +63,38 @@ function parseDecimal(text: string): number {
   return DECIMAL.test(digits) ? Number(digits.replace(/ /g, '').replace(',', '.')) : NaN;
 }
 
-/** Reads any number field. With `sums`, also `420-180`, `120+35` and `2*55`. `NaN` if it is not a number. */
-export function parseNumber(text: string, { sums = false } = {}): number {
-  if (text.length > LONGEST_INPUT) return NaN;
-  const tidy = text
+const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(0*[1-9]\d*)$/;
+const FRACTION_SIGNS: Partial<Record<string, string>> = { '½': '1/2', '⅓': '1/3', '⅔': '2/3', '¼': '1/4', '¾': '3/4' };
+
+/** A decimal, `1/2` or `1 1/2`. */
+function parseFactor(text: string): number {
+  const [, units = 0, above, below] = FRACTION.exec(text.trim()) ?? [];
+  return above ? Number(units) + Number(above) / Number(below) : parseDecimal(text);
+}
+
+/** Typed or pasted text with plain spaces, minuses and fractions. Empty if it is too long to be a number. */
+export function tidyNumberText(text: string): string {
+  if (text.length > LONGEST_INPUT) return '';
+  return text
+    .replace(/[½⅓⅔¼¾]/g, (sign) => ` ${FRACTION_SIGNS[sign]}`)
     .replace(/[\u200b-\u200f\u2060]/g, '')
     .replace(/\s+/g, ' ')
     .replace(/[−–—]/g, '-')
     .trim();
+}
+
+/** Reads any number field. With `sums`, also `420-180`, `120+35`, `2*55` and `1/2`. `NaN` if it is not a number. */
+export function parseNumber(text: string, { sums = false } = {}): number {
+  const tidy = tidyNumberText(text);
   const terms = tidy.split(/(?=[+-])/);
-  const isComputed = terms.length > 1 || TIMES.test(tidy);
+  const isComputed = terms.length > 1 || TIMES.test(tidy) || tidy.includes('/');
   if (isComputed && !sums) return NaN;
   let total = 0;
   for (const term of terms) {
     const product = term
       .replace(/^[+-]/, '')
       .split(TIMES)
-      .reduce((result, factor) => result * parseDecimal(factor), 1);
+      .reduce((result, factor) => result * parseFactor(factor), 1);
     total += term.startsWith('-') ? -product : product;
   }
   return isComputed ? dropNoise(total) : total;

@@ -12,7 +12,8 @@ import { ErrorText, Note } from '../../components/Note';
 import { Header, Screen } from '../../components/Screen';
 import { Heading } from '../../components/Title';
 import { WhenLoaded } from '../../components/WhenLoaded';
-import { deleteMeal, saveMeal } from '../../domain/commands/foods';
+import { deleteMeal } from '../../domain/commands/foods';
+import { saveMealWithFoods } from '../../domain/commands/meals';
 import { NAME } from '../../domain/forms/fields';
 import { COOKED, cookedWeightHint, ITEMS, mealSoFar, mealTexts, readMeal, SERVINGS } from '../../domain/forms/mealForm';
 import { toShortFieldText } from '../../domain/lib/numbers';
@@ -28,13 +29,13 @@ import { newId } from '../../services/ids';
 import type { ScreenProps } from '../routes';
 
 function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
-  const { draft, picked, name, forPicker } = route.params;
+  const { draft, name, forPicker } = route.params;
   const isNew = route.params.id === undefined;
   const [id] = useState(() => route.params.id ?? newId());
   const base = useFoodBase();
   const stored = base.templates.get(id);
-  const ingredients = useIngredients((stored ?? draft)?.items ?? [], picked, base.foods);
-  const { items } = ingredients;
+  const ingredients = useIngredients((stored ?? draft)?.items ?? []);
+  const { items, foods } = ingredients;
   const form = useForm({
     stored: () => mealTexts(stored ?? draft, name),
     read: (texts) => readMeal(texts, id, items, base),
@@ -45,7 +46,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
     const meal = form.check().value;
     const toAmount =
       forPicker && (() => navigation.popTo('Picker', { target: forPicker, created: { templateId: id } }));
-    return !!meal && finishWith(saveMeal(meal), toAmount);
+    return !!meal && finishWith(saveMealWithFoods(meal), toAmount);
   });
   const remove = useOnce(() => finishWith(deleteMeal(id)));
   const field = form.fields([NAME, SERVINGS, COOKED], save);
@@ -77,7 +78,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
             <PortionRow
               key={row.id}
               testID="ingredient"
-              portion={{ ...ingredientPortion(row, base.foods), id: row.id }}
+              portion={{ ...ingredientPortion(row, foods), id: row.id }}
               actions={actions}
             />
           ))}
@@ -104,7 +105,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
           </Note>
         )}
         <Note>Если при готовке вес меняется, взвесьте готовое блюдо: значения на 100 г считаются по нему.</Note>
-        {items.length > 0 && <MealTotals meal={soFar} />}
+        {items.length > 0 && <MealTotals meal={soFar} foods={foods} />}
         {stored && <Button icon="delete-outline" label="Удалить блюдо" onPress={remove} />}
       </Body>
     </Screen>

@@ -4,19 +4,17 @@ import { Card } from '../../components/Card';
 import { Basics } from '../../components/diary/Macros';
 import { Fact } from '../../components/Rows';
 import { Heading } from '../../components/Title';
+import type { Diary } from '../../domain/model/diary';
 import { isBasic, WEIGHT } from '../../domain/model/measures';
 import { mealGrams, servingGrams, type Recipe } from '../../domain/nutrition/amounts';
 import { mealSnapshot } from '../../domain/nutrition/snapshots';
 import { amountIn } from '../../domain/nutrition/totals';
 import { gramsText, valueText } from '../../domain/text/portionText';
-import { useDiary, useMeasures } from '../../hooks/useDiary';
+import { useMeasures } from '../../hooks/useDiary';
 
 /** The whole meal, 100 g of it and, where there are several, one serving. */
-export function MealTotals({ meal }: { meal: Recipe }) {
-  const snapshot = mealSnapshot(
-    meal,
-    useDiary((diary) => diary.foods),
-  );
+export function MealTotals({ meal, foods }: { meal: Recipe; foods: Diary['foods'] }) {
+  const snapshot = mealSnapshot(meal, foods);
   const whole = { ...snapshot, grams: mealGrams(meal) };
   const others = useMeasures().filter(
     ({ id, visible }) => visible && !isBasic(id) && id !== WEIGHT && amountIn(whole, id) !== undefined,

@@ -1,35 +1,53 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import type { Diary } from '../../domain/model/diary';
-import type { Complete, Ingredient } from '../../domain/model/records';
+import { receiveIngredients } from './openDraft';
+import type { Complete, Ingredient, Portion } from '../../domain/model/records';
+import { resolveIngredients } from '../../domain/reference/ingredients';
+import { portionsText } from '../../domain/text/portionText';
+import { useDiarySlices } from '../../hooks/useDiary';
+import { useStable } from '../../hooks/useStable';
 import { newId } from '../../services/ids';
-import { showUndoable } from '../../state/toasts';
+import { hideToast, showUndoable, toastStore, type Toast } from '../../state/toasts';
 
-type IngredientRow = Ingredient & { id: string; isPicked?: boolean };
+type Rows = readonly (Ingredient & { id: string })[];
 
-/** A meal's ingredients while it is being edited. They follow `stored` until changed, and each new `picked` joins them. */
-export function useIngredients(stored: readonly Ingredient[], picked: Ingredient | undefined, foods: Diary['foods']) {
-  const [edited, setEdited] = useState<readonly IngredientRow[]>();
-  const [taken, setTaken] = useState(picked);
-  const all = edited ?? stored.map((item, index): IngredientRow => ({ ...item, id: String(index) }));
-  if (picked && picked !== taken) {
-    setTaken(picked);
-    setEdited([...all, { ...picked, id: newId(), isPicked: true }]);
+/** A meal's ingredients while it is being edited. They follow `stored` until changed, and the picker adds to them. */
+export function useIngredients(stored: readonly Ingredient[]) {
+  const base = useDiarySlices(({ foods, templates, nutrients }) => ({ foods, templates, nutrients }));
+  const [edited, setEdited] = useState<Rows>();
+  const all = edited ?? stored.map((item, index) => ({ ...item, id: String(index) }));
+  const { items: rows, foods } = resolveIngredients(base, all);
+  const change = (next: (now: Rows) => Rows) => setEdited((now = all) => next(now));
+
+  // Once the editor is gone, its message has nothing to undo.
+  const message = useRef<Toast>(undefined);
+  useEffect(() => () => void (toastStore.getState().toast === message.current && hideToast()), []);
+  function offerUndo(text: string, undo: (now: Rows) => Rows) {
+    showUndoable(text, () => change(undo));
+    message.current = toastStore.getState().toast;
   }
-  // Undoing the copy of a reference food takes its ingredient with it.
-  const rows = all.filter((row) => !row.isPicked || foods.has(row.foodId));
+
+  const add = useStable((portions: readonly Portion[]) => {
+    const added = portions.flatMap(({ foodId, grams }) => (foodId ? [{ id: newId(), foodId, grams }] : []));
+    change((now) => [...now, ...added]);
+    offerUndo(`В блюдо: ${portionsText(portions)}`, (now) =>
+      now.filter((row) => !added.some(({ id }) => id === row.id)),
+    );
+  });
+  useEffect(() => receiveIngredients(add), [add]);
 
   return {
     rows,
+    foods,
     items: rows.map(({ foodId, grams }): Complete<Ingredient> => ({ foodId, grams })),
     setGrams: (id: string, grams: number) =>
-      setEdited((now = all) => now.map((row) => (row.id === id ? { ...row, grams } : row))),
+      change((now) => now.map((row) => (row.id === id ? { ...row, grams } : row))),
     remove(id: string, name: string) {
       const at = all.findIndex((row) => row.id === id);
-      setEdited(all.filter((row) => row.id !== id));
-      showUndoable(`Убрано из блюда: ${name}`, () =>
-        setEdited((now = []) => [...now.slice(0, at), ...all.slice(at, at + 1), ...now.slice(at)]),
-      );
+      const removed = all[at];
+      if (!removed) return;
+      change((now) => now.filter((row) => row.id !== id));
+      offerUndo(`Убрано из блюда: ${name}`, (now) => [...now.slice(0, at), removed, ...now.slice(at)]);
     },
   };
 }

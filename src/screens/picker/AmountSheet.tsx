@@ -26,6 +26,7 @@ import { ingredientPortions } from '../../domain/nutrition/snapshots';
 import { itemOf, portionOf, type Item } from '../../domain/search/items';
 import { COUNT_UNITS, REFERENCE_CREDIT } from '../../domain/text/labels';
 import { figureOf, gramsText, quantityText, unitText } from '../../domain/text/portionText';
+import { amountOf, type Quantity } from '../../domain/text/quantity';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFoodBase } from '../../hooks/useDiary';
 import type { Stack, Target } from '../routes';
@@ -49,7 +50,17 @@ function AllowanceNote({ grams, binding, incomplete }: Allowance) {
   );
 }
 
-export function AmountSheet({ stack, target, item: picked }: { stack: Stack; target: Target; item: Item }) {
+export function AmountSheet({
+  stack,
+  target,
+  item: picked,
+  quantity,
+}: {
+  stack: Stack;
+  target: Target;
+  item: Item;
+  quantity?: Quantity;
+}) {
   const base = useFoodBase();
   const today = useCurrentDate();
   const destination = useDestination(stack, target);
@@ -60,7 +71,7 @@ export function AmountSheet({ stack, target, item: picked }: { stack: Stack; tar
   const unit = (picked.copy ? countUnitOf(picked.copy) : unitOf(base, item.source)) ?? item.amount?.unit;
 
   const input = useRef<TextInput>(null);
-  const amount = useAmountInput(openingAmount(item.amount));
+  const amount = useAmountInput(quantity ? amountOf(quantity, unit) : openingAmount(item.amount));
   const [sectionId, setSectionId] = useState(destination.sectionId);
   const [asIngredients, setAsIngredients] = useState(false);
   const [refused, setRefused] = useState(false);

@@ -12,10 +12,10 @@ export function useConfirm(
 ) {
   return useOnce(async () => {
     const portions = read();
-    if (!portions[0]) return false;
+    if (portions.length === 0) return false;
     closeSheet();
     destination.add(portions, sectionId, copy);
-    destination.finish(portions[0]);
+    destination.finish();
     return true;
   });
 }

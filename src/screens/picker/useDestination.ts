@@ -8,6 +8,7 @@ import type { Report } from '../../domain/nutrition/report';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDayReport, usePlanReport } from '../../hooks/useReports';
 import { performOrOfferRetry } from '../../state/perform';
+import { addToOpenDraft } from '../meal/openDraft';
 import type { Stack, Target } from '../routes';
 
 export interface Destination {
@@ -23,10 +24,10 @@ export interface Destination {
   name?: string;
   /** How the day stands. An ingredient goes to no day. */
   report?: Report;
-  /** `copy` is a reference food that must go into the base with it. */
+  /** `copy` is a reference food that must go into the base with it. A meal stores nothing until it is saved. */
   add(portions: readonly Portion[], sectionId: string, copy?: Complete<Food>): void;
   /** Leaves the picker. */
-  finish(portion: Portion): void;
+  finish(): void;
 }
 
 const run = (command: Command, copy?: Complete<Food>) =>
@@ -67,8 +68,8 @@ export function useDestination(stack: Stack, target: Target): Destination {
         sectionId: '',
         accepts: { meals: false, entriesWithoutFood: false },
         recentUpTo: today,
-        add: (_portions, _sectionId, copy) => copy && performOrOfferRetry(withReferenceFood(copy)),
-        finish: ({ foodId = '', grams }) => stack.popTo('Meal', { picked: { foodId, grams } }, { merge: true }),
+        add: addToOpenDraft,
+        finish,
       };
   }
 }
