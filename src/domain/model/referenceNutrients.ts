@@ -11,6 +11,7 @@ export interface ReferenceNutrient {
 /** What the reference knows besides the built-in nutrients, in the table's own units. Keys are stored, and never change. */
 export const REFERENCE_NUTRIENTS: readonly ReferenceNutrient[] = [
   { key: 'sodium', name: 'Натрий', unit: 'mg' },
+  { key: 'salt', name: 'Соль', unit: 'g' },
   { key: 'phosphorus', name: 'Фосфор', unit: 'mg' },
   { key: 'magnesium', name: 'Магний', unit: 'mg' },
   { key: 'calcium', name: 'Кальций', unit: 'mg' },

@@ -1,9 +1,8 @@
 import { COLUMNS, ROWS } from './table';
-import { dropNoise, within } from '../lib/numbers';
+import { dropNoise, roundTo, within } from '../lib/numbers';
 import { once } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
-import { DEFAULT_GRAMS } from '../model/defaults';
-import type { Complete, Food, FoodUnit, Nutrient } from '../model/records';
+import type { Complete, Food, FoodUnit, Ingredient, Nutrient } from '../model/records';
 import { perGram, REFERENCE_NUTRIENTS } from '../model/referenceNutrients';
 
 export interface ReferenceFood {
@@ -12,26 +11,41 @@ export interface ReferenceFood {
   name: string;
   /** What else finds it, with commas between. */
   synonyms: string;
+  /** How much of it is usually eaten at once. */
+  usualGrams: number;
   unit?: FoodUnit;
   values: readonly (number | null)[];
+  /** Its values come from a recipe or from typical labels, not from a record of this very food. */
+  estimated: boolean;
+  /** Each item is another reference food. A serving is the usual amount. */
+  recipe?: { items: Ingredient[]; cookedGrams: number; servings?: number };
 }
 
-const ID_PREFIX = 'usda:';
+const USDA_PREFIX = 'usda:';
+const RUSSIAN_PREFIX = 'ru:';
 
 /** The table is first touched here, and so not at launch. */
 export const referenceFoods = once((): readonly ReferenceFood[] =>
-  ROWS.map(([number, name, synonyms, unit, values]) => ({
-    id: ID_PREFIX + number,
+  ROWS.map(([id, name, synonyms, usualGrams, unit, values, cookedGrams = 0, items]) => ({
+    id,
     name,
     synonyms,
+    usualGrams,
     unit: unit ?? undefined,
     values,
+    estimated: !!items || id.startsWith(RUSSIAN_PREFIX),
+    recipe: items && {
+      items: items.map(([row, grams]) => ({ foodId: ROWS[row]![0], grams })),
+      cookedGrams,
+      servings: roundTo(cookedGrams / usualGrams, 1),
+    },
   })),
 );
 
 const byId = once(() => new Map(referenceFoods().map((food) => [food.id, food])));
 
-export const isReferenceId = (foodId: string): boolean => foodId.startsWith(ID_PREFIX);
+export const isReferenceId = (foodId: string): boolean =>
+  foodId.startsWith(USDA_PREFIX) || foodId.startsWith(RUSSIAN_PREFIX);
 
 /** The record that a food was copied from. */
 export const referenceOf = (foodId: string): ReferenceFood | undefined =>
@@ -61,7 +75,7 @@ export const copyOfReference = (food: ReferenceFood, nutrients: readonly Nutrien
   name: food.name,
   per100: Object.fromEntries(referenceValues(food, nutrients)),
   pricePer100: undefined,
-  defaultGrams: food.unit?.grams ?? DEFAULT_GRAMS,
+  defaultGrams: food.usualGrams,
   unit: food.unit,
   createdAt: undefined,
 });

@@ -1,0 +1,103 @@
+/** Leucine's share of protein. */
+const LEUCINE = {
+  dairy: 0.096,
+  eggs: 0.086,
+  meatAndFish: 0.08,
+  poultryAndSausages: 0.076,
+  pulses: 0.077,
+  grainsAndNuts: 0.073,
+  vegetables: 0.059,
+  fruit: 0.045,
+  milletAndMaize: 0.123,
+  gelatine: 0.029,
+  other: 0.075,
+};
+
+/** USDA's food groups of each kind of protein. */
+const GROUPS = {
+  dairy: ['0100'],
+  meatAndFish: ['1000', '1300', '1500', '1700'],
+  poultryAndSausages: ['0500', '0700'],
+  pulses: ['1600'],
+  grainsAndNuts: ['0800', '1200', '1800', '2000'],
+  vegetables: ['1100'],
+  fruit: ['0900'],
+};
+
+/** Records whose protein is not that of their group. */
+const DESCRIPTIONS = {
+  eggs: /^Egg,/,
+  dairy: /^Ice cream|whey based/,
+  milletAndMaize: /\b(millet|corn|cornstarch|popcorn)\b/i,
+  gelatine: /^Gelatin|marshmallows/,
+};
+
+const kindOf = ({ group, description }) =>
+  Object.keys(DESCRIPTIONS).find((kind) => DESCRIPTIONS[kind].test(description)) ??
+  Object.keys(GROUPS).find((kind) => GROUPS[kind].includes(group)) ??
+  'other';
+
+/** The grams of sugars per 100 g that a sweetened food of each class owes to its milk, flour or fruit. */
+const OWN_SUGARS = {
+  all: () => 0,
+  milk: ({ protein }) => protein * 1.4,
+  flour: ({ carbs, sugars }) => (carbs - sugars) * 0.04,
+  fruit: () => 5,
+};
+
+function addedSugar(values, sugarClass) {
+  if (sugarClass === 'none') return 0;
+  if (sugarClass && !OWN_SUGARS[sugarClass]) throw new Error(`"${sugarClass}" is no class of added sugar`);
+  if (!sugarClass || values.sugars === undefined) return undefined;
+  // A few records have more sugars than carbohydrates, as the two are measured differently.
+  return Math.max(0, Math.min(values.sugars, values.carbs) - OWN_SUGARS[sugarClass](values));
+}
+
+/** What an American maker added, and the same food in Russia does not have. */
+function fortifiedWith({ hasFolicAcid, description }) {
+  return [
+    ...(hasFolicAcid ? ['folate', 'iron', 'calcium'] : []),
+    ...(hasFolicAcid && /ready-to-eat/.test(description) ? ['vitaminA', 'vitaminB12', 'vitaminC', 'vitaminD'] : []),
+    ...(/with added vitamin D/.test(description) ? ['vitaminD'] : []),
+    ...(/almond milk/.test(description) ? ['calcium', 'vitaminA', 'vitaminB12', 'vitaminD'] : []),
+  ];
+}
+
+/** A USDA record's values without its fortification, and with what follows from its kind. */
+export function recordValues(record, sugarClass) {
+  const kind = kindOf(record);
+  const fortified = fortifiedWith(record);
+  return {
+    ...(kind === 'meatAndFish' && { fiber: 0, sugars: 0 }),
+    ...Object.fromEntries(Object.entries(record.values).filter(([key]) => !fortified.includes(key))),
+    addedSugar: addedSugar(record.values, sugarClass),
+    leucine: record.values.protein * LEUCINE[kind],
+  };
+}
+
+/** Творог has no relative among USDA's records. These are the figures of common labels. */
+export const CURD_LABELS = {
+  'ru:tvorog-9': { kcal: 157, protein: 16, fat: 9, carbs: 3 },
+  'ru:tvorog-5': { kcal: 121, protein: 16, fat: 5, carbs: 3 },
+  'ru:tvorog-2': { kcal: 103, protein: 18, fat: 2, carbs: 3.3 },
+  'ru:tvorog-0-5': { kcal: 90, protein: 18, fat: 0.5, carbs: 3.3 },
+};
+
+/** What Russian composition tables give for 9% творог. */
+const CURD_MINERALS = { sodium: 41, potassium: 112, calcium: 164, magnesium: 23, phosphorus: 220 };
+const WHOLE_MILK = '01211';
+
+export function curdValues(label, usda) {
+  const milk = usda.get(WHOLE_MILK).values;
+  return {
+    ...label,
+    ...CURD_MINERALS,
+    saturatedFat: (label.fat * milk.saturatedFat) / milk.fat,
+    fiber: 0,
+    addedSugar: 0,
+    leucine: label.protein * LEUCINE.dairy,
+  };
+}
+
+/** Grams of salt, from milligrams of sodium. */
+export const saltOf = ({ sodium }) => (sodium === undefined ? undefined : (sodium * 2.5) / 1000);
