@@ -109,8 +109,12 @@ export function expectedOf(text) {
   const nutrients = file.nutrients.map((nutrient) =>
     schemaVersion < 3 && nutrient.name === 'Магний' ? { ...nutrient, referenceKey: 'magnesium' } : nutrient,
   );
+  const foods = file.foods.map((food) =>
+    schemaVersion < 4 && food.defaultGrams === (food.unit?.grams ?? 100) ? { ...food, autoPortion: true } : food,
+  );
   return {
     ...file,
+    foods,
     days,
     nutrients,
     schemaVersion: SCHEMA_VERSION,

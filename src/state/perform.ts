@@ -50,7 +50,7 @@ export async function performLong(command: Command, onProgress: OnProgress): Pro
 
 /** How many entries a fill would reach. */
 export async function countGaps(gaps: Gaps): Promise<number> {
-  if (gaps.measureIds.length === 0 || gaps.foodIds.length === 0) return 0;
+  if (gaps.measureIds.length === 0) return 0;
   await session.load('everything');
   return fillingPatch(session.state.getState().diary, gaps).length;
 }

@@ -8,7 +8,7 @@ import { counted, NOUNS } from '../text/labels';
 
 /** Some measures of some foods, whose entries may lack them. */
 export interface Gaps {
-  foodIds: readonly string[];
+  foodIds?: readonly string[];
   measureIds: readonly string[];
 }
 
@@ -23,7 +23,9 @@ export function gainedMeasures(before: Food | undefined, after: Food): string[] 
 /** Gives these foods' own entries the values that they lack. What an entry knows never changes, nor does its stamp. */
 export function fillingPatch(diary: Diary, { foodIds, measureIds }: Gaps): Patch {
   const snapshots = new Map(
-    foodIds.flatMap((id) => [diary.foods.get(id) ?? []].flat()).map((food) => [food.id, foodSnapshot(food)]),
+    (foodIds ?? [...diary.foods.keys()])
+      .flatMap((id) => [diary.foods.get(id) ?? []].flat())
+      .map((food) => [food.id, foodSnapshot(food)]),
   );
   const patch: Change<'entries'>[] = [];
   for (const day of diary.entries.values()) {

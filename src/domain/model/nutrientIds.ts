@@ -38,7 +38,7 @@ export const NUTRIENT_HOLDERS = ['foods', 'entries', 'dayTypeLimits', 'weekdayRu
 type Holder = (typeof NUTRIENT_HOLDERS)[number];
 
 const RENAMERS: { [C in Holder]: (record: Records[C], rename: Rename) => Records[C] } = {
-  foods: (food, rename) => updated(food, { per100: rekeyed(food.per100, rename) }),
+  foods: (food, rename) => updated(food, { per100: rekeyed(food.per100, rename), typed: relisted(food.typed, rename) }),
   entries: (entry, rename) =>
     updated(entry, { nutrients: rekeyed(entry.nutrients, rename), partial: relisted(entry.partial, rename) }),
   dayTypeLimits: (row, rename) => updated(row, { limits: rekeyed(row.limits, rename) }),

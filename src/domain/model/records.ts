@@ -4,7 +4,7 @@ import type { ById } from '../lib/objects';
 export const UNITS = ['g', 'mg', 'µg', 'kcal'] as const;
 export type Unit = (typeof UNITS)[number];
 
-export const HOUSEHOLD_UNITS = ['piece', 'slice', 'tablespoon', 'teaspoon', 'glass'] as const;
+export const HOUSEHOLD_UNITS = ['piece', 'slice', 'tablespoon', 'teaspoon', 'glass', 'serving'] as const;
 export type HouseholdUnit = (typeof HOUSEHOLD_UNITS)[number];
 
 export const INEDIBLE_PARTS = ['peel', 'shell', 'bone', 'stone', 'core'] as const;
@@ -12,12 +12,11 @@ export type InediblePart = (typeof INEDIBLE_PARTS)[number];
 
 /** What an amount is counted in, other than grams, and what one of those weighs. */
 export interface CountUnit {
-  kind: HouseholdUnit | 'serving';
+  kind: HouseholdUnit;
   grams: number;
 }
 
 export interface FoodUnit extends CountUnit {
-  kind: HouseholdUnit;
   /** The weight is a typical one, not a measured one. */
   approximate?: boolean;
   /** What the weight leaves out. */
@@ -31,7 +30,10 @@ export type DayType = (typeof DAY_TYPES)[number];
  * A record with every field spelt out, though an optional one may be `undefined`. Whatever builds a record
  * field by field returns this, so that a new field is a type error there until it is carried over.
  */
-export type Complete<T> = { [K in Exclude<keyof T, 'updatedAt'>]: T[K] };
+export type Complete<T> = { [K in Exclude<keyof T, 'updatedAt' | keyof FoodOrigin>]: T[K] } & Pick<
+  T,
+  keyof T & keyof FoodOrigin
+>;
 
 /**
  * `updatedAt` is when the user last changed a record, and decides a merge. What the app makes by itself has none,
@@ -55,11 +57,26 @@ export interface Nutrient extends NutrientLabel, Stamped {
   referenceKey?: string;
 }
 
-export interface Food extends Stamped {
+/** How a food was filled in. Nothing is computed from this: it lets the editor reopen as it was left. */
+export interface FoodOrigin {
+  /** The weight that its values were typed for, where that is not 100 g. */
+  basisGrams?: number;
+  /** The same for its price. */
+  packGrams?: number;
+  /** No usual portion was named, so `defaultGrams` follows the unit: one of it, or else 100 g. */
+  autoPortion?: boolean;
+  /** The reference record that filled it. A copy needs none, since it has its record's id. */
+  referenceId?: string;
+  /** For a food with a reference record, the nutrients that the user typed or emptied. The rest are the record's. */
+  typed?: readonly string[];
+}
+
+export interface Food extends FoodOrigin, Stamped {
   id: string;
   name: string;
   per100: ById<number>;
   pricePer100?: number;
+  /** The usual portion. */
   defaultGrams: number;
   unit?: FoodUnit;
   createdAt?: Timestamp;

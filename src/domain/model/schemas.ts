@@ -45,7 +45,7 @@ const unit = oneOf(UNITS);
 const dayType = oneOf(DAY_TYPES);
 const weekday = oneOf(WEEKDAYS);
 
-const countUnit = optional(objectOf<R.CountUnit>({ kind: oneOf([...HOUSEHOLD_UNITS, 'serving'] as const), grams }));
+const countUnit = optional(objectOf<R.CountUnit>({ kind: oneOf(HOUSEHOLD_UNITS), grams }));
 
 const MEASURES = BOUNDS.nutrients + 2;
 const values = mapOf(id, value, MEASURES);
@@ -85,6 +85,11 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
         without: optional(oneOf(INEDIBLE_PARTS)),
       }),
     ),
+    basisGrams: optional(grams),
+    packGrams: optional(grams),
+    autoPortion: optional(boolean),
+    referenceId: optional(id),
+    typed: optional(listOf(id, MEASURES)),
     createdAt: optional(instant),
     updatedAt,
   }),

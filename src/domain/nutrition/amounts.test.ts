@@ -39,11 +39,11 @@ test('a planned count reaches the diary as a count', () => {
   assert.equal(quantityText(todays(subject)[0]), '2 шт.');
 });
 
-test('pieces are offered one at a time, and spoons in grams', () => {
-  const usual = (unit, defaultGrams = 100) => quantityText(usualFoodAmount({ unit, defaultGrams }));
+test('a usual portion is offered in pieces where it comes out even, and otherwise in grams', () => {
+  const usual = (unit, defaultGrams) => quantityText(usualFoodAmount({ unit, defaultGrams }));
   assert.deepEqual(
-    [usual(EGG), usual(EGG, 150), usual({ kind: 'tablespoon', grams: 14 }, 14)],
-    ['1 шт.', '3 шт.', '14 г'],
+    [usual(EGG, 50), usual(EGG, 100), usual(EGG, 69), usual({ kind: 'tablespoon', grams: 14 }, 14)],
+    ['1 шт.', '2 шт.', '69 г', '14 г'],
   );
 });
 

@@ -1,6 +1,5 @@
 import { dropNoise, within } from '../lib/numbers';
 import { BOUNDS } from '../model/bounds';
-import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Amount, Complete, CountUnit, Food, Ingredient, MealTemplate, Source } from '../model/records';
 import { foodOf, mealOf, type FoodBase } from '../model/source';
 
@@ -36,10 +35,12 @@ export const opensInUnit = ({ kind }: CountUnit): boolean => kind === 'piece' ||
 
 export const countOf = (grams: number, unit: CountUnit): number => grams / unit.grams;
 
+/** The usual portion, counted only where it comes to whole pieces or halves. */
 export function usualFoodAmount(food: Food): Amount {
   const unit = countUnitOf(food);
-  if (!unit || !opensInUnit(unit)) return { grams: food.defaultGrams };
-  return { grams: food.defaultGrams === DEFAULT_GRAMS ? unit.grams : food.defaultGrams, unit };
+  const grams = food.defaultGrams;
+  const isCounted = unit && opensInUnit(unit) && Number.isInteger(dropNoise(countOf(grams, unit) * 2));
+  return isCounted ? { grams, unit } : { grams };
 }
 
 /** An earlier amount in a food's present unit: two eggs are two eggs again, whatever one now weighs. */
