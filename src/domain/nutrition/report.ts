@@ -88,6 +88,10 @@ export const redReadings = (day: Report): Reading[] => day.readings.filter((read
 export const leadingReading = (day: Report): Reading | undefined =>
   day.readings.find(({ limit, measure }) => limit && measure.visible) ?? readingOf(day, KCAL);
 
+/** The limited measures whose totals leave something out. */
+export const incompleteMeasures = (day: Report): Measure[] =>
+  day.readings.filter(({ limit, lacking }) => limit && lacking > 0).map(({ measure }) => measure);
+
 const MOST_WATCHED = 4;
 
 /** The limited nutrients that rows show beside calories and Б/Ж/У. */
@@ -105,18 +109,27 @@ export function lacksLimits(day: Report): boolean {
 export const typeHasLimits = (day: Report, dayType: DayType): boolean =>
   day.readings.some(({ measure }) => isSet(own(limitsOfType(day.limitSet, dayType), measure.id)));
 
-/**
- * A logged day's one verdict, for the week and the calendar alike. Only `red` is red. `maxUnchecked` and
- * `minUnchecked` lack the data to tell, and `minPending` is a day that can still reach its minimum.
- */
+/** What is known of one limit. `unchecked` lacks the data to tell, and `pending` can still reach its minimum. */
+export type LimitStatus = 'red' | 'unchecked' | 'pending' | 'kept';
+
+export function statusOf({ total, lacking, unknown, limit, verdict }: Reading): LimitStatus | undefined {
+  if (!limit) return undefined;
+  if (isRed(verdict)) return 'red';
+  const isShort = isUnder(total, limit);
+  if (unknown || (lacking > 0 && (isShort || limit.max !== undefined))) return 'unchecked';
+  return isShort ? 'pending' : 'kept';
+}
+
+/** A logged day's one verdict, for the week and the calendar alike: the worst status among its limits. */
 export type DayMark = 'red' | 'maxUnchecked' | 'minUnchecked' | 'minPending' | 'kept' | 'unlimited';
 
 export function markOf(day: Report): DayMark | undefined {
   if (day.portions.length === 0) return undefined;
-  const limited = day.readings.filter(({ limit }) => limit);
-  if (limited.length === 0) return 'unlimited';
-  if (limited.some(({ verdict }) => isRed(verdict))) return 'red';
-  if (limited.some(({ limit, lacking }) => limit?.max !== undefined && lacking > 0)) return 'maxUnchecked';
-  if (limited.some(({ unknown }) => unknown)) return 'minUnchecked';
-  return limited.some(({ total, limit }) => isUnder(total, limit)) ? 'minPending' : 'kept';
+  const having = (status: LimitStatus) => day.readings.filter((reading) => statusOf(reading) === status);
+  if (having('red').length > 0) return 'red';
+  const unchecked = having('unchecked');
+  if (unchecked.some(({ limit }) => limit?.max !== undefined)) return 'maxUnchecked';
+  if (unchecked.length > 0) return 'minUnchecked';
+  if (having('pending').length > 0) return 'minPending';
+  return having('kept').length > 0 ? 'kept' : 'unlimited';
 }

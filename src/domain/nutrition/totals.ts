@@ -39,6 +39,10 @@ export function contributions<P extends Portion>(portions: readonly P[], measure
   return portions.filter((portion) => amountOf(portion) >= 0).sort((a, b) => amountOf(b) - amountOf(a));
 }
 
-/** The portions that a total leaves out, wholly or in part. */
-export const leftOut = <P extends Portion>(portions: readonly P[], measureId: string): P[] =>
-  portions.filter((portion) => amountIn(portion, measureId) === undefined || isPartial(portion, measureId));
+/** Whether a total leaves this portion out, wholly or in part. */
+export const isLeftOut = (portion: Portion, measureId: string): boolean =>
+  amountIn(portion, measureId) === undefined || isPartial(portion, measureId);
+
+/** The portions that any of these totals leaves out. */
+export const leftOut = <P extends Portion>(portions: readonly P[], ...measureIds: string[]): P[] =>
+  portions.filter((portion) => measureIds.some((id) => isLeftOut(portion, id)));

@@ -4,13 +4,6 @@ import type { Limit } from '../model/records';
 
 export type Verdict = 'over' | 'under' | 'good' | 'neutral';
 
-export const VERDICT_WORDS: Record<Verdict, string | undefined> = {
-  over: 'превышено',
-  under: 'недобор',
-  good: 'в норме',
-  neutral: undefined,
-};
-
 const GREEN_FROM = 0.9;
 
 export const isOver = (total: number, { max }: Limit = {}): boolean => max !== undefined && total > max + NOISE;

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { withPortion } from './report';
+import { markOf, withPortion } from './report';
 import { weekLines } from './week';
 import { TestDiary } from '../../../testing/diaries';
 import { logPortions } from '../commands/entries';
 import { weekOf } from '../lib/dates';
-import { averageText, weekText } from '../text/weekText';
+import { averageText, dayCountsText, doubtfulDaysText, weekText } from '../text/weekText';
 
 const DATES = weekOf('2027-01-06');
 
@@ -42,7 +42,7 @@ test('each day stands against its own limit, and the week has an average and a c
       'Калории',
       'Пн 04.01.2027 (Обычный): 1953 из 1900 ккал, превышено',
       'Пт 08.01.2027 (Тренировка): 2401 из 2500 ккал, в норме',
-      'В среднем 1957,3 ккал за 7 дней. Дней с нарушением: 3',
+      'В среднем 1957,3 ккал за 7 дней. Дней с нарушением: 3, без нарушений: 4',
     ],
   );
 });
@@ -64,4 +64,47 @@ test('with no limits the week shows calories and Б/Ж/У, and an incomplete day
   );
   assert.match(averageText(weekLines(week)[0]), /≥.500/);
   assert.match(weekText(week), /Знак ≥/);
+});
+
+const TEA = { name: 'Чай', grams: 100, nutrients: {} };
+const countsOf = ({ keptDays, redDays, uncheckedDays }) => [keptDays, redDays, uncheckedDays];
+
+test('kept, red and unchecked days are counted apart, and no red days are claimed only where all were checked', () => {
+  const limits = { regular: { potassium: { max: 2000 } } };
+  const textOf = (days) => dayCountsText(weekLines(weekWith(days, limits))[0]);
+  assert.equal(textOf([{}, {}, {}]), 'Дней не проверено: 3');
+  assert.equal(textOf([{ potassium: 900 }, {}]), 'Дней без нарушений: 1, не проверено: 1');
+  assert.equal(textOf([{ potassium: 900 }]), 'Дней с нарушением: 0, без нарушений: 1');
+  assert.equal(textOf([]), undefined);
+
+  const eaten = [2100, 1900, 1900, 100].map((potassium) => ({ potassium }));
+  const week = weekWith(eaten, limits).map((day, index) => (index < 2 ? withPortion(day, TEA) : day));
+  assert.deepEqual(countsOf(weekLines(week)[0]), [2, 1, 1]);
+  assert.deepEqual(week.slice(0, 4).map(markOf), ['red', 'maxUnchecked', 'kept', 'kept']);
+  assert.match(weekText(week), /^Вт .*≥.1900 из 2000 мг, не проверено$/m);
+  assert.match(weekText(week), /Дней с нарушением: 1, без нарушений: 2, не проверено: 1$/);
+});
+
+test('a missed minimum is a red day, and reads as only possible where the total is incomplete', () => {
+  const eaten = [{ protein: 50 }, { protein: 50 }, { protein: 95 }, {}, { protein: 10 }];
+  const week = weekWith(eaten, { regular: { protein: { min: 90 } } }, DATES[4]).map((day, index) =>
+    index === 1 || index === 2 ? withPortion(day, TEA) : day,
+  );
+  const [line] = weekLines(week);
+  assert.deepEqual(countsOf(line), [1, 2, 1]);
+  assert.equal(doubtfulDaysText(line), 'Вт: возможно, недобор');
+  assert.match(weekText(week), /: 50 из 90 г, недобор\n.*: ≥.50 из 90 г, возможно, недобор\n/);
+});
+
+test('a measure that is limited on one day only is in the week, and only that day is counted', () => {
+  const limits = { regular: { kcal: { max: 1900 } }, training: { fiber: { min: 30 } } };
+  const eaten = { kcal: 2000, fiber: 10 };
+  const lines = weekLines(weekWith([eaten, eaten, eaten], limits, undefined, { 2: { dayType: 'training' } }));
+  assert.deepEqual(
+    lines.map((line) => [line.measure.id, ...countsOf(line)]),
+    [
+      ['kcal', 0, 2, 0],
+      ['fiber', 0, 1, 0],
+    ],
+  );
 });

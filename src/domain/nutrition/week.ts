@@ -1,6 +1,5 @@
-import { readingOf, type DayReport, type Reading } from './report';
+import { readingOf, statusOf, type DayReport, type LimitStatus, type Reading } from './report';
 import type { Total } from './totals';
-import { isRed } from './verdict';
 import { isBasic, type Measure } from '../model/measures';
 
 export interface WeekLine {
@@ -10,7 +9,10 @@ export interface WeekLine {
   /** Over finished, logged days that have a value. It is a lower bound if any of theirs is. */
   average: Total;
   averagedDays: number;
+  /** Logged days with a limit. One that can still reach its minimum is in none of the three. */
+  keptDays: number;
   redDays: number;
+  uncheckedDays: number;
 }
 
 /** A week's limited measures or, where there are none, calories and Б/Ж/У. */
@@ -23,6 +25,7 @@ export function weekLines(week: readonly DayReport[]): WeekLine[] {
       reading && !reading.unknown && week[index]?.isPast ? reading : [],
     );
     const sum = averaged.reduce((total, reading) => total + reading.total, 0);
+    const count = (status: LimitStatus) => days.filter((reading) => reading && statusOf(reading) === status).length;
     return {
       measure,
       days,
@@ -32,7 +35,9 @@ export function weekLines(week: readonly DayReport[]): WeekLine[] {
         unknown: averaged.length === 0,
       },
       averagedDays: averaged.length,
-      redDays: days.filter((reading) => reading && isRed(reading.verdict)).length,
+      keptDays: count('kept'),
+      redDays: count('red'),
+      uncheckedDays: count('unchecked'),
     };
   });
 }

@@ -6,9 +6,22 @@ import { uncapitalized } from '../lib/strings';
 import type { Measure } from '../model/measures';
 import { type DayType, type Limit, type LimitSet, type Portion } from '../model/records';
 import { resolveLimit } from '../nutrition/limits';
-import { leadingReading, type DayMark, type Reading, type Report } from '../nutrition/report';
+import { leadingReading, statusOf, type DayMark, type Reading, type Report } from '../nutrition/report';
 import { leftOut } from '../nutrition/totals';
-import { isUnder, shownTotal, targetOf, VERDICT_WORDS } from '../nutrition/verdict';
+import { isUnder, shownTotal, targetOf, type Verdict } from '../nutrition/verdict';
+
+const VERDICT_WORDS: Record<Verdict, string | undefined> = {
+  over: 'превышено',
+  under: 'недобор',
+  good: 'в норме',
+  neutral: undefined,
+};
+
+export const MAYBE_UNDER = 'возможно, недобор';
+
+/** An incomplete total under its minimum is red, though what it leaves out may have made up the difference. */
+export const verdictWord = ({ verdict, lacking }: Reading): string | undefined =>
+  verdict === 'under' && lacking > 0 ? MAYBE_UNDER : VERDICT_WORDS[verdict];
 
 /** «до 500», «от 120» or «1500–2000» */
 export function limitText({ min, max }: Limit): string {
@@ -50,6 +63,8 @@ export interface Remainder {
   figure?: string;
 }
 
+const TO_MINIMUM = 'до минимума';
+
 /** What remains, the weightiest first. Each figure is the bound minus the total as it is shown, so that they add up. */
 export function remainders({ total, lacking, unknown, limit, verdict }: Reading): Remainder[] {
   if (!limit || unknown) return [];
@@ -58,18 +73,24 @@ export function remainders({ total, lacking, unknown, limit, verdict }: Reading)
     return (lacking > 0 && left >= 0 ? AT_MOST : '') + formatExact(left);
   };
   const toMinimum =
-    limit.min !== undefined && isUnder(total, limit) ? [{ words: 'до минимума', figure: upTo(limit.min) }] : [];
+    limit.min !== undefined && isUnder(total, limit) ? [{ words: TO_MINIMUM, figure: upTo(limit.min) }] : [];
   if (verdict === 'under') return toMinimum;
   if (limit.max !== undefined) return [{ words: 'осталось', figure: upTo(limit.max) }, ...toMinimum];
   return toMinimum.length > 0 ? toMinimum : [{ words: 'минимум набран' }];
+}
+
+/** The weightiest remainder, in words that fit a narrow column. */
+export function briefRemainder(reading: Reading): Remainder {
+  const [first = { words: NO_DATA }] = remainders(reading);
+  return first.words === TO_MINIMUM ? { ...first, words: verdictWord(reading) ?? 'ещё' } : first;
 }
 
 export const remainderText = ({ words, figure }: Remainder): string =>
   figure === undefined ? words : `${words} ${figure}`;
 
 /** «без учёта: Курага, Хлеб и ещё 1» */
-export function leftOutText(portions: readonly Portion[], measureId: string): string | undefined {
-  const missing = leftOut(portions, measureId);
+export function leftOutText(portions: readonly Portion[], ...measureIds: string[]): string | undefined {
+  const missing = leftOut(portions, ...measureIds);
   return missing.length > 0 ? `без учёта: ${namesText(missing, 2)}` : undefined;
 }
 
@@ -87,7 +108,7 @@ export const standingText = (reading: Reading): string => `${reading.measure.nam
 
 /** Everything about a total but its name. It ends with the verdict's word, if there is one. */
 export const detailsText = (reading: Reading, remark?: string): string =>
-  [amountText(reading), ...remainders(reading).map(remainderText), remark, VERDICT_WORDS[reading.verdict]]
+  [amountText(reading), ...remainders(reading).map(remainderText), remark, verdictWord(reading)]
     .filter(Boolean)
     .join(', ');
 
@@ -95,7 +116,7 @@ export const detailsText = (reading: Reading, remark?: string): string =>
 export const spokenReading = (reading: Reading, remark?: string): string =>
   speakable(`${reading.measure.name}: ${detailsText(reading, remark)}`);
 
-export const verdictText = (reading: Reading): string => `${standingText(reading)}, ${VERDICT_WORDS[reading.verdict]}`;
+export const verdictText = (reading: Reading): string => `${standingText(reading)}, ${verdictWord(reading)}`;
 
 const lowerNames = (readings: readonly Reading[]) =>
   namesText(
@@ -103,14 +124,14 @@ const lowerNames = (readings: readonly Reading[]) =>
     2,
   );
 
-/** What is red in a day or, failing that, which maximums cannot be checked. */
+/** What is red in a day or, failing that, which limits cannot be checked. */
 export function warningOf(day: Report): string | undefined {
-  const red = (['over', 'under'] as const).flatMap((verdict) => {
-    const readings = day.readings.filter((reading) => reading.verdict === verdict);
-    return readings.length > 0 ? `${VERDICT_WORDS[verdict]}: ${lowerNames(readings)}` : [];
+  const red = [VERDICT_WORDS.over, VERDICT_WORDS.under, MAYBE_UNDER].flatMap((word) => {
+    const readings = day.readings.filter((reading) => verdictWord(reading) === word);
+    return readings.length > 0 ? `${word}: ${lowerNames(readings)}` : [];
   });
   if (red.length > 0) return red.join('; ');
-  const unchecked = day.readings.filter(({ limit, lacking }) => limit?.max !== undefined && lacking > 0);
+  const unchecked = day.readings.filter((reading) => statusOf(reading) === 'unchecked');
   return unchecked.length > 0 ? `не хватает данных: ${lowerNames(unchecked)}` : undefined;
 }
 

@@ -21,7 +21,7 @@ import { weekLines, type WeekLine } from '../../domain/nutrition/week';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { totalText } from '../../domain/text/portionText';
 import { readingFigure } from '../../domain/text/readingText';
-import { averageText, redDaysText, weekDayText, weekText, weekTitle } from '../../domain/text/weekText';
+import { averageText, dayCountsText, weekDayText, weekText, weekTitle } from '../../domain/text/weekText';
 import { useDamaged } from '../../hooks/useDiary';
 import { useWeekReports } from '../../hooks/useReports';
 import { useScreenSize } from '../../hooks/useScreenSize';
@@ -67,7 +67,7 @@ function DayColumn({ day, reading, largest }: { day: DayReport; reading?: Readin
 
 function WeekChart({ week, line }: { week: readonly DayReport[]; line: WeekLine }) {
   const largest = Math.max(...line.days.map((reading) => reading?.total ?? 0));
-  const summary = `${averageText(line)}\n${redDaysText(line)}`;
+  const summary = `${averageText(line)}\n${dayCountsText(line) ?? ''}`;
   return (
     <Card testID={`week-${line.measure.id}`} className="gap-1 py-2">
       <View {...spokenAs(`${line.measure.name}. ${summary}`)} className="px-4">
