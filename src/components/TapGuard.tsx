@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
+import { colors } from '../theme';
+
 const GUARD_MS = 300;
 const GUARD_SIZE = 48;
 
@@ -48,6 +50,9 @@ export function admitTap(event: GestureResponderEvent | undefined, repeater?: ob
 const swallow = (event: { preventDefault(): void }) => event.preventDefault();
 const WEB_PROPS = Platform.OS === 'web' ? { onMouseDown: swallow } : undefined;
 
+// Android's gesture handler looks through a view with no background, and a wholly clear colour makes none.
+const BACKGROUND = Platform.OS === 'android' ? `${colors.canvas}01` : undefined;
+
 /** A real view over the spot, so that not even a field or a swipe beneath it hears the touch. */
 function Guard({ spot }: { spot: Spot }) {
   const [isOver, setOver] = useState(false);
@@ -78,6 +83,7 @@ function Guard({ spot }: { spot: Spot }) {
         top: spot.y - GUARD_SIZE / 2,
         width: GUARD_SIZE,
         height: GUARD_SIZE,
+        backgroundColor: BACKGROUND,
       }}
     />
   );

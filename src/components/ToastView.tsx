@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './Buttons';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { TapSubject, Touchable } from './Touchable';
 import { hideToast, type Toast } from '../state/toasts';
 
 /** A message with its undo or retry. It always shows in full, in a place that holds no other control. */
@@ -17,19 +17,21 @@ export function ToastView({ text, isError, action }: Toast) {
         </AppText>
       </View>
       {action && (
-        <Touchable
-          label={action.label}
-          keepsKeyboard
-          className="justify-center px-2"
-          onPress={() => {
-            hideToast();
-            action.run();
-          }}
-        >
-          <AppText kind="strong" tone="action">
-            {action.label}
-          </AppText>
-        </Touchable>
+        <TapSubject value={action}>
+          <Touchable
+            label={action.label}
+            keepsKeyboard
+            className="justify-center px-2"
+            onPress={() => {
+              hideToast();
+              action.run();
+            }}
+          >
+            <AppText kind="strong" tone="action">
+              {action.label}
+            </AppText>
+          </Touchable>
+        </TapSubject>
       )}
       {isError && <IconButton icon="close" label="Скрыть уведомление" keepsKeyboard onPress={hideToast} />}
     </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, useContext, useRef, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 
 import { settleOpenEdit } from './form/openEdit';
@@ -9,7 +9,7 @@ import { speakable } from '../domain/text/portionText';
 import { useStable } from '../hooks/useStable';
 import { colors } from '../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'children' | 'aria-label'> {
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'onPressIn' | 'children' | 'aria-label'> {
   /** What a screen reader says. Nothing can be tapped without it. */
   label: string;
   onPress(): unknown;
@@ -24,11 +24,20 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'childr
   children?: ReactNode;
 }
 
+/**
+ * The record that the controls inside act on. Controls are reused for other records, so a tap does nothing if this
+ * changes between the touch and its action.
+ */
+export const TapSubject = createContext<unknown>(undefined);
+
+// A browser would otherwise report a touch 50 ms late.
+const AT_ONCE = Platform.OS === 'web' ? { delayPressIn: 0 } : {};
 const KEEP_FOCUS = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
 const RIPPLE = { color: `${colors.action}1f`, foreground: true };
 const PRESSED = Platform.OS === 'android' ? 'overflow-hidden' : 'active:opacity-60';
 
-type TargetProps = Omit<TouchableProps, 'onPress' | 'leaves' | 'repeats'> & Pick<PressableProps, 'onPress'>;
+type TargetProps = Omit<TouchableProps, 'onPress' | 'leaves' | 'repeats'> &
+  Pick<PressableProps, 'onPress' | 'onPressIn'>;
 
 const Target = memo(function Target({ label, keepsKeyboard, small, className = '', ...rest }: TargetProps) {
   return (
@@ -37,6 +46,7 @@ const Target = memo(function Target({ label, keepsKeyboard, small, className = '
       aria-label={speakable(label)}
       android_ripple={RIPPLE}
       className={`${small ? '' : 'min-h-12'} ${PRESSED} ${rest.disabled ? 'opacity-40' : ''} ${className}`}
+      {...AT_ONCE}
       {...(keepsKeyboard && KEEP_FOCUS)}
       {...rest}
     />
@@ -45,17 +55,23 @@ const Target = memo(function Target({ label, keepsKeyboard, small, className = '
 
 /** Everything that can be tapped: labelled, at least 48 dp high, marked while pressed, and safe from a double tap. */
 export function Touchable({ leaves, repeats, ...props }: TouchableProps) {
-  const act = useStable(() => props.onPress());
-  const press = useStable((event: GestureResponderEvent) => {
-    if (!admitTap(event, repeats ? act : undefined)) return;
+  const subject = useContext(TapSubject);
+  const touched = useRef<unknown>(undefined);
+  const touch = useStable(() => void (touched.current = subject));
+  const actOn = useStable((meant: unknown) => meant === subject && props.onPress());
+  const press = useStable((event?: GestureResponderEvent) => {
+    // A screen reader presses with no touch, so the last touch is not its own.
+    const meant = (event?.nativeEvent?.pageX ? touched.current : undefined) ?? subject;
+    touched.current = undefined;
+    if (!admitTap(event, repeats ? actOn : undefined)) return;
     noteInput();
-    if (props.keepsKeyboard) return void act();
+    if (props.keepsKeyboard) return void actOn(meant);
     const edit = isSheetOpen() ? 'nothing' : settleOpenEdit();
     if (edit === 'invalid' && !leaves) return;
     Keyboard.dismiss();
     // The action waits until the screen has the saved amount.
-    if (edit === 'saved') setTimeout(act);
-    else act();
+    if (edit === 'saved') setTimeout(() => actOn(meant));
+    else actOn(meant);
   });
-  return <Target {...props} onPress={press} />;
+  return <Target {...props} onPressIn={touch} onPress={press} />;
 }
