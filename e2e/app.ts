@@ -63,10 +63,20 @@ export class App {
     await expect(this.id(`total-${id}`)).toHaveAccessibleName(label);
   }
 
+  /** Fills the Food editor, unfolding its parts until each field shows. */
+  async fillFood(values) {
+    await expect(this.field('Название')).toBeVisible();
+    for (const name of Object.keys(values)) {
+      while (!(await this.field(name).isVisible()))
+        await this.tap(this.page.locator('[aria-expanded=false]:visible').first());
+    }
+    await this.fill(values);
+  }
+
   async createFood(name, values = BUCKWHEAT) {
     await this.menu('Продукты');
     await this.tap(/^(Новый|Создать) продукт$/);
-    await this.fill({ Название: name, ...values });
+    await this.fillFood({ Название: name, ...values });
     await this.tap('Сохранить');
     await this.saved(`Сохранено: ${name}`);
     await this.home();
@@ -117,7 +127,7 @@ export class App {
   async editFood(name, values) {
     await this.menu('Продукты');
     await this.tap(new RegExp(`^${name}`));
-    await this.fill(values);
+    await this.fillFood(values);
     await this.tap('Сохранить');
     await expect(this.field('Название')).toBeHidden();
   }
