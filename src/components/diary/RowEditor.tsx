@@ -3,14 +3,18 @@ import { amountFieldText, readAmount } from '../../domain/forms/amountForm';
 import { withCalories } from '../../domain/forms/caloriesForm';
 import { toShortFieldText } from '../../domain/lib/numbers';
 import { KCAL } from '../../domain/model/measures';
-import type { Amount, Portion } from '../../domain/model/records';
+import type { Amount, CountUnit, Portion } from '../../domain/model/records';
+import { unitOf } from '../../domain/nutrition/amounts';
 import { amountIn } from '../../domain/nutrition/totals';
 import { COUNT_UNITS } from '../../domain/text/labels';
+import { useFoodBase } from '../../hooks/useDiary';
 
 export interface EditActions<P> {
   onAmount(portion: P, amount: Amount): Promise<boolean>;
   /** For an entry with no weight, whose calories are edited instead. */
   onValues?(portion: P, values: Portion): Promise<boolean>;
+  /** For a row whose food may not be in the base yet. */
+  unitOf?(portion: P): CountUnit | undefined;
 }
 
 interface Props<P> {
@@ -22,11 +26,14 @@ interface Props<P> {
 /** A row's amount as a field, or its calories where it has no weight. */
 export function RowEditor<P extends Portion>({ portion, actions, onClose }: Props<P>) {
   const { name, unit, weightUnknown } = portion;
+  const base = useFoodBase();
+  const foodUnit = actions.unitOf?.(portion) ?? unitOf(base, portion);
   const { onValues } = actions;
   if (weightUnknown && onValues) {
     return (
       <InlineAmount
         label={`Калории: ${name}`}
+        unit="ккал"
         storedText={toShortFieldText(amountIn(portion, KCAL))}
         read={(text) => withCalories(portion, text)}
         onSave={(values) => onValues(portion, values)}
@@ -37,8 +44,9 @@ export function RowEditor<P extends Portion>({ portion, actions, onClose }: Prop
   return (
     <InlineAmount
       label={`${unit ? COUNT_UNITS[unit.kind].plural : 'Вес'}: ${name}`}
+      unit={unit ? COUNT_UNITS[unit.kind].short : 'г'}
       storedText={amountFieldText(portion)}
-      read={(text) => readAmount(text, unit)}
+      read={(text) => readAmount(text, unit, { foodUnit })}
       onSave={(amount) => actions.onAmount(portion, amount)}
       onClose={onClose}
     />

@@ -1,5 +1,14 @@
-import { createContext, useContext, useEffect, useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentType,
+  type Ref,
+} from 'react';
+import { Keyboard, Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { noteInput } from '../../domain/lib/scheduler';
 import { colors } from '../../theme';
@@ -33,27 +42,43 @@ function selectAll(input: TextInput | null, length: number): void {
   else input?.setSelection(0, length);
 }
 
-export function Input({ label, numeric, autoFocus, ref, onFocus, ...rest }: InputProps) {
+/**
+ * A sheet hears of the keyboard only through events, and Android sends none when the keyboard passes from one field
+ * to another. So a sheet's field lets the previous screen's keyboard go before it asks for its own.
+ */
+function focusOnceKeyboardHides(input: TextInput | null): (() => void) | undefined {
+  if (!Keyboard.isVisible()) return void input?.focus();
+  const hidden = Keyboard.addListener('keyboardDidHide', () => {
+    hidden.remove();
+    input?.focus();
+  });
+  return () => hidden.remove();
+}
+
+export function Input({ label, numeric, autoFocus, selectTextOnFocus = numeric, ref, onFocus, ...rest }: InputProps) {
   const { Kind } = useContext(InputKind);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput);
+  const [waitsForKeyboard] = useState(() => Platform.OS === 'android' && Kind !== TextInput && Keyboard.isVisible());
+  const focusesItself = autoFocus && Platform.OS === 'android' && !waitsForKeyboard;
   useEffect(() => {
     if (!autoFocus) return;
+    if (waitsForKeyboard) return focusOnceKeyboardHides(input.current);
     // A browser would scroll the whole page to reach a field in a sheet that is still sliding in.
     if (Platform.OS === 'web') (input.current as unknown as HTMLElement).focus({ preventScroll: true });
     // On iOS only this command selects the text; `autoFocus` leaves the caret at its end.
     if (Platform.OS === 'ios') input.current?.focus();
-  }, [autoFocus]);
+  }, [autoFocus, waitsForKeyboard]);
 
   return (
     <Kind
       ref={input}
       aria-label={label}
-      autoFocus={autoFocus && Platform.OS === 'android'}
+      autoFocus={focusesItself}
       inputMode={numeric ? 'decimal' : undefined}
-      selectTextOnFocus={numeric && selectsItself(autoFocus)}
+      selectTextOnFocus={selectTextOnFocus && selectsItself(focusesItself)}
       onFocus={(event) => {
-        if (numeric && !selectsItself(autoFocus)) selectAll(input.current, rest.value?.length ?? 0);
+        if (selectTextOnFocus && !selectsItself(focusesItself)) selectAll(input.current, rest.value?.length ?? 0);
         onFocus?.(event);
       }}
       onChange={noteInput}

@@ -10,7 +10,7 @@ import { createContext, useContext, useEffect, useState, type ContextType, type 
 import { BackHandler, Keyboard, Platform, Pressable, TextInput, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { closeSheet } from './SheetHost';
+import { useCloseOwnSheet } from './SheetHost';
 import { useStable } from '../../hooks/useStable';
 import { useTextScale } from '../../hooks/useTextScale';
 import { MOTION_MS } from '../../theme';
@@ -80,11 +80,21 @@ export function Sheet({ title, detail, holdOpen, locked, titleLines, footer, chi
   const { top, bottom } = useSafeAreaInsets();
   const messageStrip = MESSAGE_STRIP * useTextScale();
   const [footerHeight, setFooterHeight] = useState(FOOTER_HEIGHT);
-  const close = useStable(() => !locked && closeSheet());
+  const closeOwnSheet = useCloseOwnSheet();
+  const close = useStable(() => !locked && closeOwnSheet());
   useEffect(() => onBackKey(close), [close]);
 
+  // Unless it is kept as a native view, VoiceOver's escape gesture finds no dialog. `accessibilityViewIsModal` would
+  // keep it too, but hide the messages above it.
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={close} className="absolute inset-0">
+    <View
+      collapsable={false}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={close}
+      className="absolute inset-0"
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -107,7 +117,7 @@ export function Sheet({ title, detail, holdOpen, locked, titleLines, footer, chi
             animationConfigs={useBottomSheetTimingConfigs({ duration: MOTION_MS })}
             backgroundComponent={Background}
             handleComponent={Handle}
-            onClose={closeSheet}
+            onClose={closeOwnSheet}
             footerComponent={footer ? Footer : undefined}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

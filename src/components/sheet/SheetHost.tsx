@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -16,6 +16,18 @@ export function openSheet(sheet: ReactNode): void {
 
 export const closeSheet = (): void => useOpenSheet.setState({ sheet: undefined });
 
+function closeIfStillOpen(serial: number): void {
+  if (useOpenSheet.getState().serial === serial) closeSheet();
+}
+
+const Serial = createContext(0);
+
+/** Closes the sheet that the caller is in. Called late, as an animation's end is, it leaves the next sheet open. */
+export function useCloseOwnSheet(): () => void {
+  const serial = useContext(Serial);
+  return useCallback(() => closeIfStillOpen(serial), [serial]);
+}
+
 export const isSheetOpen = (): boolean => !!useOpenSheet.getState().sheet;
 export const useIsSheetOpen = (): boolean => useOpenSheet(({ sheet }) => !!sheet);
 
@@ -23,7 +35,7 @@ export const useIsSheetOpen = (): boolean => useOpenSheet(({ sheet }) => !!sheet
 export async function closingSheet(action: Promise<boolean>): Promise<boolean> {
   const { serial } = useOpenSheet.getState();
   const succeeded = await action;
-  if (succeeded && useOpenSheet.getState().serial === serial) closeSheet();
+  if (succeeded) closeIfStillOpen(serial);
   return succeeded;
 }
 
@@ -36,7 +48,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
       <View collapsable={false} className="flex-1" {...(sheet ? OUT_OF_REACH : undefined)}>
         {children}
       </View>
-      <Fragment key={serial}>{sheet}</Fragment>
+      <Serial key={serial} value={serial}>
+        {sheet}
+      </Serial>
     </>
   );
 }

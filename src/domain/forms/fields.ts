@@ -5,6 +5,7 @@ import { type ById } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
 import { cleanName, fitsName } from '../model/names';
 import { rangeText } from '../model/validators';
+import { parseQuantity } from '../text/quantity';
 
 /** A field's text read into a value, or the message to show beside it. */
 export type Checked<T> = { value: T; error?: undefined } | { value?: undefined; error: string };
@@ -21,22 +22,24 @@ function rule<T>(schema: Schema<T>): FieldRule<T> {
   };
 }
 
-/** «150 г», «150гр.» or «150 граммов». */
-const GRAMS_WORD = /(?:грамм(?:а|ов)?|гр?|g)\.?(?![а-яa-z])/gi;
+/** A weight in grams, from «150», «150 г» or «1,2 кг». */
+function parseGrams(text: string): number {
+  const { value = NaN, unit = 'g' } = parseQuantity(text) ?? {};
+  return unit === 'g' ? value : NaN;
+}
 
 function numeric(range: Range, { unit = '', sums = false } = {}) {
   const outside = `Нужно число ${rangeText(range)}${unit}`;
   return number()
     .transform((_, text: string) =>
-      text.trim() === '' ? undefined : parseNumber(unit ? text.replace(GRAMS_WORD, '') : text, { sums }),
+      text.trim() === '' ? undefined : unit ? parseGrams(text) : parseNumber(text, { sums }),
     )
-    .typeError(sums ? 'Введите число, например 150 или 420-180' : 'Введите число, например 12,5')
+    .typeError(sums ? 'Введите число, например 150' : 'Введите число, например 12,5')
     .min(range.min, range.min === 0 ? 'Значение не может быть отрицательным' : outside)
     .max(range.max, outside);
 }
 
 const grams = numeric(BOUNDS.grams, { unit: ' г', sums: true });
-const count = numeric({ min: 0.001, max: BOUNDS.grams.max }, { sums: true });
 const text = string()
   .transform(cleanName)
   .test('length', `Не длиннее ${BOUNDS.nameLength} знаков`, (name) => fitsName(name ?? ''));
@@ -46,7 +49,6 @@ export const FIELDS = {
   optionalName: rule(text.defined()),
   grams: rule(grams.required('Введите вес в граммах')),
   optionalGrams: rule(grams),
-  count: rule(count.required('Введите количество')),
   servingsMade: rule(numeric(BOUNDS.servings)),
   cookedGrams: rule(numeric(BOUNDS.cookedGrams, { unit: ' г', sums: true })),
   kcal: rule(numeric(BOUNDS.value, { sums: true }).required('Введите калории')),
@@ -107,5 +109,3 @@ export function readName(texts: Texts, isTaken: (name: string) => boolean, messa
   const form = new FormReader(texts);
   return form.result(form.read(NAME, uniqueName(isTaken, message)) ?? '');
 }
-
-export const saysGrams = (text: string): boolean => text.search(GRAMS_WORD) >= 0;

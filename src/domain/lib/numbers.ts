@@ -100,8 +100,5 @@ export function parseNumber(text: string, { sums = false } = {}): number {
   return isComputed ? dropNoise(total) : total;
 }
 
-/** Whether a text multiplies or subtracts, as people do with weights and not with pieces. */
-export const isWeighing = (text: string): boolean => TIMES.test(text) || /\d\s*[-−–—]/.test(text);
-
 /** 0,1 + 0,2 becomes 0,3, so that a computed amount can be stored and shown in a field. */
 export const dropNoise = (value: number): number => Number(value.toFixed(9)) + 0;

@@ -15,49 +15,56 @@ export interface Allowance {
   incomplete: Measure[];
 }
 
+/** The amounts on offer, in order: tenths of a gram up to 10 g, and whole grams from there. */
+const gramsAtStep = (step: number) => (step <= 100 ? step / 10 : step - 90);
+const LAST_STEP = BOUNDS.grams.max + 90;
+
 /**
- * The most of a food that stays under every maximum which it adds to. `undefined` if no maximum is in the way,
- * or if the food lacks a capped measure, since no amount of it is then known to fit.
+ * The most of a food that stays under every maximum which it adds to, judged by the entries that it would make.
+ * `undefined` if no maximum is in the way, or if the food lacks a capped measure, since no amount of it is then
+ * known to fit.
  */
-export function allowanceFor(day: Report, snapshot: Snapshot): Allowance | undefined {
-  const totalIn = (grams: number, measure: Measure) => totalOf([{ ...snapshot, grams }], measure.id);
+export function allowanceFor(
+  day: Report,
+  snapshot: Snapshot,
+  entriesFor = (grams: number): readonly Portion[] => [{ ...snapshot, grams }],
+): Allowance | undefined {
+  const sample = entriesFor(100);
   const capped = day.readings.filter(({ limit }) => limit?.max !== undefined);
-  if (capped.some(({ measure }) => totalIn(1, measure).lacking > 0)) return undefined;
+  if (capped.some(({ measure }) => totalOf(sample, measure.id).lacking > 0)) return undefined;
 
-  const limiting = capped
-    .filter(({ measure }) => totalIn(1, measure).total > 0)
-    .map((reading) => ({
-      ...reading,
-      room: ((reading.limit?.max ?? 0) - reading.total) / totalIn(1, reading.measure).total,
-    }))
-    .sort((a, b) => a.room - b.room);
-  const [tightest] = limiting;
-  if (!tightest || tightest.room > BOUNDS.grams.max) return undefined;
-
-  const breaks = (grams: number) =>
-    limiting.some(({ measure, total, limit }) => isOver(total + totalIn(grams, measure).total, limit));
-  const scale = tightest.room < 10 ? 10 : 1;
-  const steps = Math.floor(tightest.room * scale + NOISE);
-  return {
-    grams: Math.max(0, (breaks(steps / scale) ? steps - 1 : steps) / scale),
-    binding: tightest.measure,
-    incomplete: limiting.filter(({ lacking }) => lacking > 0).map(({ measure }) => measure),
-  };
+  const limiting = capped.filter(({ measure }) => totalOf(sample, measure.id).total > 0);
+  function brokenAt(step: number) {
+    const entries = entriesFor(gramsAtStep(step));
+    return limiting.find(({ measure, total, limit }) => isOver(total + totalOf(entries, measure.id).total, limit));
+  }
+  // Entries are not proportional to the amount: an ingredient weighs at least 0,1 g.
+  let [fitting, tooMuch] = [0, LAST_STEP + 1];
+  while (tooMuch - fitting > 1) {
+    const middle = Math.floor((fitting + tooMuch) / 2);
+    if (brokenAt(middle)) tooMuch = middle;
+    else fitting = middle;
+  }
+  const binding = brokenAt(tooMuch)?.measure;
+  const incomplete = limiting.filter(({ lacking }) => lacking > 0).map(({ measure }) => measure);
+  return binding && { grams: gramsAtStep(fitting), binding, incomplete };
 }
 
 /**
- * The readings that matter before a portion is logged, as they would then be: the leading one, the limited
- * nutrients, and any maximum that the portion adds to and the day would be over.
+ * The readings that matter before portions are logged, as they would then be: the leading one, the limited
+ * nutrients, and any maximum that the portions add to and the day would be over.
  */
-export function forecast(day: Report, portion: Portion): Reading[] {
-  const after = withPortion(day, portion);
+export function forecast(day: Report, ...portions: readonly Portion[]): Reading[] {
+  const after = portions.reduce((report, portion) => withPortion(report, portion), day);
   const leading = leadingReading(after);
   const watched = watchedMeasures(after);
-  return after.readings.filter(
-    (reading) =>
+  return after.readings.filter((reading) => {
+    const added = totalOf(portions, reading.measure.id);
+    return (
       reading === leading ||
       watched.includes(reading.measure) ||
-      (reading.verdict === 'over' && !!amountIn(portion, reading.measure.id)) ||
-      (reading.limit?.max !== undefined && totalOf([portion], reading.measure.id).lacking > 0),
-  );
+      (reading.verdict === 'over' && added.total > 0) ||
+      (reading.limit?.max !== undefined && added.lacking > 0)
+    );
+  });
 }

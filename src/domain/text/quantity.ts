@@ -55,7 +55,7 @@ function withUnit(value: number, words: string): Quantity | undefined {
 }
 
 /** Without a number, «л» or «кус» is the start of some other word. */
-const ABBREVIATION = /^[а-яa-z]{1,4}\.?$|^(?:грам|мил)/;
+const ABBREVIATION = /^(?!литр|кило)[а-яa-z]{1,4}\.?$|^(?:грам|мил)/;
 
 /** «две», «полстакана», «столовая ложка» */
 function parseWords(text: string): Quantity | undefined {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { CopySheet } from './CopySheet';
 import { EditCaloriesSheet } from './EditCaloriesSheet';
 import { PlaceSheet } from './PlaceSheet';
 import { AppText } from '../../components/AppText';
@@ -13,6 +14,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet, openSheet } from '../../components/sheet/SheetHost';
 import { deleteEntry, logPortions, moveEntry, updateFromBase } from '../../domain/commands/entries';
 import { uncapitalized } from '../../domain/lib/strings';
+import { counterpart } from '../../domain/model/diary';
 import { isBasic, titleOf, WEIGHT } from '../../domain/model/measures';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry } from '../../domain/model/records';
@@ -34,9 +36,8 @@ import { perform } from '../../state/perform';
 import { openEditor, type Stack } from '../routes';
 
 const NO_SOURCE = {
-  food: 'Обновить из базы нельзя: продукт удалён. Запись хранит прежние значения.',
-  meal: 'Обновить из базы нельзя: блюдо удалено. Запись хранит прежние значения.',
-  none: 'Запись не связана с продуктом из базы.',
+  food: 'Обновить из базы нельзя: продукт удалён.',
+  meal: 'Обновить из базы нельзя: блюдо удалено.',
 };
 
 /** Before and after for "Update from base", or why there is nothing to update. */
@@ -45,9 +46,10 @@ function BaseUpdate({ entry }: { entry: Entry }) {
   const measures = useMeasures();
   const update = useOnce(() => closingSheet(perform(updateFromBase(entry))));
   const fresh = freshPortion(base, entry, entry);
+  const kind = kindOf(entry);
 
   if (!useLoaded([FOODS])) return <Loading />;
-  if (!fresh) return <Note>{NO_SOURCE[kindOf(entry) ?? 'none']}</Note>;
+  if (!fresh) return kind && <Note>{NO_SOURCE[kind]}</Note>;
   if (!isOutdated(base, measures, entry)) return <Note icon="check">Значения совпадают с базой.</Note>;
   return (
     <Card className="gap-2 p-4">
@@ -108,12 +110,14 @@ function IngredientGaps({ stack, entry }: { stack: Stack; entry: Entry }) {
   );
 }
 
-export function EntrySheet({ stack, entry }: { stack: Stack; entry: Entry }) {
+export function EntrySheet({ stack, entry: opened }: { stack: Stack; entry: Entry }) {
+  const entry = useDiary((diary) => counterpart(diary, 'entries', opened)) ?? opened;
   const remove = useOnce(() => closingSheet(perform(deleteEntry(entry))));
   const again = useOnce(() =>
     closingSheet(perform(logPortions({ date: entry.date, sectionId: entry.sectionId }, [entry]))),
   );
   const inBase = !!freshSnapshot(useFoodBase(), entry);
+  const copy = () => openSheet(<CopySheet name={entry.name} from={entry} portions={[entry]} />);
   const move = () =>
     openSheet(
       <PlaceSheet
@@ -152,7 +156,8 @@ export function EntrySheet({ stack, entry }: { stack: Stack; entry: Entry }) {
           />
         )}
         <IngredientGaps stack={stack} entry={entry} />
-        <Row icon="drive-file-move-outline" title="Перенести" detail="В другой раздел или день" onPress={move} />
+        <Row icon="content-copy" title="Скопировать" detail="В другой день или раздел" onPress={copy} />
+        <Row icon="drive-file-move-outline" title="Перенести" detail="В другой день или раздел" onPress={move} />
         <Row icon="delete-outline" title="Удалить" end={false} onPress={remove} />
       </Card>
     </Sheet>

@@ -20,7 +20,7 @@ import { toShortFieldText } from '../../domain/lib/numbers';
 import { sameData } from '../../domain/lib/objects';
 import { FOODS } from '../../domain/model/partitions';
 import type { Portion } from '../../domain/model/records';
-import { rawGrams } from '../../domain/nutrition/amounts';
+import { rawGrams, unitOf } from '../../domain/nutrition/amounts';
 import { ingredientPortion } from '../../domain/nutrition/snapshots';
 import { useFoodBase } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
@@ -59,6 +59,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
       ingredients.setGrams(row.id, grams);
       return true;
     },
+    unitOf: (row) => unitOf({ ...base, foods }, row),
     onDelete: (row) => ingredients.remove(row.id, row.name),
   };
 
@@ -71,7 +72,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
       }
     >
       <Body>
-        <Field label="Название" autoFocus={isNew} {...field(NAME)} />
+        <Field label="Название" autoFocus={isNew && !draft?.name} {...field(NAME)} />
         <Heading>Состав</Heading>
         <View className="gap-1">
           {ingredients.rows.map((row) => (
@@ -104,7 +105,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
             {hint}
           </Note>
         )}
-        <Note>Если при готовке вес меняется, взвесьте готовое блюдо: значения на 100 г считаются по нему.</Note>
+        <Note>Если блюдо варится или жарится, взвесьте его готовым.</Note>
         {items.length > 0 && <MealTotals meal={soFar} foods={foods} />}
         {stored && <Button icon="delete-outline" label="Удалить блюдо" onPress={remove} />}
       </Body>

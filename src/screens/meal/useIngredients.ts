@@ -15,7 +15,7 @@ type Rows = readonly (Ingredient & { id: string })[];
 export function useIngredients(stored: readonly Ingredient[]) {
   const base = useDiarySlices(({ foods, templates, nutrients }) => ({ foods, templates, nutrients }));
   const [edited, setEdited] = useState<Rows>();
-  const all = edited ?? stored.map((item, index) => ({ ...item, id: String(index) }));
+  const all = edited ?? stored.map((item, index) => ({ ...item, id: `${index} ${item.foodId}` }));
   const { items: rows, foods } = resolveIngredients(base, all);
   const change = (next: (now: Rows) => Rows) => setEdited((now = all) => next(now));
 

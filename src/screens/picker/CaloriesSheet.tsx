@@ -26,16 +26,17 @@ export function CaloriesSheet({ stack, target, name, earlier }: Props) {
   const form = useForm({ stored: () => caloriesTexts(earlier, name), read: (texts) => readCalories(texts, earlier) });
   const [sectionId, setSectionId] = useState(destination.sectionId);
   const soFar = readCalories(form.texts, earlier).value;
-  const confirm = useConfirm(destination, sectionId, () => [form.check().value ?? []].flat());
+  const add = useConfirm(destination, sectionId);
+  const confirm = () => add([form.check().value ?? []].flat());
   return (
     <Sheet
       title="Только калории"
-      detail="Без продукта и веса. Обязательны только калории"
+      detail="Остальное можно не заполнять"
       holdOpen={form.dirty}
       footer={<Button main icon="check" testID="confirm" label="Добавить" keepsKeyboard onPress={confirm} />}
     >
       <CaloriesFields form={form} onDone={confirm} />
-      {destination.report && soFar && <ForecastView report={destination.report} portion={soFar} />}
+      {destination.report && soFar && <ForecastView report={destination.report} portions={[soFar]} />}
       <SectionSwitch value={sectionId} onChange={setSectionId} />
     </Sheet>
   );

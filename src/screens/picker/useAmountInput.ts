@@ -1,53 +1,49 @@
 import { useState } from 'react';
 
-import { amountFieldText, amountSoFar, readAmount, stepped, withMinus } from '../../domain/forms/amountForm';
-import type { Checked } from '../../domain/forms/fields';
+import { amountSoFar, readField, withText, type AmountField } from '../../domain/forms/amountField';
 import type { Amount, CountUnit } from '../../domain/model/records';
 
 interface State {
-  text: string;
-  /** The unit that the text counts. Without one it is grams. */
-  counted?: CountUnit;
-  /** The amount behind a text that the user did not type, which may show it rounded. */
-  exact?: Amount;
-  /** Set along with such a text, until they move the caret. */
+  field: AmountField;
+  /** Set along with a text that the user did not type, until they move the caret. */
   selection?: { start: number; end: number };
+  /** This very text was submitted, and was not an amount yet. */
+  isRefused?: boolean;
 }
 
-/** The next digit replaces a suggested amount. */
-function suggested(amount: Amount): State {
-  const text = amountFieldText(amount);
-  return { text, counted: amount.unit, exact: amount, selection: { start: 0, end: text.length } };
-}
-
-/** An amount that is typed, stepped or suggested, in grams or in a unit. With no `initial` it starts blank. */
-export function useAmountInput(initial: Amount | undefined) {
-  const [{ text, counted, exact, selection }, setState] = useState<State>(() =>
-    initial ? { ...suggested(initial), selection: undefined } : { text: '' },
-  );
-  const checked: Checked<Amount> = exact ? { value: exact } : readAmount(text, counted);
-  const soFar = exact ?? amountSoFar(text, counted);
-  const suggest = (amount: Amount) => setState(suggested(amount));
+/** An amount that is typed, stepped or offered, in grams or in a unit. */
+export function useAmountInput(foodUnit: CountUnit | undefined, opening: () => AmountField) {
+  const [{ field: held, selection, isRefused }, setState] = useState<State>(() => ({ field: opening() }));
+  // A recent food can be picked before the base, and so its unit, has loaded.
+  const field = { ...held, foodUnit };
+  const checked = readField(field);
+  const { error, answers } = (isRefused && checked) || {};
 
   return {
-    counted,
-    checked,
-    soFar,
-    suggest,
-    field: {
-      value: text,
-      selection,
-      onSelectionChange: selection && (() => setState((now) => ({ ...now, selection: undefined }))),
-      onChangeText: (typed: string) => setState({ text: typed, counted }),
+    field,
+    soFar: amountSoFar(field),
+    error,
+    answers,
+    /** The amount, or the main answer to a question that is already on show. Otherwise it shows why there is none. */
+    submit(): Amount | undefined {
+      setState((now) => ({ ...now, isRefused: !checked.value }));
+      return checked.value ?? answers?.[0]?.value;
     },
-    step: (direction: 1 | -1) => suggest(stepped({ grams: soFar?.grams ?? 0, unit: counted }, direction)),
-    /** The amount stays what it was. */
-    switchTo: (unit: CountUnit | undefined) =>
-      soFar ? suggest({ grams: soFar.grams, unit }) : setState({ text: '', counted: unit }),
-    /** The next digit goes after the sign. */
-    startSubtracting() {
-      const signed = withMinus(counted && soFar ? amountFieldText({ grams: soFar.grams }) : text);
-      setState({ text: signed, selection: { start: signed.length, end: signed.length } });
+    /** The next digit replaces an amount that was not typed, and goes after any other text. */
+    change: (next: (field: AmountField) => AmountField) =>
+      setState((now) => {
+        const changed = next({ ...now.field, foodUnit });
+        const end = changed.text.length;
+        return { field: changed, selection: { start: changed.exact ? 0 : end, end } };
+      }),
+    inputProps: {
+      value: field.text,
+      selection,
+      selectTextOnFocus: !field.text.endsWith('-'),
+      onSelectionChange: selection && (() => setState((now) => ({ ...now, selection: undefined }))),
+      onChangeText: (text: string) => setState((now) => ({ field: withText(now.field, text) })),
     },
   };
 }
+
+export type AmountInput = ReturnType<typeof useAmountInput>;

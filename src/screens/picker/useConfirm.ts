@@ -4,14 +4,8 @@ import type { Complete, Food, Portion } from '../../domain/model/records';
 import { useOnce } from '../../hooks/useOnce';
 
 /** Adds what a sheet holds, once, and leaves the picker at once. If the write fails, its toast offers a retry. */
-export function useConfirm(
-  destination: Destination,
-  sectionId: string,
-  read: () => readonly Portion[],
-  copy?: Complete<Food>,
-) {
-  return useOnce(async () => {
-    const portions = read();
+export function useConfirm(destination: Destination, sectionId: string, copy?: Complete<Food>) {
+  return useOnce(async (portions: readonly Portion[]) => {
     if (portions.length === 0) return false;
     closeSheet();
     destination.add(portions, sectionId, copy);
