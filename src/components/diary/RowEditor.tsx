@@ -31,7 +31,7 @@ export function RowEditor<P extends Portion>({ portion, actions, onClose }: Prop
   const { onValues } = actions;
   if (weightUnknown && onValues) {
     return (
-      <InlineAmount
+      <InlineAmount<Portion>
         label={`Калории: ${name}`}
         unit="ккал"
         storedText={toShortFieldText(amountIn(portion, KCAL))}

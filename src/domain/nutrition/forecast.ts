@@ -1,7 +1,6 @@
 import { leadingReading, watchedMeasures, withPortion, type Reading, type Report } from './report';
-import { amountIn, totalOf } from './totals';
+import { totalOf } from './totals';
 import { isOver } from './verdict';
-import { NOISE } from '../lib/numbers';
 import { BOUNDS } from '../model/bounds';
 import type { Measure } from '../model/measures';
 import type { Portion, Snapshot } from '../model/records';

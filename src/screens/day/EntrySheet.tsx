@@ -29,7 +29,7 @@ import {
 import { amountIn, leftOut } from '../../domain/nutrition/totals';
 import { NO_DATA } from '../../domain/text/labels';
 import { figureOf, gramsText, quantityText, valueText } from '../../domain/text/portionText';
-import { useFoodBase, useLoaded, useMeasures } from '../../hooks/useDiary';
+import { useDiary, useFoodBase, useLoaded, useMeasures } from '../../hooks/useDiary';
 import { useOnce } from '../../hooks/useOnce';
 import { useDayReport } from '../../hooks/useReports';
 import { perform } from '../../state/perform';

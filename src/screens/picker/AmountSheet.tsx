@@ -75,6 +75,7 @@ export function AmountSheet({ stack, target, item: picked, quantity }: Props) {
 
   const soFar = amount.soFar ?? { grams: 0 };
   const entries = amount.soFar ? entriesFor(soFar) : [portionOf(item, soFar)];
+  const weight = `${figureOf(entries, WEIGHT)} г`;
   const allowance = report && allowanceFor(report, item.snapshot, (grams) => entriesFor({ grams }));
   const message = amount.error ?? amount.field.prompt;
   const usual = inBase?.amount;
@@ -102,11 +103,7 @@ export function AmountSheet({ stack, target, item: picked, quantity }: Props) {
     >
       <AmountStepper ref={input} amount={amount} onDone={confirm} />
       <View testID="comes-to" className="min-h-8 justify-center">
-        {message ? (
-          <ErrorText>{message}</ErrorText>
-        ) : (
-          <Basics portion={portionOf(item, soFar)} weight={gramsText(soFar.grams)} />
-        )}
+        {message ? <ErrorText>{message}</ErrorText> : <Basics portion={portionOf(item, soFar)} weight={weight} />}
       </View>
       <AppText kind="note" tone="soft" className="px-1">
         {facts.filter(Boolean).join(' · ')}
@@ -144,11 +141,7 @@ export function AmountSheet({ stack, target, item: picked, quantity }: Props) {
         <Card>
           <SwitchRow
             title="По ингредиентам"
-            detail={
-              asIngredients
-                ? `Они весят ${figureOf(entries, WEIGHT)} г, столько и войдёт в вес дня`
-                : 'Отдельными записями'
-            }
+            detail={asIngredients ? `Они весят ${weight}, столько и войдёт в вес дня` : 'Отдельными записями'}
             keepsKeyboard
             on={asIngredients}
             onChange={setAsIngredients}

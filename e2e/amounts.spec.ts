@@ -1,0 +1,130 @@
+import { expect, test } from './app';
+
+test.beforeEach(async ({ app }) => {
+  await app.open();
+  await app.tap(app.id('add-lunch'));
+});
+
+test('a large count asks first, in the sheet and in the row', async ({ app, page }) => {
+  await app.pickReference('яйцо вареное', '55');
+  await app.tap(app.id('confirm'));
+  await expect(app.sheet().getByRole('alert')).toContainText('Это граммы или штуки?');
+  await expect(app.id('confirm')).toHaveAccessibleName('55 г');
+  await app.id('amount').fill('2*3');
+  await app.confirm();
+  await app.saved('6 шт. (300 г)');
+
+  await app.tap(/^Изменить вес/);
+  await expect(app.id('entry')).toContainText('шт.');
+  await page.keyboard.type('20');
+  await app.tap(app.id('day-previous'));
+  await expect(app.button('20 шт. (1000 г)')).toBeVisible();
+  await app.tap('20 г');
+  await app.saved(/Изменено: .*, 20 г/);
+
+  await app.tap(/^Изменить вес/);
+  await page.keyboard.type('12 шт\n');
+  await app.saved('12 шт. (600 г)');
+});
+
+test('a number typed as grams stays grams when an undo turns the row back to pieces', async ({ app, page }) => {
+  await app.pickReference('яйцо вареное', '2');
+  await app.confirm();
+  await app.tap(/^Изменить вес/);
+  await page.keyboard.type('70 г\n');
+  await app.saved('70 г');
+  await app.tap(/^Изменить вес/);
+  await page.keyboard.type('8');
+  await app.tap('Отменить');
+  await app.total('weight', /: 100 г/);
+  await page.keyboard.press('Enter');
+  await app.total('weight', /: 8 г/);
+});
+
+test('a typed number keeps to the unit that is tapped, and the plate comes off it alone', async ({ app, page }) => {
+  await app.pickReference('яйцо вареное');
+  await app.tap('Минус тарелка');
+  await expect(app.id('amount')).toHaveValue('');
+  await page.keyboard.type('300');
+  await app.tap(app.choice('Штуки'));
+  await expect(app.id('amount')).toHaveValue('300');
+  await app.tap('Минус тарелка');
+  await page.keyboard.type('180\n');
+  await app.saved(', 120 г');
+});
+
+test('the name, the amount, what it comes to and the button fit in 370 dp', async ({ app, page }) => {
+  await app.tap('Создать продукт');
+  await app.fill({ Название: 'Запеканка творожная с изюмом и курагой по бабушкиному рецепту', 'Калории, ккал': '343' });
+  await app.tap('Сохранить');
+  async function expectToFit() {
+    for (const width of [375, 320]) {
+      await page.setViewportSize({ width, height: 370 });
+      await expect(async () => {
+        for (const part of [app.sheet().getByRole('heading'), app.id('amount'), app.id('confirm')])
+          await expect(part).toBeInViewport({ ratio: 0.99 });
+        const [figures, button] = [await app.id('comes-to').boundingBox(), await app.id('confirm').boundingBox()];
+        expect(figures.y + figures.height).toBeLessThanOrEqual(button.y);
+      }).toPass({ timeout: 5000 });
+    }
+    await page.setViewportSize({ width: 390, height: 844 });
+  }
+  await expectToFit();
+  await page.keyboard.press('Escape');
+  await app.id('search').focus();
+  await app.pickReference('яйцо вареное', '7,5');
+  await expectToFit();
+  await expect(app.sheet()).not.toContainText('USDA');
+  await app.id('amount').fill('55');
+  await page.keyboard.press('Enter');
+  await expectToFit();
+});
+
+test('an estimated dish shows its recipe, and becomes the user’s meal only when that is saved', async ({ app }) => {
+  async function adopt() {
+    await expect(app.sheet()).toContainText(/≈ [\d,]+ ккал на 100 г/);
+    await app.tap('Состав');
+    await expect(app.id('recipe')).toContainText('Свёкла');
+    await app.tap('Сделать своим блюдом');
+    await expect(app.id('ingredient').filter({ hasText: 'Свёкла' })).toBeVisible();
+    await expect(app.field('Вес готового, г')).toHaveValue(/\d/);
+  }
+  await app.pickReference('борщ');
+  await app.confirm();
+  await app.tap(app.id('add-dinner'));
+  await app.tap(app.id('pick'));
+  await adopt();
+  await app.tap('Добавить продукт');
+  await app.pickReference('яйцо вареное');
+  await app.confirm();
+  await app.tap(/^Изменить вес: Яйцо/);
+  await app.id('inline-amount').fill('3 шт');
+  await app.id('inline-amount').press('Enter');
+  await expect(app.id('ingredient').last()).toContainText('150 г');
+  await app.tap('Назад');
+  await app.tap('Выйти без сохранения');
+  await expect(app.id('pick')).toHaveCount(1);
+
+  await app.tap(app.id('pick'));
+  await adopt();
+  await app.fill({ Название: 'Мамин борщ', 'Вес готового, г': '5000' });
+  await app.tap('Сохранить');
+  await expect(app.sheet()).toHaveAccessibleName('Мамин борщ');
+  await app.id('amount').fill('350 г');
+  const byIngredients = app.page.getByRole('switch', { name: /^По ингредиентам/ });
+  await app.tap(byIngredients);
+  await expect(byIngredients).toContainText(/Они весят (?!350 )[\d,]+ г/);
+  await app.confirm();
+  await expect(app.entry('Свёкла')).toBeVisible();
+});
+
+test('an entry is copied to another day and section', async ({ app }) => {
+  await app.pickReference('банан');
+  await app.confirm();
+  await app.tap(/^Банан, Б/);
+  await app.tap(/^Скопировать\. В другой день или раздел/);
+  await app.tap(app.choice('Ужин'));
+  await app.tap('Скопировать');
+  await app.saved('Ужин, 07.01.2027: Банан, 1 шт.');
+  await expect(app.id('entry')).toHaveCount(1);
+});
