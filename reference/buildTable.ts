@@ -17,7 +17,7 @@ function tableValues({ values, recipe }) {
   const shown = Object.fromEntries(
     Object.entries(values)
       .filter(([, value]) => value !== undefined)
-      .map(([key, value]) => [key, !recipe && MEASURED.includes(key) ? value : rounded(value)]),
+      .map(([key, value]) => [key, !recipe && MEASURED.includes(key) ? roundTo(value, 3) : rounded(value)]),
   );
   shown.salt = saltOf(shown);
   return COLUMNS.map((key) => (shown[key] === undefined ? null : dropNoise(shown[key])));

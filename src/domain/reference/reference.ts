@@ -2,6 +2,7 @@ import { COLUMNS, ROWS } from './table';
 import { dropNoise, roundTo, within } from '../lib/numbers';
 import { once } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
+import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Complete, Food, FoodUnit, Ingredient, Nutrient } from '../model/records';
 import { perGram, REFERENCE_NUTRIENTS } from '../model/referenceNutrients';
 
@@ -76,6 +77,11 @@ export const copyOfReference = (food: ReferenceFood, nutrients: readonly Nutrien
   per100: Object.fromEntries(referenceValues(food, nutrients)),
   pricePer100: undefined,
   defaultGrams: food.usualGrams,
+  autoPortion: food.usualGrams === (food.unit?.grams ?? DEFAULT_GRAMS) || undefined,
   unit: food.unit,
+  basisGrams: undefined,
+  packGrams: undefined,
+  referenceId: undefined,
+  typed: undefined,
   createdAt: undefined,
 });
