@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { limitSet, sampleDiary, TestDiary, TODAY } from './diaries';
 import { seededRandom } from './seededDiary';
 import { noteExport } from '../src/domain/commands/backups';
+import { correctEntries } from '../src/domain/commands/corrections';
 import { setDayType } from '../src/domain/commands/days';
 import { deleteEntry, logPortions, moveEntry, setEntryAmount, updateFromBase } from '../src/domain/commands/entries';
 import { deleteFood, deleteMeal, saveFood, saveMeal, withReferenceFood } from '../src/domain/commands/foods';
@@ -93,7 +94,11 @@ const MAKERS = {
       withReferenceFood(item.copy, logPortions(d.place(), [portionOf(item, item.amount)])),
     ),
   fillGaps: (d) =>
-    given(d.any('foods'), ({ id }) => fillGaps({ foodIds: [id], measureIds: ['cost', d.any('nutrients').id] })),
+    given(d.any('foods'), ({ id }) =>
+      fillGaps(d.one([{}, { foodId: id, measureIds: ['cost', d.any('nutrients').id] }])),
+    ),
+  correctEntries: (d) =>
+    given(d.any('entries'), ({ foodId, name, nutrients }) => correctEntries({ id: foodId, name, per100: nutrients })),
   renameNutrient: (d) => given(d.custom(), ({ id }) => renameNutrient(id, d.name())),
   deleteEntry: (d) => given(d.any('entries'), deleteEntry),
   moveEntry: (d) => given(d.any('entries'), (entry) => moveEntry(entry, d.place())),

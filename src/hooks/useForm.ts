@@ -6,6 +6,18 @@ import { showUndoable } from '../state/toasts';
 
 const EMPTY: Texts = new Map();
 
+/** New texts by field. `undefined` makes a field untouched again. */
+type Changes = readonly (readonly [string, string | undefined])[];
+
+function withChanges(typed: Texts, changes: Changes): Texts {
+  const next = new Map(typed);
+  for (const [key, text] of changes) {
+    if (text === undefined) next.delete(key);
+    else next.set(key, text);
+  }
+  return next;
+}
+
 interface FormOptions<R> {
   /** What the untouched fields show. They follow it, and it may depend on what is typed in others. */
   stored?(typed: Texts): Texts;
@@ -28,7 +40,7 @@ export function useForm<R extends FormResult<unknown>>({ stored, read }: FormOpt
     if (refused?.keys[0] !== undefined) inputs.current.get(refused.keys[0])?.focus();
   }, [refused]);
 
-  const set = (changes: readonly (readonly [string, string])[]) => setTyped((old) => new Map([...old, ...changes]));
+  const set = (changes: Changes) => setTyped((old) => withChanges(old, changes));
 
   return {
     texts,
@@ -37,9 +49,9 @@ export function useForm<R extends FormResult<unknown>>({ stored, read }: FormOpt
     dirty: [...typed].some(([key, text]) => text !== (initial.get(key) ?? '')),
 
     /** Changes several fields for the user, with a message that can take it back. */
-    setWithUndo(changes: readonly (readonly [string, string])[], notice: string) {
+    setWithUndo(changes: Changes, notice: string) {
       set(changes);
-      showUndoable(notice, () => set(changes.map(([key]) => [key, texts.get(key) ?? ''])));
+      showUndoable(notice, () => set(changes.map(([key]) => [key, typed.get(key)])));
     },
 
     /** Gives each field's props. Next moves through `order`, and the last field's key calls `onDone`. */

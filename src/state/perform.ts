@@ -1,8 +1,8 @@
 import { session } from './app';
+import { recountCorrection, withdrawCorrection } from './offers';
 import type { Outcome } from './outcome';
 import { hideNotice, showToast, toastStore } from './toasts';
 import type { Command } from '../domain/commands/command';
-import { fillingPatch, type Gaps } from '../domain/commands/gaps';
 import { pause, type OnProgress } from '../domain/lib/scheduler';
 import { tick } from '../services/haptics';
 
@@ -20,7 +20,10 @@ export function announceOutcome(outcome: Outcome, retry?: () => void): boolean {
     return false;
   }
   const { changed, notice, undo } = outcome;
-  if (changed) tick();
+  if (changed) {
+    tick();
+    recountCorrection();
+  }
   if (notice) showToast({ text: notice, action: undo && { label: 'Отменить', run: () => undoOrOfferRetry(undo) } });
   else if (changed) hideNotice();
   return true;
@@ -30,6 +33,7 @@ export function announceOutcome(outcome: Outcome, retry?: () => void): boolean {
 export async function perform(command: Command, retry?: () => void): Promise<boolean> {
   const earlier = toastStore.getState().toast;
   const outcome = await session.run(command);
+  if (outcome.ok && outcome.changed && !command.automatic) withdrawCorrection();
   const { toast } = toastStore.getState();
   // An edit that was in flight alongside this one has failed, and its message must be seen.
   if (outcome.ok && toast?.isError && toast !== earlier) return true;
@@ -46,11 +50,4 @@ export async function performLong(command: Command, onProgress: OnProgress): Pro
   onProgress(0);
   await pause(PAINT_MS);
   return announceOutcome(await session.run(command, onProgress));
-}
-
-/** How many entries a fill would reach. */
-export async function countGaps(gaps: Gaps): Promise<number> {
-  if (gaps.measureIds.length === 0) return 0;
-  await session.load('everything');
-  return fillingPatch(session.state.getState().diary, gaps).length;
 }

@@ -6,7 +6,7 @@ import { useRevealOnFocus } from './useRevealOnFocus';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { ErrorText } from '../Note';
 
 interface Props extends InputProps {
@@ -17,6 +17,8 @@ interface Props extends InputProps {
   caption?: string;
   /** Shown inside the field, at its end. */
   unit?: string;
+  /** Stands in the same place, and says where the value came from. */
+  mark?: IconName;
   /** Shares a line with its neighbours while each can be this wide at normal text size. */
   share?: number;
 }
@@ -27,6 +29,7 @@ export function Field({
   invalid = !!error,
   caption,
   unit,
+  mark,
   share,
   className = 'font-regular text-16',
   ...input
@@ -46,17 +49,19 @@ export function Field({
           {caption ?? input.label}
         </AppText>
       )}
-      <Input
-        aria-invalid={invalid}
-        onFocus={onFocus}
-        className={`min-h-12 w-full rounded-field border bg-field px-3 py-2 ${invalid ? 'border-caution' : 'border-line'} ${className}`}
-        {...input}
-      />
-      {unit !== undefined && (
-        <View aria-hidden pointerEvents="none" className="absolute inset-y-0 right-3 justify-center">
-          <AppText tone="soft">{unit}</AppText>
-        </View>
-      )}
+      <View>
+        <Input
+          aria-invalid={invalid}
+          onFocus={onFocus}
+          className={`min-h-12 w-full rounded-field border bg-field px-3 py-2 ${invalid ? 'border-caution' : 'border-line'} ${className}`}
+          {...input}
+        />
+        {(unit !== undefined || mark) && (
+          <View aria-hidden pointerEvents="none" className="absolute inset-y-0 right-3 justify-center">
+            {mark ? <Icon name={mark} size={16} tone="hint" /> : <AppText tone="soft">{unit}</AppText>}
+          </View>
+        )}
+      </View>
       <ErrorText>{error}</ErrorText>
     </View>
   );

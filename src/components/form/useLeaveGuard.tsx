@@ -24,7 +24,7 @@ export function useLeaveGuard(dirty: boolean) {
     openSheet(
       <ConfirmSheet
         title="Выйти без сохранения?"
-        text="Введённое на этом экране не сохранится."
+        text="Введённое пропадёт."
         yes="Выйти без сохранения"
         no="Остаться"
         onYes={leave}

@@ -24,19 +24,25 @@ export const saveFood = (food: FoodDraft): Command => ({
 });
 
 /** Copies a reference food into the base, together with whatever uses it, so that one undo takes back both. */
-export const withReferenceFood = (copy: Complete<Food>, use?: Command): Command => ({
-  needs: use && !Array.isArray(use.needs) ? 'everything' : [FOODS, ...((use?.needs ?? []) as Partition[])],
+export const withReferenceFood = (copy: Complete<Food>, use: Command): Command => ({
+  needs: Array.isArray(use.needs) ? [FOODS, ...(use.needs as Partition[])] : 'everything',
   run(edit) {
     if (!edit.diary.foods.has(copy.id)) {
       if (isNameTaken(edit.diary, { foodId: copy.id }, copy.name)) refuse(FOOD_NAME_TAKEN);
       edit.put('foods', copy, { keepStamp: true });
     }
-    return use ? use.run(edit) : `Добавлено в базу и в блюдо: ${copy.name}`;
+    return use.run(edit);
   },
 });
 
 export const mealsUsing = (diary: Pick<Diary, 'templates'>, foodId: string): MealTemplate[] =>
   [...diary.templates.values()].filter((meal) => meal.items.some((item) => item.foodId === foodId));
+
+/** Tells whether something is this food, or a meal with it. */
+export function holdsFood(diary: Pick<Diary, 'templates'>, id: string): (source: Source) => boolean {
+  const mealIds = new Set(mealsUsing(diary, id).map((meal) => meal.id));
+  return ({ foodId, templateId = '' }) => (foodId === undefined ? mealIds.has(templateId) : foodId === id);
+}
 
 /** The plan keeps its lines for what is deleted, under their last name. Returns what to tell the user. */
 function leavePlan(edit: Edit, source: Source, name: string): string {

@@ -1,5 +1,6 @@
 import type { Command, Edit } from './command';
-import { nextOrder, withValues } from '../lib/objects';
+import { foodFills } from './gaps';
+import { nextOrder } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
 import { recordsOf, type Change, type Diary } from '../model/diary';
@@ -9,7 +10,6 @@ import { NUTRIENT_HOLDERS, withNutrientIds } from '../model/nutrientIds';
 import { FOODS } from '../model/partitions';
 import type { Complete, Nutrient, Unit } from '../model/records';
 import { referenceKeyFor } from '../model/referenceNutrients';
-import { referenceOf, referenceValues } from '../reference/reference';
 
 export const NUTRIENT_TAKEN = 'Нутриент с таким названием и единицей уже есть';
 
@@ -22,7 +22,7 @@ export const isNutrientTaken = (nutrients: readonly Nutrient[], name: string, un
 const stored = (edit: Edit, id: string): Nutrient =>
   edit.diary.nutrients.get(id) ?? refuse('Этого нутриента больше нет');
 
-/** One that the reference knows by this name also fills the blanks of the foods that were copied from there. */
+/** One that the reference knows by this name also fills the blanks of the foods that have a record there. */
 export const addNutrient = (name: string, unit: Unit, id?: string): Command => ({
   needs: [FOODS],
   run(edit) {
@@ -39,25 +39,24 @@ export const addNutrient = (name: string, unit: Unit, id?: string): Command => (
       referenceKey: referenceKeyFor(name, unit),
     };
     edit.put('nutrients', nutrient);
-    for (const food of edit.diary.foods.values()) {
-      const source = nutrient.referenceKey && referenceOf(food.id);
-      if (source)
-        edit.put(
-          'foods',
-          { ...food, per100: withValues(food.per100, referenceValues(source, [nutrient])) },
-          { keepStamp: true },
-        );
-    }
+    if (nutrient.referenceKey) edit.include(foodFills(edit.diary.foods.values(), [nutrient]));
     return `Добавлено: ${name}`;
   },
 });
+
+/** The link to the reference that a custom nutrient without one takes with this name. A link never changes. */
+export const newLinkOf = ({ builtin, referenceKey, unit }: Nutrient, name: string): string | undefined =>
+  builtin || referenceKey ? undefined : referenceKeyFor(name, unit);
 
 export const renameNutrient = (id: string, name: string): Command => ({
   needs: [],
   run(edit) {
     const nutrient = stored(edit, id);
     if (isNutrientTaken(orderedNutrients(edit.diary.nutrients), name, nutrient.unit, id)) refuse(NUTRIENT_TAKEN);
-    edit.put('nutrients', { ...nutrient, name });
+    const link = newLinkOf(nutrient, name);
+    const renamed = { ...nutrient, name, referenceKey: link ?? nutrient.referenceKey };
+    edit.put('nutrients', renamed);
+    if (link) edit.include(foodFills(edit.diary.foods.values(), [renamed]));
     return `Переименовано: ${name}`;
   },
 });

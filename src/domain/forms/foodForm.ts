@@ -1,12 +1,21 @@
 import { FIELDS, FormReader, knownValues, NAME, uniqueName, valueKey, type FormResult, type Texts } from './fields';
 import { FOOD_NAME_TAKEN, type FoodDraft } from '../commands/foods';
-import { dropNoise, formatExact, toFieldText, toShortFieldText, within } from '../lib/numbers';
+import { recordOf } from '../commands/gaps';
+import { dropNoise, formatExact, toShortFieldText, within } from '../lib/numbers';
 import { own } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
 import { DEFAULT_GRAMS } from '../model/defaults';
-import { HOUSEHOLD_UNITS, type Complete, type Food, type FoodUnit, type Nutrient } from '../model/records';
+import {
+  HOUSEHOLD_UNITS,
+  type Complete,
+  type Food,
+  type FoodUnit,
+  type HouseholdUnit,
+  type Nutrient,
+} from '../model/records';
 import { isNameTaken, type FoodBase } from '../model/source';
-import { referenceValues, type ReferenceFood } from '../reference/reference';
+import { amountAgain, usualFoodAmount } from '../nutrition/amounts';
+import { isReferenceId, referenceValues, type ReferenceFood } from '../reference/reference';
 
 export const PRICE = 'price';
 export const SERVING = 'serving';
@@ -16,41 +25,98 @@ export const UNIT_GRAMS = 'unitGrams';
 export const VALUES_PER = 'valuesPer';
 export const PRICE_PER = 'pricePer';
 
-export const weightIn = (texts: Texts, key: typeof VALUES_PER | typeof PRICE_PER): number =>
-  FIELDS.optionalGrams(texts.get(key) ?? '').value ?? 100;
+/** These have no field: the record that filled the form, and each value that it gave, per 100 g. */
+const RECORD = 'record';
+const takenKey = (nutrientId: string) => `taken:${nutrientId}`;
 
-/** A value per 100 g as it is for another weight. */
-const forWeight = (per100: number, grams: number): number =>
-  grams === 100 ? per100 : dropNoise((per100 * grams) / 100);
+const gramsIn = (texts: Texts, key: string) => FIELDS.optionalGrams(texts.get(key) ?? '').value;
+export const weightIn = (texts: Texts, key: typeof VALUES_PER | typeof PRICE_PER): number => gramsIn(texts, key) ?? 100;
+export const unitKindIn = (texts: Texts): HouseholdUnit | undefined =>
+  HOUSEHOLD_UNITS.find((kind) => kind === texts.get(UNIT_KIND));
 
-/** A food's fields. Those that are untouched follow the weight that they are typed for. */
-export function foodTexts(food: Food | undefined, name = '', typed: Texts = new Map()): Texts {
-  const shown = (value: number | undefined, per: typeof VALUES_PER | typeof PRICE_PER) =>
-    toShortFieldText(value === undefined ? undefined : forWeight(value, weightIn(typed, per)));
-  return new Map([
-    [NAME, food?.name ?? name],
-    [VALUES_PER, '100'],
-    [PRICE_PER, '100'],
-    [PRICE, shown(food?.pricePer100, PRICE_PER)],
-    [SERVING, toShortFieldText(food?.defaultGrams ?? DEFAULT_GRAMS)],
-    [UNIT_KIND, food?.unit?.kind ?? ''],
-    [UNIT_GRAMS, toShortFieldText(food?.unit?.grams)],
-    ...Object.entries(food?.per100 ?? {}).map(([id, value]) => [valueKey(id), shown(value, VALUES_PER)] as const),
-  ]);
+function unitIn(texts: Texts) {
+  const [kind, grams] = [unitKindIn(texts), gramsIn(texts, UNIT_GRAMS)];
+  return kind && grams ? { kind, grams } : undefined;
 }
 
-function readPer100(form: FormReader, key: string, grams: number, stored: number | undefined): number | undefined {
-  const shown = stored === undefined ? undefined : forWeight(stored, grams);
+/** The usual portion while its field is blank. */
+export const autoPortionIn = (texts: Texts): number => unitIn(texts)?.grams ?? DEFAULT_GRAMS;
+
+/** A value per 100 g as it is for another weight. */
+const forWeight = (per100: number | undefined, grams: number): number | undefined =>
+  grams === 100 || per100 === undefined ? per100 : dropNoise((per100 * grams) / 100);
+
+/** The reference's value per 100 g, for as long as the nutrient's field shows it. */
+export function takenValue(texts: Texts, nutrientId: string): number | undefined {
+  const taken = texts.get(takenKey(nutrientId));
+  if (taken === undefined) return undefined;
+  const shown = toShortFieldText(forWeight(Number(taken), weightIn(texts, VALUES_PER)));
+  return texts.get(valueKey(nutrientId)) === shown ? Number(taken) : undefined;
+}
+
+/** A stored food's values that are its record's. A copy that was edited before version 4 does not list the others. */
+function takenValues(food: Food, nutrients: readonly Nutrient[]): [string, number][] {
+  const record = recordOf(food);
+  if (!record) return [];
+  if (food.typed || !food.updatedAt) return Object.entries(food.per100).filter(([id]) => !food.typed?.includes(id));
+  return referenceValues(record, nutrients).filter(([id, value]) => own(food.per100, id) === value);
+}
+
+/**
+ * A food's fields as they were typed. Two kinds follow what is `typed` now: the reference's values follow the weight
+ * that they are for, and a portion of so many pieces follows the piece.
+ */
+export function foodTexts(food: Food | undefined, nutrients: readonly Nutrient[], typed: Texts = new Map()): Texts {
+  const { basisGrams = 100, packGrams = 100 } = food ?? {};
+  const texts = new Map([
+    [NAME, food?.name ?? ''],
+    [RECORD, food?.referenceId ?? ''],
+    [VALUES_PER, toShortFieldText(basisGrams)],
+    [PRICE_PER, toShortFieldText(packGrams)],
+    [PRICE, toShortFieldText(forWeight(food?.pricePer100, packGrams))],
+    [UNIT_KIND, food?.unit?.kind ?? ''],
+    [UNIT_GRAMS, toShortFieldText(food?.unit?.grams)],
+    ...(food ? takenValues(food, nutrients) : []).map(([id, value]) => [takenKey(id), String(value)] as const),
+  ]);
+  const present = new Map([...texts, ...typed]);
+  const basis = weightIn(present, VALUES_PER);
+  for (const { id } of nutrients) {
+    const taken = present.get(takenKey(id));
+    const value = taken === undefined ? forWeight(own(food?.per100, id), basisGrams) : forWeight(Number(taken), basis);
+    texts.set(valueKey(id), toShortFieldText(value));
+  }
+  if (food && !food.autoPortion) {
+    const usual = usualFoodAmount(food);
+    texts.set(SERVING, toShortFieldText((typed.has(UNIT_GRAMS) ? amountAgain(usual, unitIn(present)) : usual).grams));
+  }
+  return texts;
+}
+
+/** The weight that some fields are typed for, and the one that they were stored for. */
+interface Basis {
+  grams: number;
+  storedGrams: number;
+}
+
+const readBasis = (form: FormReader, key: string, storedGrams = 100): Basis => ({
+  grams: form.readOrKeep(key, FIELDS.optionalGrams, storedGrams) ?? 100,
+  storedGrams,
+});
+
+const unlessHundred = ({ grams }: Basis) => (grams === 100 ? undefined : grams);
+
+function readPer100(form: FormReader, key: string, { grams, storedGrams }: Basis, stored: number | undefined) {
+  const shown = forWeight(stored, storedGrams);
   const value = form.readOrKeep(key, FIELDS.value, shown);
   if (value === undefined) return undefined;
-  if (value === shown) return stored;
+  if (value === shown && grams === storedGrams) return stored;
   const per100 = grams === 100 ? value : (value * 100) / grams;
   if (!within(per100, BOUNDS.value)) form.errors.set(key, `На 100 г выходит больше ${formatExact(BOUNDS.value.max)}`);
   return per100;
 }
 
 function readUnit(form: FormReader, stored: FoodUnit | undefined): Complete<FoodUnit> | undefined {
-  const kind = HOUSEHOLD_UNITS.find((known) => known === form.texts.get(UNIT_KIND));
+  const kind = unitKindIn(form.texts);
   if (!kind) return undefined;
   const grams = form.readOrKeep(UNIT_GRAMS, FIELDS.grams, stored?.grams) ?? 0;
   // What was said of the old weight is not known of a new one.
@@ -62,7 +128,7 @@ export function readFood(
   texts: Texts,
   id: string,
   base: FoodBase,
-  nutrientIds: readonly string[],
+  nutrients: readonly Nutrient[],
 ): FormResult<FoodDraft> {
   const form = new FormReader(texts);
   const stored = base.foods.get(id);
@@ -70,33 +136,49 @@ export function readFood(
     NAME,
     uniqueName((typed) => isNameTaken(base, { foodId: id }, typed), FOOD_NAME_TAKEN),
   );
-  const valuesPer = form.read(VALUES_PER, FIELDS.optionalGrams) ?? 100;
-  const ids = new Set([...nutrientIds, ...Object.keys(stored?.per100 ?? {})]);
-  const values = [...ids].map(
-    (nutrientId) =>
-      [nutrientId, readPer100(form, valueKey(nutrientId), valuesPer, own(stored?.per100, nutrientId))] as const,
-  );
+  const basis = readBasis(form, VALUES_PER, stored?.basisGrams);
+  const values = nutrients.map(({ id: key }) => {
+    const taken = takenValue(texts, key);
+    const was = own(stored?.per100, key);
+    const value = taken ?? readPer100(form, valueKey(key), basis, was);
+    const wasEmptied = was !== undefined || texts.has(takenKey(key)) || !!stored?.typed?.includes(key);
+    return { key, value, isTyped: taken === undefined && (value !== undefined || wasEmptied) };
+  });
+  const portion = form.readOrKeep(SERVING, FIELDS.optionalGrams, stored?.defaultGrams);
+  const pack = readBasis(form, PRICE_PER, stored?.packGrams);
+  const pricePer100 = readPer100(form, PRICE, pack, stored?.pricePer100);
+  const unit = readUnit(form, stored?.unit);
+  const referenceId = isReferenceId(id) ? undefined : texts.get(RECORD) || undefined;
   return form.result({
     id,
     name: name ?? '',
-    per100: knownValues(values),
-    defaultGrams: form.readOrKeep(SERVING, FIELDS.optionalGrams, stored?.defaultGrams) ?? DEFAULT_GRAMS,
-    pricePer100: readPer100(form, PRICE, form.read(PRICE_PER, FIELDS.optionalGrams) ?? 100, stored?.pricePer100),
-    unit: readUnit(form, stored?.unit),
+    // A file can give a food values of nutrients that the diary lacks. They have no field, and stay.
+    per100: knownValues([
+      ...new Map([...Object.entries(stored?.per100 ?? {}), ...values.map(({ key, value }) => [key, value] as const)]),
+    ]),
+    pricePer100,
+    defaultGrams: portion ?? unit?.grams ?? DEFAULT_GRAMS,
+    unit,
+    basisGrams: unlessHundred(basis),
+    packGrams: unlessHundred(pack),
+    autoPortion: portion === undefined || undefined,
+    referenceId,
+    typed: referenceId || isReferenceId(id) ? values.flatMap(({ key, isTyped }) => (isTyped ? key : [])) : undefined,
   });
 }
 
-/** The texts that fill a form's blank fields, and only those, from a reference food. */
-export function blanksFromReference(
-  texts: Texts,
-  food: ReferenceFood,
-  nutrients: readonly Nutrient[],
-): [string, string][] {
-  const grams = weightIn(texts, VALUES_PER);
-  const values = referenceValues(food, nutrients).map(([id, value]): [string, string] => [
-    valueKey(id),
-    toFieldText(forWeight(value, grams)),
+/**
+ * The changes that fill a form's blank fields, and only those, from a reference food, and how many fields that is.
+ * A change to `undefined` makes a field untouched again.
+ */
+export function blanksFromReference(texts: Texts, food: ReferenceFood, nutrients: readonly Nutrient[]) {
+  const isBlank = (key: string) => !texts.get(key)?.trim();
+  const values = referenceValues(food, nutrients).filter(([id]) => isBlank(valueKey(id)));
+  const changes = values.flatMap(([id, value]): [string, string | undefined][] => [
+    [takenKey(id), String(value)],
+    [valueKey(id), undefined],
   ]);
-  const all: [string, string][] = [[NAME, food.name], ...values];
-  return all.filter(([key]) => !texts.get(key)?.trim());
+  changes.push([RECORD, food.id]);
+  if (isBlank(NAME)) changes.push([NAME, food.name]);
+  return { changes, count: values.length + Number(isBlank(NAME)) };
 }

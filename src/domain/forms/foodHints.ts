@@ -1,7 +1,8 @@
 import { FIELDS, valueKey, type Texts } from './fields';
-import { VALUES_PER, weightIn } from './foodForm';
+import { PRICE, PRICE_PER, takenValue, VALUES_PER, weightIn } from './foodForm';
 import { formatFigure, NOISE, roundTo } from '../lib/numbers';
-import { KCAL, MACROS, UNIT_NAMES } from '../model/measures';
+import { uncapitalized } from '../lib/strings';
+import { COST, KCAL, MACROS, shortNameOf, UNIT_NAMES, type Measure } from '../model/measures';
 import type { Nutrient } from '../model/records';
 import { perGram } from '../model/referenceNutrients';
 import { gramsText } from '../text/portionText';
@@ -28,6 +29,22 @@ const typedMacros = (texts: Texts) => MACROS.filter(({ id }) => typedValue(texts
 /** 4Б + 9Ж + 4У, where calories are blank beside all three. */
 export const computedCalories = (texts: Texts): number | undefined =>
   !texts.get(valueKey(KCAL))?.trim() && typedMacros(texts) === MACROS.length ? roundTo(energyOf(texts), 1) : undefined;
+
+/** What these measures come to per 100 g, where they are typed for another weight. */
+export function per100Text(texts: Texts, measures: readonly Measure[]): string | undefined {
+  const parts = measures.flatMap((measure) => {
+    const { id, unit } = measure;
+    const grams = weightIn(texts, id === COST ? PRICE_PER : VALUES_PER);
+    const typed = id === COST ? FIELDS.value(texts.get(PRICE) ?? '').value : typedValue(texts, id);
+    if (grams === 100 || typed === undefined) return [];
+    const figure = formatFigure(takenValue(texts, id) ?? (typed * 100) / grams);
+    const macro = MACROS.find((known) => known.id === id);
+    if (macro) return `${macro.letter}\u00a0${figure}`;
+    const name = id === KCAL || id === COST ? '' : `${uncapitalized(shortNameOf(measure))} `;
+    return `${name}${figure}\u00a0${unit}`;
+  });
+  return parts.length > 0 ? `На 100 г: ${parts.join(', ')}` : undefined;
+}
 
 /** A hint, never an error, when calories differ from 4Б + 9Ж + 4У by more than a fifth. */
 export function energyHint(texts: Texts): string | undefined {

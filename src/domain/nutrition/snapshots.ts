@@ -2,7 +2,7 @@ import { amountAgain, mealGrams, scaledIngredients, unitOf, type Recipe } from '
 import { amountIn, isPartial, totalOf } from './totals';
 import { NOISE } from '../lib/numbers';
 import type { Diary } from '../model/diary';
-import { COST, WEIGHT, type Measure } from '../model/measures';
+import { COST, type Measure } from '../model/measures';
 import type { Amount, Complete, Food, Ingredient, Portion, Snapshot, Source } from '../model/records';
 import { currentSource, foodOf, mealOf, sourceOf, type FoodBase } from '../model/source';
 
@@ -52,16 +52,15 @@ export function freshSnapshot(base: FoodBase, source: Source): Complete<Snapshot
   return food ? foodSnapshot(food) : meal && mealSnapshot(meal, base.foods);
 }
 
-/** The same amount with the base's present values. */
-export function freshPortion(base: FoodBase, source: Source, { grams, unit }: Amount): Complete<Portion> | undefined {
+/** The same count, or else the same grams, with the base's present values. */
+export function freshPortion(base: FoodBase, source: Source, amount: Amount): Complete<Portion> | undefined {
   const snapshot = freshSnapshot(base, source);
-  return snapshot && { ...sourceOf(source), ...snapshot, grams, unit };
+  return snapshot && { ...sourceOf(source), ...snapshot, ...amountAgain(amount, unitOf(base, source)) };
 }
 
 /** Logging again takes a fresh snapshot; where the food is gone, the old one. */
 export function portionAgain(base: FoodBase, earlier: Portion): Complete<Portion> {
-  const source = currentSource(base, earlier);
-  const fresh = freshPortion(base, source, amountAgain(earlier, unitOf(base, source)));
+  const fresh = freshPortion(base, currentSource(base, earlier), earlier);
   return fresh ?? { ...sourceOf(earlier), ...keptSnapshot(earlier), grams: earlier.grams, unit: earlier.unit };
 }
 
@@ -69,10 +68,9 @@ export function portionAgain(base: FoodBase, earlier: Portion): Complete<Portion
 export const ingredientPortions = (base: FoodBase, meal: Recipe, grams: number): Portion[] =>
   scaledIngredients(meal, grams).map((item) => ingredientPortion(item, base.foods));
 
-/** The measures in which two portions of the same weight differ. */
+/** The measures in which two portions differ. */
 export function changedMeasures(measures: readonly Measure[], old: Portion, fresh: Portion): Measure[] {
   return measures.filter(({ id }) => {
-    if (id === WEIGHT) return false;
     const [was, now] = [amountIn(old, id), amountIn(fresh, id)];
     if (was === undefined || now === undefined) return was !== now;
     return Math.abs(was - now) > NOISE || isPartial(old, id) !== isPartial(fresh, id);

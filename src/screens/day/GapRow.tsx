@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { EditCaloriesSheet } from './EditCaloriesSheet';
-import { Icon } from '../../components/Icon';
+import { EntrySheet } from './EntrySheet';
 import { Fact, Row } from '../../components/Rows';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { updateFromBase } from '../../domain/commands/entries';
-import { isBasic, type Measure } from '../../domain/model/measures';
+import { canFill } from '../../domain/commands/gaps';
+import { COST, isBasic, type Measure } from '../../domain/model/measures';
 import { FOODS } from '../../domain/model/partitions';
 import type { Entry, Portion } from '../../domain/model/records';
 import { foodOf, mealOf } from '../../domain/model/source';
@@ -13,8 +13,8 @@ import { changedMeasures, freshPortion, ingredientPortions } from '../../domain/
 import { leftOut } from '../../domain/nutrition/totals';
 import { NO_DATA } from '../../domain/text/labels';
 import { portionText } from '../../domain/text/portionText';
-import { useFoodBase, useLoaded } from '../../hooks/useDiary';
-import { perform } from '../../state/perform';
+import { useFoodBase, useLoaded, useNutrients } from '../../hooks/useDiary';
+import { FillSheet } from '../food/FillSheet';
 import type { Stack } from '../routes';
 
 interface Props {
@@ -28,12 +28,23 @@ interface Props {
 /** A portion that a total leaves out, and the tap that mends it. */
 export function GapRow({ stack, portion, measure, entry }: Props) {
   const base = useFoodBase();
+  const nutrients = useNutrients();
   const loaded = useLoaded([FOODS]);
   const title = portionText(portion);
   const openFood = (id: string) => stack.navigate('Food', { id, gap: measure.id });
   const food = foodOf(base, portion);
   const meal = mealOf(base, portion);
 
+  if (loaded && canFill(base, nutrients, portion, measure.id)) {
+    const gaps = measure.id === COST ? { measureIds: [COST] } : {};
+    return (
+      <Row
+        title={title}
+        detail="Данные появились. Заполнить пропуски"
+        onPress={() => openSheet(<FillSheet gaps={gaps} />)}
+      />
+    );
+  }
   if (food) return <Row title={title} detail="Нет данных. Открыть продукт" onPress={() => openFood(food.id)} />;
   if (meal && loaded) {
     const lacking = leftOut(ingredientPortions(base, meal, portion.grams), measure.id);
@@ -50,10 +61,9 @@ export function GapRow({ stack, portion, measure, entry }: Props) {
         ))}
         {entry && changedMeasures([measure], entry, freshPortion(base, entry, entry) ?? entry).length > 0 && (
           <Row
-            title="Обновить из базы"
-            detail={`${title}: в базе данных больше`}
-            end={<Icon name="sync" />}
-            onPress={() => void perform(updateFromBase(entry))}
+            title={title}
+            detail="Блюдо с тех пор изменилось. Сравнить с базой"
+            onPress={() => openSheet(<EntrySheet stack={stack} entry={entry} />)}
           />
         )}
       </>

@@ -1,26 +1,22 @@
-import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { isSheetOpen, openSheet } from '../../components/sheet/SheetHost';
-import { fillGaps, type Gaps } from '../../domain/commands/gaps';
+import { FillSheet } from './FillSheet';
+import { leftText, type Gaps } from '../../domain/commands/gaps';
 import { pause } from '../../domain/lib/scheduler';
-import { uncapitalized } from '../../domain/lib/strings';
-import { counted, NOUNS } from '../../domain/text/labels';
-import { countGaps, performLong } from '../../state/perform';
+import { previewFill } from '../../state/offers';
+import { showToast, toastStore } from '../../state/toasts';
 
-/** Offers to give logged entries the values that their foods have just gained, if any entry lacks them. */
-export async function offerToFill(gaps: Gaps, names: readonly string[]): Promise<void> {
-  const count = await countGaps(gaps);
+/**
+ * After a change, offers to give logged entries the values that their foods have just gained. If none can take them,
+ * the change's message says which still lack them.
+ */
+export async function offerToFill(gaps: Gaps): Promise<void> {
+  const { toast } = toastStore.getState();
+  const fill = await previewFill(gaps);
   // The screen that asked may be on its way out, and would take the sheet with it.
   await pause();
-  if (count === 0 || isSheetOpen()) return;
-  const where = counted(count, NOUNS.inEntry);
-  openSheet(
-    <ConfirmSheet
-      harmless
-      title="Заполнить пропуски в дневнике?"
-      text={`Сохранено. Теперь известно то, чего не хватало в ${where}: ${names.map(uncapitalized).join(', ')}. Уже известные значения не изменятся.`}
-      yes={`Заполнить в ${where}`}
-      no="Не нужно"
-      onYes={(onProgress) => performLong(fillGaps(gaps), onProgress)}
-    />,
-  );
+  const left = leftText(fill);
+  if (isSheetOpen()) return;
+  if (fill.entries.length > 0) openSheet(<FillSheet gaps={gaps} preview={fill} />);
+  else if (left && toast && toast === toastStore.getState().toast)
+    showToast({ ...toast, text: `${toast.text}. ${left}` });
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { trackNutrient } from './trackNutrient';
 import { Button, Chip } from '../../components/Buttons';
 import { Field } from '../../components/form/Field';
 import { Segments } from '../../components/form/Segments';
@@ -8,17 +9,14 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { closingSheet } from '../../components/sheet/SheetHost';
 import { Heading } from '../../components/Title';
 import { Wrap } from '../../components/Wrap';
-import { addNutrient, isNutrientTaken, NUTRIENT_TAKEN, renameNutrient } from '../../domain/commands/nutrients';
+import { isNutrientTaken, newLinkOf, NUTRIENT_TAKEN, renameNutrient } from '../../domain/commands/nutrients';
 import { NAME, readName } from '../../domain/forms/fields';
 import { UNIT_NAMES } from '../../domain/model/measures';
-import { FOODS } from '../../domain/model/partitions';
 import { UNITS, type Nutrient, type Unit } from '../../domain/model/records';
-import { REFERENCE_NUTRIENTS, referenceKeyFor, type ReferenceNutrient } from '../../domain/model/referenceNutrients';
-import { isReferenceId } from '../../domain/reference/reference';
-import { useFoodBase, useLoaded, useNutrients } from '../../hooks/useDiary';
+import { REFERENCE_NUTRIENTS, type ReferenceNutrient } from '../../domain/model/referenceNutrients';
+import { useNutrients } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
-import { newId } from '../../services/ids';
 import { perform } from '../../state/perform';
 import { offerToFill } from '../food/offerToFill';
 
@@ -27,8 +25,6 @@ const UNIT_OPTIONS = UNITS.map((value) => ({ value, text: UNIT_NAMES[value] }));
 /** Adds a custom nutrient, or renames one. */
 export function NutrientSheet({ nutrient }: { nutrient?: Nutrient }) {
   const nutrients = useNutrients();
-  const { foods } = useFoodBase();
-  useLoaded([FOODS]);
   const [unit, setUnit] = useState<Unit>(nutrient?.unit ?? 'mg');
   const form = useForm({
     stored: () => new Map([[NAME, nutrient?.name ?? '']]),
@@ -38,14 +34,13 @@ export function NutrientSheet({ nutrient }: { nutrient?: Nutrient }) {
   const save = useOnce(async () => {
     const name = form.check().value;
     if (name === undefined) return false;
-    if (nutrient) return closingSheet(perform(renameNutrient(nutrient.id, name)));
-    const id = newId();
-    if (!(await closingSheet(perform(addNutrient(name, unit, id))))) return false;
-    if (referenceKeyFor(name, unit))
-      void offerToFill({ foodIds: [...foods.keys()].filter(isReferenceId), measureIds: [id] }, [name]);
+    if (!nutrient) return closingSheet(trackNutrient({ name, unit }).then(Boolean));
+    if (!(await closingSheet(perform(renameNutrient(nutrient.id, name))))) return false;
+    if (newLinkOf(nutrient, name)) void offerToFill({ measureIds: [nutrient.id] });
     return true;
   });
 
+  const linked = REFERENCE_NUTRIENTS.find(({ key }) => key === nutrient?.referenceKey);
   const offered = REFERENCE_NUTRIENTS.filter(({ key }) => !nutrients.some(({ referenceKey }) => referenceKey === key));
   function choose(known: ReferenceNutrient) {
     form.set([[NAME, known.name]]);
@@ -64,7 +59,7 @@ export function NutrientSheet({ nutrient }: { nutrient?: Nutrient }) {
         placeholder="Например, магний"
         {...form.fields([NAME], save)(NAME)}
       />
-      {nutrient?.referenceKey && <Note>Значения из справочника останутся теми же при любом названии.</Note>}
+      {linked && <Note icon="menu-book">{`В справочнике это «${linked.name}»`}</Note>}
       {!nutrient && (
         <Segments label="Единица" options={UNIT_OPTIONS} columns={4} value={unit} onChange={setUnit} keepsKeyboard />
       )}

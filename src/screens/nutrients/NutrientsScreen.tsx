@@ -19,6 +19,7 @@ import type { Nutrient } from '../../domain/model/records';
 import { counted, NOUNS } from '../../domain/text/labels';
 import { useDiary, useLoaded, useNutrients } from '../../hooks/useDiary';
 import { perform, performLong } from '../../state/perform';
+import { ReferenceNews } from '../food/ReferenceNews';
 
 function DeleteNutrientSheet({ nutrient: { id, name } }: { nutrient: Nutrient }) {
   const loaded = useLoaded('everything');
@@ -35,7 +36,7 @@ function DeleteNutrientSheet({ nutrient: { id, name } }: { nutrient: Nutrient })
   return (
     <ConfirmSheet
       title={title}
-      text={`Его значения пропадут у ${counted(use.foods, NOUNS.ofFood)} и ${counted(use.entries, NOUNS.ofEntry)}, а также из лимитов. Чтобы просто не видеть нутриент, выключите его.`}
+      text={`Его значения пропадут у ${counted(use.foods, NOUNS.ofFood)} и ${counted(use.entries, NOUNS.ofEntry)}, лимиты тоже. Чтобы только скрыть нутриент, выключите его.`}
       yes="Удалить"
       onYes={(onProgress) => performLong(deleteNutrient(id), onProgress)}
     />
@@ -80,12 +81,12 @@ export function NutrientsScreen() {
   return (
     <Screen header={<Header title="Нутриенты" />}>
       <Body>
-        <Note>Выключенный нутриент не виден в итогах дня, но по-прежнему считается, и его лимиты действуют.</Note>
-        <Heading>Свои</Heading>
-        {custom.length > 0 ? <Card>{custom}</Card> : <Note icon="science">Своих нутриентов пока нет.</Note>}
+        <ReferenceNews />
+        {custom.length > 0 ? <Card>{custom}</Card> : <Note icon="science">Своих нутриентов пока нет</Note>}
         <Button icon="add" label="Добавить нутриент" onPress={() => openSheet(<NutrientSheet />)} />
         <Heading>Встроенные</Heading>
         <Card>{rows(true)}</Card>
+        <Note>Выключенный нутриент скрыт из итогов, но его лимиты действуют</Note>
       </Body>
     </Screen>
   );

@@ -1,0 +1,42 @@
+import type { Command } from './command';
+import { holdsFood } from './foods';
+import { isSameRecipe, retake, sameValue, snapshotsOf } from './retake';
+import { recordsOf, type Diary } from '../model/diary';
+import type { Entry, Food } from '../model/records';
+import { kindOf } from '../model/source';
+import { foodSnapshot } from '../nutrition/snapshots';
+import { counted, NOUNS } from '../text/labels';
+
+/** The nutrients that a food had, and now has with another value or not at all. */
+export const changedNutrients = (before: Food, after: Food): string[] =>
+  Object.keys(before.per100).filter((id) => !sameValue(foodSnapshot(before), foodSnapshot(after), id));
+
+/**
+ * The entries that hold a food's old values, by themselves or in a meal, with just those values as they are now.
+ * The earliest comes first.
+ */
+export function correctedEntries(diary: Diary, old: Food): Entry[] {
+  const changed = changedNutrients(old, diary.foods.get(old.id) ?? old);
+  if (changed.length === 0) return [];
+  const oldSnapshotOf = snapshotsOf({ ...diary, foods: new Map(diary.foods).set(old.id, old) });
+  const snapshotOf = snapshotsOf(diary);
+  return recordsOf(diary, 'entries')
+    .filter(holdsFood(diary, old.id))
+    .flatMap((entry) => {
+      const [was, now] = [oldSnapshotOf(entry), snapshotOf(entry)];
+      if (!was || !now || (kindOf(entry) === 'meal' && !isSameRecipe(entry, was))) return [];
+      const outdated = changed.filter((id) => sameValue(entry, was, id) && !sameValue(was, now, id));
+      const corrected = retake(entry, now, outdated);
+      return corrected === entry ? [] : corrected;
+    });
+}
+
+/** Unlike a fill, this stamps the entries: it must beat their old values in a merge. */
+export const correctEntries = (old: Food): Command => ({
+  needs: 'everything',
+  run(edit) {
+    const corrected = correctedEntries(edit.diary, old);
+    for (const entry of corrected) edit.put('entries', entry);
+    return corrected.length > 0 ? `Исправлено в ${counted(corrected.length, NOUNS.inEntry)}` : 'Исправлять нечего';
+  },
+});

@@ -1,0 +1,219 @@
+import { View } from 'react-native';
+
+import { ReferenceSheet } from './ReferenceSheet';
+import { Chip } from '../../components/Buttons';
+import { Field, FieldGrid } from '../../components/form/Field';
+import { Fold } from '../../components/form/Fold';
+import { Segments } from '../../components/form/Segments';
+import { Note } from '../../components/Note';
+import { openSheet } from '../../components/sheet/SheetHost';
+import { NAME, valueKey } from '../../domain/forms/fields';
+import {
+  autoPortionIn,
+  blanksFromReference,
+  PRICE,
+  PRICE_PER,
+  SERVING,
+  takenValue,
+  UNIT_GRAMS,
+  UNIT_KIND,
+  unitKindIn,
+  VALUES_PER,
+  weightIn,
+} from '../../domain/forms/foodForm';
+import { computedCalories, energyHint, impossibleValues, per100Text } from '../../domain/forms/foodHints';
+import { formatFigure, toFieldText, toShortFieldText } from '../../domain/lib/numbers';
+import { own } from '../../domain/lib/objects';
+import { COST, isBasic, isNutrient, KCAL, titleOf, type Measure } from '../../domain/model/measures';
+import { HOUSEHOLD_UNITS } from '../../domain/model/records';
+import type { ReferenceFood } from '../../domain/reference/reference';
+import { COUNT_UNITS } from '../../domain/text/labels';
+import { gramsText } from '../../domain/text/portionText';
+import { useDiarySlices, useMeasures, useNutrients } from '../../hooks/useDiary';
+import type { Form } from '../../hooks/useForm';
+import { useScreenSize } from '../../hooks/useScreenSize';
+import { showToast } from '../../state/toasts';
+
+const FIELD_WIDTH = 136;
+
+const UNIT_OPTIONS = [
+  ...HOUSEHOLD_UNITS.map((value) => ({ value, text: COUNT_UNITS[value].plural })),
+  { value: '', text: 'Нет' },
+];
+
+const looseField = (form: Form, key: string) => form.fields([key])(key);
+
+/** A fold's state, from the fields that hold its values and any others that stand in it. */
+const foldOf = (form: Form, keys: readonly string[], ...more: string[]) => ({
+  filled: keys.some((key) => !!form.texts.get(key)),
+  invalid: [...keys, ...more].some((key) => form.errors.has(key)),
+});
+
+function Per100({ form, measures }: { form: Form; measures: readonly Measure[] }) {
+  const text = per100Text(form.texts, measures);
+  return text ? (
+    <Note icon="calculate" testID="per100">
+      {text}
+    </Note>
+  ) : null;
+}
+
+function Hints({ form }: { form: Form }) {
+  const hints = [...impossibleValues(form.texts, useNutrients()), energyHint(form.texts) ?? []].flat();
+  const computed = computedCalories(form.texts);
+  return (
+    <>
+      {computed !== undefined && (
+        <Chip
+          icon="calculate"
+          text={`Вписать ${formatFigure(computed)} ккал по Б/Ж/У`}
+          keepsKeyboard
+          className="self-start"
+          onPress={() => form.set([[valueKey(KCAL), toFieldText(computed)]])}
+        />
+      )}
+      {hints.length > 0 && (
+        <Note icon="help-outline" tone="caution">{`${hints.join('. ')}. Сохранить можно и так`}</Note>
+      )}
+    </>
+  );
+}
+
+function ReferenceChip({ form }: { form: Form }) {
+  const nutrients = useNutrients();
+  function fillFrom(food: ReferenceFood) {
+    const { changes, count } = blanksFromReference(form.texts, food, nutrients);
+    if (count > 0) form.setWithUndo(changes, `Заполнено полей: ${count}. Источник: ${food.name}`);
+    else showToast({ text: 'Всё, что знает справочник, уже заполнено' });
+  }
+  return (
+    <Chip
+      icon="menu-book"
+      text="Заполнить из справочника"
+      className="self-start"
+      onPress={() => openSheet(<ReferenceSheet name={form.texts.get(NAME) ?? ''} onChoose={fillFrom} />)}
+    />
+  );
+}
+
+function UnitFold({ form }: { form: Form }) {
+  const isNarrow = useScreenSize() === 'narrow';
+  const kind = unitKindIn(form.texts);
+  return (
+    <Fold title="Домашняя мера" {...foldOf(form, [UNIT_KIND], UNIT_GRAMS)}>
+      <Segments
+        label="Домашняя мера"
+        options={UNIT_OPTIONS}
+        columns={isNarrow ? 2 : 3}
+        value={kind ?? ''}
+        onChange={(chosen) => form.set([[UNIT_KIND, chosen]])}
+      />
+      {kind && (
+        <Field
+          numeric
+          label={kind === 'glass' ? 'Вес стакана 250 мл, г' : `Вес 1 ${COUNT_UNITS[kind].short}, г`}
+          {...looseField(form, UNIT_GRAMS)}
+        />
+      )}
+    </Fold>
+  );
+}
+
+/** The nutrients that the user has shown to care about: those with a limit, and the displayed ones that they added. */
+const useWantedIds = () =>
+  useDiarySlices((diary) => {
+    const limits = [
+      ...[...diary.dayTypeLimits.values()].map((row) => row.limits),
+      ...[...diary.weekdayRules.values()].map((rule) => rule.override),
+    ];
+    return [...diary.nutrients.values()]
+      .filter(({ id, builtin, visible }) => (!builtin && visible) || limits.some((set) => own(set, id)))
+      .map(({ id }) => id);
+  });
+
+interface Props {
+  form: Form;
+  isNew: boolean;
+  /** The measure that the user came to fill in. */
+  gap?: string;
+  onDone(): void;
+}
+
+/** The name and what every label prints, and then the rest in folds. */
+export function FoodFields({ form, isNew, gap, onDone }: Props) {
+  const measures = useMeasures();
+  const wantedIds = useWantedIds();
+  const nutrients = measures.filter(isNutrient);
+  const first = nutrients.filter(({ id }) => isBasic(id) || id === gap || wantedIds.includes(id));
+  const others = nutrients.filter((nutrient) => !first.includes(nutrient));
+  const keysOf = (list: readonly Measure[]) => list.map(({ id }) => valueKey(id));
+  const field = form.fields([NAME, ...keysOf(first), SERVING], onDone);
+  const price = foldOf(form, [PRICE], PRICE_PER);
+  const values = (list: readonly Measure[], propsOf: typeof field) => (
+    <>
+      <FieldGrid>
+        {list.map((nutrient) => (
+          <Field
+            key={nutrient.id}
+            numeric
+            autoFocus={nutrient.id === gap}
+            label={titleOf(nutrient)}
+            mark={takenValue(form.texts, nutrient.id) === undefined ? undefined : 'menu-book'}
+            share={FIELD_WIDTH}
+            {...propsOf(valueKey(nutrient.id))}
+          />
+        ))}
+      </FieldGrid>
+      <Per100 form={form} measures={list} />
+    </>
+  );
+
+  return (
+    <>
+      <FieldGrid>
+        <Field label="Название" autoFocus={isNew} share={220} {...field(NAME)} />
+        <Field numeric label="Значения на, г" placeholder="100" share={96} {...looseField(form, VALUES_PER)} />
+      </FieldGrid>
+      {values(first, field)}
+      <Hints form={form} />
+      <FieldGrid>
+        <Field
+          numeric
+          label="Обычная порция, г"
+          placeholder={toShortFieldText(autoPortionIn(form.texts))}
+          share={FIELD_WIDTH}
+          {...field(SERVING)}
+        />
+      </FieldGrid>
+      <ReferenceChip form={form} />
+      <View>
+        {others.length > 0 && (
+          <Fold title="Другие нутриенты" {...foldOf(form, keysOf(others))}>
+            <Note>Пусто — значит неизвестно, а не 0</Note>
+            {values(others, form.fields(keysOf(others), onDone))}
+          </Fold>
+        )}
+        <Fold title="Цена" {...price} filled={price.filled || gap === COST}>
+          <FieldGrid>
+            <Field
+              numeric
+              label={`Цена за ${gramsText(weightIn(form.texts, PRICE_PER))}, ₽`}
+              autoFocus={gap === COST}
+              share={FIELD_WIDTH}
+              {...looseField(form, PRICE)}
+            />
+            <Field
+              numeric
+              label="Вес упаковки, г"
+              placeholder="100"
+              share={FIELD_WIDTH}
+              {...looseField(form, PRICE_PER)}
+            />
+          </FieldGrid>
+          <Per100 form={form} measures={measures.filter(({ id }) => id === COST)} />
+        </Fold>
+        <UnitFold form={form} />
+      </View>
+    </>
+  );
+}
