@@ -4,7 +4,7 @@ import { replacePatch } from '../src/domain/backup/replace';
 import { writeBackup } from '../src/domain/backup/write';
 import { Edit } from '../src/domain/commands/command';
 import { logPortions } from '../src/domain/commands/entries';
-import { saveFood } from '../src/domain/commands/foods';
+import { saveFood, withReferenceFood } from '../src/domain/commands/foods';
 import { saveLimits } from '../src/domain/commands/limits';
 import { runToEnd } from '../src/domain/lib/scheduler';
 import { applyPatch, contentsOf, FRESH_DIARY, keyOf } from '../src/domain/model/diary';
@@ -13,6 +13,7 @@ import { DAY_TYPES } from '../src/domain/model/records';
 import { WEEKDAYS } from '../src/domain/lib/dates';
 import { dayReport, readingOf } from '../src/domain/nutrition/report';
 import { freshPortion } from '../src/domain/nutrition/snapshots';
+import { copyOfReference, referenceOf } from '../src/domain/reference/reference';
 
 /** A Wednesday. */
 export const TODAY = '2027-01-06';
@@ -74,6 +75,13 @@ export class TestDiary {
   /** Saves a food whose id is its name. */
   food(name, per100 = BUCKWHEAT, more = {}) {
     this.run(saveFood({ id: name, name, per100, defaultGrams: 100, ...more }));
+  }
+
+  /** Copies a reference food into the base, and returns the copy. */
+  copy(id) {
+    const copy = copyOfReference(referenceOf(id), [...this.diary.nutrients.values()]);
+    this.run(withReferenceFood(copy, { needs: [], run() {} }));
+    return copy;
   }
 
   /** Logs a food by id, or any source, and returns the entry. */

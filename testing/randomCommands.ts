@@ -110,7 +110,6 @@ const MAKERS = {
         { regular: d.limits(), training: d.limits() },
         { [d.one(WEEKDAYS)]: { dayType: d.one(DAY_TYPES), override: d.limits() } },
       ),
-      TODAY,
     ),
   addNutrient: (d) => addNutrient(d.name(), d.one(UNITS)),
   showNutrient: (d) => showNutrient(d.any('nutrients').id, d.one([true, false])),

@@ -7,6 +7,7 @@ import { capitalized } from '../../domain/lib/strings';
 import { shortNameOf, type Measure } from '../../domain/model/measures';
 import { type Portion } from '../../domain/model/records';
 import type { Scope } from '../../domain/nutrition/limitCells';
+import type { AppliedLimit } from '../../domain/nutrition/limits';
 import { readingOf, type Reading, type Report } from '../../domain/nutrition/report';
 import { contributions, leftOut } from '../../domain/nutrition/totals';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
@@ -32,13 +33,12 @@ interface Props<P extends Portion> {
   onEditLimits(scope: Scope): void;
 }
 
-function originText(report: Report, { limit, measure }: Reading, since: IsoDate | undefined): string {
-  if (!limit) return 'На этот день лимит не задан.';
+function originText(report: Report, limit: AppliedLimit, unit: string, since: IsoDate | undefined): string {
   const origin =
     limit.from === 'weekday'
-      ? `особый для дня недели «${weekdayName(report.weekday)}», действует при любом типе дня`
+      ? `особый для дня недели «${weekdayName(report.weekday)}»`
       : `из типа дня «${DAY_TYPE_NAMES[report.dayType]}»`;
-  return `Лимит ${limitText(limit)} ${measure.unit}: ${origin}.${since ? ` Действует с ${formatDate(since)}.` : ''}`;
+  return `Лимит ${limitText(limit)} ${unit}: ${origin}${since ? `. Действует с ${formatDate(since)}` : ''}`;
 }
 
 /** What a total is made of, what is missing from it, and where its limit comes from. */
@@ -58,14 +58,11 @@ export function BreakdownSheet<P extends Portion>({ report, measureId, sinceOf, 
             {capitalized(detailsText(reading))}
           </AppText>
         </View>
-        <Note>{originText(report, reading, sinceOf?.(reading))}</Note>
+        {limit && <Note>{originText(report, limit, measure.unit, sinceOf?.(reading))}</Note>}
       </View>
       {gaps.length > 0 && (
         <>
           <Heading>Не учтены</Heading>
-          <Note icon="help-outline" tone="caution">
-            Из-за них на самом деле может быть больше.
-          </Note>
           <Card>
             {gaps.map((portion, index) => (
               <Fragment key={index}>{renderGap(portion, measure)}</Fragment>
@@ -89,8 +86,13 @@ export function BreakdownSheet<P extends Portion>({ report, measureId, sinceOf, 
       />
       <Heading>Другие итоги</Heading>
       <Wrap>
-        {others.map(({ measure: other }) => (
-          <Chip key={other.id} text={shortNameOf(other)} onPress={() => choose(other.id)} />
+        {others.map(({ measure: other, lacking }) => (
+          <Chip
+            key={other.id}
+            icon={lacking > 0 ? 'help-outline' : undefined}
+            text={shortNameOf(other)}
+            onPress={() => choose(other.id)}
+          />
         ))}
       </Wrap>
     </Sheet>

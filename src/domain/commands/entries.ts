@@ -21,9 +21,9 @@ export interface Place {
 const endOf = (edit: Edit, { date, sectionId }: Place): number =>
   nextOrder(inSection(entriesOn(edit.diary, date), sectionId));
 
-type Planned = Pick<Entry, 'id' | 'plannedAt'>;
+type Planned = Pick<Entry, 'id' | 'plannedAt' | 'filledAt'>;
 
-/** Puts new entries at the end of a section. Those from the plan stay unstamped until the user touches them. */
+/** Puts new entries at the end of a section. Auto-filled ones stay unstamped until the user touches them. */
 export function append(
   edit: Edit,
   place: Place,
@@ -32,8 +32,15 @@ export function append(
   const first = endOf(edit, place);
   additions.forEach(({ portion, planned }, index) => {
     const id = planned?.id ?? edit.context.newId();
-    const entry: Complete<Entry> = { ...portion, ...place, id, order: first + index, plannedAt: planned?.plannedAt };
-    edit.put('entries', entry, { keepStamp: !!planned });
+    const entry: Complete<Entry> = {
+      ...portion,
+      ...place,
+      id,
+      order: first + index,
+      plannedAt: planned?.plannedAt,
+      filledAt: planned?.filledAt,
+    };
+    edit.put('entries', entry, { keepStamp: !!planned?.filledAt });
   });
 }
 

@@ -66,7 +66,7 @@ test('a nutrient that the reference knows fills its foods, in its own unit, and 
   subject.run(addNutrient('Витамин С', 'mg', 'c'));
   subject.run(addNutrient('Йод', 'µg', 'i'));
   subject.run(renameNutrient('p', 'Натрий'));
-  subject.run(renameNutrient('i', 'Магний'));
+  subject.run(renameNutrient('i', 'Селен'));
   const banana = pickFromReference(subject, 'банан');
   const valuesOf = (foodId) => ['p', 'c', 'i'].map((key) => subject.diary.foods.get(foodId).per100[key]);
   assert.deepEqual([id, banana, 'Своё'].map(valuesOf), [
@@ -95,7 +95,7 @@ function withGap() {
   const start = subject.diary;
   subject.food('Курага', { kcal: 999, potassium: 1162 }, { pricePer100: 50 });
   const measureIds = gainedMeasures(start.foods.get('Курага'), subject.diary.foods.get('Курага'));
-  return { subject, start, entries, gaps: { foodIds: ['Курага'], measureIds } };
+  return { subject, start, entries, gaps: { foodId: 'Курага', measureIds } };
 }
 
 test('a fill gives a food’s own entries its new values, changes no known one, and is one undo', () => {

@@ -21,6 +21,7 @@ export function historyRow(diary: Diary, set: LimitSet, context: CommandContext)
   const changed = new Set(earlier.flatMap((old) => differingCells(cellsOf(old), cellsOf(set))));
   return {
     id: context.newId(),
+    keepsPast: undefined,
     savedAt: stampAfter(context.now, rows.at(-1)?.savedAt),
     effectiveFrom,
     ...setFromCells(cellsOf(set)),

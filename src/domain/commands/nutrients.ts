@@ -49,7 +49,7 @@ export const newLinkOf = ({ builtin, referenceKey, unit }: Nutrient, name: strin
   builtin || referenceKey ? undefined : referenceKeyFor(name, unit);
 
 export const renameNutrient = (id: string, name: string): Command => ({
-  needs: [],
+  needs: [FOODS],
   run(edit) {
     const nutrient = stored(edit, id);
     if (isNutrientTaken(orderedNutrients(edit.diary.nutrients), name, nutrient.unit, id)) refuse(NUTRIENT_TAKEN);

@@ -58,7 +58,8 @@ export function takenValue(texts: Texts, nutrientId: string): number | undefined
 function takenValues(food: Food, nutrients: readonly Nutrient[]): [string, number][] {
   const record = recordOf(food);
   if (!record) return [];
-  if (food.typed || !food.updatedAt) return Object.entries(food.per100).filter(([id]) => !food.typed?.includes(id));
+  if (food.typed || food.referenceId || !food.updatedAt)
+    return Object.entries(food.per100).filter(([id]) => !food.typed?.includes(id));
   return referenceValues(record, nutrients).filter(([id, value]) => own(food.per100, id) === value);
 }
 
@@ -134,7 +135,7 @@ export function readFood(
   const stored = base.foods.get(id);
   const name = form.read(
     NAME,
-    uniqueName((typed) => isNameTaken(base, { foodId: id }, typed), FOOD_NAME_TAKEN),
+    uniqueName((text) => isNameTaken(base, { foodId: id }, text), FOOD_NAME_TAKEN),
   );
   const basis = readBasis(form, VALUES_PER, stored?.basisGrams);
   const values = nutrients.map(({ id: key }) => {
@@ -149,6 +150,7 @@ export function readFood(
   const pricePer100 = readPer100(form, PRICE, pack, stored?.pricePer100);
   const unit = readUnit(form, stored?.unit);
   const referenceId = isReferenceId(id) ? undefined : texts.get(RECORD) || undefined;
+  const typed = values.flatMap(({ key, isTyped }) => (isTyped ? key : []));
   return form.result({
     id,
     name: name ?? '',
@@ -163,7 +165,7 @@ export function readFood(
     packGrams: unlessHundred(pack),
     autoPortion: portion === undefined || undefined,
     referenceId,
-    typed: referenceId || isReferenceId(id) ? values.flatMap(({ key, isTyped }) => (isTyped ? key : [])) : undefined,
+    typed: typed.length > 0 && (referenceId || isReferenceId(id)) ? typed : undefined,
   });
 }
 

@@ -41,8 +41,13 @@ const FULL = {
       pricePer100: 9,
       defaultGrams: 60,
       unit: { ...PIECE, approximate: true, without: 'peel' },
+      basisGrams: 30,
+      packGrams: 900,
+      referenceId: 'usda:20008',
+      typed: ['kcal'],
       createdAt: STAMP,
     },
+    { id: 'a', name: 'Айва', per100: {}, defaultGrams: 100, autoPortion: true },
   ],
   templates: [{ id: 't', name: 'Плов', items: [{ foodId: 'f', grams: 50 }], servings: 2, cookedGrams: 120 }],
   sections: [{ id: 'lunch', name: 'Ланч', order: 7 }],
@@ -68,6 +73,7 @@ const FULL = {
       price: 9,
       order: 0,
       plannedAt: STAMP,
+      filledAt: STAMP,
     },
     { id: 'g', ...PLACE, templateId: 'gone', name: 'Суп', grams: 5, nutrients: { fat: 1 }, partial: ['fat'], order: 1 },
     { id: 'c', ...PLACE, name: 'Кафе', grams: 100, nutrients: { kcal: 650, fat: 30 }, weightUnknown: true, order: 2 },
@@ -82,6 +88,7 @@ const FULL = {
       ...limitSet({ regular: LIMITS }, { 1: { dayType: 'training', override: LIMITS } }),
       nutrients: [{ id: 'zinc', name: 'Цинк', unit: 'mg' }],
       changed: ['regular/kcal', '1', '1/kcal'],
+      keepsPast: true,
     },
   ],
   planEntries: [
@@ -126,8 +133,10 @@ test('every field survives storage, export and a merge', async () => {
 test('every field survives opening an editor and saving it', () => {
   const subject = fullDiary();
   const { diary } = subject;
-  const [food, meal] = [diary.foods.get('f'), diary.templates.get('t')];
-  subject.run(saveFood(readFood(foodTexts(food), 'f', diary, []).value));
+  const meal = diary.templates.get('t');
+  const nutrients = [...diary.nutrients.values()];
+  for (const food of diary.foods.values())
+    subject.run(saveFood(readFood(foodTexts(food, nutrients), food.id, diary, nutrients).value));
   subject.run(saveMeal(readMeal(mealTexts(meal), 't', meal.items, diary).value));
   subject.run(
     saveLimits(readLimits(limitTexts(currentLimits(diary)), measuresOf(diary.nutrients)).value, subject.today),
@@ -165,6 +174,6 @@ test('every other field survives a change of one', () => {
 test('every field of an entry survives logging it again', () => {
   const subject = fullDiary();
   subject.run(logPortions({ date: subject.today, sectionId: 'lunch' }, FULL.entries));
-  const eaten = (entry) => without(entry, 'id', 'date', 'updatedAt', 'plannedAt');
+  const eaten = (entry) => without(entry, 'id', 'date', 'updatedAt', 'plannedAt', 'filledAt');
   assert.deepEqual(entriesOn(subject.diary, subject.today).map(eaten), FULL.entries.map(eaten));
 });

@@ -147,8 +147,10 @@ export interface Placed {
 
 export interface Entry extends Portion, Placed, Stamped {
   date: IsoDate;
-  /** For a planned entry, the stamp of its line in the plan. Of two untouched copies, the later plan's wins. */
+  /** For a planned entry, the stamp of its line in the plan. Of two untouched fills, the older plan's stays. */
   plannedAt?: Timestamp;
+  /** When auto-fill made it. */
+  filledAt?: Timestamp;
 }
 
 export interface PlanEntry extends Source, Amount, Placed, Stamped {
@@ -185,6 +187,8 @@ export interface LimitHistoryRow extends LimitSet {
   nutrients?: readonly NutrientLabel[];
   /** The limit cells that this save changed. A row without the list replaces them all. */
   changed?: readonly string[];
+  /** Made after the first limits, so it never reaches before its own date. */
+  keepsPast?: boolean;
 }
 
 export interface Settings extends Stamped {

@@ -130,6 +130,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
     weightUnknown: optional(boolean),
     order,
     plannedAt: optional(instant),
+    filledAt: optional(instant),
     updatedAt,
   }),
   dayTypeLimits,
@@ -142,6 +143,7 @@ const SCHEMAS: { [C in R.Collection]: Validator<R.Records[C]> } = {
     weekdayRules: listOf(weekdayRules, WEEKDAYS.length),
     nutrients: optional(listOf(objectOf<R.NutrientLabel>({ id, name, unit }), BOUNDS.nutrients)),
     changed: optional(listOf(limitCell, LIMIT_CELLS)),
+    keepsPast: optional(boolean),
   }),
   planEntries: where(
     objectOf<R.PlanEntry>({

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { usualFoodAmount } from './amounts';
-import { ingredientPortions } from './snapshots';
+import { ingredientPortions, isOutdated } from './snapshots';
 import { sampleDiary, TestDiary } from '../../../testing/diaries';
 import { logPortions, updateFromBase } from '../commands/entries';
-import { deleteFood } from '../commands/foods';
+import { deleteFood, saveMeal } from '../commands/foods';
 import { addToPlan, applyPlan } from '../commands/plan';
-import { amountFieldText, readAmount } from '../forms/amountForm';
 import { entriesOn } from '../model/diary';
+import { measuresOf } from '../model/measures';
 import { recentEntries, usualToOffer } from '../search/habits';
 import { mealItem, recentItems } from '../search/items';
 import { figureOf, portionText, quantityText } from '../text/portionText';
@@ -20,15 +20,43 @@ const logAgain = (subject, entry) => subject.run(logPortions({ date: subject.tod
 test('two eggs keep their grams and unit whatever becomes of the food’s, and are two eggs again', () => {
   const subject = new TestDiary();
   subject.food('Яйцо', { kcal: 143 }, { unit: EGG });
-  const entry = subject.log('Яйцо', readAmount('2', EGG).value);
-  assert.deepEqual([portionText(entry), amountFieldText(entry)], ['Яйцо, 2 шт. (100 г)', '2']);
+  const entry = subject.log('Яйцо', { grams: 100, unit: EGG });
 
   subject.food('Яйцо', { kcal: 143 }, { unit: { ...EGG, grams: 60 } });
-  subject.run(updateFromBase(entry));
+  logAgain(subject, entry);
+  subject.food('Яйцо', { kcal: 143 }, { unit: { kind: 'slice', grams: 10 } });
   logAgain(subject, entry);
   subject.food('Яйцо', { kcal: 143 });
   logAgain(subject, entry);
-  assert.deepEqual(todays(subject).map(portionText), ['Яйцо, 2 шт. (100 г)', 'Яйцо, 2 шт. (120 г)', 'Яйцо, 100 г']);
+  assert.deepEqual(todays(subject).map(portionText), [
+    'Яйцо, 2 шт. (100 г)',
+    'Яйцо, 2 шт. (120 г)',
+    'Яйцо, 100 г',
+    'Яйцо, 100 г',
+  ]);
+});
+
+test('"Update from base" keeps a count, and otherwise the grams', () => {
+  const subject = new TestDiary();
+  subject.food('Овощи', { kcal: 42 });
+  const soup = { id: 's', name: 'Суп', items: [{ foodId: 'Овощи', grams: 1000 }], servings: 4 };
+  subject.run(saveMeal({ ...soup, cookedGrams: 2000 }));
+  const entries = [{ grams: 500, unit: { kind: 'serving', grams: 500 } }, 500].map((amount) =>
+    subject.log({ templateId: 's' }, amount),
+  );
+  subject.run(saveMeal({ ...soup, cookedGrams: 1000 }));
+  const outdated = () =>
+    todays(subject).map((entry) => isOutdated(subject.diary, measuresOf(subject.diary.nutrients), entry));
+  assert.deepEqual(outdated(), [true, true]);
+  for (const entry of entries) subject.run(updateFromBase(entry));
+  assert.deepEqual(
+    todays(subject).map((entry) => [portionText(entry), figureOf([entry], 'kcal')]),
+    [
+      ['Суп, 1 порц. (250 г)', '105'],
+      ['Суп, 500 г', '210'],
+    ],
+  );
+  assert.deepEqual(outdated(), [false, false]);
 });
 
 test('a planned count reaches the diary as a count', () => {

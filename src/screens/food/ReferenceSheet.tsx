@@ -10,7 +10,6 @@ import { DEFAULTS } from '../../domain/model/defaults';
 import { foodSnapshot } from '../../domain/nutrition/snapshots';
 import { copyOfReference, type ReferenceFood } from '../../domain/reference/reference';
 import { searchReference } from '../../domain/search/referenceSearch';
-import { REFERENCE_CREDIT } from '../../domain/text/labels';
 import { basicsText } from '../../domain/text/portionText';
 
 const SHOWN = 8;
@@ -27,7 +26,7 @@ export function ReferenceSheet({ name, onChoose }: { name: string; onChoose(food
   const [query, setQuery] = useState(() => startingQuery(name));
   const found = searchReference(query).slice(0, SHOWN);
   return (
-    <Sheet title="Заполнить из справочника" detail="Только пустые поля. Введённое останется как есть">
+    <Sheet title="Заполнить из справочника" detail="Только пустые поля">
       <SearchField value={query} onChangeText={setQuery} />
       <Card>
         {found.map((food) => (
@@ -35,7 +34,7 @@ export function ReferenceSheet({ name, onChoose }: { name: string; onChoose(food
             key={food.id}
             testID="pick-reference"
             title={food.name}
-            detail={`${basicsText([{ ...foodSnapshot(copyOfReference(food, DEFAULTS.nutrients)), grams: 100 }])} на 100 г`}
+            detail={`${food.estimated ? '≈ ' : ''}${basicsText([{ ...foodSnapshot(copyOfReference(food, DEFAULTS.nutrients)), grams: 100 }])} на 100 г`}
             onPress={() => {
               closeSheet();
               onChoose(food);
@@ -43,9 +42,7 @@ export function ReferenceSheet({ name, onChoose }: { name: string; onChoose(food
           />
         ))}
       </Card>
-      <Note>
-        {found.length > 0 || !query.trim() ? REFERENCE_CREDIT : 'В справочнике такого нет. Попробуйте другое слово'}
-      </Note>
+      {found.length === 0 && query.trim() !== '' && <Note icon="search-off">Такого нет. Попробуйте другое слово</Note>}
     </Sheet>
   );
 }
