@@ -30,7 +30,7 @@ interface Props<P extends Portion> {
   sinceOf?(reading: Reading): IsoDate | undefined;
   /** A row for a portion that the total leaves out. */
   renderGap(portion: P, measure: Measure): ReactNode;
-  onEditLimits(scope: Scope): void;
+  onEditLimits(scope: Scope, measureId: string): void;
 }
 
 function originText(report: Report, limit: AppliedLimit, unit: string, since: IsoDate | undefined): string {
@@ -82,7 +82,7 @@ export function BreakdownSheet<P extends Portion>({ report, measureId, sinceOf, 
       <Button
         icon="tune"
         label={limit ? 'Изменить лимиты' : 'Задать лимит'}
-        onPress={() => onEditLimits(limit?.from === 'weekday' ? report.weekday : report.dayType)}
+        onPress={() => onEditLimits(limit?.from === 'weekday' ? report.weekday : report.dayType, measure.id)}
       />
       <Heading>Другие итоги</Heading>
       <Wrap>

@@ -1,5 +1,5 @@
-import { isSheetOpen, openSheet } from '../../components/sheet/SheetHost';
 import { FillSheet } from './FillSheet';
+import { isSheetOpen, openSheet } from '../../components/sheet/SheetHost';
 import { leftText, type Gaps } from '../../domain/commands/gaps';
 import { pause } from '../../domain/lib/scheduler';
 import { previewFill } from '../../state/offers';
