@@ -22,24 +22,18 @@ export const useMeasures = () => useDiary((diary) => measuresOf(diary.nutrients)
 export const useSections = () => useDiary((diary) => orderedSections(diary.sections));
 export const useFoodBase = (): FoodBase => useDiarySlices(({ foods, templates }) => ({ foods, templates }));
 
-/** Whether these partitions are in memory. Those that are not are read ahead of the rest. */
-export function useLoaded(needs: Needs): boolean {
-  const loaded = useSession((state) => isLoaded(state, needs));
-  useEffect(() => {
-    if (!loaded) void session.load(needs);
-  });
-  return loaded;
-}
-
-/** Has these partitions brought into memory when the user pauses, ahead of their being needed. */
-export function usePrefetch(needs: Needs): void {
-  const loaded = useSession((state) => isLoaded(state, needs));
-  const prefetch = useStable(() => void session.load(needs, { inBackground: true }));
+/** Whether these partitions are in memory. Those that are not are read at once or, in the background, at a pause. */
+export function useLoaded(needs: Needs, { inBackground = false } = {}): boolean {
+  const waiting = useSession((state) => (isLoaded(state, needs) ? undefined : state.waiting));
+  const load = useStable(() => void session.load(needs, { inBackground }));
   const wanted = JSON.stringify(needs);
   useEffect(() => {
-    if (!loaded) prefetch();
-  }, [loaded, prefetch, wanted]);
+    if (waiting) load();
+  }, [waiting, load, wanted, inBackground]);
+  return !waiting;
 }
+
+export const usePrefetch = (needs: Needs): void => void useLoaded(needs, { inBackground: true });
 
 /** Whether some of these partitions could not be read whole. */
 export const useDamaged = (needs: Needs): boolean => useSession((state) => isDamaged(state, needs));
