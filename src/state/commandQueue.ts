@@ -4,7 +4,7 @@ import { Edit, type Command, type CommandContext } from '../domain/commands/comm
 import { messageOf } from '../domain/lib/refusal';
 import type { OnProgress } from '../domain/lib/scheduler';
 import { SerialQueue } from '../domain/lib/serialQueue';
-import { applyPatch, withLoaded, type Diary, type Loaded, type Patch } from '../domain/model/diary';
+import { applyPatch, type Diary, type Patch } from '../domain/model/diary';
 
 interface Job {
   command: Command;
@@ -43,10 +43,10 @@ export class CommandQueue {
   }
 
   /** Takes in records that were just read from storage. No pending change can touch them. */
-  addLoaded(loaded: readonly Loaded[]): Diary {
+  addLoaded(loaded: Patch): Diary {
     const inStep = this.shown === this.stored;
-    this.stored = withLoaded(this.stored, loaded);
-    this.shown = inStep ? this.stored : withLoaded(this.shown, loaded);
+    this.stored = applyPatch(this.stored, loaded);
+    this.shown = inStep ? this.stored : applyPatch(this.shown, loaded);
     return this.shown;
   }
 

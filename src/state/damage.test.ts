@@ -229,7 +229,7 @@ test('a damaged restore point refuses the undo and changes nothing', async () =>
   assert.deepEqual(shown(session), sorted(contentsIn(fixture('sample-backup.json'))));
 });
 
-test('what can be salvaged from a page beats an older copy of it', async () => {
+test('a later change that can be salvaged from a page beats an older copy of it', async () => {
   const session = await settled();
   const stale = session.stores.copy.clone();
   await session.run(setEntryAmount(shown(session).entries[1], { grams: 77 }));

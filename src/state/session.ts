@@ -7,7 +7,7 @@ import { INITIAL_STATE, isLoaded, isWritable, type DiaryState } from './status';
 import type { Command, CommandContext } from '../domain/commands/command';
 import { monthOf } from '../domain/lib/dates';
 import { createYielder, noteInput, untilIdle, type OnProgress } from '../domain/lib/scheduler';
-import { BLANK_DIARY, deviceOf, withLoaded, type Diary, type Loaded } from '../domain/model/diary';
+import { applyPatch, BLANK_DIARY, deviceOf, joinPatches, type Diary, type Patch } from '../domain/model/diary';
 import { CORE, FOODS, isNeeded, monthsAround, type Needs, type Partition } from '../domain/model/partitions';
 import { DiaryStorage, type Stores } from '../storage/diaryStorage';
 
@@ -15,7 +15,7 @@ interface Connection {
   storage: DiaryStorage;
   queue: CommandQueue;
   /** Each partition is read once, whoever asks for it. */
-  reads: Map<Partition, Promise<Loaded[]>>;
+  reads: Map<Partition, Promise<Patch>>;
 }
 
 /** Every addition to the diary copies its tables and wakes the screens, so months are added a year at a time. */
@@ -54,9 +54,9 @@ export class Session {
 
     const stored = storage.partitions();
     const first = [CORE, ...monthsAround(this.context().today)];
-    const diary = withLoaded(
+    const diary = applyPatch(
       BLANK_DIARY,
-      (await Promise.all(first.map((partition) => storage.load(partition)))).flat(),
+      joinPatches(await Promise.all(first.map((partition) => storage.load(partition)))),
     );
     if (this.isElsewhere) return;
     const queue = new CommandQueue(
@@ -93,7 +93,7 @@ export class Session {
     const { connection } = this;
     const partitions = [...this.state.getState().waiting].filter((partition) => isNeeded(needs, partition));
     const yieldIfDue = createYielder();
-    let batch = new Map<Partition, Loaded[]>();
+    let batch = new Map<Partition, Patch>();
     for (const [index, partition] of partitions.entries()) {
       if (inBackground) await untilIdle();
       if (!connection || connection !== this.connection) return;
@@ -110,8 +110,8 @@ export class Session {
   }
 
   /**
-   * Reads whatever today's screen did not need, then checks the second copy and drops leftovers. Older months
-   * that are sound stay as text until something needs them.
+   * Reads whatever today's screen did not need, then checks the second copy, drops leftovers and upgrades old pages.
+   * Older months that are sound stay as text until something needs them.
    */
   async loadTheRest(): Promise<void> {
     const { connection } = this;
@@ -134,6 +134,8 @@ export class Session {
     if (connection !== this.connection) return;
     await connection.queue.enqueue(() => connection.storage.tidy()).catch(() => undefined);
     await this.restorePoints.sweep();
+    const upgradeSome = async () => connection === this.connection && connection.storage.upgradeSome();
+    while (await connection.queue.enqueue(upgradeSome).catch(() => false)) await untilIdle();
   }
 
   /** Applies a command at once if its partitions are in memory, and resolves when it is stored or rolled back. */
@@ -187,12 +189,12 @@ export class Session {
   }
 
   /** A partition that someone else has added meanwhile may have changed since, and is passed over. */
-  private addLoaded(connection: Connection, batch: ReadonlyMap<Partition, Loaded[]>): void {
+  private addLoaded(connection: Connection, batch: ReadonlyMap<Partition, Patch>): void {
     const { waiting } = this.state.getState();
-    const loaded = [...batch].flatMap(([partition, groups]) => (waiting.has(partition) ? groups : []));
+    const loaded = [...batch].flatMap(([partition, patch]) => (waiting.has(partition) ? [patch] : []));
     if (connection !== this.connection || loaded.length === 0) return;
     this.state.setState({
-      diary: connection.queue.addLoaded(loaded),
+      diary: connection.queue.addLoaded(joinPatches(loaded)),
       waiting: new Set([...waiting].filter((partition) => !batch.has(partition))),
       damages: connection.storage.damages,
     });

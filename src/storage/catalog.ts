@@ -1,3 +1,4 @@
+import { isIntact, predatesChecksums, withChecksum } from './checksum';
 import { collectionOf, groupName, monthOfGroup, MOST_PAGES, pageKey, parsePageKey, type PageGroup } from './pageGroups';
 import { parseJson } from './store';
 import { isDate } from '../domain/lib/dates';
@@ -33,7 +34,7 @@ export function encodeCatalog({ pageCounts, aside }: Catalog): string {
     if (year === undefined) pages[group] = count;
     else ((pages[`${collectionOf(group)}/${year}`] ??= Array(12).fill(0)) as number[])[Number(month) - 1] = count;
   }
-  return JSON.stringify({ version: SCHEMA_VERSION, pages, aside });
+  return withChecksum(JSON.stringify({ version: SCHEMA_VERSION, pages, aside }));
 }
 
 const isCount = (value: unknown): value is number =>
@@ -51,6 +52,7 @@ function groupCounts(name: string, counts: unknown): [PageGroup, unknown][] | un
 export function decodeCatalog(text: string): Catalog | undefined {
   const raw = parseJson(text);
   if (!isObject(raw) || !isObject(raw.pages)) return undefined;
+  if (!isIntact(text) && !predatesChecksums(text, Number(raw.version))) return undefined;
   if (!Array.isArray(raw.aside) || !raw.aside.every((key) => typeof key === 'string')) return undefined;
   const pageCounts = new Map<PageGroup, number>();
   for (const [name, counts] of Object.entries(raw.pages)) {

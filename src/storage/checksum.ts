@@ -11,7 +11,15 @@ export function checksumOf(text: string, end: number): number {
 }
 
 /** A JSON object's text with the checksum of all but its closing brace as a last field. */
-export const withChecksum = (json: string, checksum: number): string => `${json.slice(0, -1)}${FIELD}${checksum}}`;
+export const withChecksum = (json: string, checksum = checksumOf(json, json.length - 1)): string =>
+  `${json.slice(0, -1)}${FIELD}${checksum}}`;
+
+/** From this schema version on, nothing is stored without a checksum. */
+const ALWAYS_SUMMED = 4;
+
+/** Whether a page or a catalog of this version was stored without a checksum. Both then end in a list. */
+export const predatesChecksums = (text: string, version: number): boolean =>
+  version < ALWAYS_SUMMED && text.endsWith(']}');
 
 /** Whether a text is exactly as `withChecksum` left it. */
 export function isIntact(text: string): boolean {

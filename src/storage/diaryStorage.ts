@@ -11,7 +11,7 @@ import { putAll, tryGet, type ReadOnlyStore, type Store } from './store';
 import { type Timestamp } from '../domain/lib/dates';
 import { groupBy } from '../domain/lib/objects';
 import { createYielder, untilIdle, type OnProgress } from '../domain/lib/scheduler';
-import { absentDefaults, additions, type Change, type Loaded, type Patch } from '../domain/model/diary';
+import { absentDefaults, additions, inverse, joinPatches, type Change, type Patch } from '../domain/model/diary';
 import { CORE, FOODS, type Partition } from '../domain/model/partitions';
 import { type AnyRecord } from '../domain/model/records';
 
@@ -34,6 +34,9 @@ interface ReadText {
 
 /** How many of the second copy's pages each launch reads back, to find any that have gone bad. */
 const PAGES_VERIFIED = 32;
+
+/** A change that the user makes meanwhile waits for no more groups than this. */
+const UPGRADED_AT_ONCE = 12;
 
 /** The diary as pages in a store: loads its partitions and commits patches. Commits must not overlap. */
 export class DiaryStorage {
@@ -86,8 +89,10 @@ export class DiaryStorage {
   }
 
   /** Reads a partition, once. Never rejects: what cannot be read becomes damage. */
-  async load(partition: Partition): Promise<Loaded[]> {
-    return Promise.all((this.storedGroups.get(partition) ?? []).map((group) => this.loadGroup(group)));
+  async load(partition: Partition): Promise<Patch> {
+    return joinPatches(
+      await Promise.all((this.storedGroups.get(partition) ?? []).map((group) => this.loadGroup(group))),
+    );
   }
 
   /**
@@ -114,11 +119,21 @@ export class DiaryStorage {
     return [...doubtful];
   }
 
-  async commit(patch: Patch, onProgress?: OnProgress): Promise<void> {
+  /**
+   * Stores a few of the loaded groups that are in an earlier format in the present one, which a launch need not
+   * parse. Returns whether there were any.
+   */
+  async upgradeSome(): Promise<boolean> {
+    const old = [...this.groups].flatMap(([group, pages]) => (pages.some(({ isOld }) => isOld) ? group : []));
+    if (old.length === 0 || this.isInDoubt) return false;
+    await this.commit([], undefined, old.slice(0, UPGRADED_AT_ONCE));
+    return true;
+  }
+
+  async commit(patch: Patch, onProgress?: OnProgress, alsoGroups: readonly PageGroup[] = []): Promise<void> {
     const changes = groupBy(this.unsaved.concat(patch), groupOfChange);
-    for (const group of UNDATED_GROUPS) {
-      if (!this.catalog.pageCounts.has(group) && !changes.has(group)) changes.set(group, []);
-    }
+    const unwritten = UNDATED_GROUPS.filter((group) => !this.catalog.pageCounts.has(group));
+    for (const group of [...unwritten, ...alsoGroups]) if (!changes.has(group)) changes.set(group, []);
     const yieldIfDue = createYielder();
     const pageCounts = new Map(this.catalog.pageCounts);
     const repacked = new Map<PageGroup, Page[]>();
@@ -152,13 +167,15 @@ export class DiaryStorage {
     this.updateCopy(writes);
   }
 
-  /** What the second copy can add to the damaged pages, for an export of all that is readable. */
+  /** What the second copy makes of the damaged pages, for an export of all that is readable. */
   readableFromCopy(): Patch {
     return this.damages.flatMap((damage) => {
-      const { group } = damage;
-      return group
-        ? additions(collectionOf(group), repairedRecords(damage, this.groups.get(group) ?? [], 'readable'))
-        : [];
+      const { group, key } = damage;
+      if (!group) return [];
+      const collection = collectionOf(group);
+      const pages = this.groups.get(group) ?? [];
+      const salvaged = additions(collection, pages.find((page) => page.key === key)?.records ?? []);
+      return [...inverse(salvaged), ...additions(collection, repairedRecords(damage, pages, 'readable'))];
     });
   }
 
@@ -202,7 +219,7 @@ export class DiaryStorage {
     await this.copy.idle();
   }
 
-  private async loadGroup(group: PageGroup): Promise<Loaded> {
+  private async loadGroup(group: PageGroup): Promise<Patch> {
     const collection = collectionOf(group);
     const sources = { copy: this.copy, mayBeTorn: this.opened.journalState.kind === 'lost' };
     const reads = pageKeysOf(this.catalog, group).map((key) => ({
@@ -224,7 +241,7 @@ export class DiaryStorage {
     for (const { key } of pages) this.unparsed.delete(key);
     if (damages.length > 0) this.damages = [...this.damages, ...damages];
     this.unsaved.push(...additions(collection, defaults));
-    return { collection, records: records.concat(defaults) };
+    return additions(collection, records.concat(defaults));
   }
 
   /** The last line of defence: commands wait for their partitions, and are refused where there is damage. */

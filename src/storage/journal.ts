@@ -1,3 +1,4 @@
+import { versionIn } from './catalog';
 import { parseJson, put, putAll, removeAll, tryGet, type ReadOnlyStore, type Store } from './store';
 import { progressBetween, type OnProgress } from '../domain/lib/scheduler';
 
@@ -50,7 +51,7 @@ export class Journal {
   async inspect(keys: readonly string[]): Promise<JournalState> {
     for (const key of keys) if (key === JOURNAL_KEY || isBeforeKey(key)) this.leftovers.add(key);
     const text = await tryGet(this.store, JOURNAL_KEY);
-    if (text === null && this.leftovers.size === 0) return { kind: 'clean' };
+    if (text === null && (await this.needsNoList())) return { kind: 'clean' };
     this.leftovers.add(JOURNAL_KEY);
     const lines = parseJson(text ?? '');
     if (!Array.isArray(lines) || !lines.every(isLine)) return { kind: 'lost', text };
@@ -154,6 +155,12 @@ export class Journal {
     } catch {
       // Left for the next time.
     }
+  }
+
+  /** Version 1 had its list only while a commit was under way, so its old values alone are mere leftovers. */
+  private async needsNoList(): Promise<boolean> {
+    const texts = await Promise.all([...this.leftovers].map((key) => tryGet(this.store, key)));
+    return texts.every((text) => versionIn(text) === 1);
   }
 
   private async saved(slot: number): Promise<string> {

@@ -17,7 +17,7 @@ interface Sources {
   mayBeTorn: boolean;
 }
 
-const NO_PAGE = { records: [], revision: 0, dropped: 0 };
+const NO_PAGE = { records: [], revision: 0, isOld: false, isSound: true, isProven: true };
 
 /** Decodes a page's text, as `tryGet` gives it, and holds it against the second copy wherever there is doubt. */
 export async function checkPage(
@@ -27,10 +27,11 @@ export async function checkPage(
   { copy, mayBeTorn }: Sources,
 ): Promise<CheckedPage> {
   const decoded = decodePageOf(group, text);
-  const { records, revision } = decoded ?? NO_PAGE;
-  const page = { key, records, revision };
-  const isSound = decoded?.dropped === 0;
-  if (isSound && !mayBeTorn && copy.holds(key, revision)) return { page };
+  const { records, revision, isOld, isProven } = decoded ?? NO_PAGE;
+  const page = { key, records, revision, isOld };
+  const isSound = decoded?.isSound;
+  const isCopied = copy.holds(key, revision);
+  if (isSound && isProven && isCopied && !mayBeTorn) return { page };
 
   const copyText = copy.keys.has(key) || !isSound ? await copy.read(key) : null;
   if (isSound && copyText === text) {
@@ -40,7 +41,10 @@ export async function checkPage(
   const copied = decodePageOf(group, copyText);
   if (!isSound) return { page, damage: { ...damageOf(key, text, group), copied } };
   if (copied && copied.revision > revision) return { page, damage: { key, group, kind: 'outdated', copied } };
-  if (!mayBeTorn || sameData(copied?.records, records)) return { page };
+  if (sameData(copied?.records, records)) return { page };
+  // With no checksum, only a copy that was once found equal can show that a page has changed.
+  if (isCopied && copied?.isSound && !mayBeTorn) return { page, damage: { ...damageOf(key, text, group), copied } };
+  if (!mayBeTorn) return { page };
 
   const copyCatalog = copy.isWhole ? decodeCatalog(copy.catalogText ?? '') : undefined;
   if (!copyCatalog && !copy.isInDoubt) return { page };

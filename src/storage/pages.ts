@@ -1,9 +1,10 @@
-import { checksumOf, isIntact, withChecksum } from './checksum';
-import { collectionOf, type PageGroup } from './pageGroups';
+import { checksumOf, isIntact, predatesChecksums, withChecksum } from './checksum';
+import { collectionOf, monthOfGroup, type PageGroup } from './pageGroups';
 import { parseJson } from './store';
 import { isObject } from '../domain/lib/objects';
 import { keyOf, keyOfChange, type Patch } from '../domain/model/diary';
 import { isVersion, migrate, SCHEMA_VERSION } from '../domain/model/migrations';
+import { monthOfRecord } from '../domain/model/partitions';
 import { COLLECTIONS, type AnyRecord, type Collection } from '../domain/model/records';
 import { validateRecord } from '../domain/model/schemas';
 import { SchemaError } from '../domain/model/validators';
@@ -13,6 +14,8 @@ export interface Page {
   records: readonly AnyRecord[];
   /** How many times it was written, which tells which of two copies is the later. */
   revision: number;
+  /** It is stored in an earlier format, until its group is next written. */
+  isOld?: boolean;
 }
 
 /**
@@ -23,14 +26,11 @@ const PAGE_CHARACTERS = 64_000;
 
 type PageContents = Omit<Page, 'key'>;
 
-export const pageJson = (collection: Collection, { revision, records }: PageContents): string =>
-  JSON.stringify({ version: SCHEMA_VERSION, collection, revision, records });
-
 /** A page is encoded several times on its way into both stores, and summed once. */
 const checksums = new WeakMap<PageContents, number>();
 
 export function encodePage(collection: Collection, page: PageContents): string {
-  const json = pageJson(collection, page);
+  const json = JSON.stringify({ version: SCHEMA_VERSION, collection, revision: page.revision, records: page.records });
   const checksum = checksums.get(page) ?? checksumOf(json, json.length - 1);
   checksums.set(page, checksum);
   return withChecksum(json, checksum);
@@ -48,12 +48,25 @@ export function soundRevision(group: PageGroup, text: string | null | undefined)
   return text && isOurs && isIntact(text) ? Number(revision) : undefined;
 }
 
-export interface DecodedPage {
+export interface DecodedPage extends PageContents {
   collection: Collection;
-  records: AnyRecord[];
-  revision: number;
-  /** How many records were not valid. One bad record costs that record. */
-  dropped: number;
+  /** Nothing in it is known to be lost or changed. Otherwise `records` are those that could be salvaged. */
+  isSound: boolean;
+  /** A checksum vouches for that. */
+  isProven: boolean;
+}
+
+/** One bad record costs that record. */
+function validRecords(collection: Collection, raws: readonly unknown[]): AnyRecord[] {
+  const records: AnyRecord[] = [];
+  for (const raw of raws) {
+    try {
+      records.push(validateRecord(collection, raw));
+    } catch (error) {
+      if (!(error instanceof SchemaError)) throw error;
+    }
+  }
+  return records;
 }
 
 export function decodePage(text: string): DecodedPage | undefined {
@@ -61,23 +74,24 @@ export function decodePage(text: string): DecodedPage | undefined {
   if (!isObject(raw) || !Array.isArray(raw.records)) return undefined;
   const collection = COLLECTIONS.find((known) => known === raw.collection);
   if (!collection || !isVersion(raw.version) || raw.version > SCHEMA_VERSION) return undefined;
-  const migrated = migrate(collection, raw.records, raw.version);
-  const records: AnyRecord[] = [];
-  for (const record of migrated) {
-    try {
-      records.push(validateRecord(collection, record));
-    } catch (error) {
-      if (!(error instanceof SchemaError)) throw error;
-    }
-  }
+  const isProven = isIntact(text);
+  const isOld = raw.version < SCHEMA_VERSION;
+  const records =
+    isProven && !isOld
+      ? (raw.records as AnyRecord[])
+      : validRecords(collection, migrate(collection, raw.records, raw.version));
+  const isSound = records.length === raw.records.length && (isProven || predatesChecksums(text, raw.version));
   const revision = Number.isInteger(raw.revision) ? (raw.revision as number) : 0;
-  return { collection, records, revision, dropped: migrated.length - records.length };
+  return { collection, records, revision, isOld, isSound, isProven };
 }
 
-/** A page's valid records, if the text is a page of this group's collection at all. */
+/** A page's records that can be this group's, if the text is a page of its collection at all. */
 export function decodePageOf(group: PageGroup, text: string | null | undefined): DecodedPage | undefined {
   const page = decodePage(text ?? '');
-  return page?.collection === collectionOf(group) ? page : undefined;
+  if (page?.collection !== collectionOf(group)) return undefined;
+  const month = monthOfGroup(group);
+  const records = page.records.filter((record) => monthOfRecord(page.collection, record) === month);
+  return { ...page, records, isSound: page.isSound && records.length === page.records.length };
 }
 
 /** Where a page that starts at `start` must end. It holds at least one record. */
@@ -118,7 +132,7 @@ function newRecords(collection: Collection, pages: readonly Page[], changes: Cha
 }
 
 /**
- * A group's pages after a patch, one at a time. A page that the patch leaves alone keeps its identity. New
+ * A group's pages after a patch, one at a time. A page that needs no writing keeps its identity. New
  * records, and those that no longer fit, go to pages that are rewritten anyway, to the last page or to new ones.
  */
 export function* repack(
@@ -143,7 +157,9 @@ export function* repack(
     const isRewritten = own !== page.records;
     const mayHaveRoom = own.length === 0 || page === pages.at(-1);
     const records = isRewritten || (mayHaveRoom && waiting.length > 0) ? fillPage(own) : own;
-    yield sameRecords(records, page.records) ? page : { key: page.key, records, revision: page.revision + 1 };
+    yield sameRecords(records, page.records) && !page.isOld
+      ? page
+      : { key: page.key, records, revision: page.revision + 1 };
   }
   if (pages.length === 0) yield { key: newKey(), records: fillPage([]), revision: 1 };
   while (waiting.length > 0) yield { key: newKey(), records: fillPage([]), revision: 1 };

@@ -5,8 +5,9 @@ import { collectionOf, pageKey, type PageGroup } from './pageGroups';
 import { encodePage, type Page } from './pages';
 import { SecondCopy } from './secondCopy';
 import { parseJson, tryGet, type Store } from './store';
+import { timeOf } from '../domain/lib/dates';
 import { keyOf } from '../domain/model/diary';
-import type { AnyRecord } from '../domain/model/records';
+import type { AnyRecord, Stamped } from '../domain/model/records';
 
 /**
  * - `copy`: go back to the second copy wherever it has the page.
@@ -19,18 +20,30 @@ export type RepairMode = 'copy' | 'readable' | 'without' | 'afresh';
 /** The records that take a damaged page's place. `pages` is its group as it was loaded. */
 export function repairedRecords(damage: Damage, pages: readonly Page[], mode: RepairMode): readonly AnyRecord[] {
   const { key, group, kind, copied } = damage;
-  const salvaged = pages.find((page) => page.key === key)?.records ?? [];
+  const page = pages.find((candidate) => candidate.key === key);
+  const salvaged = page?.records ?? [];
   if (!group || !copied || mode === 'without') return salvaged;
   // The restore point that an older record names may have been written over since.
   if (group === 'device') return copied.records.map((device) => ({ ...device, beforeImport: undefined }));
   if (kind === 'outdated' || (kind === 'interrupted' && mode === 'copy')) return copied.records;
   const collection = collectionOf(group);
-  const held = new Set(pages.flatMap((page) => page.records.map((record) => keyOf(collection, record))));
-  return [...salvaged, ...copied.records.filter((record) => !held.has(keyOf(collection, record)))];
+  const notIn = (records: readonly AnyRecord[]) => {
+    const held = new Set(records.map((record) => keyOf(collection, record)));
+    return (record: AnyRecord) => !held.has(keyOf(collection, record));
+  };
+  const fromCopy = copied.records.filter(notIn(pages.flatMap((other) => (other === page ? [] : other.records))));
+  const stampOf = (record: AnyRecord) => timeOf((record as Stamped).updatedAt);
+  const stamps = new Map(copied.records.map((record) => [keyOf(collection, record), stampOf(record)]));
+  const isBehind = copied.revision < (page?.revision ?? 0);
+  const isLater = (record: AnyRecord) =>
+    isBehind && stampOf(record) > (stamps.get(keyOf(collection, record)) ?? -Infinity);
+  // Any salvaged record may be the changed one, so a sound copy yields only to what it is too old to have.
+  const kept = copied.isSound && kind !== 'interrupted' ? salvaged.filter(isLater) : salvaged;
+  return [...kept, ...fromCopy.filter(notIn(kept))];
 }
 
 /** The second copy cannot make this damage good. */
-export const isBeyondCopy = ({ group, copied }: Damage): boolean => !!group && copied?.dropped !== 0;
+export const isBeyondCopy = ({ group, copied }: Damage): boolean => !!group && !copied?.isSound;
 
 interface Damaged {
   catalog: Catalog;
@@ -69,7 +82,7 @@ export function planRepair({ catalog, damages, groups, orphans }: Damaged, mode:
     const write = (at: string, revision: number) =>
       writes.push({ key: at, after: () => encodePage(collectionOf(group), { records, revision }) });
     // A page that is simply gone has nothing to keep, and comes back under its own key.
-    if (kind === 'missing' && copied?.dropped === 0 && mode !== 'without') {
+    if (kind === 'missing' && copied?.isSound && mode !== 'without') {
       write(key, copied.revision);
       continue;
     }

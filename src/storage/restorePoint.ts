@@ -1,4 +1,4 @@
-import { decodePage, pageEnd, pageJson, type DecodedPage } from './pages';
+import { decodePage, encodePage, pageEnd, type DecodedPage } from './pages';
 import { putAll, removeAll, tryGet, tryKeys, type Store } from './store';
 import { refuse } from '../domain/lib/refusal';
 import { createYielder, type OnProgress } from '../domain/lib/scheduler';
@@ -18,7 +18,7 @@ export async function writeRestorePoint(store: Store, diary: Diary, onProgress?:
   for (const { collection, records } of lists) {
     for (let start = 0; start < records.length;) {
       const page = records.slice(start, pageEnd(records, start));
-      pages.push(() => pageJson(collection, { records: page, revision: 1 }));
+      pages.push(() => encodePage(collection, { records: page, revision: 1 }));
       start += page.length;
       await yieldIfDue();
     }
@@ -32,7 +32,7 @@ export async function readRestorePoint(store: Store, point: RestorePoint, onProg
   const pages: DecodedPage[] = [];
   while (pages.length < point.pages) {
     const page = decodePage((await tryGet(store, `${prefixOf(point.slot)}/${pages.length}`)) ?? '');
-    if (!page || page.dropped > 0) refuse('Импорт не отменён: не удалось прочитать прежние данные');
+    if (!page?.isSound) refuse('Импорт не отменён: не удалось прочитать прежние данные');
     pages.push(page);
     onProgress?.(pages.length / point.pages);
     await yieldIfDue();

@@ -2,7 +2,6 @@ import { DEFAULTS } from './defaults';
 import {
   COLLECTIONS,
   EXPORTED_COLLECTIONS,
-  type AnyRecord,
   type Collection,
   type Contents,
   type Device,
@@ -56,6 +55,8 @@ export const keyOfChange = (change: Change): string => keyOf(change.collection, 
 export const additions = <C extends Collection>(collection: C, records: readonly Records[C][]): Change<C>[] =>
   records.map((after) => ({ collection, after }));
 
+export const joinPatches = (patches: readonly Patch[]): Patch => ([] as Change[]).concat(...patches);
+
 export const inverse = (patch: Patch): Patch =>
   patch.map(({ collection, before, after }) => ({ collection, before: after, after: before })).reverse();
 
@@ -84,31 +85,6 @@ export function applyPatch(diary: Diary, patch: Patch): Diary {
       collection === 'entries'
         ? changedEntries(diary.entries, changes)
         : changed(new Map<string, unknown>(diary[collection]), changes);
-  }
-  return next as Diary;
-}
-
-/** Records of one collection, as a page group holds them. */
-export interface Loaded {
-  collection: Collection;
-  records: readonly AnyRecord[];
-}
-
-/** A repair that was cut short can leave one entry on two pages. The later page's stands. */
-const dayOfEntries = (entries: readonly Entry[]) =>
-  [...new Map(entries.map((entry) => [entry.id, entry])).values()].sort(byOrder);
-
-/** The diary with records that it does not hold yet. Launch does this for every record, so it builds no patch. */
-export function withLoaded(diary: Diary, loaded: readonly Loaded[]): Diary {
-  const next: Record<Collection, unknown> = { ...diary };
-  for (const [collection, groups] of groupBy(loaded, (group) => group.collection)) {
-    const table = new Map<string, unknown>(diary[collection]);
-    for (const { records } of groups) {
-      if (collection !== 'entries')
-        records.forEach((record) => table.set(keyOf<Collection>(collection, record), record));
-      else groupBy(records as Entry[], ({ date }) => date).forEach((day, date) => table.set(date, dayOfEntries(day)));
-    }
-    next[collection] = table;
   }
   return next as Diary;
 }
