@@ -3,9 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { useCurrentDate } from './useCurrentDate';
 import { useSession } from './useDiary';
-import { hasSaveDatedAhead, redateLimits } from '../domain/commands/limits';
 import { runInBackground, setForeground } from '../domain/lib/scheduler';
 import { indexFoods } from '../domain/search/foodIndex';
 import { watchForeground } from '../services/appState';
@@ -39,15 +37,6 @@ function keepSearchReady(): () => void {
   };
 }
 
-/** Once the clock is right, gives a true date to limits that were saved while it was wrong. */
-function useRedatedLimits(): void {
-  const today = useCurrentDate();
-  const due = useSession((state) => state.damages.length === 0 && hasSaveDatedAhead(state.diary, today));
-  useEffect(() => {
-    if (due) void session.run(redateLimits(today));
-  }, [due, today]);
-}
-
 /** Opens the diary and loads the fonts behind the splash, then reads the rest in the background. */
 export function useLaunch(): Phase {
   const [fontsLoaded, fontError] = useFonts(FONTS);
@@ -61,7 +50,6 @@ export function useLaunch(): Phase {
   }, [fontsLoaded]);
   useEffect(followClock, []);
   useEffect(() => watchForeground(setForeground), []);
-  useRedatedLimits();
   useEffect(keepSearchReady, []);
   useEffect(() => {
     if (phase !== 'opening') hide();

@@ -7,12 +7,14 @@ import { Row } from '../Rows';
 
 export interface DateFieldProps {
   label: string;
-  /** `undefined` while what is typed in a browser is no date. */
+  /** `undefined` while what is typed in a browser is no date that can be chosen. */
   value: IsoDate | undefined;
   onChange(date: IsoDate | undefined): void;
+  /** The last date that can be chosen. */
+  latest?: IsoDate;
 }
 
-export function DateField({ label, value, onChange }: DateFieldProps) {
+export function DateField({ label, value, onChange, latest }: DateFieldProps) {
   const [open, setOpen] = useState(false);
   return (
     <View className="rounded-entry bg-card">
@@ -20,6 +22,7 @@ export function DateField({ label, value, onChange }: DateFieldProps) {
       {open && (
         <DateTimePicker
           value={value ? localNoonOf(value) : new Date()}
+          maximumDate={latest ? localNoonOf(latest) : undefined}
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           locale="ru-RU"
           themeVariant="dark"

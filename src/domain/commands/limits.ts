@@ -1,75 +1,95 @@
 import type { Command, CommandContext } from './command';
-import { addMonths, monthOf, stampAfter, type IsoDate } from '../lib/dates';
+import { formatDate, stampAfter, type IsoDate } from '../lib/dates';
+import { refuse } from '../lib/refusal';
 import { DEFAULTS } from '../model/defaults';
 import type { Diary } from '../model/diary';
 import { orderedNutrients } from '../model/measures';
-import type { Needs } from '../model/partitions';
-import { type Complete, type DayType, type LimitHistoryRow, type LimitSet } from '../model/records';
-import { effectiveDate, isClockBehind } from '../nutrition/clockCheck';
+import { type DayType, type LimitSet } from '../model/records';
 import { cellsOf, differingCells, existsAmong, setFromCells } from '../nutrition/limitCells';
-import { historyInOrder, replaySaves, savedLimitsOn } from '../nutrition/limitHistory';
+import {
+  cellsDatedAhead,
+  historyInOrder,
+  replaySaves,
+  savedLimitsOn,
+  saveReachesPast,
+} from '../nutrition/limitHistory';
 import { currentLimits, limitsOfType } from '../nutrition/limits';
 import { DAY_TYPE_NAMES } from '../text/labels';
 
+/** The cells in which a set differs from any of the others. */
+function changesFrom(diary: Diary, others: readonly LimitSet[], set: LimitSet): string[] {
+  const keys = new Set(others.flatMap((other) => differingCells(cellsOf(other), cellsOf(set))));
+  return [...keys].filter(existsAmong(orderedNutrients(diary.nutrients)));
+}
+
+const editedCells = (diary: Diary, set: LimitSet) =>
+  changesFrom(diary, [replaySaves(historyInOrder(diary.limitHistory))], set);
+
+/** Every set of limits that the history gives this date or a later one. */
+function limitsSince({ limitHistory }: Diary, from: IsoDate): LimitSet[] {
+  const dates = historyInOrder(limitHistory).map((row) => row.effectiveFrom);
+  return [from, ...dates.filter((date) => date > from)].map((date) => savedLimitsOn(limitHistory, date) ?? DEFAULTS);
+}
+
 /** The row that records a set of limits as the latest. */
-export function historyRow(diary: Diary, set: LimitSet, context: CommandContext): Complete<LimitHistoryRow> {
-  const rows = historyInOrder(diary.limitHistory);
-  const nutrients = orderedNutrients(diary.nutrients);
-  const effectiveFrom = effectiveDate(diary, context.today);
-  // The two differ only while some save is dated ahead.
-  const earlier = [replaySaves(rows), savedLimitsOn(diary.limitHistory, effectiveFrom) ?? DEFAULTS];
-  const changed = new Set(earlier.flatMap((old) => differingCells(cellsOf(old), cellsOf(set))));
+export function historyRow(
+  diary: Diary,
+  set: LimitSet,
+  context: CommandContext,
+  { from = context.today, changed = editedCells(diary, set) } = {},
+) {
   return {
     id: context.newId(),
-    keepsPast: undefined,
-    savedAt: stampAfter(context.now, rows.at(-1)?.savedAt),
-    effectiveFrom,
+    savedAt: stampAfter(context.now, historyInOrder(diary.limitHistory).at(-1)?.savedAt),
+    effectiveFrom: from,
+    keepsPast: saveReachesPast(diary.limitHistory, from, context.today) ? undefined : true,
     ...setFromCells(cellsOf(set)),
-    nutrients: nutrients.map(({ id, name, unit }) => ({ id, name, unit })),
-    changed: [...changed].filter(existsAmong(nutrients)),
+    nutrients: orderedNutrients(diary.nutrients).map(({ id, name, unit }) => ({ id, name, unit })),
+    changed,
   };
 }
 
-/** What judging the clock reads. */
-const recentAndFuture = (today: IsoDate): Needs => ({ monthsFrom: addMonths(monthOf(today), -1) });
+function checkDate(from: IsoDate, { today }: CommandContext): void {
+  if (from > today) refuse(`Нужна дата не позже ${formatDate(today)}`);
+}
 
-export const saveLimits = (set: LimitSet, today: IsoDate): Command => ({
-  needs: recentAndFuture(today),
+/** The date is that of what was edited. With nothing edited, it is the date of the limits as they stand. */
+export const saveLimits = (set: LimitSet, effectiveFrom?: IsoDate): Command => ({
+  needs: [],
   run(edit) {
+    const { diary, context } = edit;
+    const from = effectiveFrom ?? context.today;
+    checkDate(from, context);
+    const edited = editedCells(diary, set);
+    const changed = edited.length > 0 ? edited : changesFrom(diary, limitsSince(diary, from), set);
     for (const row of set.dayTypeLimits) edit.put('dayTypeLimits', row);
     for (const rule of set.weekdayRules) edit.put('weekdayRules', rule);
-    edit.put('limitHistory', historyRow(edit.diary, set, edit.context));
-    return 'Лимиты сохранены';
+    edit.put('limitHistory', historyRow(diary, set, context, { from, changed }));
+    return from === context.today ? 'Лимиты сохранены' : `Лимиты сохранены и действуют с ${formatDate(from)}`;
   },
 });
 
 /** Gives a type the regular day's limits, as a save like any other. */
-export const takeRegularLimits = (dayType: DayType, today: IsoDate): Command => ({
-  needs: recentAndFuture(today),
+export const takeRegularLimits = (dayType: DayType, from?: IsoDate): Command => ({
+  needs: [],
   run(edit) {
     const set = currentLimits(edit.diary);
     const limits = limitsOfType(set, 'regular');
     const dayTypeLimits = set.dayTypeLimits.map((row) => (row.dayType === dayType ? { ...row, limits } : row));
-    saveLimits({ ...set, dayTypeLimits }, today).run(edit);
+    saveLimits({ ...set, dayTypeLimits }, from).run(edit);
     return `${DAY_TYPE_NAMES[dayType]}: лимиты как в обычный день`;
   },
 });
 
-export const hasSaveDatedAhead = (diary: Pick<Diary, 'limitHistory'>, today: IsoDate): boolean =>
-  historyInOrder(diary.limitHistory).some((row) => row.effectiveFrom > today);
-
-/**
- * After a save on a wrong clock, today shows limits that the history dates later. This adds a row that dates them
- * today, so that the day still has them tomorrow. It counts as made with that save, and so outranks nothing newer.
- */
-export const redateLimits = (today: IsoDate): Command => ({
-  needs: recentAndFuture(today),
-  automatic: true,
+/** Gives their real date to the current limits that are dated after today, and to no others. */
+export const correctLimitsDate = (from: IsoDate): Command => ({
+  needs: [],
   run(edit) {
     const { diary, context } = edit;
-    const latest = historyInOrder(diary.limitHistory).at(-1);
-    if (!latest || !hasSaveDatedAhead(diary, context.today) || isClockBehind(diary, context.today)) return;
-    const row = historyRow(diary, currentLimits(diary), { ...context, now: latest.savedAt });
-    if (row.changed?.length) edit.put('limitHistory', row);
+    checkDate(from, context);
+    const changed = [...cellsDatedAhead(diary, context.today).keys()];
+    if (changed.length === 0) refuse('Лимитов с будущей датой больше нет');
+    edit.put('limitHistory', historyRow(diary, currentLimits(diary), context, { from, changed }));
+    return `Лимиты действуют с ${formatDate(from)}`;
   },
 });

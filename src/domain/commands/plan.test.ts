@@ -7,7 +7,7 @@ import { addToPlan, applyPlan, applyPlanToRange, autoFill, setAutoFill } from '.
 import { TestDiary } from '../../../testing/diaries';
 import { entriesOn, recordsOf } from '../model/diary';
 import { datesFrom, WEEKDAYS } from '../lib/dates';
-import { isPlanned, plannedPortions } from '../nutrition/plan';
+import { isPlanned, planLines } from '../nutrition/plan';
 
 function planned(weekdays = WEEKDAYS) {
   const subject = new TestDiary();
@@ -135,7 +135,7 @@ test('deleting a planned food says so, the plan names it, and its day is filled 
   const subject = planned([3, 5]);
   assert.match(subject.run(deleteFood('Овсянка')), /есть в плане \(Ср, Пт\)/);
   assert.deepEqual(
-    plannedPortions(subject.diary, 3).map(({ name, gone }) => [name, gone]),
+    planLines(subject.diary, 3).map(({ name, gone }) => [name, gone]),
     [['Овсянка', true]],
   );
   assert.match(subject.run(autoFill(subject.today)), /^День не заполнен по плану.*: Овсянка$/);

@@ -15,7 +15,7 @@ import {
   isDueForAutoFill,
   missingFrom,
   plannedEntryId,
-  plannedPortions,
+  planLines,
   planOf,
   withDismissed,
   type PlannedPortion,
@@ -79,7 +79,7 @@ function takenIds(edit: Edit, date: IsoDate): Set<string> {
 
 /** Adds the planned portions that a date lacks. Returns their ids, and the lines whose food or meal is gone. */
 function fill(edit: Edit, date: IsoDate) {
-  const lines = plannedPortions(edit.diary, weekdayOf(date));
+  const lines = planLines(edit.diary, weekdayOf(date));
   const missing = missingFrom(entriesOn(edit.diary, date), lines);
   const taken = takenIds(edit, date);
   const added: string[] = [];

@@ -1,19 +1,31 @@
-import { cellsOf, copyCells, hasAnyLimit, setFromCells } from './limitCells';
+import { cellsOf, copyCells, differingCells, existsAmong, hasAnyLimit, setFromCells } from './limitCells';
 import { currentLimits, resolveLimit, type AppliedLimit, type LimitTables } from './limits';
 import { timeOf, type IsoDate, type Weekday } from '../lib/dates';
 import { cached, compareText, sameData } from '../lib/objects';
 import type { Diary } from '../model/diary';
+import { orderedNutrients } from '../model/measures';
 import { type DayType, type LimitHistoryRow, type LimitSet } from '../model/records';
 
 type History = Diary['limitHistory'];
+type HistoryTables = Pick<Diary, 'limitHistory' | 'nutrients'>;
 
 export const inSaveOrder = (rows: Iterable<LimitHistoryRow>): LimitHistoryRow[] =>
   [...rows].sort((a, b) => timeOf(a.savedAt) - timeOf(b.savedAt) || compareText(a.id, b.id));
 
 export const historyInOrder = cached((history: History): readonly LimitHistoryRow[] => inSaveOrder(history.values()));
 
-/** The day on which a limit was first set. A blank save does not count. */
-const firstDayOfLimits = cached((history: History) => historyInOrder(history).find(hasAnyLimit)?.effectiveFrom);
+/** The saves from the one that first set a limit. */
+const sinceFirstLimit = cached((history: History): readonly LimitHistoryRow[] => {
+  const first = historyInOrder(history).findIndex(hasAnyLimit);
+  return first < 0 ? [] : historyInOrder(history).slice(first);
+});
+
+/** The saves that also cover all earlier dates: those up to the end of the first day that had a limit. */
+const firstLimits = cached((history: History): ReadonlySet<LimitHistoryRow> => {
+  const firstDay = sinceFirstLimit(history)[0]?.effectiveFrom ?? '';
+  const rows = historyInOrder(history).filter((row) => !row.keepsPast && row.effectiveFrom <= firstDay);
+  return new Set(rows.slice(0, rows.findLastIndex((row) => row.effectiveFrom === firstDay) + 1));
+});
 
 /**
  * What these saves come to, one after another. Each brings only what it changed, so that saves from two phones
@@ -32,12 +44,8 @@ const replays = cached((_: History) => new Map<number, LimitSet>());
 
 /** The limits that the history gives a date, if any save had taken effect. The first limits also cover the past. */
 export function savedLimitsOn(history: History, date: IsoDate): LimitSet | undefined {
-  const first = firstDayOfLimits(history);
-  const ordered = historyInOrder(history);
-  const lastOfFirstDay = ordered.findLastIndex((row) => row.effectiveFrom === first);
-  const rows = ordered.filter(
-    (row, index) => row.effectiveFrom <= date || (index <= lastOfFirstDay && row.effectiveFrom <= (first ?? '')),
-  );
+  const first = firstLimits(history);
+  const rows = historyInOrder(history).filter((row) => row.effectiveFrom <= date || first.has(row));
   if (rows.length === 0) return undefined;
   // A later date only ever adds rows, so their count says which they are.
   const known = replays(history);
@@ -48,9 +56,33 @@ export function savedLimitsOn(history: History, date: IsoDate): LimitSet | undef
 export const limitSetOn = (tables: LimitTables, date: IsoDate, today: IsoDate): LimitSet =>
   (date < today && savedLimitsOn(tables.limitHistory, date)) || currentLimits(tables);
 
-/** True until the day after the first limits: only then does a save reach days already past. */
-export const saveReachesPast = (history: History, today: IsoDate): boolean =>
-  (firstDayOfLimits(history) ?? today) === today;
+/** Whether a save with this date would be one of the first limits, and so cover the days before it too. */
+export const saveReachesPast = (history: History, from: IsoDate, today: IsoDate): boolean =>
+  sinceFirstLimit(history).every((row) => row.effectiveFrom === from && from === today);
+
+/** The cells whose latest change is dated after today, each with that date. */
+export function cellsDatedAhead({ limitHistory, nutrients }: HistoryTables, today: IsoDate): Map<string, IsoDate> {
+  const ahead = new Map<string, IsoDate>();
+  const rows = historyInOrder(limitHistory);
+  const due = rows.filter((row) => row.effectiveFrom <= today);
+  if (due.length === rows.length) return ahead;
+  const exists = existsAmong(orderedNutrients(nutrients));
+  const dueCells = cellsOf(replaySaves(due));
+  for (const row of rows) {
+    if (!row.changed) ahead.clear();
+    for (const key of row.changed ?? differingCells(dueCells, cellsOf(row))) {
+      if (row.effectiveFrom > today && exists(key)) ahead.set(key, row.effectiveFrom);
+      else ahead.delete(key);
+    }
+  }
+  return ahead;
+}
+
+/** Whether a date is before today, the last save's or a current limit's. */
+export function isBackdated(tables: HistoryTables, from: IsoDate, today: IsoDate): boolean {
+  const lastSave = historyInOrder(tables.limitHistory).at(-1)?.effectiveFrom ?? today;
+  return [today, lastSave, ...cellsDatedAhead(tables, today).values()].some((date) => from < date);
+}
 
 /** The date since which a limit has stood unchanged, if the history shows it. */
 export function inForceSince(
@@ -59,12 +91,9 @@ export function inForceSince(
   measureId: string,
   limit: AppliedLimit,
 ): IsoDate | undefined {
-  const first = firstDayOfLimits(history) ?? day.date;
-  const dates = new Set(historyInOrder(history).map((row) => row.effectiveFrom));
-  const latestFirst = [...dates]
-    .filter((date) => date === first || (date > first && date <= day.date))
-    .sort()
-    .reverse();
+  const dates = [...new Set(sinceFirstLimit(history).map((row) => row.effectiveFrom))];
+  const reached = dates.filter((date) => date <= day.date);
+  const latestFirst = reached.length > 0 ? reached.sort().reverse() : dates.slice(0, 1);
   let since: IsoDate | undefined;
   for (const date of latestFirst) {
     const set = savedLimitsOn(history, date);

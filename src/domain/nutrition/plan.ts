@@ -17,13 +17,20 @@ export interface PlannedPortion extends PlanEntry, Portion {
   gone: boolean;
 }
 
-export function plannedPortions(diary: FoodBase & Pick<Diary, 'planEntries'>, weekday: Weekday): PlannedPortion[] {
+type PlanTables = FoodBase & Pick<Diary, 'planEntries'>;
+
+/** Every line of a weekday's plan, even one whose food or meal is gone. */
+export function planLines(diary: PlanTables, weekday: Weekday): PlannedPortion[] {
   return planOf(diary, weekday).map((entry) => {
     const fresh = freshPortion(diary, entry, amountAgain(entry, unitOf(diary, entry)));
     const name = entry.deletedName ?? (kindOf(entry) === 'meal' ? 'Удалённое блюдо' : GONE_FOOD);
     return { ...entry, ...(fresh ?? { name, nutrients: {} }), gone: !fresh };
   });
 }
+
+/** What a weekday's plan would put into the diary. */
+export const plannedPortions = (diary: PlanTables, weekday: Weekday): PlannedPortion[] =>
+  planLines(diary, weekday).filter(({ gone }) => !gone);
 
 export function isDueForAutoFill(diary: Diary, date: IsoDate, today: IsoDate): boolean {
   const day = diary.days.get(date);

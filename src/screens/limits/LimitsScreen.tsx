@@ -28,7 +28,7 @@ import type { ScreenProps } from '../routes';
 export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
   const today = useCurrentDate();
   const measures = useMeasures();
-  const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today));
+  const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today, today));
   const saved = currentLimits(useDiarySlices(({ dayTypeLimits, weekdayRules }) => ({ dayTypeLimits, weekdayRules })));
   const form = useForm({ stored: () => limitTexts(saved), read: (texts) => readLimits(texts, measures) });
   const finishWith = useLeaveGuard(form.dirty);

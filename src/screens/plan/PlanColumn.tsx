@@ -11,10 +11,10 @@ import { TotalsPanel } from '../../components/totals/TotalsPanel';
 import { removeFromPlan, setPlanAmount } from '../../domain/commands/plan';
 import { weekdayName, type Weekday } from '../../domain/lib/dates';
 import { inSection, withLostSections } from '../../domain/model/sections';
-import type { PlannedPortion } from '../../domain/nutrition/plan';
+import { planLines, type PlannedPortion } from '../../domain/nutrition/plan';
 import { watchedMeasures } from '../../domain/nutrition/report';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
-import { useSections } from '../../hooks/useDiary';
+import { useDiary, useFoodBase, useSections } from '../../hooks/useDiary';
 import { usePlanReport } from '../../hooks/useReports';
 import { perform } from '../../state/perform';
 import { GapRow } from '../day/GapRow';
@@ -29,7 +29,9 @@ const ACTIONS: RowActions<PlannedPortion> = {
 export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number }) {
   const stack = useStack();
   const report = usePlanReport(weekday);
-  const sections = withLostSections(useSections(), report.portions);
+  const planEntries = useDiary((diary) => diary.planEntries);
+  const lines = planLines({ ...useFoodBase(), planEntries }, weekday);
+  const sections = withLostSections(useSections(), lines);
   const explain = (measureId: string) =>
     openSheet(
       <BreakdownSheet
@@ -43,21 +45,21 @@ export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number
   return (
     <View className="flex-1 gap-2">
       <Heading>{`${weekdayName(weekday)} — ${DAY_TYPE_NAMES[report.dayType]}`}</Heading>
-      {report.portions.length === 0 && <Note>На этот день пока ничего не запланировано.</Note>}
+      {lines.length === 0 && <Note>Пока ничего не запланировано</Note>}
       {sections.map((section) => {
         const portions = inSection(report.portions, section.id);
         const add = () => stack.navigate('Picker', { target: { kind: 'plan', weekday, sectionId: section.id } });
         return (
           <View key={section.id} className="gap-1">
             <SectionHeader section={section} portions={portions} testIDPrefix="plan-add" onAdd={add} />
-            {portions.map((portion) => (
+            {inSection(lines, section.id).map((portion) => (
               <PortionRow
                 key={portion.id}
                 testID="plan-entry"
                 portion={portion}
                 actions={ACTIONS}
                 watched={watchedMeasures(report)}
-                remark={portion.gone ? 'Удалено из базы, в дневник не попадёт' : undefined}
+                remark={portion.gone ? 'Удалено из базы, не учитывается' : undefined}
               />
             ))}
           </View>
