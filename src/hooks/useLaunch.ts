@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { useSession } from './useDiary';
-import { runInBackground, setForeground } from '../domain/lib/scheduler';
+import { pause, runInBackground, setForeground } from '../domain/lib/scheduler';
 import { indexFoods } from '../domain/search/foodIndex';
 import { watchForeground } from '../services/appState';
 import { clearFileCache } from '../services/files';
@@ -19,8 +19,9 @@ void preventAutoHideAsync();
 const AFTER_PAINT_MS = 100;
 
 function afterPaint(task: () => unknown): () => void {
-  const timer = setTimeout(task, AFTER_PAINT_MS);
-  return () => clearTimeout(timer);
+  let isCancelled = false;
+  void pause(AFTER_PAINT_MS).then(() => isCancelled || task());
+  return () => void (isCancelled = true);
 }
 
 /** Sorts and folds the base ahead of time, so that opening the search does not have to. */

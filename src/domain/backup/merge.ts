@@ -1,7 +1,9 @@
+import { withoutDismissed, yieldingEntries } from './mergeFills';
 import { mergeLimits } from './mergeLimits';
-import { resolveDay, resolveEntry, resolveFood, withoutDismissed } from './mergeRecords';
+import { resolveDay, resolveEntry, resolveFood } from './mergeRecords';
 import { replacePatch } from './replace';
 import { translated } from './translate';
+import { nutrientTwins, sectionTwins, type Twins } from './twins';
 import { byName, withUniqueNames } from './uniqueNames';
 import { importable } from './write';
 import type { CommandContext } from '../commands/command';
@@ -14,8 +16,8 @@ import { forEach, type Work } from '../lib/scheduler';
 import { BOUNDS } from '../model/bounds';
 import { DEFAULTS } from '../model/defaults';
 import { applyPatch, contentsOf, keyOf, type Diary, type Patch } from '../model/diary';
-import { orderedNutrients } from '../model/measures';
-import type { Contents, ExportedCollection, Nutrient, Records, Section, Stamped } from '../model/records';
+import { COST, orderedNutrients } from '../model/measures';
+import type { Contents, ExportedCollection, Nutrient, Records, Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { cellsOf, differingCells, existsAmong } from '../nutrition/limitCells';
 import { historyInOrder } from '../nutrition/limitHistory';
@@ -44,29 +46,38 @@ function* united<C extends ExportedCollection>(
   return [...merged.values()];
 }
 
-/** Two nutrients that take the same value from the reference are one, however they were renamed. */
-const takeSameValue = (a: Nutrient | Section, b: Nutrient | Section) =>
-  'unit' in a && 'unit' in b && a.referenceKey !== undefined && a.referenceKey === b.referenceKey && a.unit === b.unit;
-
-/** Merges nutrients or sections. A new one that has a known one's identity becomes that one. */
+/** Merges nutrients or sections. One that has a twin under another id becomes that twin. */
 function* mergeAlike<C extends 'nutrients' | 'sections'>(
   collection: C,
   local: readonly Records[C][],
   incoming: readonly Records[C][],
-  identity: (record: Records[C]) => string,
-) {
-  const localIds = new Set(local.map(({ id }) => id));
-  const shared = incoming.filter(({ id }) => localIds.has(id));
-  const records = withUniqueNames(yield* united(collection, local, shared), local, identity);
-  const aliases = new Map<string, string>();
-  for (const record of incoming.filter(({ id }) => !localIds.has(id))) {
-    const twin = records.find((known) => identity(known) === identity(record) || takeSameValue(known, record));
+  twins: Twins<Records[C]>,
+): Work<Records[C][]> {
+  const records = yield* united(
+    collection,
+    local,
+    incoming.filter(({ id }) => twins.get(id)?.id === id),
+  );
+  for (const record of incoming.filter(({ id }) => !twins.has(id))) {
     const crowded = records.some(({ order }) => order === record.order);
-    if (twin) aliases.set(record.id, twin.id);
-    else records.push(crowded ? { ...record, order: nextOrder(records) } : record);
+    records.push(crowded ? { ...record, order: nextOrder(records) } : record);
   }
-  return { records, rename: (id: string) => aliases.get(id) ?? id };
+  return records;
 }
+
+/** Both sides have had a nutrient with one id all along. Any other is known to be there only since its stamp. */
+const knownSince = (nutrients: readonly Nutrient[], twins: Twins<Nutrient>) =>
+  new Map([
+    [COST, -Infinity],
+    ...nutrients.map(({ id, updatedAt }) => [id, twins.get(id)?.id === id ? -Infinity : timeOf(updatedAt)] as const),
+  ]);
+
+const inLocalUnit = (twins: Twins<Nutrient>) => (nutrient: Nutrient) => ({
+  ...nutrient,
+  unit: (twins.get(nutrient.id) ?? nutrient).unit,
+});
+
+const byId = <R extends { id: string }>(records: readonly R[]) => new Map(records.map((record) => [record.id, record]));
 
 /** Records the merged limits, unless the history already ends with them. */
 function historyPatch(merged: Diary, context: CommandContext): Patch {
@@ -82,33 +93,43 @@ function historyPatch(merged: Diary, context: CommandContext): Patch {
 
 export function* mergePatch(diary: Diary, file: Contents, context: CommandContext): Work<Patch> {
   const local = importable(contentsOf(diary));
-  const nutrients = yield* mergeAlike('nutrients', local.nutrients, file.nutrients, nutrientIdentity);
-  const sections = yield* mergeAlike('sections', local.sections, file.sections, byName);
-  if (nutrients.records.length > BOUNDS.nutrients) refuse(`Вместе получится больше ${BOUNDS.nutrients} нутриентов`);
-  if (sections.records.length > BOUNDS.sections) refuse(`Вместе получится больше ${BOUNDS.sections} разделов`);
+  const twins = {
+    nutrients: nutrientTwins(local.nutrients, file.nutrients),
+    sections: sectionTwins(local.sections, file.sections),
+  };
+  const nutrients = yield* mergeAlike(
+    'nutrients',
+    local.nutrients,
+    file.nutrients.map(inLocalUnit(twins.nutrients)),
+    twins.nutrients,
+  );
+  const sections = yield* mergeAlike('sections', local.sections, file.sections, twins.sections);
+  if (nutrients.length > BOUNDS.nutrients) refuse(`Вместе получится больше ${BOUNDS.nutrients} нутриентов`);
+  if (sections.length > BOUNDS.sections) refuse(`Вместе получится больше ${BOUNDS.sections} разделов`);
 
-  const incoming = yield* translated(file, nutrients.rename, sections.rename);
-  const known = { ours: idsOf(local.nutrients), theirs: idsOf(incoming.nutrients) };
+  const incoming = yield* translated(file, twins.nutrients, twins.sections);
+  const known = {
+    ours: knownSince(local.nutrients, twins.nutrients),
+    theirs: knownSince(incoming.nutrients, twins.nutrients),
+  };
   const foods = yield* united('foods', local.foods, incoming.foods, resolveFood(known));
+  const templates = yield* united('templates', local.templates, incoming.templates);
   const days = yield* united('days', local.days, incoming.days, resolveDay);
-  const entries = yield* united('entries', local.entries, incoming.entries, resolveEntry(known, foods));
+  const yielding = yield* yieldingEntries(local, incoming);
+  const staying = (side: Pick<Contents, 'entries'>) => side.entries.filter((entry) => !yielding.has(entry));
+  const resolve = resolveEntry(known, { foods: byId(foods), templates: byId(templates) });
+  const entries = yield* united('entries', staying(local), staying(incoming), resolve);
   const patch = yield* replacePatch(diary, {
-    nutrients: nutrients.records,
-    sections: sections.records,
+    nutrients: withUniqueNames(nutrients, local.nutrients, nutrientIdentity),
+    sections: withUniqueNames(sections, local.sections, byName),
     foods: withUniqueNames(foods, local.foods, byName),
-    templates: withUniqueNames(
-      yield* united('templates', local.templates, incoming.templates),
-      local.templates,
-      byName,
-    ),
+    templates: withUniqueNames(templates, local.templates, byName),
     days,
     entries: withoutDismissed(entries, days),
-    ...mergeLimits(local, incoming),
+    ...mergeLimits(local, file, twins.nutrients),
     planEntries: yield* united('planEntries', local.planEntries, incoming.planEntries),
     settings: yield* united('settings', local.settings, incoming.settings),
   });
   const aboutLimits = patch.filter(({ collection }) => collection !== 'entries' && collection !== 'foods');
   return patch.concat(historyPatch(applyPatch(diary, aboutLimits), context));
 }
-
-const idsOf = (records: readonly { id: string }[]) => new Set(records.map(({ id }) => id));

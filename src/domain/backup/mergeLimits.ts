@@ -1,10 +1,21 @@
+import { nutrientTranslator } from './translate';
+import type { Twins } from './twins';
+import { byName } from './uniqueNames';
 import { timeOf, type Timestamp } from '../lib/dates';
+import { sameData } from '../lib/objects';
 import { DEFAULTS } from '../model/defaults';
 import { keyOf } from '../model/diary';
-import { type Contents, type DayType, type Limit, type LimitHistoryRow, type Records } from '../model/records';
+import {
+  type Contents,
+  type DayType,
+  type Limit,
+  type LimitHistoryRow,
+  type Nutrient,
+  type Records,
+} from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { cellsOf, copyCells, differingCells, existsAmong, setFromCells, splitCellKey } from '../nutrition/limitCells';
-import { inSaveOrder } from '../nutrition/limitHistory';
+import { inSaveOrder, replaySaves } from '../nutrition/limitHistory';
 
 type Limits = Pick<Contents, 'dayTypeLimits' | 'weekdayRules' | 'limitHistory'>;
 
@@ -37,8 +48,28 @@ function changeTimes(side: Contents): Map<string, number> {
   return new Map([...times].filter(([key]) => exists(key)));
 }
 
+/** One save as both phones hold it. Ours may name a nutrient by an id that was deleted here, where theirs lives on. */
+function mergeSave(ours: LimitHistoryRow, theirs: LimitHistoryRow, live: readonly Nutrient[]): LimitHistoryRow {
+  const isIn = (list: readonly { id: string }[], { id }: { id: string }) => list.some((other) => other.id === id);
+  const named = ours.nutrients ?? live;
+  const regained = (theirs.nutrients ?? []).filter((label) => isIn(live, label) && !isIn(named, label));
+  if (regained.length === 0) return ours.changed || !theirs.changed ? ours : { ...ours, changed: theirs.changed };
+  const isRegained = (key: string) => regained.some(({ id }) => id === splitCellKey(key).measureId);
+  const kept = named.filter((label) => isIn(live, label) || !regained.some((other) => byName(other) === byName(label)));
+  const nutrients = [...kept, ...regained];
+  const isNamed = existsAmong([...DEFAULTS.nutrients, ...nutrients]);
+  const cells = [...cellsOf(ours), ...[...cellsOf(theirs)].filter(([key]) => isRegained(key))];
+  const changed = ours.changed?.concat(theirs.changed?.filter(isRegained) ?? []) ?? theirs.changed;
+  return validateRecord('limitHistory', {
+    ...ours,
+    ...setFromCells(new Map(cells.filter(([key]) => isNamed(key)))),
+    nutrients,
+    changed: changed?.filter(isNamed),
+  });
+}
+
 /** Every save of both phones. Where each has saves of its own, those must say what they changed. */
-function mergeHistory(local: Limits, incoming: Limits): LimitHistoryRow[] {
+function mergeHistory(local: Limits, incoming: Limits, live: readonly Nutrient[]): LimitHistoryRow[] {
   const [ourIds, theirIds] = [local, incoming].map((side) => new Set(side.limitHistory.map(({ id }) => id)));
   const onlyOurs = readSaves(local).saves.filter(({ id }) => !theirIds?.has(id));
   const onlyTheirs = readSaves(incoming).saves.filter(({ id }) => !ourIds?.has(id));
@@ -50,7 +81,7 @@ function mergeHistory(local: Limits, incoming: Limits): LimitHistoryRow[] {
     ...(diverged ? [...onlyOurs, ...onlyTheirs] : []),
   ]) {
     const known = rows.get(row.id);
-    if (!known || (row.changed && !known.changed)) rows.set(row.id, row);
+    rows.set(row.id, known ? mergeSave(known, row, live) : row);
   }
   return [...rows.values()];
 }
@@ -71,19 +102,32 @@ function stamped<C extends 'dayTypeLimits' | 'weekdayRules'>(
 }
 
 /** Limits merge cell by cell: the later change wins, a clearing included, and what a side never had stays. */
-export function mergeLimits(local: Contents, incoming: Contents): Limits {
-  const ourTimes = changeTimes(local);
-  const theirsLater = [...changeTimes(incoming)].filter(([key, time]) => time > (ourTimes.get(key) ?? -Infinity));
-  const cells = new Map(cellsOf(local));
-  copyCells(
-    cellsOf(incoming),
-    cells,
-    theirsLater.map(([key]) => key),
+export function mergeLimits(local: Contents, file: Contents, twins: Twins<Nutrient>): Limits {
+  const translate = nutrientTranslator(file.nutrients, twins);
+  const incoming = { ...translate.limits(file), limitHistory: file.limitHistory.map(translate.save) };
+  // Our own saves name a nutrient by the file's id if it was deleted here and added again.
+  const readded = nutrientTranslator(
+    file.nutrients.filter(({ id }) => twins.get(id)?.id !== id),
+    twins,
   );
+  const limitHistory = mergeHistory({ ...local, limitHistory: local.limitHistory.map(readded.save) }, incoming, [
+    ...local.nutrients,
+    ...file.nutrients.map(translate.label),
+  ]);
+
+  const ourTimes = changeTimes(local);
+  const replayed = cellsOf(replaySaves(inSaveOrder(limitHistory)));
+  const cells = new Map(cellsOf(local));
+  for (const [theirKey, time] of changeTimes(file)) {
+    const key = translate.cell(theirKey);
+    const lead = time - (ourTimes.get(key) ?? -Infinity);
+    const winsTie = lead === 0 && sameData(replayed.get(key), cellsOf(incoming).get(key));
+    if (lead > 0 || winsTie) copyCells(cellsOf(incoming), cells, [key]);
+  }
   const merged = setFromCells(cells);
   return {
     dayTypeLimits: merged.dayTypeLimits.map((row) => stamped('dayTypeLimits', row, [local, incoming])),
     weekdayRules: merged.weekdayRules.map((rule) => stamped('weekdayRules', rule, [local, incoming])),
-    limitHistory: mergeHistory(local, incoming),
+    limitHistory,
   };
 }

@@ -1,65 +1,87 @@
+import { compareFilled } from './mergeFills';
 import { timeOf } from '../lib/dates';
-import { own, withValues, type ById } from '../lib/objects';
-import { type DiaryDay, type Entry, type Food, type Stamped } from '../model/records';
+import { NOISE } from '../lib/numbers';
+import { once, own, withValues } from '../lib/objects';
+import { COST } from '../model/measures';
+import { type DiaryDay, type Entry, type Food, type Snapshot, type Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
-import { sourceKey } from '../model/source';
+import { sourceKey, type FoodBase } from '../model/source';
 import { withDismissed } from '../nutrition/plan';
+import { freshSnapshot } from '../nutrition/snapshots';
 import { isPartial } from '../nutrition/totals';
 
-/** The ids of the nutrients that each side has. */
-export interface KnownNutrients {
-  ours: ReadonlySet<string>;
-  theirs: ReadonlySet<string>;
-}
+/** Since when each side has had each of its measures. */
+export type KnownSince = Record<'ours' | 'theirs', ReadonlyMap<string, number>>;
 
 /**
  * The later-changed of two versions, or ours on a tie. A blank in it is the user's own only if the user changed
- * it later than the other, on a phone that had that nutrient.
+ * it later than the other, on a phone that then had that nutrient.
  */
-function contest<R extends Stamped>(ours: R, theirs: R, known: KnownNutrients, tieBreak = 0) {
+function contest<R extends Stamped>(ours: R, theirs: R, known: KnownSince, tieBreak = 0) {
   const lead = timeOf(theirs.updatedAt) - timeOf(ours.updatedAt);
-  const theirsWins = (lead || tieBreak) > 0;
-  const knownToWinner = theirsWins ? known.theirs : known.ours;
+  const [winner, loser, since] = (lead || tieBreak) > 0 ? [theirs, ours, known.theirs] : [ours, theirs, known.ours];
   return {
-    winner: theirsWins ? theirs : ours,
-    loser: theirsWins ? ours : theirs,
-    isDeliberateBlank: (id: string) => lead !== 0 && knownToWinner.has(id),
+    winner,
+    loser,
+    isTie: (lead || tieBreak) === 0,
+    isDeliberateBlank: (id: string) => lead !== 0 && (since.get(id) ?? Infinity) <= timeOf(winner.updatedAt),
   };
 }
-
-const valuesOnlyIn = (values: ById<number>, other: ById<number>) =>
-  Object.entries(values).filter(([id]) => own(other, id) === undefined);
 
 export const resolveFood =
-  (known: KnownNutrients) =>
+  (known: KnownSince) =>
   (ours: Food, theirs: Food): Food => {
     const { winner, loser, isDeliberateBlank } = contest(ours, theirs, known);
-    const kept = valuesOnlyIn(loser.per100, winner.per100).filter(([id]) => !isDeliberateBlank(id));
-    return kept.length === 0 ? winner : { ...winner, per100: withValues(winner.per100, kept) };
+    const isKept = (id: string) => own(winner.per100, id) === undefined && !isDeliberateBlank(id);
+    const kept = Object.entries(loser.per100).filter(([id]) => isKept(id));
+    if (kept.length === 0) return winner;
+    const typed = [...new Set([...(winner.typed ?? []), ...(loser.typed ?? []).filter(isKept)])];
+    return { ...winner, per100: withValues(winner.per100, kept), ...(typed.length > 0 && { typed }) };
   };
 
-export function resolveEntry(known: KnownNutrients, foods: readonly Food[]) {
-  const foodsById = new Map(foods.map((food) => [food.id, food]));
-  return (ours: Entry, theirs: Entry): Entry => {
-    const laterPlan = timeOf(theirs.plannedAt) - timeOf(ours.plannedAt);
-    const { winner, loser, isDeliberateBlank } = contest(ours, theirs, known, laterPlan);
-    if (sourceKey(winner) !== sourceKey(loser)) return winner;
-    // A value that the food still has was filled in from it, on the other phone.
-    const food = foodsById.get(winner.foodId ?? '');
-    const kept = valuesOnlyIn(loser.nutrients, winner.nutrients).filter(
-      ([id, value]) => !isDeliberateBlank(id) || own(food?.per100, id) === value,
-    );
-    const takesPrice = winner.price === undefined && loser.price !== undefined && loser.price === food?.pricePer100;
-    if (kept.length === 0 && !takesPrice) return winner;
-    const partial = [...(winner.partial ?? []), ...kept.map(([id]) => id).filter((id) => isPartial(loser, id))];
-    return {
-      ...winner,
-      nutrients: withValues(winner.nutrients, kept),
-      ...(takesPrice && { price: loser.price }),
-      ...(partial.length > 0 && { partial }),
-    };
+const valueIn = (snapshot: Snapshot | undefined, id: string) =>
+  id === COST ? snapshot?.price : own(snapshot?.nutrients, id);
+const isSame = (a: number, b: number | undefined) => b !== undefined && Math.abs(a - b) <= NOISE * Math.max(a, b);
+
+/** The entry with some of another's values, each as whole or as partial as it is there. */
+function withValuesOf(entry: Entry, other: Entry, ids: readonly string[]): Entry {
+  const partial = [
+    ...(entry.partial ?? []).filter((id) => !ids.includes(id)),
+    ...ids.filter((id) => isPartial(other, id)),
+  ];
+  return {
+    ...entry,
+    nutrients: withValues(
+      entry.nutrients,
+      Object.entries(other.nutrients).filter(([id]) => ids.includes(id)),
+    ),
+    price: ids.includes(COST) ? other.price : entry.price,
+    partial: partial.length > 0 ? partial : undefined,
   };
 }
+
+/** Filling blanks sets no stamp, so the version that wins still takes what was filled into the other. */
+export const resolveEntry =
+  (known: KnownSince, base: FoodBase) =>
+  (ours: Entry, theirs: Entry): Entry => {
+    const { winner, loser, isTie, isDeliberateBlank } = contest(ours, theirs, known, compareFilled(ours, theirs));
+    if (sourceKey(winner) !== sourceKey(loser)) return winner;
+    const fresh = once(() => freshSnapshot(base, winner));
+
+    function isBetterInLoser(id: string): boolean {
+      const [held, offered] = [valueIn(winner, id), valueIn(loser, id)];
+      if (offered === undefined) return false;
+      const isInBase = (value: number) => isSame(value, valueIn(fresh(), id));
+      if (held === undefined || (isPartial(winner, id) && !isPartial(loser, id)))
+        return !isDeliberateBlank(id) || isInBase(offered);
+      if (!isTie || isSame(held, offered) || isPartial(winner, id) !== isPartial(loser, id)) return false;
+      // Each phone filled the blank in its own way, and both must make the same choice.
+      return isInBase(offered) || (!isInBase(held) && offered > held);
+    }
+
+    const taken = [...Object.keys(loser.nutrients), COST].filter(isBetterInLoser);
+    return taken.length === 0 ? winner : withValuesOf(winner, loser, taken);
+  };
 
 const typeAge = (day: DiaryDay) => timeOf(day.typeChangedAt ?? (day.dayType && day.updatedAt));
 
@@ -74,10 +96,4 @@ export function resolveDay(ours: DiaryDay, theirs: DiaryDay): DiaryDay {
     updatedAt: (lead > 0 ? theirs : ours).updatedAt,
   };
   return validateRecord('days', withDismissed(day, [...(ours.dismissed ?? []), ...(theirs.dismissed ?? [])]));
-}
-
-/** A planned entry that nobody touched yields to its removal on either phone. */
-export function withoutDismissed(entries: readonly Entry[], days: readonly DiaryDay[]): Entry[] {
-  const dismissed = new Set(days.flatMap((day) => day.dismissed ?? []));
-  return entries.filter((entry) => entry.updatedAt || !dismissed.has(entry.id));
 }

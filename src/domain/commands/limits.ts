@@ -4,7 +4,7 @@ import { refuse } from '../lib/refusal';
 import { DEFAULTS } from '../model/defaults';
 import type { Diary } from '../model/diary';
 import { orderedNutrients } from '../model/measures';
-import { type DayType, type LimitSet } from '../model/records';
+import { type Complete, type DayType, type LimitHistoryRow, type LimitSet } from '../model/records';
 import { cellsOf, differingCells, existsAmong, setFromCells } from '../nutrition/limitCells';
 import {
   cellsDatedAhead,
@@ -37,7 +37,7 @@ export function historyRow(
   set: LimitSet,
   context: CommandContext,
   { from = context.today, changed = editedCells(diary, set) } = {},
-) {
+): Complete<LimitHistoryRow> {
   return {
     id: context.newId(),
     savedAt: stampAfter(context.now, historyInOrder(diary.limitHistory).at(-1)?.savedAt),

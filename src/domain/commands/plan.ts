@@ -2,7 +2,16 @@ import type { Command, Edit } from './command';
 import { dayOf } from './days';
 import { append } from './entries';
 import { sectionNamed } from './sections';
-import { datesFrom, daysBetween, monthOf, weekdayName, weekdayOf, type IsoDate, type Weekday } from '../lib/dates';
+import {
+  datesFrom,
+  daysBetween,
+  monthOf,
+  weekdayName,
+  weekdayOf,
+  type IsoDate,
+  type Timestamp,
+  type Weekday,
+} from '../lib/dates';
 import { groupBy, nextOrder } from '../lib/objects';
 import { refuse } from '../lib/refusal';
 import { BOUNDS } from '../model/bounds';
@@ -15,6 +24,7 @@ import {
   isDueForAutoFill,
   missingFrom,
   plannedEntryId,
+  plannedIdPrefix,
   planLines,
   planOf,
   withDismissed,
@@ -70,15 +80,19 @@ export const setAutoFill = (autoFill: boolean): Command => ({
   run: (edit) => edit.put('settings', { ...settingsOf(edit.diary), autoFill }),
 });
 
-/** Every entry id that a new planned entry of this date must not take. */
+/** The ids of a date's planned entries, which keep them when they are moved to other days. */
 function takenIds(edit: Edit, date: IsoDate): Set<string> {
-  const sameMonth = [...edit.diary.entries.keys()].filter((other) => monthOf(other) === monthOf(date));
-  const held = sameMonth.flatMap((other) => entriesOn(edit.diary, other).map(({ id }) => id));
-  return new Set([...held, ...(dayOf(edit, date).dismissed ?? [])]);
+  const hasLostSome = !!dayOf(edit, date).dismissed;
+  const days = [...edit.diary.entries].filter(([other]) => hasLostSome || monthOf(other) === monthOf(date));
+  const prefix = plannedIdPrefix(date);
+  return new Set(days.flatMap(([, entries]) => entries.map(({ id }) => id).filter((id) => id.startsWith(prefix))));
 }
 
-/** Adds the planned portions that a date lacks. Returns their ids, and the lines whose food or meal is gone. */
-function fill(edit: Edit, date: IsoDate) {
+/**
+ * Adds the planned portions that a date lacks, as the user's own edit unless auto-fill gives its time. Returns
+ * their ids, and the lines whose food or meal is gone.
+ */
+function fill(edit: Edit, date: IsoDate, filledAt?: Timestamp) {
   const lines = planLines(edit.diary, weekdayOf(date));
   const missing = missingFrom(entriesOn(edit.diary, date), lines);
   const taken = takenIds(edit, date);
@@ -91,7 +105,7 @@ function fill(edit: Edit, date: IsoDate) {
       const id = plannedEntryId(date, line.id, (candidate) => taken.has(candidate));
       taken.add(id);
       added.push(id);
-      return { portion: portionAgain(edit.diary, line), planned: { id, plannedAt: line.updatedAt } };
+      return { portion: portionAgain(edit.diary, line), planned: { id, plannedAt: line.updatedAt, filledAt } };
     });
     append(edit, { date, sectionId }, additions);
   }
@@ -110,7 +124,7 @@ export const autoFill = (date: IsoDate): Command => ({
   automatic: true,
   run(edit) {
     if (!isDueForAutoFill(edit.diary, date, edit.context.today)) return;
-    const { added, gone } = fill(edit, date);
+    const { added, gone } = fill(edit, date, edit.context.now);
     if (added.length === 0) return `День не заполнен по плану${goneText(gone)}`;
     const day = filledDay(edit, date);
     edit.put('days', day, { undoTo: withDismissed(day, added) });

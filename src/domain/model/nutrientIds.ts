@@ -1,23 +1,30 @@
-import { type Collection, type Records } from './records';
+import { type Collection, type Limit, type Records } from './records';
 import { type ById } from '../lib/objects';
 
 /** Gives a nutrient id's new id, or `undefined` to drop its values. */
 type Rename = (id: string) => string | undefined;
 
-const touches = (ids: readonly string[], rename: Rename) => ids.some((id) => rename(id) !== id);
+/** Gives a nutrient's value in its new unit. */
+type Convert<T = number> = (id: string, value: T) => T;
 
-function rekeyed<T>(map: ById<T>, rename: Rename): ById<T> {
-  if (!touches(Object.keys(map), rename)) return map;
+function rekeyed<T>(map: ById<T>, rename: Rename, convert: Convert<T>): ById<T> {
+  const held = Object.entries(map);
+  if (held.every(([id, value]) => rename(id) === id && convert(id, value) === value)) return map;
   return Object.fromEntries(
-    Object.entries(map).flatMap(([id, value]) => {
+    held.flatMap(([id, value]) => {
       const renamed = rename(id);
-      return renamed === undefined ? [] : [[renamed, value]];
+      return renamed === undefined ? [] : [[renamed, convert(id, value)]];
     }),
   );
 }
 
+const forLimits =
+  (convert: Convert): Convert<Limit> =>
+  (id, limit) =>
+    updated(limit, { min: limit.min && convert(id, limit.min), max: limit.max && convert(id, limit.max) });
+
 function relisted(ids: readonly string[] | undefined, rename: Rename) {
-  if (!ids || !touches(ids, rename)) return ids;
+  if (!ids || ids.every((id) => rename(id) === id)) return ids;
   const renamed = [...new Set(ids.flatMap((id) => rename(id) ?? []))];
   return renamed.length > 0 ? renamed : undefined;
 }
@@ -35,16 +42,22 @@ function updated<T extends object>(record: T, fields: Partial<T>): T {
 }
 
 export const NUTRIENT_HOLDERS = ['foods', 'entries', 'dayTypeLimits', 'weekdayRules'] as const satisfies Collection[];
-type Holder = (typeof NUTRIENT_HOLDERS)[number];
+export type Holder = (typeof NUTRIENT_HOLDERS)[number];
 
-const RENAMERS: { [C in Holder]: (record: Records[C], rename: Rename) => Records[C] } = {
-  foods: (food, rename) => updated(food, { per100: rekeyed(food.per100, rename), typed: relisted(food.typed, rename) }),
-  entries: (entry, rename) =>
-    updated(entry, { nutrients: rekeyed(entry.nutrients, rename), partial: relisted(entry.partial, rename) }),
-  dayTypeLimits: (row, rename) => updated(row, { limits: rekeyed(row.limits, rename) }),
-  weekdayRules: (rule, rename) => updated(rule, { override: rule.override && rekeyed(rule.override, rename) }),
+const RENAMERS: { [C in Holder]: (record: Records[C], rename: Rename, convert: Convert) => Records[C] } = {
+  foods: (food, rename, convert) =>
+    updated(food, { per100: rekeyed(food.per100, rename, convert), typed: relisted(food.typed, rename) }),
+  entries: (entry, rename, convert) =>
+    updated(entry, { nutrients: rekeyed(entry.nutrients, rename, convert), partial: relisted(entry.partial, rename) }),
+  dayTypeLimits: (row, rename, convert) => updated(row, { limits: rekeyed(row.limits, rename, forLimits(convert)) }),
+  weekdayRules: (rule, rename, convert) =>
+    updated(rule, { override: rule.override && rekeyed(rule.override, rename, forLimits(convert)) }),
 };
 
 /** Renames or drops nutrient ids wherever a record holds them: for merging and for deleting a nutrient. */
-export const withNutrientIds = <C extends Holder>(collection: C, record: Records[C], rename: Rename): Records[C] =>
-  RENAMERS[collection](record, rename);
+export const withNutrientIds = <C extends Holder>(
+  collection: C,
+  record: Records[C],
+  rename: Rename,
+  convert: Convert = (_, value) => value,
+): Records[C] => RENAMERS[collection](record, rename, convert);

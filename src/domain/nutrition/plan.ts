@@ -49,19 +49,21 @@ export function weekdaysUsing(diary: Pick<Diary, 'planEntries'>, source: Source)
   return WEEKDAYS.filter((weekday) => planOf(diary, weekday).some((entry) => sourceKey(entry) === sourceKey(source)));
 }
 
+export const plannedIdPrefix = (date: IsoDate): string => `plan:${date}:`;
+
 /**
- * The same on every phone, so that a day filled twice is not doubled by a merge. Each time that the user takes
- * the entry out and applies the plan again, it gets the next id.
+ * The same on every phone, so that a day filled twice is not doubled by a merge. Each time that the user moves
+ * the entry to another day and applies the plan again, it gets the next id.
  */
 export function plannedEntryId(date: IsoDate, planEntryId: string, isTaken: (id: string) => boolean): string {
-  const first = `plan:${date}:${planEntryId}`;
+  const first = plannedIdPrefix(date) + planEntryId;
   let id = first;
   for (let attempt = 2; isTaken(id); attempt++) id = `${first}:${attempt}`;
   return id;
 }
 
 /** The plan put this entry on the date where it still is. */
-export const isPlanned = ({ id, date }: Entry): boolean => id.startsWith(`plan:${date}:`);
+export const isPlanned = ({ id, date }: Entry): boolean => id.startsWith(plannedIdPrefix(date));
 
 export const withDismissed = (day: DiaryDay, ids: readonly string[]): DiaryDay =>
   ids.length === 0
@@ -71,7 +73,7 @@ export const withDismissed = (day: DiaryDay, ids: readonly string[]): DiaryDay =
 /** The planned portions that a day lacks. An entry stands for one line of the plan: its own, or one like it. */
 export function missingFrom<P extends PlanEntry>(entries: readonly Entry[], planned: readonly P[]): P[] {
   const unmatched = new Set(entries);
-  const isOwn = (line: P, { id, date }: Entry) => `${id}:`.startsWith(`plan:${date}:${line.id}:`);
+  const isOwn = (line: P, { id, date }: Entry) => `${id}:`.startsWith(`${plannedIdPrefix(date)}${line.id}:`);
   const isAlike = (line: P, entry: Entry) => entry.sectionId === line.sectionId && sourceKey(entry) === sourceKey(line);
   const lacks = (matches: typeof isOwn) => (line: P) => {
     const entry = [...unmatched].find((candidate) => matches(line, candidate));
