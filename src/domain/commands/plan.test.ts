@@ -7,7 +7,8 @@ import { addToPlan, applyPlan, applyPlanToRange, autoFill, setAutoFill } from '.
 import { TestDiary } from '../../../testing/diaries';
 import { entriesOn, recordsOf } from '../model/diary';
 import { datesFrom, WEEKDAYS } from '../lib/dates';
-import { isPlanned, planLines } from '../nutrition/plan';
+import { isPlanned, planLines, plannedPortions } from '../nutrition/plan';
+import { totalOf } from '../nutrition/totals';
 
 function planned(weekdays = WEEKDAYS) {
   const subject = new TestDiary();
@@ -145,4 +146,22 @@ test('deleting a planned food says so, the plan names it, and its day is filled 
   );
   subject.run(addToPlan(3, 'snack', [{ foodId: 'Банан', grams: 100 }]));
   assert.equal(countAfterOpening(subject), 1);
+});
+
+test('the plan’s totals leave out a line whose food is deleted', () => {
+  const subject = planned([3]);
+  subject.run(addToPlan(3, 'snack', [{ foodId: 'Банан', grams: 100 }]));
+  subject.run(deleteFood('Банан'));
+  const [kcal, weight] = ['kcal', 'weight'].map((id) => totalOf(plannedPortions(subject.diary, 3), id));
+  assert.deepEqual([kcal.total, kcal.lacking, weight.total], [732, 0, 200]);
+});
+
+test('two planned eggs stay two when an egg’s weight changes, in the plan and in the diary', () => {
+  const subject = planned([]);
+  subject.food('Яйцо', { kcal: 150 }, { unit: { kind: 'piece', grams: 50 } });
+  subject.run(addToPlan(3, 'breakfast', [{ foodId: 'Яйцо', grams: 100, unit: { kind: 'piece', grams: 50 } }]));
+  subject.food('Яйцо', { kcal: 150 }, { unit: { kind: 'piece', grams: 60 } });
+  subject.run(autoFill(subject.today));
+  for (const [{ grams, unit }] of [plannedPortions(subject.diary, 3), entriesOn(subject.diary, subject.today)])
+    assert.deepEqual([grams, unit.grams], [120, 60]);
 });

@@ -57,9 +57,21 @@ test('with no history the current limits apply to the past', () => {
 
 test('a save reaches the past only on the first day of limits', () => {
   const { limitHistory } = savedOn([['2027-01-06', kcal(1)]]).diary;
-  assert.equal(saveReachesPast(FRESH_DIARY.limitHistory, '2027-01-06'), true);
-  assert.equal(saveReachesPast(limitHistory, '2027-01-06'), true);
-  assert.equal(saveReachesPast(limitHistory, '2027-01-07'), false);
+  assert.equal(saveReachesPast(FRESH_DIARY.limitHistory, '2027-01-04', '2027-01-06'), true);
+  assert.equal(saveReachesPast(limitHistory, '2027-01-06', '2027-01-06'), true);
+  assert.equal(saveReachesPast(limitHistory, '2027-01-06', '2027-01-07'), false);
+  assert.equal(saveReachesPast(limitHistory, '2027-01-07', '2027-01-07'), false);
+});
+
+test('a blank save does not use up "the first limits cover the past"', () => {
+  const week = { 1: { dayType: 'training' } };
+  const subject = savedOn([
+    ['2027-01-06', {}, week],
+    ['2027-01-10', kcal(900), week],
+    ['2027-01-11', kcal(700)],
+  ]);
+  for (const date of ['2026-12-30', '2027-01-08']) assert.equal(subject.reading('kcal', date).limit.max, 900);
+  assert.equal(subject.report('2026-12-28').dayType, 'training');
 });
 
 test('a day’s type is the chosen one, else the mapping then in force; logging does not fix it', () => {

@@ -51,8 +51,7 @@ export function DataScreen() {
     <Screen header={<Header title="Данные" />}>
       <Body>
         <AppText tone="soft" className="px-1">
-          Дневник хранится только на этом устройстве и не попадает в облачные копии. Если оно потеряется, вернуть записи
-          можно будет только из файла экспорта.
+          Дневник есть только на этом устройстве. Без резервной копии его не вернуть.
         </AppText>
         {progress && <ProgressBar {...progress} />}
         {outcome && (
@@ -81,7 +80,6 @@ export function DataScreen() {
               icon="create-new-folder"
               testID="export-folder"
               title="Сохранить в папку"
-              detail="Резервная копия в выбранное место"
               disabled={disabled}
               onPress={() => void track('Экспорт', saveBackupToFolder)}
             />
@@ -98,7 +96,6 @@ export function DataScreen() {
             <Row
               icon="healing"
               title="Повреждённые данные"
-              detail="То, что не прочиталось или отложено"
               disabled={disabled}
               onPress={() => void exportDamagedData()}
             />
@@ -106,14 +103,7 @@ export function DataScreen() {
         </Card>
         <Heading>Импорт</Heading>
         <Card>
-          <Row
-            icon="file-download"
-            testID="import"
-            title="Загрузить из файла"
-            detail="Сначала покажем, что в нём"
-            disabled={disabled}
-            onPress={pick}
-          />
+          <Row icon="file-download" testID="import" title="Загрузить из файла" disabled={disabled} onPress={pick} />
           {device.beforeImport && (
             <Row
               icon="undo"
@@ -130,6 +120,9 @@ export function DataScreen() {
             ? 'Не удалось обновить внутренний дубликат дневника. Освободите место и сделайте резервную копию.'
             : undefined}
         </ErrorText>
+        <AppText kind="note" tone="hint" className="px-1">
+          Справочник продуктов основан на данных Минсельхоза США (USDA).
+        </AppText>
       </Body>
     </Screen>
   );

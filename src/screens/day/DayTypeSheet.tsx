@@ -23,7 +23,7 @@ export function DayTypeSheet({ report }: { report: DayReport }) {
     <Sheet title="Тип дня" detail={`Только для ${formatDate(date)}`}>
       <DayTypeChoices limits={limitSet} weekday={weekday} value={report.dayType} onChoose={choose} />
       {report.readings.some(({ limit }) => limit?.from === 'weekday') && (
-        <Note>Особые лимиты заданы для этого дня недели и действуют при любом типе дня.</Note>
+        <Note>Особые лимиты дня недели действуют при любом типе.</Note>
       )}
       {report.typeChosen && (
         <Button

@@ -18,10 +18,12 @@ interface Props {
   measures: readonly Measure[];
   /** Starts each field's label, where the screen has another set of these fields. */
   owner?: string;
+  /** The measure that was just added, whose maximum takes the focus. */
+  addedId?: string;
 }
 
 /** A minimum and a maximum for each measure. */
-export function LimitFields({ form, scope, measures, owner }: Props) {
+export function LimitFields({ form, scope, measures, owner, addedId }: Props) {
   const scale = useTextScale();
   const field = form.fields(measures.flatMap(({ id }) => SIDES.map((side) => limitKey(scope, id, side))));
   return measures.map((measure) => {
@@ -41,6 +43,7 @@ export function LimitFields({ form, scope, measures, owner }: Props) {
                 caption=""
                 label={`${owner ? `${owner}. ` : ''}${measure.name}, ${SIDE_NAMES[side]}`}
                 placeholder={PLACEHOLDERS[side]}
+                autoFocus={measure.id === addedId && side === 'max'}
                 invalid={!!error}
                 {...props}
               />

@@ -1,19 +1,24 @@
 import { useState } from 'react';
 
+import { AddMeasureSheet } from './AddMeasureSheet';
 import { DayTypeSegments } from './DayTypeSegments';
 import { LimitFields } from './LimitFields';
+import { saveOrAsk } from './saveOrAsk';
 import { WeekdayRow } from './WeekdayRow';
 import { Body } from '../../components/Body';
 import { Button, Chip } from '../../components/Buttons';
 import { Card } from '../../components/Card';
+import { DateField } from '../../components/form/DateField';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Note } from '../../components/Note';
 import { Header, Screen } from '../../components/Screen';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Heading } from '../../components/Title';
 import { Wrap } from '../../components/Wrap';
 import { saveLimits } from '../../domain/commands/limits';
-import { copiedTexts, hasFields, limitTexts, readLimits, scopeOfKey } from '../../domain/forms/limitsForm';
-import { WEEKDAYS, type Weekday } from '../../domain/lib/dates';
+import { copiedTexts, hasFields, limitKey, limitTexts, readLimits, scopeOfKey } from '../../domain/forms/limitsForm';
+import { WEEKDAYS, type IsoDate, type Weekday } from '../../domain/lib/dates';
+import { isBasic } from '../../domain/model/measures';
 import { DAY_TYPES, type DayType } from '../../domain/model/records';
 import { saveReachesPast } from '../../domain/nutrition/limitHistory';
 import { currentLimits, limitsOfType } from '../../domain/nutrition/limits';
@@ -23,15 +28,19 @@ import { useDiary, useDiarySlices, useMeasures } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import { useDayReport } from '../../hooks/useReports';
+import { showError } from '../../state/toasts';
 import type { ScreenProps } from '../routes';
 
 export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
   const today = useCurrentDate();
   const measures = useMeasures();
-  const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, today, today));
+  // Until the user picks a date it follows the clock, past midnight too.
+  const [picked, pick] = useState<{ date?: IsoDate }>();
+  const from = picked ? picked.date : today;
+  const reachesPast = useDiary((diary) => saveReachesPast(diary.limitHistory, from ?? today, today));
   const saved = currentLimits(useDiarySlices(({ dayTypeLimits, weekdayRules }) => ({ dayTypeLimits, weekdayRules })));
   const form = useForm({ stored: () => limitTexts(saved), read: (texts) => readLimits(texts, measures) });
-  const finishWith = useLeaveGuard(form.dirty);
+  const finishWith = useLeaveGuard(form.dirty || from !== today);
   const { soFar } = readLimits(form.texts, measures);
 
   const asked = route.params?.scope;
@@ -45,16 +54,21 @@ export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
 
   const save = useOnce(async () => {
     const { value, errors } = form.check();
-    if (value) return finishWith(saveLimits(value, today));
+    if (value && from) return saveOrAsk(saveLimits(value, from), from, finishWith);
+    if (!from) showError('Исправьте дату в поле «Действуют с»');
     const scope = scopeOfKey([...errors.keys()][0] ?? '');
     if (typeof scope === 'string') setDayType(scope);
     else if (scope && !openWeekdays.includes(scope)) toggle(scope);
     return false;
   });
 
-  const listed = measures.filter(
-    ({ id, visible }) => visible || DAY_TYPES.some((type) => hasFields(form.texts, type, id)),
-  );
+  const listed = measures.filter(({ id }) => isBasic(id) || DAY_TYPES.some((type) => hasFields(form.texts, type, id)));
+  const [addedId, setAddedId] = useState<string>();
+  function addMeasure(id: string) {
+    form.set([[limitKey(dayType, id, 'max'), '']]);
+    setAddedId(id);
+  }
+  const unlisted = measures.filter((measure) => !listed.includes(measure));
   const copyFrom = (source: DayType) =>
     form.setWithUndo(
       copiedTexts(form.texts, measures, source, dayType),
@@ -70,11 +84,8 @@ export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
       }
     >
       <Body>
-        <Note>
-          {reachesPast
-            ? 'Это ваши первые лимиты: они подействуют на все дни, включая прошлые. С завтрашнего дня правки уже не будут менять прошлое.'
-            : 'Изменения подействуют на сегодня и будущие дни. Прошлые дни останутся с прежними лимитами.'}
-        </Note>
+        <DateField label="Действуют с" value={from} latest={today} onChange={(date) => pick({ date })} />
+        {reachesPast && <Note>Первые лимиты действуют и на прошлые дни.</Note>}
         <DayTypeSegments tabs label="Тип дня" value={dayType} onChange={setDayType} />
         {sources.length > 0 && (
           <Wrap className="-my-1">
@@ -90,9 +101,14 @@ export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
           </Wrap>
         )}
         <Card className="gap-2 p-3">
-          <LimitFields form={form} scope={dayType} measures={listed} />
+          <LimitFields form={form} scope={dayType} measures={listed} addedId={addedId} />
+          <Chip
+            icon="add"
+            text="Добавить показатель"
+            className="-mb-1 self-start"
+            onPress={() => openSheet(<AddMeasureSheet measures={unlisted} onAdd={addMeasure} />)}
+          />
         </Card>
-        <Note>Пустое поле — лимита нет. Максимум 0 — нельзя совсем.</Note>
         <Heading>Неделя</Heading>
         <Card>
           {WEEKDAYS.map((weekday) => (

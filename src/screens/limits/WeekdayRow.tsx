@@ -44,7 +44,7 @@ function Overrides({ form, weekday }: Pick<Props, 'form' | 'weekday'>) {
   }
   return (
     <View className="gap-2 px-3 pb-2">
-      <Note>Особый лимит заменяет и минимум, и максимум при любом типе дня. Чтобы убрать его, очистите оба поля.</Note>
+      <Note>Особый лимит заменяет минимум и максимум любого типа дня.</Note>
       <LimitFields form={form} scope={weekday} measures={present} owner={name} />
       <Wrap>
         {isAdding ? (

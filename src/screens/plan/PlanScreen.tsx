@@ -40,16 +40,11 @@ export function PlanScreen() {
           <SwitchRow
             icon="auto-mode"
             title="Автозаполнение"
-            detail="Пустой день заполняется при открытии, если он не старше недели"
+            detail="Пустые дни не старше недели"
             on={autoFill}
             onChange={(on) => void perform(setAutoFill(on))}
           />
-          <Row
-            icon="date-range"
-            title="Применить к периоду"
-            detail="Заполнить пустые дни сразу"
-            onPress={() => openSheet(<RangeSheet />)}
-          />
+          <Row icon="date-range" title="Применить к периоду" onPress={() => openSheet(<RangeSheet />)} />
         </Card>
         <Segments
           tabs

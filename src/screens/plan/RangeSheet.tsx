@@ -18,7 +18,7 @@ export function RangeSheet() {
   const problem = from && to && rangeProblem(from, to);
   const apply = useOnce(async () => !!from && !!to && !problem && closingSheet(perform(applyPlanToRange(from, to))));
   return (
-    <Sheet title="Применить к периоду" detail="Дни, в которых уже есть записи, не изменятся">
+    <Sheet title="Применить к периоду" detail="Только к пустым дням">
       <DateField label="Первый день" value={from} onChange={setFrom} />
       <DateField label="Последний день" value={to} onChange={setTo} />
       <ErrorText>{problem}</ErrorText>
