@@ -1,4 +1,5 @@
 const colors = require('./src/theme/colors.json');
+const lineHeights = require('./src/theme/lineHeights.json');
 
 // Only type is in rem. Larger text then grows in a browser as it does on a phone, and spacing stays.
 const rem = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
@@ -13,7 +14,7 @@ module.exports = {
     colors: { ...colors, transparent: 'transparent' },
     spacing: { px: '1px', ...Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])) },
     borderRadius: { field: '12px', entry: '16px', card: '24px', full: '9999px' },
-    fontSize: { 11: rem(11, 14), 12: rem(12, 16), 14: rem(14, 20), 16: rem(16, 22), 18: rem(18, 24), 24: rem(24, 30) },
+    fontSize: Object.fromEntries(Object.entries(lineHeights).map(([size, line]) => [size, rem(size, line)])),
     extend: {
       fontFamily: {
         regular: 'Onest_400Regular',

@@ -1,41 +1,28 @@
 import { memo } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { colors, type Color } from '../theme';
+import type { Color } from '../theme';
+import { KIND_STYLES, TEXT_KINDS, textLength, TONE_STYLES, type TextKind } from '../theme/type';
 
-const KINDS = {
-  headline: 'font-heavy text-24',
-  figure: 'font-heavy text-18',
-  title: 'font-strong text-16',
-  strong: 'font-strong text-14',
-  body: 'font-regular text-14',
-  label: 'font-strong text-12',
-  note: 'font-regular text-12',
-  tiny: 'font-mid text-11',
-};
-
-const TONES = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(colors).map(([tone, color]) => [tone, { color, fontVariant: ['tabular-nums'] }]),
-  ) as Record<Color, TextStyle>,
-);
-
-export const toneStyle = (tone: Color): TextStyle => TONES[tone];
+export const toneStyle = (tone: Color): TextStyle => TONE_STYLES[tone];
 
 interface Props extends Omit<TextProps, 'style'> {
-  kind?: keyof typeof KINDS;
+  kind?: TextKind;
   tone?: Color;
+  /** Makes the letters smaller by this factor, on a line of the same height. */
+  scale?: number;
 }
 
-/** All text. Figures are tabular, so they do not shift as they change. */
-export const AppText = memo(function AppText({ kind = 'body', tone = 'ink', className = '', ...rest }: Props) {
-  return <Text className={`${KINDS[kind]} ${className}`} style={TONES[tone]} {...rest} />;
+/** All text. Without classes it skips the styling library's wrapper. */
+export const AppText = memo(function AppText({ kind = 'body', tone = 'ink', scale = 1, ...rest }: Props) {
+  const smaller = scale < 1 && { fontSize: textLength(TEXT_KINDS[kind].size * scale) };
+  return <Text cssInterop={!!rest.className} style={[KIND_STYLES[kind], TONE_STYLES[tone], smaller]} {...rest} />;
 });
 
-/** A part of a text in another colour. It has no classes, and so skips the styling library's wrapper. */
+/** A part of a text in another colour. */
 export const Span = memo(function Span({ tone, children }: { tone?: Color; children?: string }) {
   return (
-    <Text cssInterop={false} style={tone && TONES[tone]}>
+    <Text cssInterop={false} style={tone && TONE_STYLES[tone]}>
       {children}
     </Text>
   );

@@ -7,7 +7,6 @@ const WIDTHS = { form: 'max-w-form', reading: 'max-w-reading', full: '' };
 const REVEAL_MARGIN = 56;
 
 interface Scroller {
-  scrollBy(distance: number): void;
   /** Scrolls just enough to show something inside. */
   reveal(node: Measurable | null): void;
 }
@@ -48,7 +47,7 @@ export function Body({ children, width = 'form', onScroll }: Props) {
       if (above < 0) scrollBy(above);
       else if (below > 0) scrollBy(Math.min(below, above));
     }
-    return { scrollBy, reveal };
+    return { reveal };
   }, []);
 
   return (

@@ -50,9 +50,9 @@ export function Button({ label, icon, main, onPress, className = '', ...rest }: 
   );
 }
 
-export function IconButton({ icon, disc, ...rest }: Plain & { icon: IconName; disc?: boolean }) {
+export function IconButton({ icon, disc, className = '', ...rest }: Plain & { icon: IconName; disc?: boolean }) {
   return (
-    <Touchable className="w-12 items-center justify-center rounded-full" {...rest}>
+    <Touchable className={`w-12 items-center justify-center rounded-full ${className}`} {...rest}>
       {disc ? (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
           <Icon name={icon} tone="ink" />
@@ -68,11 +68,13 @@ interface ChipProps extends Omit<Plain, 'label'> {
   text: string;
   label?: string;
   icon?: IconName;
+  /** It opens a list of choices. */
+  expands?: boolean;
   lines?: number;
 }
 
 /** A small pill inside a full-size target. */
-export function Chip({ text, label, icon, lines, className = '', ...rest }: ChipProps) {
+export function Chip({ text, label, icon, expands, lines, className = '', ...rest }: ChipProps) {
   return (
     <Touchable
       label={label ?? text}
@@ -84,6 +86,7 @@ export function Chip({ text, label, icon, lines, className = '', ...rest }: Chip
         <AppText kind="label" numberOfLines={lines} className="shrink">
           {text}
         </AppText>
+        {expands && <Icon name="expand-more" size={16} />}
       </View>
     </Touchable>
   );

@@ -7,7 +7,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useToast } from '../hooks/useToast';
 
 export interface DockProps {
-  /** Shown while there is no message. It must hold no control. */
+  /** Shown while there is no message. A tap on it must change nothing, since it may be a late one for undo. */
   status?: ReactNode;
   /** Stands at the end and never moves. */
   action?: ReactNode;

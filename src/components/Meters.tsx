@@ -38,12 +38,13 @@ export function Ring({ children, ...arc }: ArcProps & { children: ReactNode }) {
 
 const BAR = StyleSheet.create({
   track: { height: 4, borderRadius: 2, width: '100%', overflow: 'hidden', backgroundColor: colors.raised },
+  spaced: { marginVertical: 5 },
   fill: { height: 4, borderRadius: 2 },
 });
 
-export const Bar = memo(function Bar({ share, tone }: MeterProps) {
+export const Bar = memo(function Bar({ share, tone, spaced }: MeterProps & { spaced?: boolean }) {
   return (
-    <View cssInterop={false} style={BAR.track}>
+    <View cssInterop={false} style={[BAR.track, spaced && BAR.spaced]}>
       <View cssInterop={false} style={[BAR.fill, { width: `${share * 100}%`, backgroundColor: colors[tone] }]} />
     </View>
   );

@@ -19,3 +19,11 @@ export function useScreenSize(columns = 1): ScreenSize {
 
 /** How many phone-wide columns fit side by side. */
 export const useColumnCount = (): number => Math.max(1, Math.floor(useScaledWidth() / BREAKPOINTS.regular));
+
+const READING_WIDTH = 840;
+/** The screen's margins, and a card's borders and padding. */
+const CARD_INSETS = 66;
+
+/** About how wide the inside of a card is, in one of several equal columns. It is known before any layout. */
+export const useCardWidth = (columns = 1): number =>
+  (Math.min(useWindowDimensions().width / columns, READING_WIDTH) - CARD_INSETS) / useTextScale();

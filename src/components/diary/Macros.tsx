@@ -8,6 +8,7 @@ import { AppText, Span } from '../AppText';
 import { spokenAs } from '../spokenAs';
 
 interface LineProps extends MacroFigures {
+  small?: boolean;
   lead?: string;
   /** The limited nutrients, as `watchedTexts` gives them. */
   known?: string;
@@ -15,9 +16,9 @@ interface LineProps extends MacroFigures {
 }
 
 /** Б/Ж/У in the macros' colours. It takes plain texts, so that equal figures are not drawn again. */
-export const MacroLine = memo(function MacroLine({ lead, known, unknown, ...figures }: LineProps) {
+export const MacroLine = memo(function MacroLine({ small, lead, known, unknown, ...figures }: LineProps) {
   return (
-    <AppText kind="note" tone="soft">
+    <AppText kind={small ? 'tiny' : 'note'} tone="hint">
       {!!lead && `${lead} · `}
       {MACROS.map(({ id, letter }) => (
         <Span key={id} tone={id}>{`${letter}\u00a0${figures[id]}\u00a0 `}</Span>

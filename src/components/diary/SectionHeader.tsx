@@ -5,6 +5,7 @@ import { MacroLine } from './Macros';
 import { KCAL } from '../../domain/model/measures';
 import type { Portion, Section } from '../../domain/model/records';
 import { basicsText, figureOf, macroFigures } from '../../domain/text/portionText';
+import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
 import { spokenAs } from '../spokenAs';
@@ -16,20 +17,23 @@ interface Props {
   testIDPrefix: string;
   onAdd(): void;
   onMore?(): void;
-  /** Stands where the figures will, while the section is empty. */
+  /** Stands beside the name while the section is empty. */
   children?: ReactNode;
 }
+
+/** Room for the name and two lines of figures, so that the first entry moves nothing. */
+const HEIGHT = 54;
 
 export function SectionHeader({ section, portions, testIDPrefix, onAdd, onMore, children }: Props) {
   const filled = portions.length > 0;
   return (
-    <View className="-mb-1 -mr-1 flex-row items-center">
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 pl-1">
+    <View className="-mb-1 -mr-1 flex-row items-center" style={{ minHeight: HEIGHT * useTextScale() }}>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 px-1">
         <AppText role="heading" aria-level={2} kind="title" className="max-w-full">
           {section.name}
         </AppText>
         {filled ? (
-          <View {...spokenAs(basicsText(portions))} className="max-w-full">
+          <View {...spokenAs(basicsText(portions))} className="w-full">
             <MacroLine lead={`${figureOf(portions, KCAL)}\u00a0ккал`} {...macroFigures(portions)} />
           </View>
         ) : (

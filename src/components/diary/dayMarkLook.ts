@@ -10,12 +10,12 @@ export const DAY_TYPE_ICONS: Record<DayType, IconName | undefined> = {
   activeRest: 'directions-walk',
 };
 
-/** Only a day whose limits are known to be kept gets a tick. */
-export const MARK_LOOKS: Record<DayMark, { tone: Color; icon?: IconName }> = {
-  red: { tone: 'red', icon: 'priority-high' },
-  kept: { tone: 'green', icon: 'check' },
-  maxUnchecked: { tone: 'caution', icon: 'question-mark' },
-  minUnchecked: { tone: 'caution', icon: 'question-mark' },
-  minPending: { tone: 'kcal' },
-  unlimited: { tone: 'kcal' },
+/** The colour of a day's ring. Only a day whose limits are known to be kept is green. */
+export const MARK_TONES: Record<DayMark, Color | undefined> = {
+  red: 'red',
+  kept: 'green',
+  maxUnchecked: 'caution',
+  minUnchecked: 'caution',
+  minPending: undefined,
+  unlimited: undefined,
 };

@@ -1,72 +1,17 @@
-import { memo, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { LeftOutLine, ReadingBar, ReadingRing } from './ReadingParts';
-import { uncapitalized } from '../../domain/lib/strings';
-import { isMacro, KCAL, shortNameOf } from '../../domain/model/measures';
-import { leadingReading, redReadings, type Reading, type Report } from '../../domain/nutrition/report';
-import { leftOutText, readingFigure, spokenReading, verdictText } from '../../domain/text/readingText';
-import { useScreenSize } from '../../hooks/useScreenSize';
-import { AppText } from '../AppText';
-import { Note } from '../Note';
+import { arrange } from './arrange';
+import { ColumnCell, HeadlineCell, QuietCell, RingCell, type CellProps } from './TotalCells';
+import { KCAL } from '../../domain/model/measures';
+import { leadingReading, type Reading, type Report } from '../../domain/nutrition/report';
+import { leftOutText, spokenReading } from '../../domain/text/readingText';
+import { useCardWidth, useScreenSize } from '../../hooks/useScreenSize';
 import { Touchable } from '../Touchable';
 
-const BESIDE_RING = 3;
-const GRID_CELLS = { narrow: 'w-full', small: 'w-1/2', regular: 'w-1/3', wide: 'w-1/5' };
-
-interface CellProps {
-  testID: string;
-  label: string;
-  measureId: string;
-  onExplain(measureId: string): void;
-  className: string;
-  children: ReactNode;
-}
-
-/**
- * One total. Together they are one target, since all lead to the same sheet. In a browser a button's name must
- * repeat its text, so there each is a labelled group, and the panel has one button for the keyboard.
- */
-function Cell({ measureId, onExplain, ...rest }: CellProps) {
-  const role = Platform.OS === 'web' ? ({ role: 'group', tabIndex: -1 } as const) : undefined;
-  return <Touchable small {...role} onPress={() => onExplain(measureId)} {...rest} />;
-}
-
-/** A total with no limit. */
-const PlainTotal = memo(function PlainTotal({ name, text }: { name: string; text: string }) {
-  return (
-    <>
-      <AppText kind="tiny" tone="soft">
-        {name}
-      </AppText>
-      <AppText kind="label">{text}</AppText>
-    </>
-  );
-});
-
-/** Limited measures lead. Of the others, those with a total are compact, and the rest share a line. */
-function arrange(report: Report, hasRoomForRing: boolean) {
-  const shown = report.readings.filter(({ measure }) => measure.visible);
-  const limited = shown.filter(({ limit }) => limit);
-  const free = shown.filter(({ limit }) => !limit);
-  const ring = hasRoomForRing ? limited.find(({ measure }) => measure.id === KCAL) : undefined;
-  const bars = limited.filter((reading) => reading !== ring);
-  const beside = !ring
-    ? []
-    : bars.length > 0
-      ? bars.slice(0, BESIDE_RING)
-      : free.filter(({ measure }) => isMacro(measure.id));
-  const rest = free.filter((reading) => !beside.includes(reading));
-  const hasTotal = ({ unknown }: Reading) => !unknown && report.portions.length > 0;
-  return {
-    ring,
-    beside,
-    bars: bars.filter((reading) => !beside.includes(reading)),
-    compact: rest.filter(hasTotal),
-    quiet: rest.filter((reading) => !hasTotal(reading)),
-    hiddenRed: redReadings(report).filter(({ measure }) => !measure.visible),
-  };
-}
+/** Calories take less than half of a line that they share with an offer. */
+const BESIDE_OFFER = 2.4;
+const GUTTERS = { narrow: 0, small: 8, regular: 16, wide: 32 };
 
 interface Props {
   report: Report;
@@ -74,99 +19,63 @@ interface Props {
   testIDPrefix: string;
   /** How many such panels share the window's width. */
   among?: number;
+  /** Stands beside calories that have no limit. */
+  offer?: ReactNode;
   onExplain(measureId: string): void;
 }
 
-/** Every displayed measure against its limit. A hidden one is named only when it is red. */
-export function TotalsPanel({ report, testIDPrefix, among = 1, onExplain }: Props) {
+/** Every displayed measure against its limit, filling a card. Logging never changes its height. */
+export function TotalsPanel({ report, testIDPrefix, among = 1, offer, onExplain }: Props) {
   const size = useScreenSize(among);
-  const { ring, beside, bars, compact, quiet, hiddenRed } = arrange(report, size === 'regular' || size === 'wide');
-  const leftOutOf = ({ measure, limit, lacking }: Reading) =>
-    limit && lacking > 0 ? leftOutText(report.portions, measure.id) : undefined;
-  const cell = (reading: Reading, className: string, content: ReactNode) => (
-    <Cell
-      key={reading.measure.id}
-      testID={`${testIDPrefix}-${reading.measure.id}`}
-      label={spokenReading(reading, leftOutOf(reading))}
-      measureId={reading.measure.id}
-      onExplain={onExplain}
-      className={className}
-    >
-      {content}
-    </Cell>
-  );
-  const bar = (reading: Reading, spacing: string) =>
-    cell(reading, `gap-0.5 ${spacing}`, <ReadingBar reading={reading} leftOut={leftOutOf(reading)} />);
-  const ringLeftOut = ring && leftOutOf(ring);
+  const width = useCardWidth(among);
+  const { calories, macros, limited, quiet } = arrange(report);
+  const gutter = GUTTERS[size];
+  const cell = (reading: Reading, columns: number): CellProps => {
+    const { measure, limit, lacking } = reading;
+    const room = size === 'narrow' ? width : (width + gutter) / columns - gutter;
+    return {
+      reading,
+      room,
+      share: room / width,
+      testID: `${testIDPrefix}-${measure.id}`,
+      label: spokenReading(reading, limit && lacking > 0 ? leftOutText(report.portions, measure.id) : undefined),
+      onExplain,
+    };
+  };
+  const grid = (Kind: ComponentType<CellProps>, readings: Reading[], columns: number, className = '') =>
+    readings.length > 0 && (
+      <View className={`flex-row flex-wrap justify-between ${className}`}>
+        {readings.map((reading) => (
+          <Kind key={reading.measure.id} {...cell(reading, Math.min(columns, readings.length))} />
+        ))}
+      </View>
+    );
 
   return (
-    <View className="min-h-12 gap-1">
+    <View className="min-h-12">
       {Platform.OS === 'web' && (
+        // The one stop for a keyboard.
         <Touchable
           label="Итоги: подробнее"
           className="absolute inset-0"
           onPress={() => onExplain(leadingReading(report)?.measure.id ?? KCAL)}
         />
       )}
-      {ring && (
-        <View className="flex-row items-center gap-3">
-          {cell(
-            ring,
-            'max-w-[7.75rem]',
-            <>
-              <ReadingRing reading={ring} />
-              <LeftOutLine>{ringLeftOut}</LeftOutLine>
-            </>,
-          )}
-          <View className="flex-1 justify-around self-stretch">{beside.map((reading) => bar(reading, ''))}</View>
+      {calories?.limit &&
+        (size === 'narrow' ? (
+          <ColumnCell {...cell(calories, 1)} />
+        ) : (
+          <RingCell {...cell(calories, 1)} limit={calories.limit} />
+        ))}
+      {!calories?.limit && (calories || offer) && (
+        <View className="mb-2 flex-row flex-wrap items-center justify-between">
+          {calories && <HeadlineCell {...cell(calories, offer ? BESIDE_OFFER : 1)} />}
+          {offer}
         </View>
       )}
-      {bars.map((reading) => bar(reading, 'pb-1'))}
-      {compact.length > 0 && (
-        <View className={`flex-row flex-wrap gap-y-0.5 ${ring || bars.length > 0 ? 'border-t border-hair pt-1' : ''}`}>
-          {compact.map((reading) =>
-            cell(
-              reading,
-              `pr-1 ${GRID_CELLS[size]}`,
-              <PlainTotal
-                name={shortNameOf(reading.measure)}
-                text={`${readingFigure(reading)}\u00a0${reading.measure.unit}`}
-              />,
-            ),
-          )}
-        </View>
-      )}
-      {quiet.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-1">
-          <AppText aria-hidden kind="tiny" tone="hint">
-            Нет данных:
-          </AppText>
-          {quiet.map((reading, index) =>
-            cell(
-              reading,
-              'max-w-full',
-              <AppText kind="tiny" tone="hint">
-                {uncapitalized(shortNameOf(reading.measure)) + (index < quiet.length - 1 ? ',' : '')}
-              </AppText>,
-            ),
-          )}
-        </View>
-      )}
-      {hiddenRed.map((reading) => {
-        const text = `Скрытый показатель. ${verdictText(reading)}`;
-        return (
-          <Touchable
-            key={reading.measure.id}
-            label={text}
-            onPress={() => onExplain(reading.measure.id)}
-            className="justify-center"
-          >
-            <Note icon="visibility-off" tone="red">
-              {text}
-            </Note>
-          </Touchable>
-        );
-      })}
+      {grid(ColumnCell, macros, 3)}
+      {grid(ColumnCell, limited, 2)}
+      {grid(QuietCell, quiet, 2, 'border-t border-hair pt-3')}
     </View>
   );
 }

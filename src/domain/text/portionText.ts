@@ -3,7 +3,7 @@ import { formatExact, formatFigure, roundTo, shownValue } from '../lib/numbers';
 import { KCAL, MACROS, shortNameOf, type MacroId, type Measure } from '../model/measures';
 import type { Amount, CountUnit, FoodUnit, Portion } from '../model/records';
 import { countOf } from '../nutrition/amounts';
-import { amountIn, totalOf, type Total } from '../nutrition/totals';
+import { amountIn, isLeftOut, totalOf, type Total } from '../nutrition/totals';
 
 const AT_LEAST = '≥\u00a0';
 export const AT_MOST = '≤\u00a0';
@@ -39,6 +39,25 @@ export const macrosText = (figures: MacroFigures): string =>
 /** «514,5 ккал, Б 19,5 / Ж 5,1 / У 108» */
 export const basicsText = (portions: readonly Portion[]): string =>
   `${figureOf(portions, KCAL)} ккал, ${macrosText(macroFigures(portions))}`;
+
+/** A narrow place has no room for the decimals of a large total. */
+export const briefTotalText = (sum: Total): string =>
+  totalText(sum, formatFigure(sum.total < 100 ? sum.total : Math.round(sum.total)));
+
+/** What a row knows of the limited nutrients: «Калий 210». */
+export const watchedText = (portion: Portion, watched: readonly Measure[]): string =>
+  watched
+    .filter(({ id }) => amountIn(portion, id) !== undefined)
+    .map((measure) => `${shortNameOf(measure)}\u00a0${briefTotalText(totalOf([portion], measure.id))}`)
+    .join('\u00a0 ');
+
+/** «Калий, Натрий: нет данных», of those measures whose totals leave the portion out. */
+export function lackText(portion: Portion, measures: readonly Measure[]): string | undefined {
+  const lacking = measures.filter(({ id }) => isLeftOut(portion, id));
+  if (lacking.length === 0) return undefined;
+  const isBlank = lacking.every(({ id }) => amountIn(portion, id) === undefined);
+  return `${lacking.map(shortNameOf).join(', ')}: ${isBlank ? NO_DATA : 'неполные данные'}`;
+}
 
 /** What a row says of the limited nutrients: «Калий 210», and apart from it «Натрий: нет данных». */
 export function watchedTexts(portion: Portion, watched: readonly Measure[]): { known: string; unknown: string } {

@@ -6,7 +6,7 @@ import { uncapitalized } from '../lib/strings';
 import type { Measure } from '../model/measures';
 import { type DayType, type Limit, type LimitSet, type Portion } from '../model/records';
 import { resolveLimit } from '../nutrition/limits';
-import { leadingReading, statusOf, type DayMark, type Reading, type Report } from '../nutrition/report';
+import { statusOf, type DayMark, type Reading, type Report } from '../nutrition/report';
 import { leftOut } from '../nutrition/totals';
 import { isUnder, shownTotal, targetOf, type Verdict } from '../nutrition/verdict';
 
@@ -133,16 +133,4 @@ export function warningOf(day: Report): string | undefined {
   if (red.length > 0) return red.join('; ');
   const unchecked = day.readings.filter((reading) => statusOf(reading) === 'unchecked');
   return unchecked.length > 0 ? `не хватает данных: ${lowerNames(unchecked)}` : undefined;
-}
-
-/** The one thing most worth knowing of a day: its warning, or else how its leading measure stands. */
-export function headlineOf(day: Report): string {
-  const warning = warningOf(day);
-  const leading = leadingReading(day);
-  if (warning || !leading) return warning ?? '';
-  const [left] = remainders(leading);
-  const standing = !left
-    ? amountText(leading)
-    : `${remainderText(left)}${left.figure ? ` ${leading.measure.unit}` : ''}`;
-  return `${uncapitalized(leading.measure.name)}: ${standing}`;
 }

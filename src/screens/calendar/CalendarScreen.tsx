@@ -45,7 +45,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         <View className="flex-row items-center justify-between">
           <IconButton icon="chevron-left" repeats testID="month-previous" label="Предыдущий месяц" {...step(-1)} />
           <Chip
-            icon="expand-more"
+            expands
             text={formatMonth(month)}
             label={`${formatMonth(month)}. Выбрать месяц и год`}
             onPress={() => openSheet(<MonthSheet month={month} onChoose={setMonth} />)}

@@ -1,27 +1,20 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { DayDot, DOT_KINDS } from '../../components/diary/DayDot';
+import { TapSubject, Touchable } from '../../components/Touchable';
 import { cellName, monthGrid, WEEKDAYS, weekdayShortName, type IsoDate, type IsoMonth } from '../../domain/lib/dates';
-import { markOf, type DayMark } from '../../domain/nutrition/report';
+import { markOf } from '../../domain/nutrition/report';
 import { MARK_NAMES } from '../../domain/text/readingText';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 
-const DOTS = {
-  red: { look: 'rotate-45 bg-red', legend: MARK_NAMES.red },
-  green: { look: 'rounded-full bg-green', legend: 'нарушений нет' },
-  hollow: { look: 'rounded-full border border-green', legend: MARK_NAMES.maxUnchecked },
-};
-type DotKind = keyof typeof DOTS;
-
-const dotOf = (mark: DayMark): DotKind => (mark === 'red' ? 'red' : mark === 'maxUnchecked' ? 'hollow' : 'green');
-
-/** A red diamond or a green circle, so that the two differ without colour. */
-const Dot = ({ kind }: { kind?: DotKind }) => (
-  <View key={kind} testID={kind && `dot-${kind}`} className={`h-2 w-2 ${kind ? DOTS[kind].look : ''}`} />
-);
+const LEGEND = [
+  ['green', 'без нарушений'],
+  ['hollow', 'не проверено'],
+  ['red', 'с нарушением'],
+] as const;
 
 interface CellProps {
   date: IsoDate;
@@ -32,6 +25,7 @@ function Cell({ date, onOpen }: CellProps) {
   const today = useCurrentDate();
   const report = useDayReport(date);
   const mark = report && markOf(report);
+  const dot = mark && DOT_KINDS[mark];
   return (
     <Touchable
       testID={`calendar-${date}`}
@@ -42,7 +36,7 @@ function Cell({ date, onOpen }: CellProps) {
       <AppText kind="strong" tone={date === today ? 'kcal' : 'ink'}>
         {Number(date.slice(8))}
       </AppText>
-      <Dot kind={mark && dotOf(mark)} />
+      <DayDot kind={dot} testID={dot && `dot-${dot}`} />
     </Touchable>
   );
 }
@@ -51,7 +45,7 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
   const grid = monthGrid(month);
   const logged = useDiary((diary) => grid.flat().some((date) => date !== null && diary.entries.has(date)));
   return (
-    <>
+    <TapSubject value={month}>
       <View aria-hidden className="flex-row py-2">
         {WEEKDAYS.map((weekday) => (
           <AppText key={weekday} kind="label" tone="soft" className="flex-1 text-center">
@@ -68,11 +62,11 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
       ))}
       <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 p-3">
         {logged ? (
-          (['green', 'hollow', 'red'] as const).map((kind) => (
+          LEGEND.map(([kind, text]) => (
             <View key={kind} className="max-w-full flex-row items-center gap-2">
-              <Dot kind={kind} />
+              <DayDot kind={kind} />
               <AppText kind="note" tone="soft" className="shrink">
-                {DOTS[kind].legend}
+                {text}
               </AppText>
             </View>
           ))
@@ -82,6 +76,6 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
           </AppText>
         )}
       </View>
-    </>
+    </TapSubject>
   );
 }

@@ -37,12 +37,12 @@ export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalenda
       <Touchable
         label={`${name}, ${formatDate(date)}. Открыть календарь`}
         onPress={openCalendar}
-        className={`min-w-[6.5rem] flex-1 justify-center ${fromCalendar ? '' : 'pl-4'}`}
+        className={`min-w-[7.5rem] flex-1 justify-center ${fromCalendar ? '' : 'pl-4'}`}
       >
-        <AppText kind="note" tone="soft" numberOfLines={1}>
+        <AppText kind="note" tone="hint" numberOfLines={1}>
           {name}
         </AppText>
-        <AppText role="heading" aria-level={1} kind="title">
+        <AppText role="heading" aria-level={1} kind="figure">
           {formatDate(date)}
         </AppText>
       </Touchable>

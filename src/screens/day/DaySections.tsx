@@ -1,90 +1,100 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { EntrySheet } from './EntrySheet';
 import { RepeatMealChip } from './RepeatMealChip';
 import { SectionSheet } from './SectionSheet';
 import { useHabits } from './useHabits';
+import { useOffers } from './useOffers';
 import { UsualTiles } from './UsualTiles';
-import { BelowFold } from '../../components/BelowFold';
-import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
+import { PortionList } from '../../components/diary/PortionList';
+import type { RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { deleteEntry, setEntryAmount, setEntryValues } from '../../domain/commands/entries';
-import type { Entry } from '../../domain/model/records';
+import type { IsoDate } from '../../domain/lib/dates';
+import type { Measure } from '../../domain/model/measures';
+import type { Entry, Section } from '../../domain/model/records';
 import { inSection, withLostSections } from '../../domain/model/sections';
-import { watchedMeasures, type DayReport } from '../../domain/nutrition/report';
+import { incompleteMeasures, watchedMeasures, type DayReport } from '../../domain/nutrition/report';
 import { isOutdated } from '../../domain/nutrition/snapshots';
+import type { SectionHabits } from '../../domain/search/habits';
 import { useFoodBase, useMeasures, useSections } from '../../hooks/useDiary';
-import { useIsPainted } from '../../hooks/useIsPainted';
+import { useShallowStable } from '../../hooks/useShallowStable';
 import { perform } from '../../state/perform';
 import { useStack } from '../routes';
 
-/** The least that they take. */
-const HEADER_HEIGHT = 48;
-const ROW_HEIGHT = 60;
-
-interface Props {
-  report: DayReport;
+interface SectionProps {
+  date: IsoDate;
+  section: Section;
+  entries: readonly Entry[];
+  habits?: SectionHabits;
+  watched: readonly Measure[];
+  incomplete: readonly Measure[];
   onAdd(sectionId: string): void;
-  /** How much of the sections can be in sight. What lies lower is drawn just after a new day's first frame. */
-  visibleHeight: number;
-  /** The screen is not shown yet, so it has had no first frame. */
-  isBuiltAhead: boolean;
-  /** A tile is about to change what is above it. */
-  onTile(): void;
 }
 
-export function DaySections({ report, visibleHeight, isBuiltAhead, onAdd, onTile }: Props) {
+const isUnchanged = ({ entries: old, ...before }: SectionProps, { entries, ...after }: SectionProps) =>
+  shallow(before, after) && shallow(old, entries);
+
+const DaySection = memo(function DaySection({
+  date,
+  section,
+  entries,
+  habits,
+  watched,
+  incomplete,
+  onAdd,
+}: SectionProps) {
   const stack = useStack();
   const base = useFoodBase();
   const measures = useMeasures();
-  const { date, portions } = report;
-  const sections = withLostSections(useSections(), portions);
-  const habits = useHabits(date);
-  const watched = watchedMeasures(report);
+  const { offers, above, below, hold } = useOffers(date, habits?.usual, entries);
   const actions: RowActions<Entry> = {
     onOpen: (entry) => openSheet(<EntrySheet stack={stack} entry={entry} />),
     onAmount: (entry, amount) => perform(setEntryAmount(entry, amount)),
     onValues: (entry, values) => perform(setEntryValues(entry, values)),
     onDelete: (entry) => void perform(deleteEntry(entry)),
   };
+  const remarkOf = (entry: Entry) => (isOutdated(base, measures, entry) ? 'В базе есть изменения' : undefined);
+  const rows = { testID: 'entry', actions, watched, incomplete, remarkOf };
+  return (
+    <View className="gap-2">
+      <SectionHeader
+        section={section}
+        portions={entries}
+        testIDPrefix="add"
+        onAdd={() => onAdd(section.id)}
+        onMore={() => openSheet(<SectionSheet stack={stack} date={date} section={section} entries={entries} />)}
+      >
+        {habits && <RepeatMealChip date={date} section={section} meal={habits.lastMeal} />}
+      </SectionHeader>
+      <PortionList portions={above} {...rows} />
+      {offers.length > 0 && (
+        <UsualTiles date={date} section={section} offers={offers} entries={entries} onTile={hold} />
+      )}
+      {below && <PortionList portions={below} {...rows} />}
+    </View>
+  );
+}, isUnchanged);
 
-  const isPainted = useIsPainted(isBuiltAhead ? undefined : date);
-  const isNewDay = isBuiltAhead || !isPainted;
-  const waitsAt = (top: number) => isNewDay && top > visibleHeight;
-  const grouped = sections.map((section) => inSection(portions, section.id));
-
-  return sections.map((section, index) => {
-    const entries = grouped[index] ?? [];
-    const top = index * HEADER_HEIGHT + grouped.slice(0, index).flat().length * ROW_HEIGHT;
-    const { usual, lastMeal } = habits.get(section.id) ?? {};
-    return (
-      <View key={section.id} className="gap-1 pb-1">
-        <BelowFold waits={waitsAt(top)}>
-          <SectionHeader
-            section={section}
-            portions={entries}
-            testIDPrefix="add"
-            onAdd={() => onAdd(section.id)}
-            onMore={() => openSheet(<SectionSheet stack={stack} date={date} section={section} entries={entries} />)}
-          >
-            {lastMeal && <RepeatMealChip date={date} section={section} meal={lastMeal} />}
-          </SectionHeader>
-          {usual && <UsualTiles date={date} section={section} usual={usual} entries={entries} onTile={onTile} />}
-        </BelowFold>
-        {/* Keyed by position, so that another day reuses these rows and their gesture handlers. */}
-        {entries.map((entry, position) => (
-          <BelowFold key={position} waits={waitsAt(top + HEADER_HEIGHT + position * ROW_HEIGHT)}>
-            <PortionRow
-              testID="entry"
-              portion={entry}
-              actions={actions}
-              watched={watched}
-              remark={isOutdated(base, measures, entry) ? 'В базе есть изменения' : undefined}
-            />
-          </BelowFold>
-        ))}
-      </View>
-    );
-  });
+export function DaySections({ report, onAdd }: { report: DayReport } & Pick<SectionProps, 'onAdd'>) {
+  const { date, portions } = report;
+  const sections = withLostSections(useSections(), portions);
+  const habits = useHabits(date);
+  const watched = useShallowStable(watchedMeasures(report));
+  const incomplete = useShallowStable(incompleteMeasures(report));
+  return sections.map((section) => (
+    <DaySection
+      key={section.id}
+      date={date}
+      section={section}
+      entries={inSection(portions, section.id)}
+      habits={habits.get(section.id)}
+      watched={watched}
+      incomplete={incomplete}
+      onAdd={onAdd}
+    />
+  ));
 }

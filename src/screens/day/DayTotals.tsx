@@ -1,22 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { openBreakdown } from './DayBreakdown';
 import { DayTypeSheet } from './DayTypeSheet';
-import { GapRow } from './GapRow';
 import { WeekSheet } from './WeekSheet';
-import { AppText } from '../../components/AppText';
 import { Chip, IconButton } from '../../components/Buttons';
 import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { BreakdownSheet } from '../../components/totals/BreakdownSheet';
 import { TotalsPanel } from '../../components/totals/TotalsPanel';
 import { Wrap } from '../../components/Wrap';
 import { setDayType } from '../../domain/commands/days';
 import { takeRegularLimits } from '../../domain/commands/limits';
 import { applyPlan } from '../../domain/commands/plan';
-import { type IsoDate } from '../../domain/lib/dates';
-import { inForceSince } from '../../domain/nutrition/limitHistory';
 import { planOf } from '../../domain/nutrition/plan';
 import { lacksLimits, readingOf, redReadings, typeHasLimits, type DayReport } from '../../domain/nutrition/report';
 import { dayText } from '../../domain/text/dayText';
@@ -42,22 +38,6 @@ function useRedAnnouncements(report: DayReport): void {
     const turned = redReadings(report).filter((now) => readingOf(was, now.measure.id)?.verdict !== now.verdict);
     if (turned.length > 0) speak(speakable(turned.map(verdictText).join('. ')));
   }, [report]);
-}
-
-/** It follows the diary, so that a gap which is mended leaves the list at once. */
-function DayBreakdown({ stack, date, measureId }: { stack: Stack; date: IsoDate; measureId: string }) {
-  const report = useDayReport(date);
-  const history = useDiary((diary) => diary.limitHistory);
-  if (!report) return null;
-  return (
-    <BreakdownSheet
-      report={report}
-      measureId={measureId}
-      sinceOf={({ measure, limit }) => limit && inForceSince(history, report, measure.id, limit)}
-      renderGap={(entry, measure) => <GapRow stack={stack} portion={entry} entry={entry} measure={measure} />}
-      onEditLimits={(scope) => stack.navigate('Limits', { scope })}
-    />
-  );
 }
 
 /** Says that a type lifts every limit, and offers the regular day's. A save would not reach a past day, so that changes type. */
@@ -89,48 +69,43 @@ export function DayTotals({ report }: { report: DayReport }) {
   const planned = useDiary((diary) => planOf(diary, report.weekday).length > 0);
   const { date } = report;
   const type = DAY_TYPE_NAMES[report.dayType];
-  const explain = useStable((measureId: string) =>
-    openSheet(<DayBreakdown stack={stack} date={date} measureId={measureId} />),
-  );
+  const explain = useStable((measureId: string) => openBreakdown(stack, date, measureId));
   useRedAnnouncements(report);
+  const isUnlimited = !report.readings.some(({ limit }) => limit) && !lacksLimits(report);
+  const offer = isUnlimited && (
+    <Chip icon="tune" text="Задать лимиты" onPress={() => stack.navigate('Limits', { scope: report.dayType })} />
+  );
 
   return (
-    <>
-      <Card className="px-3 pb-1.5">
-        <Wrap className="-mb-1 items-center">
-          <Chip
-            testID="day-type"
-            icon="expand-more"
-            text={type}
-            label={`Тип дня: ${type}`}
-            onPress={() => openSheet(<DayTypeSheet report={report} />)}
+    <Card className="px-4 pb-3 pt-2">
+      <Wrap className="items-center">
+        <Chip
+          testID="day-type"
+          expands
+          text={type}
+          label={`Тип дня: ${type}`}
+          onPress={() => openSheet(<DayTypeSheet report={report} />)}
+        />
+        <View className="-mr-3 ml-auto flex-row">
+          {planned && (
+            <IconButton icon="playlist-add" label="Применить план" onPress={() => void perform(applyPlan(date))} />
+          )}
+          <IconButton
+            icon="insights"
+            testID="week"
+            label="Итоги недели"
+            onPress={() => openSheet(<WeekSheet date={date} />)}
           />
-          <View className="-mr-2 ml-auto flex-row">
-            {planned && (
-              <IconButton icon="playlist-add" label="Применить план" onPress={() => void perform(applyPlan(date))} />
-            )}
-            <IconButton
-              icon="insights"
-              testID="week"
-              label="Итоги недели"
-              onPress={() => openSheet(<WeekSheet date={date} />)}
-            />
-            <IconButton
-              icon="content-copy"
-              testID="copy-day"
-              label="Скопировать день"
-              onPress={() => void copyToClipboard(dayText(report, sections), 'День скопирован')}
-            />
-          </View>
-        </Wrap>
-        {lacksLimits(report) && <NoLimitsNote report={report} />}
-        <TotalsPanel report={report} testIDPrefix="total" onExplain={explain} />
-      </Card>
-      {report.portions.length === 0 && (
-        <AppText tone="soft" className="px-1 pt-2">
-          Нет записей
-        </AppText>
-      )}
-    </>
+          <IconButton
+            icon="content-copy"
+            testID="copy-day"
+            label="Скопировать день"
+            onPress={() => void copyToClipboard(dayText(report, sections), 'День скопирован')}
+          />
+        </View>
+      </Wrap>
+      {lacksLimits(report) && <NoLimitsNote report={report} />}
+      <TotalsPanel report={report} testIDPrefix="total" offer={offer} onExplain={explain} />
+    </Card>
   );
 }

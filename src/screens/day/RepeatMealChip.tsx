@@ -16,20 +16,21 @@ interface Props {
   meal: readonly Entry[];
 }
 
-/** Logs a section as it was last eaten. The tiles name the foods, so this says only how many and their calories. */
+/** Logs a section as it was last eaten. */
 export function RepeatMealChip({ date, section, meal }: Props) {
   const today = useCurrentDate();
   const base = useFoodBase();
   const eatenOn = meal[0]?.date ?? date;
   const when = nearName(eatenOn, today)?.toLowerCase() ?? formatDayAndMonth(eatenOn);
   const portions = meal.map((entry) => portionAgain(base, entry));
-  const text = `Как ${when}: ${counted(meal.length, NOUNS.entry)}, ${figureOf(portions, KCAL)} ккал`;
+  const text = `Как ${when}`;
+  const detail = `${counted(meal.length, NOUNS.entry)}, ${figureOf(portions, KCAL)} ккал`;
   return (
     <Chip
       testID={`repeat-${section.id}`}
       text={text}
-      label={`${section.name}: повторить. ${text}`}
-      className="min-w-[7rem] flex-1 items-end"
+      label={`${section.name}: повторить. ${text}: ${detail}`}
+      icon="replay"
       onPress={() => performOrOfferRetry(logPortions({ date, sectionId: section.id }, meal))}
     />
   );

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Buttons';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
+import { Icon } from '../../components/Icon';
 import { Loading } from '../../components/Loading';
 import { ProgressBar } from '../../components/Meters';
 import { Note } from '../../components/Note';
@@ -67,7 +68,7 @@ function Deleting({ section, run }: StepProps<Section>) {
   }
   return (
     <>
-      <Note>{`В разделе «${section.name}» записей в дневнике: ${use.entries.length}, в плане: ${use.planEntries.length}. Чтобы удалить раздел, выберите, куда их перенести.`}</Note>
+      <Note>{`В разделе «${section.name}» записей в дневнике: ${use.entries.length}, в плане: ${use.planEntries.length}. Куда перенести их перед удалением?`}</Note>
       <Card>
         {others.map(({ id, name }) => (
           <Row key={id} title={`Перенести в «${name}»`} onPress={() => remove(id)} />
@@ -100,7 +101,7 @@ export function SectionsSheet() {
   }
 
   return (
-    <Sheet title="Разделы" detail={step ? undefined : 'Нажмите на название, чтобы изменить его'} holdOpen={!!step}>
+    <Sheet title="Разделы" holdOpen={!!step}>
       {step?.kind === 'name' && <Naming section={step.section} run={run} />}
       {step?.kind === 'delete' && <Deleting section={step.section} run={runLong} />}
       {step ? (
@@ -115,9 +116,12 @@ export function SectionsSheet() {
                   <Touchable
                     label={`Переименовать: ${name}`}
                     onPress={() => setStep({ kind: 'name', section })}
-                    className="min-h-14 min-w-[7rem] flex-1 justify-center py-1 pl-4"
+                    className="min-h-14 min-w-[7rem] flex-1 flex-row items-center gap-2 py-1 pl-4"
                   >
-                    <AppText kind="strong">{name}</AppText>
+                    <AppText kind="strong" className="shrink">
+                      {name}
+                    </AppText>
+                    <Icon name="edit" size={16} tone="hint" />
                   </Touchable>
                   <View className="flex-row">
                     <IconButton

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import type { DayProps } from './DayHeader';
 import { AppText } from '../../components/AppText';
-import { DAY_TYPE_ICONS, MARK_LOOKS } from '../../components/diary/dayMarkLook';
+import { DayDot, DOT_KINDS } from '../../components/diary/DayDot';
+import { DAY_TYPE_ICONS, MARK_TONES } from '../../components/diary/dayMarkLook';
 import { Icon } from '../../components/Icon';
 import { Ring } from '../../components/Meters';
 import { shareOf } from '../../components/totals/verdictLook';
@@ -18,13 +19,13 @@ import { useTextScale } from '../../hooks/useTextScale';
 
 /** Seven days share the width, so their text grows only this much. */
 const MOST_SCALE = 1.3;
-const RING_SIZE = 34;
+const RING_SIZE = 32;
 
 const WeekDay = memo(function WeekDay({ date, onGo, chosen }: DayProps & { chosen: boolean }) {
   const report = useDayReport(date);
   const isToday = useCurrentDate() === date;
   const mark = report && markOf(report);
-  const look = mark && MARK_LOOKS[mark];
+  const tone = mark && MARK_TONES[mark];
   const leading = report && leadingReading(report);
   const typeIcon = report && DAY_TYPE_ICONS[report.dayType];
   return (
@@ -36,36 +37,32 @@ const WeekDay = memo(function WeekDay({ date, onGo, chosen }: DayProps & { chose
       accessibilityState={{ selected: chosen }}
       disabled={!isDate(date)}
       onPress={() => onGo(date)}
-      className={`flex-1 items-center rounded-entry py-0.5 ${chosen ? 'bg-field' : 'bg-transparent'}`}
+      className={`flex-1 items-center gap-[3px] rounded-entry py-1 ${chosen ? 'bg-card' : 'bg-transparent'}`}
     >
       <View className="flex-row items-center gap-0.5">
-        <AppText kind="tiny" tone={isToday ? 'kcal' : 'soft'} maxFontSizeMultiplier={MOST_SCALE}>
+        <AppText kind="tiny" tone={isToday ? 'kcal' : 'hint'} maxFontSizeMultiplier={MOST_SCALE}>
           {weekdayShortName(weekdayOf(date))}
         </AppText>
         {typeIcon && <Icon name={typeIcon} size={12} />}
       </View>
       <Ring
         size={RING_SIZE * Math.min(useTextScale(), MOST_SCALE)}
-        stroke={3}
+        stroke={2.5}
         share={!mark ? 0 : leading?.limit && mark !== 'red' ? shareOf(leading) : 1}
-        tone={look?.tone ?? 'kcal'}
+        tone={tone ?? 'kcal'}
       >
         <AppText kind="label" tone={isToday ? 'kcal' : 'ink'} maxFontSizeMultiplier={MOST_SCALE}>
           {Number(date.slice(8))}
         </AppText>
-        {look?.icon && (
-          <View className="absolute -right-1 bottom-0 rounded-full bg-canvas p-px">
-            <Icon name={look.icon} tone={look.tone} size={11} />
-          </View>
-        )}
       </Ring>
+      <DayDot kind={tone && DOT_KINDS[mark]} />
     </Touchable>
   );
 });
 
 export function WeekNavigator({ date, onGo }: DayProps) {
   return (
-    <View className="-mx-3 flex-row pb-0.5">
+    <View className="-mx-1 flex-row">
       {weekOf(date).map((day, index) => (
         <WeekDay key={index} date={day} chosen={day === date} onGo={onGo} />
       ))}

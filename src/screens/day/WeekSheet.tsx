@@ -13,30 +13,39 @@ import { VerdictIcon } from '../../components/totals/ReadingParts';
 import { meterTone, ownTone, toneOf } from '../../components/totals/verdictLook';
 import { Wrap } from '../../components/Wrap';
 import { monthOf, weekdayName, weekdayShortName, weekOf, type IsoDate } from '../../domain/lib/dates';
-import { formatExact } from '../../domain/lib/numbers';
+import { shortNameOf } from '../../domain/model/measures';
 import { DAY_TYPES } from '../../domain/model/records';
 import type { DayReport, Reading } from '../../domain/nutrition/report';
 import { targetOf } from '../../domain/nutrition/verdict';
 import { weekLines, type WeekLine } from '../../domain/nutrition/week';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
-import { totalText } from '../../domain/text/portionText';
+import { briefTotalText } from '../../domain/text/portionText';
 import { readingFigure } from '../../domain/text/readingText';
-import { averageText, dayCountsText, weekDayText, weekText, weekTitle } from '../../domain/text/weekText';
+import {
+  averageText,
+  dayCountsText,
+  doubtfulDaysText,
+  weekDayText,
+  weekText,
+  weekTitle,
+} from '../../domain/text/weekText';
 import { useDamaged } from '../../hooks/useDiary';
 import { useWeekReports } from '../../hooks/useReports';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { copyToClipboard } from '../../state/clipboardActions';
 import { colors } from '../../theme';
 
-const CHART_HEIGHT = 40;
+const CHART_HEIGHT = 32;
 /** Where a day's limit stands in its bar, which leaves room to show an excess. */
 const LIMIT_AT = 0.75;
 
 const FIGURE_LETTERS = { narrow: 0, small: 5, regular: 6, wide: 12 };
 
-/** A column is too narrow for the decimals of a large figure. Its label and the copied text have them. */
+/** A total close to its limit keeps the decimals that decide its verdict. */
 const briefFigure = (reading: Reading) =>
-  reading.total < 100 ? readingFigure(reading) : totalText(reading, formatExact(Math.round(reading.total)));
+  Math.abs(reading.total - (targetOf(reading.limit) ?? Infinity)) < 1
+    ? readingFigure(reading)
+    : briefTotalText(reading);
 
 function DayColumn({ day, reading, largest }: { day: DayReport; reading?: Reading; largest: number }) {
   const room = FIGURE_LETTERS[useScreenSize()];
@@ -46,13 +55,18 @@ function DayColumn({ day, reading, largest }: { day: DayReport; reading?: Readin
     : Math.min(1, target === undefined ? reading.total / largest : (reading.total / target) * LIMIT_AT);
   return (
     <View {...spokenAs(weekDayText(day, reading))} className="flex-1 items-center gap-0.5">
-      <View className="w-6 justify-end" style={{ height: CHART_HEIGHT }}>
+      <View className="w-5 justify-end" style={{ height: CHART_HEIGHT }}>
         <View
           className="mx-1 min-h-0.5"
           style={{ height: share * CHART_HEIGHT, backgroundColor: colors[reading ? meterTone(reading) : 'raised'] }}
         />
         {target !== undefined && (
-          <View className="absolute inset-x-0 h-px bg-ink" style={{ bottom: LIMIT_AT * CHART_HEIGHT }} />
+          <View className="absolute inset-x-0 h-px bg-hint" style={{ bottom: LIMIT_AT * CHART_HEIGHT }} />
+        )}
+        {reading && (
+          <View className="absolute -right-3 bottom-0">
+            <VerdictIcon verdict={reading.verdict} size={12} />
+          </View>
         )}
       </View>
       {reading && briefFigure(reading).length <= room && (
@@ -60,23 +74,35 @@ function DayColumn({ day, reading, largest }: { day: DayReport; reading?: Readin
           {briefFigure(reading)}
         </AppText>
       )}
-      {reading && <VerdictIcon verdict={reading.verdict} size={12} />}
     </View>
   );
 }
 
 function WeekChart({ week, line }: { week: readonly DayReport[]; line: WeekLine }) {
   const largest = Math.max(...line.days.map((reading) => reading?.total ?? 0));
-  const summary = `${averageText(line)}\n${dayCountsText(line) ?? ''}`;
+  const [average, counts, doubt] = [averageText(line), dayCountsText(line), doubtfulDaysText(line)];
   return (
-    <Card testID={`week-${line.measure.id}`} className="gap-1 py-2">
-      <View {...spokenAs(`${line.measure.name}. ${summary}`)} className="px-4">
-        <AppText kind="strong" tone={ownTone(line.measure)}>
-          {line.measure.name}
+    <Card testID={`week-${line.measure.id}`} className="gap-2 pb-2 pt-3">
+      <View
+        {...spokenAs([line.measure.name, average, counts, doubt].filter(Boolean).join('. '))}
+        className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-4"
+      >
+        <AppText kind="strong" tone={ownTone(line.measure)} className="max-w-full">
+          {shortNameOf(line.measure)}
         </AppText>
-        <AppText kind="note" tone="soft">
-          {summary}
+        <AppText kind="note" className="max-w-full">
+          {average}
         </AppText>
+        {counts && (
+          <AppText kind="tiny" tone="hint" className="w-full">
+            {counts}
+          </AppText>
+        )}
+        {doubt && (
+          <AppText kind="tiny" tone="red" className="w-full">
+            {doubt}
+          </AppText>
+        )}
       </View>
       <View className="flex-row">
         {week.map((day, index) => (
@@ -137,7 +163,6 @@ export function WeekSheet({ date }: { date: IsoDate }) {
           );
         })}
       </Wrap>
-      <Note>Черта — лимит своего дня. В среднее входят только прошедшие дни с данными.</Note>
     </Sheet>
   );
 }
