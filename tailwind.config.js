@@ -7,8 +7,6 @@ const steps = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24];
 
 module.exports = {
   content: ['./App.tsx', './src/**/*.tsx'],
-  // A style value in the code that only looks like a class.
-  blocklist: ['tabular-nums'],
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },

@@ -29,5 +29,4 @@ export const KIND_STYLES = stylesOf(TEXT_KINDS, ({ font, size }) => ({
   lineHeight: textLength(lineHeights[size]),
 }));
 
-/** Figures are tabular, so they do not shift as they change. */
-export const TONE_STYLES = stylesOf(colors, (color) => ({ color, fontVariant: ['tabular-nums'] }));
+export const TONE_STYLES = stylesOf(colors, (color) => ({ color }));

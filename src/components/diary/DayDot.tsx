@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
 import type { DayMark } from '../../domain/nutrition/report';
+import { colors, type Color } from '../../theme';
 
 const LOOKS = {
   red: 'rotate-45 bg-red',
   green: 'rounded-full bg-green',
-  hollow: 'rounded-full border border-green',
+  hollow: 'rounded-full border',
 };
 export type DotKind = keyof typeof LOOKS;
 
@@ -19,6 +20,13 @@ export const DOT_KINDS: Record<DayMark, DotKind> = {
 };
 
 /** A day's verdict as a diamond, a disc or a circle, which differ without colour. With no kind it only keeps its place. */
-export function DayDot({ kind, testID }: { kind?: DotKind; testID?: string }) {
-  return <View key={kind} testID={testID} className={`h-2 w-2 ${kind ? LOOKS[kind] : ''}`} />;
+export function DayDot({ kind, outline = 'green', testID }: { kind?: DotKind; outline?: Color; testID?: string }) {
+  return (
+    <View
+      key={kind}
+      testID={testID}
+      className={`h-2 w-2 ${kind ? LOOKS[kind] : ''}`}
+      style={{ borderColor: colors[outline] }}
+    />
+  );
 }

@@ -14,7 +14,7 @@ import { Bar, Ring } from '../Meters';
 import { Touchable } from '../Touchable';
 
 /** At the normal text size. A column's includes the room below it, which a long remainder may take. */
-const HEIGHTS = { ring: 116, headline: 48, column: 88, plainColumn: 52, quiet: 20 };
+const HEIGHTS = { ring: 112, headline: 48, column: 80, plainColumn: 52, quiet: 20 };
 const RING_STROKE = 7;
 const RING_PADDING = 14;
 
@@ -136,16 +136,16 @@ export function ColumnCell(cell: CellProps) {
   );
 }
 
-/** A total with no limit, as a line of a label. */
+/** A total with no limit. */
 export function QuietCell(cell: CellProps) {
   const { reading } = cell;
   const { measure, unknown } = reading;
   return (
-    <Cell {...cell} height={HEIGHTS.quiet} className="flex-row items-center justify-between gap-1">
-      <AppText kind="note" tone="hint" numberOfLines={1} className="flex-1">
+    <Cell {...cell} height={HEIGHTS.quiet} className="flex-row items-center gap-1.5">
+      <AppText kind="note" tone="hint" numberOfLines={1} className="shrink">
         {shortNameOf(measure)}
       </AppText>
-      <AppText kind="note" tone={unknown ? 'hint' : 'soft'}>
+      <AppText kind="note" tone={unknown ? 'hint' : 'ink'}>
         {readingFigure(reading) + (unknown ? '' : `\u00a0${measure.unit}`)}
       </AppText>
     </Cell>

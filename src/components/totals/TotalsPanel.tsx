@@ -52,7 +52,7 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, offer, onExplain 
     );
 
   return (
-    <View className="min-h-12">
+    <View className={`min-h-12 ${calories && size !== 'narrow' ? '' : 'pt-3'}`}>
       {Platform.OS === 'web' && (
         // The one stop for a keyboard.
         <Touchable

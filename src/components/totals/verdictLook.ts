@@ -24,8 +24,4 @@ export function shareOf({ total, limit }: Reading): number {
 /** Calories and the macros have colours of their own. */
 export const ownTone = ({ id }: Measure): Color => (isMacro(id) ? id : id === KCAL ? 'kcal' : 'soft');
 
-/** A maximum that cannot be checked is amber, since its bar may be far too short. */
-export function meterTone(reading: Reading): Color {
-  const unchecked = reading.limit?.max !== undefined && reading.lacking > 0;
-  return toneOf(reading, unchecked ? 'caution' : ownTone(reading.measure));
-}
+export const meterTone = (reading: Reading): Color => toneOf(reading, ownTone(reading.measure));

@@ -21,12 +21,11 @@ import { speakable } from '../../domain/text/portionText';
 import { verdictText } from '../../domain/text/readingText';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSections } from '../../hooks/useDiary';
-import { useDayReport } from '../../hooks/useReports';
 import { useStable } from '../../hooks/useStable';
 import { speak } from '../../services/speech';
 import { copyToClipboard } from '../../state/clipboardActions';
 import { perform } from '../../state/perform';
-import { useStack, type Stack } from '../routes';
+import { useStack } from '../routes';
 
 /** Tells a screen reader when a change turns a value red. */
 function useRedAnnouncements(report: DayReport): void {

@@ -15,7 +15,7 @@ import { Wrap } from '../../components/Wrap';
 import { monthOf, weekdayName, weekdayShortName, weekOf, type IsoDate } from '../../domain/lib/dates';
 import { shortNameOf } from '../../domain/model/measures';
 import { DAY_TYPES } from '../../domain/model/records';
-import type { DayReport, Reading } from '../../domain/nutrition/report';
+import { statusOf, type DayReport, type Reading } from '../../domain/nutrition/report';
 import { targetOf } from '../../domain/nutrition/verdict';
 import { weekLines, type WeekLine } from '../../domain/nutrition/week';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
@@ -50,16 +50,14 @@ const briefFigure = (reading: Reading) =>
 function DayColumn({ day, reading, largest }: { day: DayReport; reading?: Reading; largest: number }) {
   const room = FIGURE_LETTERS[useScreenSize()];
   const target = targetOf(reading?.limit);
+  const tone = !reading ? 'raised' : statusOf(reading) === 'unchecked' ? 'caution' : meterTone(reading);
   const share = !reading?.total
     ? 0
     : Math.min(1, target === undefined ? reading.total / largest : (reading.total / target) * LIMIT_AT);
   return (
     <View {...spokenAs(weekDayText(day, reading))} className="flex-1 items-center gap-0.5">
       <View className="w-5 justify-end" style={{ height: CHART_HEIGHT }}>
-        <View
-          className="mx-1 min-h-0.5"
-          style={{ height: share * CHART_HEIGHT, backgroundColor: colors[reading ? meterTone(reading) : 'raised'] }}
-        />
+        <View className="mx-1 min-h-0.5" style={{ height: share * CHART_HEIGHT, backgroundColor: colors[tone] }} />
         {target !== undefined && (
           <View className="absolute inset-x-0 h-px bg-hint" style={{ bottom: LIMIT_AT * CHART_HEIGHT }} />
         )}
