@@ -1,55 +1,55 @@
 import { join } from 'node:path';
 
-import { saltOf } from './estimates';
 import { computeFoods, readList } from './foods';
 import { MEASURED } from './usda';
-import { dropNoise, roundTo } from '../src/domain/lib/numbers';
+import { roundTo } from '../src/domain/lib/numbers';
 
-const COLUMNS = [...MEASURED, 'addedSugar', 'leucine', 'salt'];
+const COLUMNS = [...MEASURED, 'addedSugar', 'leucine'];
+const IN_GRAMS = ['protein', 'fat', 'carbs', 'saturatedFat', 'fiber', 'sugars', 'addedSugar'];
 
 export const TABLE_PATH = join(__dirname, '../src/domain/reference/table.ts');
 
-/** Three digits, or whole units: an estimate is no finer. */
-const rounded = (value) => roundTo(value, value >= 100 ? 0 : value >= 10 ? 1 : value >= 1 ? 2 : 3);
-
-/** USDA's own figures stay as they are, and salt agrees with the sodium that is shown. */
-function tableValues({ values, recipe }) {
-  const shown = Object.fromEntries(
-    Object.entries(values)
-      .filter(([, value]) => value !== undefined)
-      .map(([key, value]) => [key, !recipe && MEASURED.includes(key) ? roundTo(value, 3) : rounded(value)]),
-  );
-  shown.salt = saltOf(shown);
-  return COLUMNS.map((key) => (shown[key] === undefined ? null : dropNoise(shown[key])));
+/** USDA's own figures stay as they are. An estimate is not that fine, and digits are most of the table's size. */
+function decimalsOf({ recipe, values }, key) {
+  if (!recipe && MEASURED.includes(key)) return 3;
+  if (key === 'leucine') return values[key] < 1 ? 3 : 2;
+  if (!recipe || values[key] < 1) return 2;
+  return values[key] < 10 || IN_GRAMS.includes(key) ? 1 : 0;
 }
 
+const valueOf = (food, key) =>
+  food.values[key] === undefined ? null : roundTo(food.values[key], decimalsOf(food, key));
+
+function rowOf({ id, name, synonyms, usualGrams, unit }) {
+  const counted = unit && [unit.kind, unit.grams, unit.approximate ? 1 : 0, ...(unit.without ? [unit.without] : [])];
+  return [id, name, synonyms, usualGrams, ...(counted ? [counted] : [])];
+}
+
+/** The table's text. Names, recipes and each nutrient's values stand apart, which compresses better. */
 export function buildTable() {
   const foods = computeFoods(readList());
-  const positions = new Map(foods.map(({ id }, position) => [id, position]));
-  const lines = foods.map((food) => {
-    const { id, name, synonyms, usualGrams, unit, recipe } = food;
-    const made = recipe ? [recipe.cookedGrams, recipe.items.map((item) => [positions.get(item.id), item.grams])] : [];
-    return `  ${JSON.stringify([id, name, synonyms, usualGrams, unit ?? null, tableValues(food), ...made])},`;
+  const rows = new Map(foods.map(({ id }, row) => [id, row]));
+  const recipeLines = foods.flatMap(({ name, recipe }, row) => {
+    const items = recipe?.items.map(({ id, grams }) => [rows.get(id), grams]);
+    return recipe ? [`  ${row}: ${JSON.stringify([recipe.cookedGrams, items])}, // ${name}`] : [];
   });
   return `// Made by \`npm run reference\` from reference/foods.csv and USDA's Standard Reference, Release 28. Do not edit.
-import type { FoodUnit } from '../model/records';
+import type { HouseholdUnit, InediblePart } from '../model/records';
 
-/** A value is per 100 g, and \`null\` where it is unknown. Only a recipe has the last two. */
-type Row = [
-  id: string,
-  name: string,
-  synonyms: string,
-  usualGrams: number,
-  unit: FoodUnit | null,
-  values: (number | null)[],
-  cookedGrams?: number,
-  items?: [row: number, grams: number][],
+export type UnitRow = [kind: HouseholdUnit, grams: number, approximate: 0 | 1, without?: InediblePart];
+export type RecipeRow = [cookedGrams: number, items: [row: number, grams: number][]];
+
+export const ROWS: [id: string, name: string, synonyms: string, usualGrams: number, unit?: UnitRow][] = [
+${foods.map((food) => `  ${JSON.stringify(rowOf(food))},`).join('\n')}
 ];
 
-export const COLUMNS = ${JSON.stringify(COLUMNS)};
+/** For each nutrient, every row's value per 100 g, or \`null\` where it is unknown. */
+export const VALUES: Record<string, (number | null)[]> = {
+${COLUMNS.map((key) => `  ${key}: ${JSON.stringify(foods.map((food) => valueOf(food, key)))},`).join('\n')}
+};
 
-export const ROWS: Row[] = [
-${lines.join('\n')}
-];
+export const RECIPES: Record<number, RecipeRow> = {
+${recipeLines.join('\n')}
+};
 `;
 }

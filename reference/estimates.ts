@@ -53,23 +53,27 @@ function addedSugar(values, sugarClass) {
   return Math.max(0, Math.min(values.sugars, values.carbs) - OWN_SUGARS[sugarClass](values));
 }
 
-/** What an American maker added, and the same food in Russia does not have. */
-function fortifiedWith({ hasFolicAcid, description }) {
-  return [
-    ...(hasFolicAcid ? ['folate', 'iron', 'calcium'] : []),
-    ...(hasFolicAcid && /ready-to-eat/.test(description) ? ['vitaminA', 'vitaminB12', 'vitaminC', 'vitaminD'] : []),
-    ...(/with added vitamin D/.test(description) ? ['vitaminD'] : []),
-    ...(/almond milk/.test(description) ? ['calcium', 'vitaminA', 'vitaminB12', 'vitaminD'] : []),
-  ];
-}
+/** Folic acid is the mark of America's enriched flour, which mostly has iron or calcium added too. */
+const ADDED_TO_FLOUR = ['folate', 'iron', 'calcium'];
+
+/** What else American makers add, and to which records: cornflakes, juices, margarine and milk drinks. */
+const ADDED_TO_RECORDS = {
+  calcium: ['14091'],
+  vitaminA: ['04610', '04614', '08020', '14091'],
+  vitaminB12: ['08020', '14091'],
+  vitaminC: ['08020', '11540', '11886', '14242'],
+  vitaminD: ['01105', '01106', '01111', '08020', '14091'],
+};
+
+const isFortified = ({ number, hasFolicAcid }, key) =>
+  (hasFolicAcid && ADDED_TO_FLOUR.includes(key)) || ADDED_TO_RECORDS[key]?.includes(number);
 
 /** A USDA record's values without its fortification, and with what follows from its kind. */
 export function recordValues(record, sugarClass) {
   const kind = kindOf(record);
-  const fortified = fortifiedWith(record);
   return {
     ...(kind === 'meatAndFish' && { fiber: 0, sugars: 0 }),
-    ...Object.fromEntries(Object.entries(record.values).filter(([key]) => !fortified.includes(key))),
+    ...Object.fromEntries(Object.entries(record.values).filter(([key]) => !isFortified(record, key))),
     addedSugar: addedSugar(record.values, sugarClass),
     leucine: record.values.protein * LEUCINE[kind],
   };
@@ -98,6 +102,3 @@ export function curdValues(label, usda) {
     leucine: label.protein * LEUCINE.dairy,
   };
 }
-
-/** Grams of salt, from milligrams of sodium. */
-export const saltOf = ({ sodium }) => (sodium === undefined ? undefined : (sodium * 2.5) / 1000);

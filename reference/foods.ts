@@ -26,7 +26,7 @@ function unitOf(row) {
   const approximate = row.weight.startsWith('~');
   const grams = approximate ? Number(row.weight.slice(1)) : unitGrams(recordOf(row), row.unit, row.weight);
   const rounded = Number(grams.toFixed(grams < 20 ? 1 : 0));
-  return { kind: row.unit, grams: rounded, approximate: approximate || undefined, without: row.without || undefined };
+  return { kind: row.unit, grams: rounded, approximate, without: row.without };
 }
 
 /** The list's foods with their values, each from a recipe, stated figures or a USDA record. */

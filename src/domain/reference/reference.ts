@@ -1,6 +1,6 @@
-import { COLUMNS, ROWS } from './table';
+import { RECIPES, ROWS, VALUES, type RecipeRow, type UnitRow } from './table';
 import { dropNoise, roundTo, within } from '../lib/numbers';
-import { once } from '../lib/objects';
+import { once, own } from '../lib/objects';
 import { BOUNDS } from '../model/bounds';
 import { DEFAULT_GRAMS } from '../model/defaults';
 import type { Complete, Food, FoodUnit, Ingredient, Nutrient } from '../model/records';
@@ -15,7 +15,8 @@ export interface ReferenceFood {
   /** How much of it is usually eaten at once. */
   usualGrams: number;
   unit?: FoodUnit;
-  values: readonly (number | null)[];
+  /** Its place in the table, where the commonest food comes first. */
+  row: number;
   /** Its values come from a recipe or from typical labels, not from a record of this very food. */
   estimated: boolean;
   /** Each item is another reference food. A serving is the usual amount. */
@@ -25,21 +26,30 @@ export interface ReferenceFood {
 const USDA_PREFIX = 'usda:';
 const RUSSIAN_PREFIX = 'ru:';
 
+const unitOf = ([kind, grams, approximate, without]: UnitRow): FoodUnit => ({
+  kind,
+  grams,
+  ...(approximate === 1 && { approximate: true }),
+  ...(without && { without }),
+});
+
+const recipeOf = ([cookedGrams, items]: RecipeRow, usualGrams: number) => ({
+  items: items.map(([row, grams]) => ({ foodId: ROWS[row]![0], grams })),
+  cookedGrams,
+  servings: roundTo(cookedGrams / usualGrams, 1),
+});
+
 /** The table is first touched here, and so not at launch. */
 export const referenceFoods = once((): readonly ReferenceFood[] =>
-  ROWS.map(([id, name, synonyms, usualGrams, unit, values, cookedGrams = 0, items]) => ({
+  ROWS.map(([id, name, synonyms, usualGrams, unit], row) => ({
     id,
     name,
     synonyms,
     usualGrams,
-    unit: unit ?? undefined,
-    values,
-    estimated: !!items || id.startsWith(RUSSIAN_PREFIX),
-    recipe: items && {
-      items: items.map(([row, grams]) => ({ foodId: ROWS[row]![0], grams })),
-      cookedGrams,
-      servings: roundTo(cookedGrams / usualGrams, 1),
-    },
+    unit: unit && unitOf(unit),
+    row,
+    estimated: row in RECIPES || id.startsWith(RUSSIAN_PREFIX),
+    recipe: RECIPES[row] && recipeOf(RECIPES[row], usualGrams),
   })),
 );
 
@@ -52,9 +62,17 @@ export const isReferenceId = (foodId: string): boolean =>
 export const referenceOf = (foodId: string): ReferenceFood | undefined =>
   isReferenceId(foodId) ? byId().get(foodId) : undefined;
 
+const SALT_GRAMS_PER_SODIUM_MG = 2.5 / 1000;
+
+function tableValue(food: ReferenceFood, key = ''): number | undefined {
+  if (key !== 'salt') return own(VALUES, key)?.[food.row] ?? undefined;
+  const sodium = tableValue(food, 'sodium');
+  return sodium && sodium * SALT_GRAMS_PER_SODIUM_MG;
+}
+
 function valueOf(food: ReferenceFood, nutrient: Nutrient): number | undefined {
   const key = nutrient.builtin ? nutrient.id : nutrient.referenceKey;
-  const value = food.values[COLUMNS.indexOf(key ?? '')] ?? undefined;
+  const value = tableValue(food, key);
   if (value === undefined || nutrient.builtin) return value;
   const from = perGram(REFERENCE_NUTRIENTS.find((known) => known.key === key)?.unit);
   const to = perGram(nutrient.unit);
