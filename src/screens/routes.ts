@@ -22,7 +22,7 @@ export type Routes = {
   Foods: undefined;
   Meal: { id?: string; draft?: Recipe; name?: string; forPicker?: Target };
   Nutrients: undefined;
-  Limits: { scope?: Scope } | undefined;
+  Limits: { scope?: Scope; measureId?: string } | undefined;
   Plan: undefined;
   Calendar: { month?: IsoMonth } | undefined;
   Data: undefined;

@@ -46,7 +46,7 @@ function answersOf({ value, answers }) {
 test('a typed number stays when the unit changes, and an untouched one converts', () => {
   assert.deepEqual(logged(BREAD, '40', tapGrams), { grams: 40 });
   assert.deepEqual(logged(OIL, '2', tapUnit), { grams: 27, unit: OIL });
-  assert.deepEqual(logged(BREAD, tapGrams), { grams: 29 });
+  assert.deepEqual(logged(BREAD, tapGrams), { grams: 29, unit: undefined });
   assert.deepEqual(logged(OIL, tapUnit), { grams: 13.5, unit: OIL });
   assert.deepEqual(logged(EGG, '150 г', tapUnit), { grams: 150, unit: EGG });
   assert.deepEqual(logged(EGG, '420-320', tapUnit), { grams: 100, unit: EGG });

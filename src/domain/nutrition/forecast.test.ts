@@ -8,8 +8,8 @@ import { TestDiary } from '../../../testing/diaries';
 function soupUnder(limits, meal) {
   const subject = new TestDiary();
   subject.limits({ regular: limits });
-  subject.food('Овощи', { kcal: 50, sodium: 0 });
-  subject.food('Соль', { kcal: 0, sodium: 40_000 });
+  subject.food('Овощи', { kcal: 50, potassium: 0 });
+  subject.food('Соль', { kcal: 0, potassium: 40_000 });
   const day = subject.report();
   const snapshot = mealSnapshot(meal, subject.diary.foods);
   const split = (grams) => ingredientPortions(subject.diary, meal, grams);
@@ -38,6 +38,6 @@ test('by ingredients, a pinch counts as the 0,1 g that is logged', () => {
     { foodId: 'Овощи', grams: 999 },
     { foodId: 'Соль', grams: 1 },
   ];
-  const { whole, split } = soupUnder({ sodium: { max: 20 } }, { items });
+  const { whole, split } = soupUnder({ potassium: { max: 20 } }, { items });
   assert.deepEqual([whole, split], [50, 0]);
 });

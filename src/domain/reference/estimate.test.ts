@@ -11,7 +11,7 @@ test('a copy is its dish’s estimate until one of its values is changed', () =>
   const behind = (changes) => estimateBehind({ ...copy, ...changes }, nutrients)?.id;
   assert.equal(behind({ name: 'Мой борщ', pricePer100: 30 }), 'ru:borshch');
   assert.equal(behind({ id: 'own', referenceId: copy.id }), 'ru:borshch');
-  assert.equal(behind({ per100: { ...copy.per100, sodium: 1 } }), undefined);
+  assert.equal(behind({ per100: { ...copy.per100, potassium: 1 } }), undefined);
   assert.equal(behind({ per100: {} }), undefined);
   assert.equal(behind(copyOfReference(referenceOf('usda:19335'), nutrients)), undefined);
 });
