@@ -11,11 +11,13 @@ import {
   type OutgoingFile,
 } from './transfer';
 import { FILE_BOUND_TEXT } from '../domain/backup/envelope';
+import { countYieldingDays } from '../domain/backup/mergeFills';
 import { lossesFromReplacing, type Loss } from '../domain/backup/preview';
 import { readBackup, type Backup } from '../domain/backup/read';
 import { noteExport, type ExportResult } from '../domain/commands/backups';
 import { messageOf } from '../domain/lib/refusal';
 import { runInChunks, type OnProgress } from '../domain/lib/scheduler';
+import { contentsOf } from '../domain/model/diary';
 import { isTooLargeToImport } from '../services/fileGateway';
 import { files } from '../services/files';
 
@@ -80,6 +82,8 @@ export const exportDamagedData = () => send(() => damagedDataFile(session));
 export interface PickedBackup extends Backup {
   /** What Replace would take away. */
   losses: readonly Loss[];
+  /** How many days of untouched auto-fill would yield in a merge. */
+  yieldingDays: number;
 }
 
 /** Lets the user pick a backup and reads it. `undefined` if they cancel; a `Refusal` if the file is wrong. */
@@ -88,7 +92,12 @@ export async function pickBackup(onProgress: OnProgress): Promise<PickedBackup |
   if (text === undefined) return undefined;
   const backup = await runInChunks(readBackup(text), onProgress);
   await session.load('everything');
-  return { ...backup, losses: await runInChunks(lossesFromReplacing(session.state.getState().diary, backup.contents)) };
+  const { diary } = session.state.getState();
+  return {
+    ...backup,
+    losses: await runInChunks(lossesFromReplacing(diary, backup.contents)),
+    yieldingDays: await runInChunks(countYieldingDays(contentsOf(diary), backup.contents)),
+  };
 }
 
 export const applyBackup = (backup: Backup, mode: ImportMode, onProgress: OnProgress) =>
