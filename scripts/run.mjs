@@ -6,14 +6,15 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
-// Expo's tools report usage and look up versions online unless told not to.
+// Expo's tools report usage and look up versions online unless told not to. Offline, they also hide the account
+// that Expo Go checks on an iPhone, so the caller's own setting stands.
 const quiet = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
 /** Runs a program, by default in the project's root, and exits with its status if it fails. */
 export function run(program, args, env = {}, cwd = root) {
   const PATH = join(root, 'node_modules/.bin') + delimiter + process.env.PATH;
   const shell = process.platform === 'win32';
-  const options = { cwd, stdio: 'inherit', shell, env: { ...process.env, ...quiet, PATH, ...env } };
+  const options = { cwd, stdio: 'inherit', shell, env: { ...quiet, ...process.env, PATH, ...env } };
   const { status, error } = spawnSync(program, args, options);
   if (error) throw error;
   if (status !== 0) process.exit(status ?? 1);
