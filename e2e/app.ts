@@ -15,6 +15,11 @@ export const BUCKWHEAT = { 'Калории, ккал': '343', 'Белки, г': 
 /** Four weeks of history up to yesterday. */
 export const history = (changes = {}) => seededBackup({ days: 28, foods: 60, last: YESTERDAY, ...changes });
 
+function isGuarded(node) {
+  const { x, y, width, height } = node.getBoundingClientRect();
+  return document.elementFromPoint(x + width / 2, y + height / 2)?.dataset.testid === 'tap-guard';
+}
+
 /** The app as a user handles it. Every tap is counted. */
 export class App {
   taps = 0;
@@ -33,7 +38,10 @@ export class App {
 
   async tap(target) {
     this.taps++;
-    await (typeof target === 'string' || target instanceof RegExp ? this.button(target) : target).click();
+    const control = typeof target === 'string' || target instanceof RegExp ? this.button(target) : target;
+    // Playwright would scroll a guarded control away from its guard, and so under the pinned totals.
+    await expect.poll(() => control.evaluate(isGuarded), { intervals: [50], timeout: 120_000 }).toBe(false);
+    await control.click();
   }
 
   async fill(values) {
@@ -87,6 +95,12 @@ export class App {
     await this.menu('Лимиты');
     for (const [dayType, values] of Object.entries(limits)) {
       await this.tap(this.page.getByRole('tab', { name: dayType, exact: true }));
+      for (const label of Object.keys(values)) {
+        if (await this.field(label).isVisible()) continue;
+        await this.tap('Добавить показатель');
+        await this.tap(this.sheet().getByRole('button', { name: label.split(', ')[0], exact: true }));
+        await expect(this.field(label)).toBeVisible();
+      }
       await this.fill(values);
     }
     await this.tap('Сохранить');
