@@ -1,12 +1,24 @@
 import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { byId, importBackup, launch, menu, quit, shows, tap, willPick } from './phone';
+import {
+  byId,
+  changeAppState,
+  importBackup,
+  launch,
+  menu,
+  passWithoutTimers,
+  quit,
+  shows,
+  tap,
+  willPick,
+} from './phone';
+import { App } from '../App';
 import { fileStore } from '../src/services/fileStore';
 import { expectedOf } from '../testing/diaries';
 import { fixture } from '../testing/fixtures';
@@ -18,7 +30,7 @@ const cached = () => namesIn(Paths.cache).filter((name) => name !== 'second-copy
 test('a picked backup imports and exports again, and no file piles up in the cache', async () => {
   await launch();
   await importBackup(`\ufeff${SAMPLE}`);
-  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
+  expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' });
   expect(cached()).toEqual([]);
 
   await tap(byId('export-json'));
@@ -97,6 +109,21 @@ test('the second copy lies outside system backups, and is offered when storage c
   await shows('Данные восстановлены из дубликата от 06.01.2027, сегодня');
   await tap(byId('day-previous'));
   expect(byId('total-kcal')).toHaveAccessibleName(/^Калории: 644,1/);
+});
+
+test('a purged second copy is written again though the app is paused right after launch', async () => {
+  await launch();
+  await importBackup(SAMPLE);
+  await quit();
+  const copy = new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'second-copy');
+  const whole = namesIn(copy).sort();
+  copy.delete();
+
+  render(<App />);
+  await passWithoutTimers();
+  changeAppState('background');
+  await passWithoutTimers();
+  expect(namesIn(copy).sort()).toEqual(whole);
 });
 
 test('on iOS no value is short enough to live in AsyncStorage’s shared manifest', async () => {

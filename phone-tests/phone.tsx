@@ -15,6 +15,12 @@ import { fixture } from '../testing/fixtures';
 /** Lets timers, writes and renders run for a while. */
 export const pass = (ms = 150) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** Lets everything run that waits for no timer, as on a paused Android. */
+export const passWithoutTimers = () =>
+  act(async () => {
+    for (let turn = 0; turn < 5000; turn++) await undefined;
+  });
+
 export async function launch() {
   render(<App />);
   await pass();
@@ -48,11 +54,13 @@ export async function menu(title) {
   await tap(new RegExp(`^${title}\\.`));
 }
 
-/** Has the system's file chooser return a copy in the cache, as it does on a phone. */
+/** Has the system's file chooser return the document itself or a copy in the cache, as it does on a phone. */
 export function willPick(contents) {
-  getDocumentAsync.mockImplementationOnce(async () => {
-    const file = new File(Paths.cache, 'DocumentPicker', 'picked.json');
-    file.create({ intermediates: true });
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+    const file = copyToCacheDirectory
+      ? new File(Paths.cache, 'DocumentPicker', 'picked.json')
+      : new File('content://documents/document/primary%3Apicked.json');
+    file.create({ intermediates: true, overwrite: true });
     file.write(contents);
     return { canceled: false, assets: [{ uri: file.uri }] };
   });

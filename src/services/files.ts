@@ -60,7 +60,8 @@ export const files: FileGateway = {
   async pickAndRead() {
     try {
       // A .json file can arrive as application/octet-stream, so no type is ruled out.
-      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      // Android reads it in place: the picker's copy would lie outside the folders that Expo Go lets a project read.
+      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' });
       return assets?.[0] && (await readText(new File(assets[0].uri)));
     } finally {
       clear(picked());
