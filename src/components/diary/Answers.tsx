@@ -10,10 +10,10 @@ interface Props<T> {
   testID?: string;
 }
 
-/** What a typed number may mean. The likeliest is the main button. */
+/** What a typed number may mean. The likeliest is the main button, and lies in the middle, where a second tap lands. */
 export function Answers<T>({ answers, onAnswer, testID }: Props<T>) {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row-reverse gap-2">
       {answers.map(({ text, value }, index) => (
         <Button
           key={index}
@@ -21,7 +21,7 @@ export function Answers<T>({ answers, onAnswer, testID }: Props<T>) {
           testID={index === 0 ? testID : undefined}
           label={text}
           keepsKeyboard
-          className="max-w-full grow"
+          className={index === 0 ? 'min-w-[52%] grow' : 'shrink'}
           onPress={() => onAnswer(value)}
         />
       ))}

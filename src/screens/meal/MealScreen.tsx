@@ -5,7 +5,8 @@ import { MealTotals } from './MealTotals';
 import { useIngredients } from './useIngredients';
 import { Body } from '../../components/Body';
 import { Button } from '../../components/Buttons';
-import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
+import { PortionList } from '../../components/diary/PortionList';
+import type { RowActions } from '../../components/diary/PortionRow';
 import { Field, FieldGrid } from '../../components/form/Field';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { ErrorText, Note } from '../../components/Note';
@@ -74,15 +75,12 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
       <Body>
         <Field label="Название" autoFocus={isNew && !draft?.name} {...field(NAME)} />
         <Heading>Состав</Heading>
-        <View className="gap-1">
-          {ingredients.rows.map((row) => (
-            <PortionRow
-              key={row.id}
-              testID="ingredient"
-              portion={{ ...ingredientPortion(row, foods), id: row.id }}
-              actions={actions}
-            />
-          ))}
+        <View className="gap-2">
+          <PortionList
+            testID="ingredient"
+            portions={ingredients.rows.map((row) => ({ ...ingredientPortion(row, foods), id: row.id }))}
+            actions={actions}
+          />
         </View>
         <ErrorText>{form.errors.get(ITEMS)}</ErrorText>
         <Button

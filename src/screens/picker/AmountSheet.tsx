@@ -73,8 +73,8 @@ export function AmountSheet({ stack, target, item: picked, quantity }: Props) {
   const log = (eaten?: Amount) => eaten && add(entriesFor(eaten));
   const confirm = () => log(amount.submit());
 
-  const soFar = amount.soFar ?? { grams: 0 };
-  const entries = amount.soFar ? entriesFor(soFar) : [portionOf(item, soFar)];
+  const { soFar } = amount;
+  const entries = soFar ? entriesFor(soFar) : [portionOf(item, { grams: 0 })];
   const weight = `${figureOf(entries, WEIGHT)} г`;
   const allowance = report && allowanceFor(report, item.snapshot, (grams) => entriesFor({ grams }));
   const message = amount.error ?? amount.field.prompt;
@@ -103,7 +103,11 @@ export function AmountSheet({ stack, target, item: picked, quantity }: Props) {
     >
       <AmountStepper ref={input} amount={amount} onDone={confirm} />
       <View testID="comes-to" className="min-h-8 justify-center">
-        {message ? <ErrorText>{message}</ErrorText> : <Basics portion={portionOf(item, soFar)} weight={weight} />}
+        {message ? (
+          <ErrorText>{message}</ErrorText>
+        ) : (
+          soFar && <Basics portion={portionOf(item, soFar)} weight={weight} />
+        )}
       </View>
       <AppText kind="note" tone="soft" className="px-1">
         {facts.filter(Boolean).join(' · ')}
