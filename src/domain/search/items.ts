@@ -1,32 +1,25 @@
 import { habitKey } from './habits';
-import { searchText, wordsOfFolded, type Searchable } from './matching';
-import { searchReference } from './referenceSearch';
-import { cached, own } from '../lib/objects';
+import { cached } from '../lib/objects';
 import type { Diary } from '../model/diary';
-import { KCAL, orderedNutrients } from '../model/measures';
-import { foldedNameOf } from '../model/names';
-import type { Amount, Complete, Food, MealTemplate, Portion, Snapshot, Source } from '../model/records';
-import { foodOf, mealOf, sourceKey, sourceNamed, sourceOf, type FoodBase } from '../model/source';
-import { servingOf, usualFoodAmount } from '../nutrition/amounts';
+import type { Amount, Complete, CountUnit, Food, MealTemplate, Nutrient, Portion, Snapshot, Source } from '../model/records';
+import { foodOf, mealOf, sourceKey, sourceOf, type FoodBase } from '../model/source';
+import { countUnitOf, servingOf, unitOf, usualFoodAmount } from '../nutrition/amounts';
 import { foodSnapshot, freshSnapshot, mealSnapshot, portionAgain } from '../nutrition/snapshots';
-import { copyOfReference } from '../reference/reference';
+import { copyOfReference, type ReferenceFood } from '../reference/reference';
 
-/** A food, a meal or an earlier calories-only entry, ready to be listed, searched and logged. */
-export interface Item extends Searchable {
+/** A food, a meal or an earlier calories-only entry, ready to be listed and logged. */
+export interface Item {
   key: string;
-  /** Its text with numbers padded, so that «Творог 5%» comes before «Творог 18%». */
-  sortKey: string;
   source: Source;
   snapshot: Snapshot;
   /** The last amount of a recent item, or else the usual one. A pot has none. */
   amount?: Amount;
+  /** What it can be counted in. */
+  unit?: CountUnit;
   recent?: boolean;
   /** For a food of the reference, the copy that logging it puts in the base. */
   copy?: Complete<Food>;
 }
-
-const padded = (number: string) => ' ' + number.slice(1).padStart(6, '0');
-const textsOf = (text: string) => ({ text, sortKey: text.replace(/ \d+/g, padded) });
 
 export const foodItem = cached((food: Food): Item => {
   const source = { foodId: food.id };
@@ -35,7 +28,7 @@ export const foodItem = cached((food: Food): Item => {
     source,
     snapshot: foodSnapshot(food),
     amount: usualFoodAmount(food),
-    ...textsOf(wordsOfFolded(foldedNameOf(food))),
+    unit: countUnitOf(food),
   };
 });
 
@@ -47,7 +40,7 @@ export function mealItem(meal: MealTemplate, foods: Diary['foods']): Item {
     source,
     snapshot: mealSnapshot(meal, foods),
     amount: unit && { grams: unit.grams, unit },
-    ...textsOf(searchText(meal.name)),
+    unit,
   };
 }
 
@@ -80,36 +73,14 @@ export function recentItems(base: FoodBase, entries: readonly Portion[], { keepG
       source: sourceOf(portion),
       snapshot: portion,
       amount,
+      unit: unitOf(base, portion) ?? portion.unit,
       recent: true,
-      ...textsOf(searchText(portion.name)),
     });
   }
   return [...items.values()];
 }
 
-/**
- * The reference's matches. `held` are the user's foods that stand for some of them, by record or by name, so that
- * «батон» still finds «Хлеб белый» once it is copied. `fresh` are the first of the others.
- */
-export function referenceItems(diary: FoodBase & Pick<Diary, 'nutrients'>, query: string, most: number) {
-  const held = new Set<Item>();
-  const fresh: Item[] = [];
-  for (const food of most > 0 ? searchReference(query) : []) {
-    const holder = diary.foods.get(food.id) ?? foodOf(diary, sourceNamed(diary, 'food', food.name) ?? {});
-    if (holder) {
-      held.add(foodItem(holder));
-    } else if (fresh.length < most) {
-      const copy = copyOfReference(food, orderedNutrients(diary.nutrients));
-      fresh.push({ ...foodItem(copy), copy });
-    }
-  }
-  return { held: [...held], fresh };
+export function referenceItem(food: ReferenceFood, nutrients: readonly Nutrient[]): Item {
+  const copy = copyOfReference(food, nutrients);
+  return { ...foodItem(copy), copy };
 }
-
-/** Highest first, unknown last. */
-export const byKcal = cached((items: readonly Item[]): readonly Item[] =>
-  items
-    .map((listed) => ({ listed, kcal: own(listed.snapshot.nutrients, KCAL) ?? -1 }))
-    .sort((a, b) => b.kcal - a.kcal)
-    .map(({ listed }) => listed),
-);

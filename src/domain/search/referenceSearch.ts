@@ -1,11 +1,11 @@
-import { matchesInOrder, searchText } from './matching';
-import { once } from '../lib/objects';
-import { referenceFoods, type ReferenceFood } from '../reference/reference';
+import { searchFoods, type Scope } from './foodSearch';
+import { BLANK_DIARY } from '../model/diary';
+import { referenceOf, type ReferenceFood } from '../reference/reference';
 
-const searchable = once(() =>
-  referenceFoods().map((food) => ({ ...food, text: searchText(`${food.name} ${food.synonyms}`) })),
-);
+const REFERENCE_ALONE: Scope = { diary: BLANK_DIARY, recent: [], withMeals: false, withReference: true };
 
-/** The reference's matches, the commonest first. An empty query finds nothing. */
-export const searchReference = (query: string): ReferenceFood[] =>
-  searchText(query).trim() === '' ? [] : matchesInOrder(searchable(), query);
+/** The reference's first matches, as an empty app ranks them. An empty query finds nothing. */
+export const searchReference = (query: string, most = Infinity): ReferenceFood[] =>
+  searchFoods(REFERENCE_ALONE, query)
+    .first(most)
+    .flatMap(({ source }) => referenceOf(source.foodId ?? '') ?? []);

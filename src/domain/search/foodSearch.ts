@@ -1,0 +1,190 @@
+import { namesOf, partsOf, referenceNames } from './foodIndex';
+import { foodItem, mealItem, referenceItem, type Item } from './items';
+import { NameIndex } from './nameIndex';
+import { scoreNames, type Match, type Scores } from './scoring';
+import { smallest } from './smallest';
+import { isLink, wordsOf } from './words';
+import { cached, compareText, own } from '../lib/objects';
+import type { Diary } from '../model/diary';
+import { KCAL, orderedNutrients } from '../model/measures';
+import type { Food } from '../model/records';
+import { sourceKey, type FoodBase } from '../model/source';
+import { referenceFoods, type ReferenceFood } from '../reference/reference';
+
+/** What a search looks through. */
+export interface Scope {
+  diary: FoodBase & Pick<Diary, 'nutrients'>;
+  /** Latest first. */
+  recent: readonly Item[];
+  withMeals: boolean;
+  /** Without the reference's own rows, its other names for a food still find that food's copy. */
+  withReference: boolean;
+}
+
+export interface Results {
+  /** The first so many, the best first. */
+  first(most: number): Item[];
+  /** The same by calories: the highest first, and the unknown last. */
+  firstByKcal(most: number): Item[];
+  /** The typed words that the best match lacks. */
+  missing: readonly string[];
+  /** Whether one of the best matches has such words in its name. */
+  hasName(test: (words: readonly string[]) => boolean): boolean;
+}
+
+/** Among equally good matches, recent items lead, then the user's own by name, then the reference in its order. */
+const OWN = 1e6;
+const REFERENCE = 2e6;
+
+/** Names that are indexed together, and what each of them stands for. */
+interface List {
+  names: NameIndex;
+  /** Its place among equally good matches, or `undefined` if it is not offered. */
+  rankAt(line: number): number | undefined;
+  itemAt(line: number): Item;
+  /** Where they are at hand without making the item. */
+  valuesAt?(line: number): Food['per100'];
+}
+
+const recentNames = cached((recent: readonly Item[]) => new NameIndex(recent.map(({ snapshot }) => snapshot.name)));
+const recentRanks = cached((recent: readonly Item[]) => new Map(recent.map(({ key }, rank) => [key, rank])));
+const mealsOf = cached((meals: Diary['templates']) => [...meals.values()]);
+
+function ownLists({ diary, recent, withMeals }: Scope): List[] {
+  const meals = withMeals ? mealsOf(diary.templates) : [];
+  return [
+    { names: recentNames(recent), rankAt: (line) => line, itemAt: (line) => recent[line] as Item },
+    { names: namesOf(meals), rankAt: () => OWN, itemAt: (line) => mealItem(meals[line]!, diary.foods) },
+    ...partsOf(diary.foods).map(
+      (foods): List => ({
+        names: namesOf(foods),
+        rankAt: () => OWN,
+        itemAt: (line) => foodItem(foods[line] as Food),
+        valuesAt: (line) => (foods[line] as Food).per100,
+      }),
+    ),
+  ];
+}
+
+/** A food that the user has, by record or by name, stands for the reference's, so that «батон» still finds its copy. */
+function referenceList({ diary, recent, withReference }: Scope): List {
+  const names = referenceNames();
+  const parts = partsOf(diary.foods).map((foods) => ({ foods, names: namesOf(foods) }));
+  const foodAt = (line: number) => referenceFoods()[line] as ReferenceFood;
+  function holderAt(line: number): Food | undefined {
+    const key = names.sortKeys()[line] as string;
+    const part = parts.find((other) => other.names.lineOf(key) !== undefined);
+    return diary.foods.get(foodAt(line).id) ?? part?.foods[part.names.lineOf(key) as number];
+  }
+  return {
+    names,
+    rankAt(line) {
+      const holder = holderAt(line);
+      if (holder) return recentRanks(recent).get(sourceKey({ foodId: holder.id })) ?? OWN;
+      return withReference ? REFERENCE + line : undefined;
+    },
+    itemAt(line) {
+      const holder = holderAt(line);
+      return holder ? foodItem(holder) : referenceItem(foodAt(line), orderedNutrients(diary.nutrients));
+    },
+  };
+}
+
+/** A match with what orders it among its equals. */
+interface Row {
+  match: Match;
+  rank: number;
+  /** Its name has no word that was not typed. */
+  isExact: boolean;
+  sortKey: string;
+}
+
+const groupOf = ({ rank, isExact }: Row) => (rank < REFERENCE ? 0 : 2) + (isExact ? 0 : 1);
+
+const compareRows = (a: Row, b: Row) =>
+  a.match.score - b.match.score ||
+  (a.isExact === b.isExact ? 0 : groupOf(a) - groupOf(b)) ||
+  a.rank - b.rank ||
+  compareText(a.sortKey, b.sortKey);
+
+/** What makes another food of a plain one: it is preserved, or served with something. Tea and coffee stay themselves. */
+const ALTERED =
+  /^(?!чай|кофе).* (?:со? (?!кож)|по |под |фри)|(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот|фарширов)/;
+
+/** A food may match as a recent item, as a record and as the reference's. */
+const MOST_TWINS = 3;
+
+const countWords = (words: readonly string[]) => words.filter((word) => !isLink(word)).length;
+
+/** With nothing typed, every name is as good as any other. */
+function everyName(lists: readonly List[]): Scores {
+  const matches: Match[] = [];
+  lists.forEach(({ names }, list) => {
+    for (let line = 0; line < names.size; line++) matches.push({ list, line, score: 0, missing: 0 });
+  });
+  return { matches, best: [], isHalfTyped: true, missingIn: () => [] };
+}
+
+/** Ranks the user's foods and the reference's as one list. An empty query lists all of the user's. */
+export function searchFoods(scope: Scope, query: string, isFinished = false): Results {
+  const typed = wordsOf(query);
+  const lists = typed.length === 0 ? ownLists(scope) : [...ownLists(scope), referenceList(scope)];
+  const indexes = lists.map(({ names }) => names);
+  const scores = typed.length === 0 ? everyName(lists) : scoreNames(indexes, query, isFinished);
+  const listOf = (match: Match) => lists[match.list] as List;
+  const wordsIn = (match: Match) => listOf(match).names.wordsAt(match.line);
+  const typedCount = countWords(typed);
+
+  function rowsOf(matches: readonly Match[]): Row[] {
+    const rows: Row[] = [];
+    matches.forEach((match) => {
+      const { names, rankAt } = listOf(match);
+      const rank = rankAt(match.line);
+      if (rank === undefined) return;
+      const sortKey = names.sortKeys()[match.line] as string;
+      const mayBeExact = !scores.isHalfTyped && match.missing === 0 && sortKey.length < query.length * 2 + 10;
+      rows.push({ match, rank, sortKey, isExact: mayBeExact && countWords(wordsIn(match)) === typedCount });
+    });
+    return rows;
+  }
+
+  /** Where the reference takes a bare name for a plain food, a plain one leads: «огурец» is not yesterday's pickle. */
+  function withPlainFirst(rows: Row[]): Row[] {
+    const isAltered = (row?: Row) => !!row && ALTERED.test(wordsIn(row.match).join(' '));
+    if (scores.isHalfTyped || !isAltered(rows[0]) || ALTERED.test(typed.join(' '))) return rows;
+    const known = scores.best.filter(({ list }) => list === lists.length - 1);
+    const [meant] = rowsOf(smallest(known, 1, (a, b) => a.line - b.line));
+    if (!meant || isAltered(meant)) return rows;
+    return [...smallest(rowsOf(scores.best).filter((row) => !isAltered(row)), 1, compareRows), ...rows];
+  }
+
+  function itemsOf(rows: readonly Row[], most: number): Item[] {
+    const items = new Map<string, Item>();
+    for (const { match } of rows) {
+      if (items.size >= most) break;
+      const item = listOf(match).itemAt(match.line);
+      if (!items.has(item.key)) items.set(item.key, scope.recent[recentRanks(scope.recent).get(item.key) ?? -1] ?? item);
+    }
+    return [...items.values()];
+  }
+
+  const [best] = scores.best;
+  return {
+    first(most) {
+      const needed = most * MOST_TWINS;
+      const bestRows = rowsOf(scores.best);
+      const rows = bestRows.length >= needed ? bestRows : rowsOf(scores.matches);
+      return itemsOf(withPlainFirst(smallest(rows, needed, compareRows)), most);
+    },
+    firstByKcal(most) {
+      const rows = rowsOf(scores.matches).map((row) => {
+        const { valuesAt, itemAt } = listOf(row.match);
+        return { row, kcal: own(valuesAt?.(row.match.line) ?? itemAt(row.match.line).snapshot.nutrients, KCAL) ?? -1 };
+      });
+      const highest = smallest(rows, most * MOST_TWINS, (a, b) => b.kcal - a.kcal || compareRows(a.row, b.row));
+      return itemsOf(highest.map(({ row }) => row), most);
+    },
+    missing: best?.missing ? scores.missingIn(smallest(rowsOf(scores.best), 1, compareRows)[0]?.match ?? best) : [],
+    hasName: (test) => scores.best.some((match) => test(wordsIn(match))),
+  };
+}
