@@ -22,7 +22,10 @@ export const partsOf = cached((table: Diary['foods']): readonly (readonly Food[]
 export const namesOf = cached((records: readonly { name: string }[]) => new NameIndex(records.map(({ name }) => name)));
 
 export const referenceNames = once(
-  () => new NameIndex(referenceFoods().map(({ name, synonyms }) => [name, ...synonyms.split(', ').filter(Boolean)].join(ALIAS))),
+  () =>
+    new NameIndex(
+      referenceFoods().map(({ name, synonyms }) => [name, ...synonyms.split(', ').filter(Boolean)].join(ALIAS)),
+    ),
 );
 
 /** Indexes the foods a little at a time. No search waits for this: it only makes the first keystrokes quicker. */

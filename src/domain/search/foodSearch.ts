@@ -55,14 +55,12 @@ function ownLists({ diary, recent, withMeals }: Scope): List[] {
   return [
     { names: recentNames(recent), rankAt: (line) => line, itemAt: (line) => recent[line] as Item },
     { names: namesOf(meals), rankAt: () => OWN, itemAt: (line) => mealItem(meals[line]!, diary.foods) },
-    ...partsOf(diary.foods).map(
-      (foods): List => ({
-        names: namesOf(foods),
-        rankAt: () => OWN,
-        itemAt: (line) => foodItem(foods[line] as Food),
-        valuesAt: (line) => (foods[line] as Food).per100,
-      }),
-    ),
+    ...partsOf(diary.foods).map((foods): List => ({
+      names: namesOf(foods),
+      rankAt: () => OWN,
+      itemAt: (line) => foodItem(foods[line] as Food),
+      valuesAt: (line) => (foods[line] as Food).per100,
+    })),
   ];
 }
 
@@ -80,8 +78,8 @@ function referenceList({ diary, recent, withReference }: Scope): List {
     names,
     rankAt(line) {
       const holder = holderAt(line);
-      if (holder) return recentRanks(recent).get(sourceKey({ foodId: holder.id })) ?? OWN;
-      return withReference ? REFERENCE + line : undefined;
+      const rank = recentRanks(recent).get(sourceKey({ foodId: (holder ?? foodAt(line)).id }));
+      return rank ?? (holder ? OWN : withReference ? REFERENCE + line : undefined);
     },
     itemAt(line) {
       const holder = holderAt(line);
@@ -155,7 +153,14 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
     const known = scores.best.filter(({ list }) => list === lists.length - 1);
     const [meant] = rowsOf(smallest(known, 1, (a, b) => a.line - b.line));
     if (!meant || isAltered(meant)) return rows;
-    return [...smallest(rowsOf(scores.best).filter((row) => !isAltered(row)), 1, compareRows), ...rows];
+    return [
+      ...smallest(
+        rowsOf(scores.best).filter((row) => !isAltered(row)),
+        1,
+        compareRows,
+      ),
+      ...rows,
+    ];
   }
 
   function itemsOf(rows: readonly Row[], most: number): Item[] {
@@ -163,7 +168,8 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
     for (const { match } of rows) {
       if (items.size >= most) break;
       const item = listOf(match).itemAt(match.line);
-      if (!items.has(item.key)) items.set(item.key, scope.recent[recentRanks(scope.recent).get(item.key) ?? -1] ?? item);
+      if (!items.has(item.key))
+        items.set(item.key, scope.recent[recentRanks(scope.recent).get(item.key) ?? -1] ?? item);
     }
     return [...items.values()];
   }
@@ -182,7 +188,10 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
         return { row, kcal: own(valuesAt?.(row.match.line) ?? itemAt(row.match.line).snapshot.nutrients, KCAL) ?? -1 };
       });
       const highest = smallest(rows, most * MOST_TWINS, (a, b) => b.kcal - a.kcal || compareRows(a.row, b.row));
-      return itemsOf(highest.map(({ row }) => row), most);
+      return itemsOf(
+        highest.map(({ row }) => row),
+        most,
+      );
     },
     missing: best?.missing ? scores.missingIn(smallest(rowsOf(scores.best), 1, compareRows)[0]?.match ?? best) : [],
     hasName: (test) => scores.best.some((match) => test(wordsIn(match))),

@@ -1,11 +1,23 @@
 import { habitKey } from './habits';
-import { cached } from '../lib/objects';
+import { cached, own } from '../lib/objects';
+import { DEFAULTS } from '../model/defaults';
 import type { Diary } from '../model/diary';
-import type { Amount, Complete, CountUnit, Food, MealTemplate, Nutrient, Portion, Snapshot, Source } from '../model/records';
+import { KCAL } from '../model/measures';
+import type {
+  Amount,
+  Complete,
+  CountUnit,
+  Food,
+  MealTemplate,
+  Nutrient,
+  Portion,
+  Snapshot,
+  Source,
+} from '../model/records';
 import { foodOf, mealOf, sourceKey, sourceOf, type FoodBase } from '../model/source';
 import { countUnitOf, servingOf, unitOf, usualFoodAmount } from '../nutrition/amounts';
 import { foodSnapshot, freshSnapshot, mealSnapshot, portionAgain } from '../nutrition/snapshots';
-import { copyOfReference, type ReferenceFood } from '../reference/reference';
+import { copyOfReference, referenceOf, referenceValues, type ReferenceFood } from '../reference/reference';
 
 /** A food, a meal or an earlier calories-only entry, ready to be listed and logged. */
 export interface Item {
@@ -80,7 +92,21 @@ export function recentItems(base: FoodBase, entries: readonly Portion[], { keepG
   return [...items.values()];
 }
 
-export function referenceItem(food: ReferenceFood, nutrients: readonly Nutrient[]): Item {
-  const copy = copyOfReference(food, nutrients);
-  return { ...foodItem(copy), copy };
+const referenceItemsFor = cached((nutrients: readonly Nutrient[]) =>
+  cached((food: ReferenceFood): Item => {
+    const copy = copyOfReference(food, nutrients);
+    return { ...foodItem(copy), copy };
+  }),
+);
+
+export const referenceItem = (food: ReferenceFood, nutrients: readonly Nutrient[]): Item =>
+  referenceItemsFor(nutrients)(food);
+
+/** Whether its calories are the reference's estimate. A copy stays one until the user corrects them. */
+export function isEstimate({ source, snapshot }: Item): boolean {
+  const food = referenceOf(source.foodId ?? '');
+  const kcal = own(snapshot.nutrients, KCAL);
+  return (
+    !!food?.estimated && referenceValues(food, DEFAULTS.nutrients).some(([id, value]) => id === KCAL && value === kcal)
+  );
 }

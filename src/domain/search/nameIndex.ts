@@ -109,7 +109,7 @@ export class NameIndex {
   private placeAt(offset: number): Place {
     const { text, lineEnds } = this;
     let line = 0;
-    for (let high = lineEnds.length; line < high; ) {
+    for (let high = lineEnds.length; line < high;) {
       const middle = (line + high) >> 1;
       if ((lineEnds[middle] as number) < offset) line = middle + 1;
       else high = middle;

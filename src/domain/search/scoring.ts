@@ -112,8 +112,10 @@ function matchesIn(list: number, size: number, terms: readonly Term[]): Match[] 
         const role = term.isHalfTyped && place.role === Role.lead ? Role.head : place.role;
         if (contradict(role, term.role) && !inAlias) refused.add(line);
         if (!answers(term, place)) return;
-        const cost = likenessCost + (inAlias ? ALIAS_COST : 0) + (isLinked(role) === isLinked(term.role) ? 0 : LINK_COST);
-        const roleCost = mayName && role === Role.head ? (inAlias ? ALIAS_COST : 0) : ONLY_MENTIONED + (ROLE_COSTS[role] as number);
+        const cost =
+          likenessCost + (inAlias ? ALIAS_COST : 0) + (isLinked(role) === isLinked(term.role) ? 0 : LINK_COST);
+        const roleCost =
+          mayName && role === Role.head ? (inAlias ? ALIAS_COST : 0) : ONLY_MENTIONED + (ROLE_COSTS[role] as number);
         const known = roleCosts[line] as number;
         if (known < 0) lines.push(line);
         if (known < 0 || roleCost < known) roleCosts[line] = roleCost;
@@ -151,7 +153,9 @@ export function scoreNames(lists: readonly NameIndex[], query: string, isFinishe
   const best = all.filter(({ score }) => score === lowest);
   const mostMissing = best[0]?.missing ?? 0;
   const isIn = (term: Term, { list, line }: Match) =>
-    term.hits.some((hit) => hit.list === list && hit.places.some((place) => place.line === line && answers(term, place)));
+    term.hits.some(
+      (hit) => hit.list === list && hit.places.some((place) => place.line === line && answers(term, place)),
+    );
   return {
     matches: terms.length > 1 ? all.filter(({ missing }) => missing <= mostMissing) : all,
     best,

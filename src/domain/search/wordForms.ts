@@ -89,7 +89,9 @@ const NOUN_SUFFIXES = 'к иц ин ечк'.split(' ');
 const ADJECTIVE_SUFFIXES = 'н ов ев ин ян ен ск'.split(' ');
 
 const isKin = (a: Word, b: Word): boolean =>
-  a.isAdjective ? !b.isAdjective && rootsOf(a.stem, ADJECTIVE_SUFFIXES).includes(rootOf(b.stem)) : b.isAdjective && isKin(b, a);
+  a.isAdjective
+    ? !b.isAdjective && rootsOf(a.stem, ADJECTIVE_SUFFIXES).includes(rootOf(b.stem))
+    : b.isAdjective && isKin(b, a);
 
 /** Letters that are written for each other by ear. */
 const SOUND_ALIKE = ['ао', 'еиэяй', 'шщч', 'ыи', 'зс', 'дт', 'бп', 'вф', 'гк'];
@@ -102,7 +104,10 @@ function lettersLike(letter: string, next = ''): string {
 
 const soundOf = (text: string) =>
   [...text.replace(/[ьъ]/g, '')]
-    .map((letter, at, letters) => `(?:[${lettersLike(letter, letters[at + 1])}]${/[яе]/.test(letter) ? '|[ий]о' : ''})[ьъ]?`)
+    .map(
+      (letter, at, letters) =>
+        `(?:[${lettersLike(letter, letters[at + 1])}]${/[яе]/.test(letter) ? '|[ий]о' : ''})[ьъ]?`,
+    )
     .join('');
 
 /** Shorter words are too like each other to guess at. */
@@ -131,7 +136,9 @@ function withSynonyms(initials: string, test: WordMatcher['likeness'], kin: read
   }
   const starts = others.map(({ word }) => word.text.slice(0, 2));
   const likeOther = (text: string) =>
-    starts.includes(text.slice(0, 2)) ? others.find(({ word }) => isNear(word, text) && isFormOf(word, analyze(text)))?.likeness : undefined;
+    starts.includes(text.slice(0, 2))
+      ? others.find(({ word }) => isNear(word, text) && isFormOf(word, analyze(text)))?.likeness
+      : undefined;
   return {
     initials: [...new Set([...initials.split(''), ...starts.map((start) => start.charAt(0))])],
     likeness: others.length === 0 ? test : (text) => likeOther(text) ?? test(text),
@@ -140,7 +147,8 @@ function withSynonyms(initials: string, test: WordMatcher['likeness'], kin: read
 
 /** A quick test before the slow stemming: a suffix can change any letter but the first, or the first three of many. */
 const isNear = ({ text }: Word, other: string) =>
-  other[0] === text[0] && (text.length < 6 || text[0] === 'я' || other.startsWith(text.slice(0, text.length < 8 ? 2 : 3)));
+  other[0] === text[0] &&
+  (text.length < 6 || text[0] === 'я' || other.startsWith(text.slice(0, text.length < 8 ? 2 : 3)));
 
 /** The typed word itself: its forms, its synonyms, its kin, and what starts with it. */
 export function plainMatcher(text: string): WordMatcher {
@@ -170,7 +178,8 @@ export function diminutiveMatcher(text: string): WordMatcher {
     if (!isNear(typed, other)) return undefined;
     const word = analyze(other);
     const hasRoot = (suffixes: readonly string[]) => rootsOf(word.stem, suffixes).some((root) => roots.includes(root));
-    if (word.isAdjective !== typed.isAdjective) return word.isAdjective && hasRoot(ADJECTIVE_SUFFIXES) ? 'kin' : undefined;
+    if (word.isAdjective !== typed.isAdjective)
+      return word.isAdjective && hasRoot(ADJECTIVE_SUFFIXES) ? 'kin' : undefined;
     const at = roots.indexOf(rootOf(word.stem));
     if (at === 0) return 'diminutive';
     const isClipped = clipped.some((root) => word.stem.startsWith(root) && word.stem.length <= root.length + 3);

@@ -42,7 +42,8 @@ export const withoutFleetingVowel = (stem: string): string => stem.replace(/(..[
 
 /** What a word's forms share. A doubled letter counts once, as it is so often misspelt, and «й» is «и», as in «яиц». */
 export function stemOf(word: string): string {
-  const stem = POSSESSIVE.exec(word)?.[1] ?? word.replace(hasAdjectiveEnding(word) ? ADJECTIVE_ENDING : NOUN_ENDING, '');
+  const stem =
+    POSSESSIVE.exec(word)?.[1] ?? word.replace(hasAdjectiveEnding(word) ? ADJECTIVE_ENDING : NOUN_ENDING, '');
   return withoutFleetingVowel(stem.replace(/(.)\1/g, '$1').replaceAll('й', 'и'));
 }
 

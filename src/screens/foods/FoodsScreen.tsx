@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Chip } from '../../components/Buttons';
@@ -6,13 +6,16 @@ import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/Field';
 import { Segments } from '../../components/form/Segments';
 import { ItemList } from '../../components/ItemList';
+import { ItemRow } from '../../components/ItemRow';
 import { Loading } from '../../components/Loading';
 import { Header, Screen } from '../../components/Screen';
 import { Wrap } from '../../components/Wrap';
-import { allItems } from '../../domain/search/foodIndex';
-import { byKcal, type Item } from '../../domain/search/items';
-import { bestMatches, isExactMatch } from '../../domain/search/matching';
-import { useIndexedBase } from '../../hooks/useIndexedBase';
+import { FOODS } from '../../domain/model/partitions';
+import { searchFoods } from '../../domain/search/foodSearch';
+import { recentEntries } from '../../domain/search/habits';
+import { recentItems, type Item } from '../../domain/search/items';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useDiary, useDiaryOnce, useFoodBase, useLoaded } from '../../hooks/useDiary';
 import { openEditor, useStack, type ScreenProps } from '../routes';
 
 const ORDERS = [
@@ -20,36 +23,51 @@ const ORDERS = [
   { value: 'kcal', text: 'По калориям' },
 ] as const;
 
+/** The base ranked as the picker ranks it. With nothing typed it goes by name alone. */
+function useResults(query: string) {
+  const base = useFoodBase();
+  const nutrients = useDiary((diary) => diary.nutrients);
+  const today = useCurrentDate();
+  const eaten = useDiaryOnce((diary) => recentEntries(diary, today));
+  const isTyped = query.trim() !== '';
+  const recent = useMemo(() => recentItems(base, isTyped ? eaten : [], { keepGone: false }), [base, eaten, isTyped]);
+  return useMemo(
+    () => searchFoods({ diary: { ...base, nutrients }, recent, withMeals: true, withReference: false }, query),
+    [base, nutrients, recent, query],
+  );
+}
+
 export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
-  const base = useIndexedBase();
+  const base = useFoodBase();
+  const isLoaded = useLoaded([FOODS]);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<(typeof ORDERS)[number]['value']>('name');
-  const all = base ? allItems(base) : [];
-  const find = (most: number) =>
-    order === 'name'
-      ? bestMatches(all, [], query, most)
-      : byKcal(query ? bestMatches(all, [], query) : all).slice(0, most);
+  const results = useResults(query);
+  const hasFoods = isLoaded && base.foods.size + base.templates.size > 0;
 
   const stack = useStack();
   const edit = useCallback(({ source }: Item) => openEditor(stack, source), [stack]);
-  function create() {
-    const [first] = bestMatches(all, [], query, 1);
-    navigation.navigate('Food', { name: first && isExactMatch(first, query) ? '' : query });
-  }
+  const create = () =>
+    navigation.navigate('Food', { name: results.missing.length === 0 && results.first(1).length > 0 ? '' : query });
   const nothing = (
     <EmptyState
-      icon={all.length > 0 ? 'search-off' : 'restaurant'}
-      title={all.length > 0 ? 'Ничего не найдено' : 'В базе пока нет продуктов'}
-      text="Перепишите значения с упаковки один раз. Продукты из справочника попадают сюда сами, когда вы их записываете."
+      icon={hasFoods ? 'search-off' : 'restaurant'}
+      title={hasFoods ? 'Ничего не найдено' : 'В базе пока нет продуктов'}
+      text="Продукт из справочника появится здесь, когда вы его запишете."
     >
       <Button main icon="add" label="Создать продукт" onPress={create} />
     </EmptyState>
   );
-  const rowsOf = (items: readonly Item[]) => (items.length > 0 ? items : [nothing]);
+  function rowsUpTo(most: number) {
+    const items = order === 'name' ? results.first(most) : results.firstByKcal(most);
+    return items.length > 0
+      ? items.map((item, position) => <ItemRow key={position} item={item} onPick={edit} />)
+      : [nothing];
+  }
 
   return (
     <Screen header={<Header title="Продукты и блюда" />}>
-      {all.length > 0 && (
+      {hasFoods && (
         <View className="w-full max-w-reading self-center px-4">
           <SearchField value={query} onChangeText={setQuery} />
           <Wrap className="py-1">
@@ -59,11 +77,7 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
           <Segments label="Сортировка" options={ORDERS} value={order} onChange={setOrder} />
         </View>
       )}
-      {base ? (
-        <ItemList per100 find={(most) => rowsOf(find(most))} query={`${order} ${query}`} onPick={edit} />
-      ) : (
-        <Loading />
-      )}
+      {isLoaded ? <ItemList rowsUpTo={rowsUpTo} missing={results.missing} query={`${order} ${query}`} /> : <Loading />}
     </Screen>
   );
 }

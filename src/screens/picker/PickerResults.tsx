@@ -1,19 +1,20 @@
 import { View } from 'react-native';
 
+import { CaloriesSheet } from './CaloriesSheet';
 import { openAmountSheet } from './openAmountSheet';
 import type { Destination } from './useDestination';
 import { usePickerItems } from './usePickerItems';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Buttons';
-import { EmptyState } from '../../components/EmptyState';
-import { ItemList, type ListRow } from '../../components/ItemList';
+import { ItemList } from '../../components/ItemList';
+import { ItemRow } from '../../components/ItemRow';
 import { Loading } from '../../components/Loading';
-import { Heading } from '../../components/Title';
+import { openSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Wrap';
+import type { Amount } from '../../domain/model/records';
 import { watchedMeasures } from '../../domain/nutrition/report';
 import { portionOf, type Item } from '../../domain/search/items';
-import { isExactMatch } from '../../domain/search/matching';
-import { REFERENCE_CREDIT } from '../../domain/text/labels';
+import { amountFor, quantityFor } from '../../domain/search/query';
 import { useShallowStable } from '../../hooks/useShallowStable';
 import { useStable } from '../../hooks/useStable';
 import { useStack, type Target } from '../routes';
@@ -22,74 +23,63 @@ interface Props {
   target: Target;
   destination: Destination;
   query: string;
+  /** A plus has logged its row. */
+  onAdded(): void;
 }
 
-/** The user's own matches, the offer to create one, and then the reference's. */
-export function PickerResults({ target, destination, query }: Props) {
+/** As many as show above a keyboard. */
+const ROWS_BEFORE_OFFERS = 4;
+
+/** The matches, with the other ways to log something among the first of them. */
+export function PickerResults({ target, destination, query, onAdded }: Props) {
   const stack = useStack();
-  const { isReady, find } = usePickerItems(destination, query);
+  const { isReady, name, typed, results } = usePickerItems(destination, query);
   const { accepts, report, sectionId } = destination;
   const watched = useShallowStable(report && watchedMeasures(report));
-  const pick = useStable((item: Item) => openAmountSheet(stack, target, item));
-  const plus = useStable((item: Item) =>
-    item.amount ? destination.add([portionOf(item, item.amount)], sectionId) : pick(item),
-  );
+  const pick = useStable((item: Item) => openAmountSheet(stack, target, item, quantityFor(item, typed)));
+  const plus = useStable((item: Item, amount: Amount) => {
+    destination.add([portionOf(item, amount)], sectionId, item.copy);
+    onAdded();
+  });
+  const createFood = useStable(() => stack.navigate('Food', { name, forPicker: target }));
+  const createMeal = useStable(() => stack.navigate('Meal', { name, forPicker: target }));
+  const askCalories = useStable(() => openSheet(<CaloriesSheet stack={stack} target={target} name={name} />));
 
-  const create = (
+  const offers = (
     <Wrap className="py-1">
-      <Chip
-        icon="add"
-        text="Создать продукт"
-        onPress={() => stack.navigate('Food', { name: query, forPicker: target })}
-      />
-      {accepts.meals && (
-        <Chip
-          icon="add"
-          text="Создать блюдо"
-          onPress={() => stack.navigate('Meal', { name: query, forPicker: target })}
-        />
-      )}
+      <Chip icon="add" text="Создать продукт" onPress={createFood} />
+      {accepts.meals && <Chip icon="add" text="Создать блюдо" onPress={createMeal} />}
+      {accepts.entriesWithoutFood && <Chip icon="bolt" text="Только калории" onPress={askCalories} />}
     </Wrap>
   );
 
-  function rowsUpTo(most: number): ListRow[] {
-    const { own, reference } = find(most);
-    if (!isReady) return [...own, <Loading key="loading" />];
-    if (own.length >= most && isExactMatch(own[0] as Item, query)) return own;
-    if (own.length + reference.length === 0) return [<NothingFound key="nothing" query={query} />, create];
-    // Guesses may all be wrong, so they do not push the offer out of sight.
-    const rows: ListRow[] = own[0] && !isExactMatch(own[0], query) ? [create, ...own] : [...own, create];
-    return reference.length === 0 ? rows : [...rows, <ReferenceHeading key="reference" />, ...reference];
+  function rowsUpTo(most: number) {
+    const items = results.first(most);
+    // Until the base is there, nothing is known to lead but a recent item.
+    const unsure = isReady ? -1 : items.findIndex(({ recent }) => !recent);
+    const rows = (unsure < 0 ? items : items.slice(0, unsure)).map((item, position) => (
+      <ItemRow
+        key={position}
+        item={item}
+        amount={amountFor(item, typed)}
+        watched={watched}
+        onPick={pick}
+        onPlus={plus}
+      />
+    ));
+    if (!isReady) rows.push(<Loading />);
+    if (rows.length === 0) rows.push(<NothingFound query={name} />);
+    return [...rows.slice(0, ROWS_BEFORE_OFFERS), offers, ...rows.slice(ROWS_BEFORE_OFFERS)];
   }
 
-  return (
-    <ItemList find={rowsUpTo} query={query} watched={watched} onPick={pick} onPlus={accepts.meals ? plus : undefined} />
-  );
+  return <ItemList rowsUpTo={rowsUpTo} missing={isReady ? results.missing : undefined} query={query} />;
 }
 
 function NothingFound({ query }: { query: string }) {
-  return query ? (
-    <EmptyState
-      icon="search-off"
-      title="Ничего не найдено"
-      text="Создайте продукт один раз, и он всегда будет под рукой."
-    />
-  ) : (
-    <EmptyState
-      icon="search"
-      title="Начните вводить название"
-      text="Своих продуктов пока нет, но во встроенном справочнике их несколько сотен."
-    />
-  );
-}
-
-function ReferenceHeading() {
   return (
-    <View className="gap-0.5">
-      <Heading>Из справочника</Heading>
-      <AppText kind="tiny" tone="hint" className="px-1">
-        {REFERENCE_CREDIT}
-      </AppText>
+    <View className="gap-1 px-1 pb-2 pt-5">
+      <AppText kind="strong">{query ? 'Ничего не найдено' : 'Начните вводить название'}</AppText>
+      {!query && <AppText tone="soft">Можно сразу с количеством: «гречка 150», «2 яйца», «стакан кефира».</AppText>}
     </View>
   );
 }

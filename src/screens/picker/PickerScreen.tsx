@@ -1,22 +1,19 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { CaloriesSheet } from './CaloriesSheet';
 import { openAmountSheet } from './openAmountSheet';
+import { PickerHeader } from './PickerHeader';
 import { PickerResults } from './PickerResults';
-import { RunningTotal } from './RunningTotal';
 import { useDestination } from './useDestination';
-import { Button, Chip } from '../../components/Buttons';
+import { Chip } from '../../components/Buttons';
 import { SearchField } from '../../components/form/Field';
 import { Note } from '../../components/Note';
-import { Header, Screen } from '../../components/Screen';
-import { openSheet } from '../../components/sheet/SheetHost';
-import { Wrap } from '../../components/Wrap';
+import { Screen } from '../../components/Screen';
 import { formatDate } from '../../domain/lib/dates';
 import type { Source } from '../../domain/model/records';
 import { itemOf } from '../../domain/search/items';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useDiary, useFoodBase } from '../../hooks/useDiary';
+import { useFoodBase } from '../../hooks/useDiary';
 import { useStable } from '../../hooks/useStable';
 import { useStack, type ScreenProps } from '../routes';
 
@@ -27,8 +24,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
   const [openedOn] = useState(today);
   const [query, setQuery] = useState('');
   const destination = useDestination(stack, target);
-  const { date, name, report, sectionId, accepts } = destination;
-  const section = useDiary((diary) => diary.sections.get(sectionId)?.name);
+  const { date, sectionId } = destination;
 
   const base = useFoodBase();
   const askAmount = useStable((source?: Source) => {
@@ -38,14 +34,8 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
   useEffect(() => askAmount(created), [askAmount, created]);
 
   return (
-    <Screen
-      header={
-        <Header title={section ?? 'Продукт для блюда'} detail={name}>
-          {accepts.meals && <Button label="Готово" onPress={() => stack.goBack()} />}
-        </Header>
-      }
-    >
-      <View className="w-full max-w-reading self-center px-4">
+    <Screen header={<PickerHeader destination={destination} />}>
+      <View className="w-full max-w-reading self-center px-4 pt-1">
         <SearchField autoFocus value={query} onChangeText={setQuery} />
         {date && openedOn !== today && date !== today && (
           <View testID="other-day" className="pt-2">
@@ -61,20 +51,8 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
             />
           </View>
         )}
-        {report && (
-          <Wrap className="min-h-12 content-center items-center justify-between">
-            <RunningTotal report={report} />
-            {accepts.entriesWithoutFood && (
-              <Chip
-                icon="bolt"
-                text="Только калории"
-                onPress={() => openSheet(<CaloriesSheet stack={stack} target={target} name={query} />)}
-              />
-            )}
-          </Wrap>
-        )}
       </View>
-      <PickerResults target={target} destination={destination} query={query} />
+      <PickerResults target={target} destination={destination} query={query} onAdded={() => setQuery('')} />
     </Screen>
   );
 }

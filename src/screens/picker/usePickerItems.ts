@@ -1,46 +1,53 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Destination } from './useDestination';
+import { FOODS } from '../../domain/model/partitions';
 import { kindOf } from '../../domain/model/source';
-import { allItems, foodItems } from '../../domain/search/foodIndex';
 import { entriesWithoutFood, recentEntries } from '../../domain/search/habits';
-import { recentItems, referenceItems } from '../../domain/search/items';
-import { bestMatches } from '../../domain/search/matching';
-import { useDiary, useDiaryOnce, useFoodBase, usePrefetch } from '../../hooks/useDiary';
-import { useIndexedBase } from '../../hooks/useIndexedBase';
+import { recentItems } from '../../domain/search/items';
+import { answerQuery } from '../../domain/search/query';
+import { useDiary, useDiaryOnce, useFoodBase, useLoaded, usePrefetch } from '../../hooks/useDiary';
+
+/** Whoever finds a food sooner than this needs nothing from the older months. */
+const STILL_LOOKING_MS = 700;
+
+/** Calories-only entries are in no base, so the older months are read for them once a query has stood for a while. */
+function useEntriesWithoutFood(isWanted: boolean, query: string) {
+  const [isStillLooking, setStillLooking] = useState(false);
+  useEffect(() => {
+    if (!isWanted || !query) return;
+    const timer = setTimeout(() => setStillLooking(true), STILL_LOOKING_MS);
+    return () => clearTimeout(timer);
+  }, [isWanted, query]);
+  usePrefetch(isStillLooking ? 'everything' : []);
+  return useDiary((diary) => (isWanted && query ? entriesWithoutFood(diary.entries) : undefined));
+}
 
 /**
- * Finds the user's own items and the reference's for a query. Recent ones come from the entries, so they show
- * before the base has loaded. They are taken once, so that rows keep their places while the plus is tapped.
+ * Answers a query. Recent items come from the entries, so they can show before the base has loaded. They are taken
+ * once, so that rows keep their places while the plus is tapped.
  */
 export function usePickerItems({ accepts, recentUpTo }: Destination, query: string) {
   const base = useFoodBase();
-  const indexed = useIndexedBase({ isAwaited: query !== '' });
+  const isReady = useLoaded([FOODS]);
   const nutrients = useDiary((diary) => diary.nutrients);
   const eaten = useDiaryOnce((diary) => recentEntries(diary, recentUpTo));
-  const { meals, entriesWithoutFood: keepGone } = accepts;
-  usePrefetch(keepGone && query ? 'everything' : []);
-  const withoutFood = useDiary((diary) => (keepGone ? entriesWithoutFood(diary.entries) : undefined));
+  const { meals: withMeals, entriesWithoutFood: keepGone } = accepts;
+  const withoutFood = useEntriesWithoutFood(keepGone && isReady, query);
 
-  const recent = useMemo(() => {
+  const latest = useMemo(() => {
     const items = recentItems(base, eaten, { keepGone });
-    return meals ? items : items.filter(({ source }) => kindOf(source) === 'food');
-  }, [base, eaten, meals, keepGone]);
-  const searchable = useMemo(() => {
+    return withMeals ? items : items.filter(({ source }) => kindOf(source) === 'food');
+  }, [base, eaten, withMeals, keepGone]);
+  const recent = useMemo(() => {
     const older = recentItems(base, withoutFood ?? [], { keepGone });
-    return recent.concat(older.filter((item) => !recent.some(({ key }) => key === item.key)));
-  }, [base, recent, withoutFood, keepGone]);
-
-  function find(most: number) {
-    const listed = !indexed ? [] : meals ? allItems(indexed) : foodItems(indexed.foods);
-    const own = bestMatches(listed, query ? searchable : recent, query, most);
-    if (!indexed) return { own, reference: [] };
-    const { held, fresh } = referenceItems({ ...indexed, nutrients }, query, most - own.length);
-    const bySynonym = held
-      .filter((item) => !own.some(({ key }) => key === item.key))
-      .map((item) => recent.find(({ key }) => key === item.key) ?? item);
-    return { own: own.concat(bySynonym), reference: fresh };
-  }
-
-  return { isReady: !!indexed, find };
+    return older.length === 0
+      ? latest
+      : latest.concat(older.filter((item) => !latest.some(({ key }) => key === item.key)));
+  }, [base, latest, withoutFood, keepGone]);
+  const answer = useMemo(
+    () => answerQuery({ diary: { ...base, nutrients }, recent, withMeals, withReference: true }, query),
+    [base, nutrients, recent, withMeals, query],
+  );
+  return { isReady, ...answer };
 }
