@@ -17,16 +17,16 @@ import { formatFigure } from '../src/domain/lib/numbers';
 import { entriesOn, orderedSections } from '../src/domain/model/diary';
 import { dayReport } from '../src/domain/nutrition/report';
 import { searchReference } from '../src/domain/search/referenceSearch';
-import { allItems } from '../src/domain/search/foodIndex';
-import { bestMatches } from '../src/domain/search/matching';
 import { dayText } from '../src/domain/text/dayText';
 import { Session } from '../src/state/session';
 import { backupFile, importBackup } from '../src/state/transfer';
 import { contentsIn, limitSet, TestDiary, TODAY } from '../testing/diaries';
 import { fixture } from '../testing/fixtures';
 import { MemoryStore } from '../testing/memoryStore';
+import { pickerRows } from '../testing/searches';
 import { BAD_FILES } from '../testing/tables/badFiles';
 import { DATES, INSTANTS, TYPED_DATES } from '../testing/tables/dates';
+import { TUNING_QUERIES } from '../testing/tables/everydayQueries';
 import { FIGURES, NOT_NUMBERS, TYPED_NUMBERS, TYPED_SUMS } from '../testing/tables/numbers';
 import { FOOD_NAMES, QUERIES } from '../testing/tables/search';
 
@@ -44,9 +44,7 @@ function refusalOf(text) {
 function searches() {
   const subject = new TestDiary();
   for (const name of FOOD_NAMES) subject.food(name);
-  return firsts(QUERIES).map((query) =>
-    bestMatches(allItems(subject.diary), [], query).map((item) => item.snapshot.name),
-  );
+  return firsts([...QUERIES, ...TUNING_QUERIES]).map((query) => pickerRows(subject.diary, query, 12).map((item) => item.snapshot.name));
 }
 
 /** Imports a file, edits it, opens the stored diary anew and exports it. */
