@@ -116,10 +116,7 @@ const countWords = (words: readonly string[]) => words.filter((word) => !isLink(
 
 /** With nothing typed, every name is as good as any other. */
 function everyName(lists: readonly List[]): Scores {
-  const matches: Match[] = [];
-  lists.forEach(({ names }, list) => {
-    for (let line = 0; line < names.size; line++) matches.push({ list, line, score: 0, missing: 0 });
-  });
+  const matches = () => ([] as Match[]).concat(...lists.map(({ names }, list) => names.sortKeys().map((_, line) => ({ list, line, score: 0, missing: 0 }))));
   return { matches, best: [], isHalfTyped: true, missingIn: () => [] };
 }
 
@@ -177,13 +174,14 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
   const [best] = scores.best;
   return {
     first(most) {
+      if (typed.length === 0 && most <= scope.recent.length) return scope.recent.slice(0, most);
       const needed = most * MOST_TWINS;
       const bestRows = rowsOf(scores.best);
-      const rows = bestRows.length >= needed ? bestRows : rowsOf(scores.matches);
+      const rows = bestRows.length >= needed ? bestRows : rowsOf(scores.matches());
       return itemsOf(withPlainFirst(smallest(rows, needed, compareRows)), most);
     },
     firstByKcal(most) {
-      const rows = rowsOf(scores.matches).map((row) => {
+      const rows = rowsOf(scores.matches()).map((row) => {
         const { valuesAt, itemAt } = listOf(row.match);
         return { row, kcal: own(valuesAt?.(row.match.line) ?? itemAt(row.match.line).snapshot.nutrients, KCAL) ?? -1 };
       });

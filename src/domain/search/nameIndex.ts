@@ -1,4 +1,4 @@
-import { rolesOf, spacedWords, withoutYo } from './words';
+import { Role, rolesOf, spacedWords, withoutYo } from './words';
 import { once } from '../lib/objects';
 import type { Work } from '../lib/scheduler';
 
@@ -63,6 +63,15 @@ export class NameIndex {
     if (!places) {
       places = (this.offsets(word.charAt(0)).get(word) ?? []).map((at) => this.placeAt(at));
       this.places.set(word, places);
+    }
+    return places;
+  }
+
+  /** The names that begin with these letters. */
+  placesOpening(letters: string): Place[] {
+    const places: Place[] = [];
+    for (let line = 0, start = 1; line < this.size; start = (this.lineEnds[line++] as number) + 2) {
+      if (this.text.startsWith(letters, start)) places.push({ line, role: Role.head, inAlias: false });
     }
     return places;
   }

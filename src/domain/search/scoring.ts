@@ -3,7 +3,7 @@ import { diminutiveMatcher, plainMatcher, typoMatcher, type Likeness, type WordM
 import { isAdjective, isLink, isNumber, Role, rolesOf, withoutYo, wordsOf } from './words';
 
 /** A score is a sum of costs, so the lowest wins, and 0 is a name that is just what was typed. */
-const LIKENESS_COSTS = { same: 0, diminutive: 1, farDiminutive: 2, sound: 2, typo: 4, start: 5, kin: 5, inside: 12 };
+const LIKENESS_COSTS = { same: 0, diminutive: 1, farDiminutive: 2, sound: 3, typo: 4, start: 5, kin: 5, inside: 12 };
 /** By `Role`, for the most telling of the matched words. */
 const ROLE_COSTS = [0, 3, 4, 6, 8, 6];
 const ALIAS_COST = 2;
@@ -66,6 +66,15 @@ function lookUp(lists: readonly NameIndex[], word: string, isFinished: boolean) 
   return { hits, isHalfTyped: !isWhole && plain.some((hit) => hit.word.startsWith(word)) };
 }
 
+/** A first letter or two that begin this many names need not be looked for further in. */
+const PLENTY = 100;
+
+function lookUpOpening(lists: readonly NameIndex[], word: string) {
+  if (word.length >= WHOLE_FROM_LETTERS) return undefined;
+  const hits = lists.map((names, list): Hit => ({ list, word, likeness: 'start', places: names.placesOpening(word) }));
+  return hits.reduce((sum, { places }) => sum + places.length, 0) >= PLENTY ? { hits, isHalfTyped: true } : undefined;
+}
+
 function termsOf(lists: readonly NameIndex[], query: string, isFinished: boolean): Term[] {
   const typed = wordsOf(query).slice(0, MOST_WORDS);
   const words = typed.map(withoutYo);
@@ -78,7 +87,7 @@ function termsOf(lists: readonly NameIndex[], query: string, isFinished: boolean
       shown: `${role === Role.without ? 'без ' : ''}${typed[at]}`,
       role,
       missingCost: role === Role.head && !isAdjective(word) ? MISSING_HEAD : MISSING_WORD,
-      ...lookUp(lists, word, isFinished),
+      ...((words.length === 1 && lookUpOpening(lists, word)) || lookUp(lists, word, isFinished)),
     };
   });
 }
@@ -137,7 +146,7 @@ function matchesIn(list: number, size: number, terms: readonly Term[]): Match[] 
 
 export interface Scores {
   /** In no order. None lacks more of the query than the best do. */
-  matches: Match[];
+  matches(): Match[];
   /** Those with the lowest score. */
   best: Match[];
   isHalfTyped: boolean;
@@ -157,7 +166,7 @@ export function scoreNames(lists: readonly NameIndex[], query: string, isFinishe
       (hit) => hit.list === list && hit.places.some((place) => place.line === line && answers(term, place)),
     );
   return {
-    matches: terms.length > 1 ? all.filter(({ missing }) => missing <= mostMissing) : all,
+    matches: () => all.filter(({ missing }) => missing <= mostMissing),
     best,
     isHalfTyped: terms.some(({ isHalfTyped }) => isHalfTyped),
     missingIn: (match) => terms.filter((term) => !isLink(term.shown) && !isIn(term, match)).map(({ shown }) => shown),

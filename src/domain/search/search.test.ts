@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { allItems } from './foodIndex';
+import { searchFoods } from './foodSearch';
 import { entriesWithoutFood, habitDates, habitsFrom, recentEntries, sectionAtHour, usualToOffer } from './habits';
-import { byKcal, recentItems } from './items';
-import { bestMatches, searchText } from './matching';
+import { recentItems } from './items';
 import { TestDiary, TODAY } from '../../../testing/diaries';
 import { holds, play, steps } from '../../../testing/randomCommands';
+import { pickerScope } from '../../../testing/searches';
 import { FOOD_NAMES, QUERIES } from '../../../testing/tables/search';
 import { logPortions } from '../commands/entries';
 import { deleteFood } from '../commands/foods';
@@ -19,24 +19,19 @@ function diaryWith(names) {
   return subject;
 }
 
-const recentOf = ({ diary, today }) => recentItems(diary, recentEntries(diary, today), { keepGone: true });
-const found = (subject, query) =>
-  bestMatches(allItems(subject.diary), recentOf(subject), query).map((item) => item.snapshot.name);
+const recentOf = ({ diary }) => pickerScope(diary).recent;
+const searchOwn = ({ diary }, query, changes) => searchFoods({ ...pickerScope(diary), withReference: false, ...changes }, query);
+const found = (subject, query) => searchOwn(subject, query).first(Infinity).map((item) => item.snapshot.name);
 
 test('search takes words in any order, case, form and spelling', () => {
   const subject = diaryWith(FOOD_NAMES);
   for (const [query, names] of QUERIES) assert.deepEqual(found(subject, query), names, query);
 });
 
-test('whole words rank first, then recent items, then name starts, then word starts, then the rest', () => {
+test('the food itself ranks first, then names that start like it, then the rest, however recent', () => {
   const subject = diaryWith(['Барбарис', 'Бурый рис', 'Ирис', 'Рис', 'Рисовая каша', 'Хлеб']);
   subject.log('Ирис', 10);
-  assert.deepEqual(found(subject, 'рис'), ['Рис', 'Бурый рис', 'Ирис', 'Рисовая каша', 'Барбарис']);
-  assert.deepEqual(found(subject, 'ри'), ['Ирис', 'Рис', 'Рисовая каша', 'Бурый рис', 'Барбарис']);
-  assert.deepEqual(
-    bestMatches(allItems(subject.diary), recentOf(subject), 'рис', 4).map((item) => item.key),
-    ['Рис', 'Бурый рис', 'Ирис', 'Рисовая каша'].map((id) => `food:${id}`),
-  );
+  assert.deepEqual(found(subject, 'рис'), ['Рис', 'Бурый рис', 'Рисовая каша', 'Ирис', 'Барбарис']);
   assert.deepEqual(found(subject, '').slice(0, 2), ['Ирис', 'Барбарис']);
 });
 
@@ -54,7 +49,7 @@ test('sorting by calories puts the highest first and the unknown last', () => {
   subject.food('Вода', { kcal: 0 });
   subject.food('Масло', { kcal: 900 });
   assert.deepEqual(
-    byKcal(allItems(subject.diary)).map((item) => item.snapshot.name),
+    searchOwn(subject, '').firstByKcal(3).map((item) => item.snapshot.name),
     ['Масло', 'Вода', 'Без калорий'],
   );
 });
@@ -138,22 +133,20 @@ test('a calories-only entry is found again by its name, however long ago it was'
   }
   const items = recentItems(subject.diary, entriesWithoutFood(subject.diary.entries), { keepGone: true });
   assert.deepEqual(
-    [items.length, bestMatches([], items, 'шаурму').map(({ snapshot }) => snapshot.nutrients.kcal)],
+    [items.length, searchOwn(subject, 'шаурму', { recent: items }).first(9).map(({ snapshot }) => snapshot.nutrients.kcal)],
     [1, [600]],
   );
 });
 
-test('the index stays whole and sorted through any changes to the base', () => {
+test('the index stays whole through any changes to the base', () => {
   holds(steps(['addFood', 'editFood', 'deleteFood', 'saveMeal']), (list) => {
     const subject = new TestDiary();
     for (const step of list) {
       play(subject, [step]);
       const { foods, templates } = subject.diary;
-      const texts = [...foods.values(), ...templates.values()].map(({ name }) => searchText(name)).sort();
-      assert.deepEqual(
-        allItems(subject.diary).map(({ text }) => text),
-        texts,
-      );
+      const names = [...foods.values(), ...templates.values()].map(({ name }) => name);
+      assert.deepEqual(found(subject, '').sort(), [...names].sort());
+      for (const name of names) assert.ok(found(subject, name).includes(name), name);
     }
   });
 });

@@ -199,7 +199,7 @@ export function typoMatcher(text: string): WordMatcher {
     const extra = Math.abs(other.length - text.length);
     if (extra === 0 && isSwapOf(text, other)) return 'sound';
     if (opening.test(other)) {
-      if (extra <= 4 && sounds.test(analyze(other).stem) && isSameKind(analyze(other), typed)) return 'sound';
+      if (extra <= 4 && sounds.test(analyze(other).stem) && analyze(other).isAdjective === typed.isAdjective) return 'sound';
       if (text.length > 3 && start.test(other)) return 'typo';
     } else if (other[0] !== text[0]) return undefined;
     if (edits === 0 || extra > edits + 2) return undefined;

@@ -16,6 +16,7 @@ import { recentEntries } from '../../domain/search/habits';
 import { recentItems, type Item } from '../../domain/search/items';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useDiaryOnce, useFoodBase, useLoaded } from '../../hooks/useDiary';
+import { ReferenceNews } from '../food/ReferenceNews';
 import { openEditor, useStack, type ScreenProps } from '../routes';
 
 const ORDERS = [
@@ -75,6 +76,7 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
             <Chip icon="soup-kitchen" text="Новое блюдо" onPress={() => navigation.navigate('Meal', {})} />
           </Wrap>
           <Segments label="Сортировка" options={ORDERS} value={order} onChange={setOrder} />
+{query === '' && <ReferenceNews className="mt-2" />}
         </View>
       )}
       {isLoaded ? <ItemList rowsUpTo={rowsUpTo} missing={results.missing} query={`${order} ${query}`} /> : <Loading />}
