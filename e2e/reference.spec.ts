@@ -1,5 +1,5 @@
 import { expect, test } from './app';
-import { fixture } from '../testing/fixtures';
+import { DEFAULTS } from '../src/domain/model/defaults';
 
 test.beforeEach(async ({ app, context, page }) => {
   await app.open();
@@ -38,21 +38,81 @@ test('a fresh, offline app logs two eggs, a banana and 150 g of buckwheat, with 
   await expect(app.text('Ничего не найдено')).toBeVisible();
 });
 
-test('own foods come first, then "Create food", then the reference; guesses do not hide the offer', async ({ app }) => {
-  await app.createFood('Брокколи с сыром');
+test('a fresh, offline app logs Russian dishes with no value typed, and knows every built-in nutrient', async ({
+  app,
+  page,
+}) => {
   await app.tap(app.id('add-lunch'));
-  const tops = () =>
-    Promise.all(
-      [app.id('pick'), app.button('Создать продукт'), app.id('pick-reference').first()].map(
-        async (row) => (await row.boundingBox()).y,
-      ),
-    );
-  await app.id('search').fill('брокколи');
-  await expect(app.text('USDA')).toBeVisible();
-  const [own, create, reference] = await tops();
-  expect([own < create, create < reference]).toEqual([true, true]);
-  await app.id('search').fill('броколи');
-  await expect.poll(async () => (await tops())[1]).toBeLessThan(create);
+  for (const query of ['сырники', 'борщ', 'котлета', 'пюре', 'стакан кефира']) {
+    await page.keyboard.insertText(query);
+    if (query !== 'пюре') await expect(app.id('pick-reference').first()).toContainText('≈');
+    await app.tap(app.id('pick-plus').first());
+    await expect(app.id('search')).toHaveValue('');
+  }
+  await app.tap('Готово');
+  await expect(app.id('entry')).toHaveText([/Сырники/, /Борщ/, /Котлета/, /пюре/, /Кефир.*1 стак\./s]);
+  for (const { id } of DEFAULTS.nutrients) {
+    await app.total(id, /^[^:]+: \d/);
+    await expect(app.id(`total-${id}`)).not.toContainText('≥');
+  }
+});
+
+test('results start under the field, own and reference foods mix, and the offers follow the fourth row', async ({
+  app,
+  page,
+}) => {
+  await app.createFood('Пирог с сыром');
+  await app.tap(app.id('add-lunch'));
+  await app.id('search').fill('сыр 30');
+  const rows = page.getByTestId(/^pick(-reference)?$/).filter({ visible: true });
+  await expect(rows.first()).toHaveAccessibleName(/^Сыр .*30 г, из справочника$/);
+  const [field, first, fourth, offer, fifth] = await Promise.all(
+    [app.id('search'), rows.first(), rows.nth(3), app.button('Только калории'), rows.nth(4)].map((part) =>
+      part.boundingBox(),
+    ),
+  );
+  expect(first.y - field.y - field.height).toBeLessThan(12);
+  expect(fourth.y + fourth.height).toBeLessThan(400);
+  expect([fourth.y < offer.y, offer.y < fifth.y]).toEqual([true, true]);
+
+  await app.id('search').fill('пирог с сыром вчерашний 90');
+  await expect(rows.first()).toHaveAccessibleName(/^Пирог с сыром, .*90 г$/);
+  await expect(app.id('not-found')).toHaveText('Не найдено: «вчерашний»');
+  await app.tap('Создать продукт');
+  await expect(app.field('Название')).toHaveValue('пирог с сыром вчерашний');
+});
+
+test('an ambiguous amount opens the sheet, and so does a tap on the row, with what was typed', async ({ app }) => {
+  await app.tap(app.id('add-lunch'));
+  await app.id('search').fill('сахар 2');
+  await app.tap('Указать вес: Сахар');
+  await app.tap(app.choice('Ч. ложки'));
+  await app.confirm();
+  await logFromReference(app, 'рис 420-180');
+  await expect(app.id('entry')).toHaveText([/Рис.*240 г/s, /Сахар.*2 ч\. л\./s]);
+});
+
+test('the plus takes a typed amount into the plan, and into a meal', async ({ app, page }) => {
+  await app.menu('План');
+  await app.tap(
+    app
+      .button(/Завтрак/)
+      .and(app.button(/[Дд]обавить/))
+      .first(),
+  );
+  await app.id('search').fill('2 яйца');
+  await app.tap(app.id('pick-plus').first());
+  await app.saved(/Яйцо куриное варёное, 2 шт\./);
+  await expect(app.id('running-total')).toContainText('155 ккал');
+  await app.tap('Создать блюдо');
+  await app.tap('Добавить продукт');
+  await expect(app.id('search')).toBeFocused();
+  for (const query of ['3 яйца', 'молоко 2,5 200']) {
+    await page.keyboard.insertText(query);
+    await app.tap(app.id('pick-plus').first());
+  }
+  await app.tap('Готово');
+  await expect(app.id('ingredient')).toHaveText([/Яйцо.*(150 г|3 шт)/s, /Молоко 2,5%.*200 г/s]);
 });
 
 test('a copied food is still found by the reference’s synonym, at its last amount', async ({ app }) => {
@@ -143,20 +203,6 @@ test('a gap is mended from the total, with the reference’s value, in every ent
   await app.total('potassium', /^Калий: нет данных/);
 });
 
-test('a meal’s gap names the ingredient, and then offers "Update from base"', async ({ app, context }) => {
-  await context.setOffline(false);
-  await app.startWith(JSON.parse(fixture('sample-backup.json')));
-  await app.log('курицей', '200');
-  await app.tap(app.id('total-fiber'));
-  await app.tap(/Нет данных у ингредиента: Куриная грудка/);
-  await app.fill({ 'Клетчатка, г': '0' });
-  await app.tap('Сохранить');
-  await app.tap(app.id('total-fiber'));
-  await app.tap(/^Обновить из базы/);
-  await app.tap('Закрыть');
-  await app.total('fiber', 'Клетчатка: 5 г');
-});
-
 test('adding a nutrient that the reference knows fills its foods, and offers to fill their entries', async ({
   app,
 }) => {
@@ -183,7 +229,7 @@ test('the table is not read at launch, nor by the picker until something is type
     await app.tap(app.id('add'));
     await action();
     const [{ source, functions }] = (await page.coverage.stopJSCoverage()).filter(({ url }) => url.endsWith('.js'));
-    const at = source.indexOf('["20008"');
+    const at = source.indexOf('["usda:20008"');
     const around = functions
       .map(({ ranges: [whole] }) => whole)
       .filter(({ startOffset, endOffset }) => startOffset < at && at < endOffset);

@@ -11,76 +11,110 @@ async function done(app, taps, entries, entriesAfterUndo = entries.length - 1) {
   await expect(app.id('entry')).toHaveCount(entriesAfterUndo);
 }
 
-test.beforeEach(({ app }) => app.startWith(BACKUP));
-
-test('a usual food at its usual amount: 1 tap', async ({ app }) => {
-  await app.tap('Завтрак: добавить Овсяные хлопья, 60 г');
-  await expect(app.button('Завтрак: добавить Овсяные хлопья, 60 г')).toBeHidden();
-  await done(app, 1, [/Овсяные хлопья.*60 г/]);
-});
-
-test('three usual foods: 3 taps, with no scroll between them', async ({ app, page }) => {
-  const boxes = await Promise.all([0, 1, 2].map((index) => app.id('usual').nth(index).boundingBox()));
-  for (const { x, y, width, height } of boxes) {
-    await page.mouse.click(x + width / 2, y + height / 2);
-    app.taps++;
-  }
-  await app.saved('Банан');
-  await done(app, 3, [/Овсяные хлопья/, /Молоко/, /Банан/]);
-});
-
-test('three recent foods from the picker: 5 taps', async ({ app }) => {
-  await app.tap(app.id('add-lunch'));
-  for (const name of ['Банан, 120 г', 'Миндаль, 15 г', 'Свёкла, 100 г']) await app.tap(`Добавить: ${name}`);
-  await expect(app.id('running-total')).toContainText('Калории: 240,2 из 2250 ккал');
-  await app.saved('Свёкла');
-  await app.tap('Готово');
-  await done(app, 5, [/Банан/, /Миндаль/, /Свёкла/]);
-});
-
-test('repeat yesterday’s breakfast: 1 tap', async ({ app }) => {
-  const eaten = BACKUP.entries.filter(({ date, sectionId }) => date === '2027-01-05' && sectionId === 'breakfast');
-  await app.tap(app.id('repeat-breakfast'));
-  await done(
-    app,
-    1,
-    eaten.map(({ name, grams }) => new RegExp(`${name}.*${grams} г`)),
-    0,
-  );
-});
-
-test('search a food and log 150 g: 3 taps', async ({ app }) => {
-  await app.log('ГРЕЧКА', '150');
-  await done(app, 3, [/Гречка.*150 г.*514,5/]);
-});
-
-test('change an entry’s grams: 1 tap, then Done', async ({ app, page }) => {
-  await app.log('гречка', '150');
-  app.taps = 0;
-  await app.tap('Изменить вес: Гречка, 150 г');
-  await page.keyboard.type('12,5\n');
-  await app.saved('Изменено');
-  await done(app, 1, [/Гречка.*12,5 г/], 1);
-  await expect(app.entry('Гречка')).toContainText('150 г');
-});
-
-test('calories only: 3 taps, and no weight is invented', async ({ app, page }) => {
-  await app.tap(app.id('add-dinner'));
-  await app.tap('Только калории');
-  await expect(app.id('amount')).toBeFocused();
-  await page.keyboard.type('650');
-  await app.confirm();
-  await app.total('kcal', /^Калории: 650 из/);
-  await app.total('weight', 'Вес еды: нет данных');
-  await done(app, 3, [/Без названия.*650 ккал/]);
-});
-
-test('a double tap logs once, on confirm and on a usual food', async ({ app }) => {
-  await app.id('usual').first().dblclick();
-  await app.tap(app.id('add-lunch'));
-  await app.pick('гречка', '150');
-  await app.id('confirm').dblclick({ delay: 40 });
-  await app.saved('Гречка, 150 г');
+test('a first day of 20 different foods in four sections: 28 taps', async ({ app, page }) => {
+  const day = {
+    breakfast: ['овсянка на молоке 250', '2 яйца', 'хлеб ржаной 2', 'масло 10', 'кофе с молоком'],
+    lunch: ['борщ 300', 'гречка 150', 'котлета', 'огурчик', 'стакан компота'],
+    dinner: ['рис 420-180', '150 г курицы', 'помидор', 'сметана 1 ст. л.', 'чай с сахаром'],
+    snack: ['творог 5 180', 'пол-яблока', 'банан большой', 'кефир 200 мл', 'мёд 2 ч. л.'],
+  };
   await app.open();
-  await expect(app.id('entry')).toHaveText([/Овсяные хлопья/, /Гречка/]);
+  for (const [section, queries] of Object.entries(day)) {
+    await app.tap(app.id(`add-${section}`));
+    for (const query of queries) {
+      await expect(app.id('search')).toBeFocused();
+      await page.keyboard.insertText(query);
+      await app.tap(app.id('pick-plus').first());
+      await expect(app.id('search')).toHaveValue('');
+    }
+    await app.tap('Готово');
+  }
+  await done(app, 28, [
+    ...[
+      /Овсяная каша на молоке.*250 г/,
+      /Яйцо.*2 шт/,
+      /Хлеб ржаной.*2 ломт/,
+      /Масло сливочное.*10 г/,
+      /Кофе с молоком/,
+    ],
+    ...[/Борщ.*300 г/, /Гречка.*150 г/, /Котлета/, /Огурец/, /Компот.*1 стак/],
+    ...[/Рис.*240 г/, /Кури.*150 г/, /Помидор/, /Сметана.*1 ст\. л/, /Чай с сахаром/],
+    ...[/Творог 5%.*180 г/, /Яблоко.*0,5 шт/, /Банан.*1 шт/, /Кефир/, /Мёд.*2 ч\. л/],
+  ]);
+});
+
+test.describe('after four weeks', () => {
+  test.beforeEach(({ app }) => app.startWith(BACKUP));
+
+  test('a usual food at its usual amount: 1 tap', async ({ app }) => {
+    await app.tap('Завтрак: добавить Овсяные хлопья, 60 г');
+    await expect(app.button('Завтрак: добавить Овсяные хлопья, 60 г')).toBeHidden();
+    await done(app, 1, [/Овсяные хлопья.*60 г/]);
+  });
+
+  test('three usual foods: 3 taps, with no scroll between them', async ({ app, page }) => {
+    const boxes = await Promise.all([0, 1, 2].map((index) => app.id('usual').nth(index).boundingBox()));
+    for (const { x, y, width, height } of boxes) {
+      await page.mouse.click(x + width / 2, y + height / 2);
+      app.taps++;
+    }
+    await app.saved('Банан');
+    await done(app, 3, [/Овсяные хлопья/, /Молоко/, /Банан/]);
+  });
+
+  test('three recent foods from the picker: 5 taps', async ({ app }) => {
+    await app.tap(app.id('add-lunch'));
+    for (const name of ['Банан, 120 г', 'Миндаль, 15 г', 'Свёкла, 100 г']) await app.tap(`Добавить: ${name}`);
+    await expect(app.id('running-total')).toContainText('240,2 из 2250 ккал');
+    await app.saved('Свёкла');
+    await app.tap('Готово');
+    await done(app, 5, [/Банан/, /Миндаль/, /Свёкла/]);
+  });
+
+  test('repeat yesterday’s breakfast: 1 tap', async ({ app }) => {
+    const eaten = BACKUP.entries.filter(({ date, sectionId }) => date === '2027-01-05' && sectionId === 'breakfast');
+    await app.tap(app.id('repeat-breakfast'));
+    await done(
+      app,
+      1,
+      eaten.map(({ name, grams }) => new RegExp(`${name}.*${grams} г`)),
+      0,
+    );
+  });
+
+  test('search a food and log 150 g: 3 taps', async ({ app }) => {
+    await app.log('ГРЕЧКА', '150');
+    await done(app, 3, [/Гречка.*150 г.*514,5/]);
+  });
+
+  test('change an entry’s grams: 1 tap, then Done', async ({ app, page }) => {
+    await app.log('гречка', '150');
+    app.taps = 0;
+    await app.tap('Изменить вес: Гречка, 150 г');
+    await page.keyboard.type('12,5\n');
+    await app.saved('Изменено');
+    await done(app, 1, [/Гречка.*12,5 г/], 1);
+    await expect(app.entry('Гречка')).toContainText('150 г');
+  });
+
+  test('calories only: 3 taps, and no weight is invented', async ({ app, page }) => {
+    await app.tap(app.id('add-dinner'));
+    await app.tap('Только калории');
+    await expect(app.id('amount')).toBeFocused();
+    await page.keyboard.type('650');
+    await app.confirm();
+    await app.total('kcal', /^Калории: 650 из/);
+    await app.total('weight', 'Вес еды: нет данных');
+    await done(app, 3, [/Без названия.*650 ккал/]);
+  });
+
+  test('a double tap logs once, on confirm and on a usual food', async ({ app }) => {
+    await app.id('usual').first().dblclick();
+    await app.tap(app.id('add-lunch'));
+    await app.pick('гречка', '150');
+    await app.id('confirm').dblclick({ delay: 40 });
+    await app.saved('Гречка, 150 г');
+    await app.open();
+    await expect(app.id('entry')).toHaveText([/Овсяные хлопья/, /Гречка/]);
+  });
 });

@@ -44,7 +44,9 @@ function refusalOf(text) {
 function searches() {
   const subject = new TestDiary();
   for (const name of FOOD_NAMES) subject.food(name);
-  return firsts([...QUERIES, ...TUNING_QUERIES]).map((query) => pickerRows(subject.diary, query, 12).map((item) => item.snapshot.name));
+  return firsts([...QUERIES, ...TUNING_QUERIES]).map((query) =>
+    pickerRows(subject.diary, query, 12).map((item) => item.snapshot.name),
+  );
 }
 
 /** Imports a file, edits it, opens the stored diary anew and exports it. */

@@ -3,7 +3,7 @@ import { foodItem, mealItem, referenceItem, type Item } from './items';
 import { NameIndex } from './nameIndex';
 import { scoreNames, type Match, type Scores } from './scoring';
 import { smallest } from './smallest';
-import { isLink, wordsOf } from './words';
+import { isLink, withoutYo, wordsOf } from './words';
 import { cached, compareText, own } from '../lib/objects';
 import type { Diary } from '../model/diary';
 import { KCAL, orderedNutrients } from '../model/measures';
@@ -94,6 +94,8 @@ interface Row {
   rank: number;
   /** Its name has no word that was not typed. */
   isExact: boolean;
+  /** Its name begins as the query does. */
+  opensAlike: boolean;
   sortKey: string;
 }
 
@@ -103,6 +105,7 @@ const compareRows = (a: Row, b: Row) =>
   a.match.score - b.match.score ||
   (a.isExact === b.isExact ? 0 : groupOf(a) - groupOf(b)) ||
   a.rank - b.rank ||
+  (a.opensAlike === b.opensAlike ? 0 : a.opensAlike ? -1 : 1) ||
   compareText(a.sortKey, b.sortKey);
 
 /** What makes another food of a plain one: it is preserved, or served with something. Tea and coffee stay themselves. */
@@ -116,19 +119,23 @@ const countWords = (words: readonly string[]) => words.filter((word) => !isLink(
 
 /** With nothing typed, every name is as good as any other. */
 function everyName(lists: readonly List[]): Scores {
-  const matches = () => ([] as Match[]).concat(...lists.map(({ names }, list) => names.sortKeys().map((_, line) => ({ list, line, score: 0, missing: 0 }))));
+  const matches = () =>
+    ([] as Match[]).concat(
+      ...lists.map(({ names }, list) => names.sortKeys().map((_, line) => ({ list, line, score: 0, missing: 0 }))),
+    );
   return { matches, best: [], isHalfTyped: true, missingIn: () => [] };
 }
 
 /** Ranks the user's foods and the reference's as one list. An empty query lists all of the user's. */
 export function searchFoods(scope: Scope, query: string, isFinished = false): Results {
-  const typed = wordsOf(query);
+  const typed = wordsOf(query).map(withoutYo);
   const lists = typed.length === 0 ? ownLists(scope) : [...ownLists(scope), referenceList(scope)];
   const indexes = lists.map(({ names }) => names);
   const scores = typed.length === 0 ? everyName(lists) : scoreNames(indexes, query, isFinished);
   const listOf = (match: Match) => lists[match.list] as List;
   const wordsIn = (match: Match) => listOf(match).names.wordsAt(match.line);
   const typedCount = countWords(typed);
+  const opening = ` ${typed[0]?.slice(0, 2) ?? ''}`;
 
   function rowsOf(matches: readonly Match[]): Row[] {
     const rows: Row[] = [];
@@ -138,7 +145,13 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
       if (rank === undefined) return;
       const sortKey = names.sortKeys()[match.line] as string;
       const mayBeExact = !scores.isHalfTyped && match.missing === 0 && sortKey.length < query.length * 2 + 10;
-      rows.push({ match, rank, sortKey, isExact: mayBeExact && countWords(wordsIn(match)) === typedCount });
+      rows.push({
+        match,
+        rank,
+        sortKey,
+        opensAlike: sortKey.startsWith(opening),
+        isExact: mayBeExact && countWords(wordsIn(match)) === typedCount,
+      });
     });
     return rows;
   }

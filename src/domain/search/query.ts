@@ -42,20 +42,21 @@ function splitAt(words: readonly string[], leads: boolean): Split | undefined {
     const [amountText, name] = leads ? [start, end] : [end, start];
     const quantity = TWO_THINGS.test(amountText) ? undefined : parseQuantity(amountText.replace(/,$/, ''));
     // The dash in «гречка - 150» is no minus.
-    if (quantity && !/^[-–—+]/.test(amountText) && wordsOf(name).some((word) => !isNumber(word)))
+    if (quantity && quantity.value > 0 && !/^[-–—+]/.test(amountText) && wordsOf(name).some((word) => !isNumber(word)))
       return { name: name.replace(/^[-–—,: ]+|[-–—,: ]+$/g, ''), amountText, quantity, leads };
   }
   return undefined;
 }
 
-/** Parts an amount from a name that it touches: «гречка150», «2яйца», «пол-яблока». */
+/** Parts an amount from a name that it touches: «гречка150», «2яйца», «яйцо х2», «пол-яблока». */
 const parted = (query: string) =>
   query
     .replace(/([а-яё]{3}|%)[-–—,:]?(\d)/gi, '$1 $2')
     .replace(/(\d)([а-яё]{3})/gi, '$1 $2')
+    .replace(/([а-яё.] )[xх×*] ?(?=\d+$)/i, '$1')
     .replace(/^(пол)-/i, '$1 ');
 
-const foldedWords = (text: string) => wordsOf(withoutYo(text));
+const foldedWords = (text: string) => wordsOf(text).map(withoutYo);
 
 /** «Творог 5», «7 злаков» and «пицца четыре» are names. «2 йогурта» is two of them, though a yoghurt has 2% of fat. */
 function isPartOfName({ name, amountText, quantity, leads }: Split, results: Results): boolean {
@@ -70,7 +71,13 @@ function isPartOfName({ name, amountText, quantity, leads }: Split, results: Res
 function answerOf(name: string, results: Results, split?: Pick<Split, 'quantity' | 'leads'>): Answer {
   const [first = ''] = wordsOf(name);
   const mayBeAmount = (word: string) =>
-    /^\d/.test(word) ? !split && !name.includes('%') : word === first && !isAdjective(word);
+    /^\d/.test(word)
+      ? !split &&
+        !name
+          .replace(/ (?=%)/, '')
+          .replace('.', ',')
+          .includes(`${word}%`)
+      : word === first && !isAdjective(word);
   const isUnclear = !split?.quantity.unit && (!split || split.leads) && results.missing.some(mayBeAmount);
   return { name, results, typed: { quantity: split?.quantity, before: split?.leads ? first : undefined, isUnclear } };
 }

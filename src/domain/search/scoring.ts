@@ -10,6 +10,8 @@ const ALIAS_COST = 2;
 /** One of the two words follows a preposition, and the other does not. */
 const LINK_COST = 1;
 const MISSING_WORD = 1000;
+/** «Мамин» is a letter or two from «малина», but «мамин борщ» is borscht. */
+const MISSING_GUESS = MISSING_WORD / 2;
 const MISSING_HEAD = 3 * MISSING_WORD;
 /** For «яблоко зелёное», an apple of no colour is nearer than «Мармелад зелёное яблоко». */
 const ONLY_MENTIONED = 1.5 * MISSING_WORD;
@@ -75,19 +77,35 @@ function lookUpOpening(lists: readonly NameIndex[], word: string) {
   return hits.reduce((sum, { places }) => sum + places.length, 0) >= PLENTY ? { hits, isHalfTyped: true } : undefined;
 }
 
+/** Two words that were typed as one: «кокакола», «куринаягрудка». */
+function unjoined(lists: readonly NameIndex[], word: string): string[] {
+  const isWord = (part: string) => lists.some((names) => names.placesOf(withoutYo(part)).length > 0);
+  const isStart = () => hitsOf(lists, plainMatcher(withoutYo(word))).length > 0;
+  for (let cut = WHOLE_FROM_LETTERS; cut <= word.length - WHOLE_FROM_LETTERS; cut++) {
+    const parts = [word.slice(0, cut), word.slice(cut)];
+    if (parts.every(isWord) && !isStart()) return parts;
+  }
+  return [word];
+}
+
 function termsOf(lists: readonly NameIndex[], query: string, isFinished: boolean): Term[] {
-  const typed = wordsOf(query).slice(0, MOST_WORDS);
+  const typed = wordsOf(query)
+    .slice(0, MOST_WORDS)
+    .flatMap((word) => unjoined(lists, word));
   const words = typed.map(withoutYo);
   const roles = rolesOf(words);
   return words.flatMap((word, at) => {
     // A preposition only gives the next word its role. At the end it may be the start of a word.
     if (isLink(word) && at < words.length - 1) return [];
     const role = isLink(word) ? Role.trait : (roles[at] as number);
+    const found = (words.length === 1 && lookUpOpening(lists, word)) || lookUp(lists, word, isFinished);
+    const isKnown = found.hits.some(({ likeness }) => likeness !== 'typo' && likeness !== 'inside');
+    const isHead = role === Role.head && !isAdjective(word);
     return {
-      shown: `${role === Role.without ? 'без ' : ''}${typed[at]}`,
+      ...found,
       role,
-      missingCost: role === Role.head && !isAdjective(word) ? MISSING_HEAD : MISSING_WORD,
-      ...((words.length === 1 && lookUpOpening(lists, word)) || lookUp(lists, word, isFinished)),
+      shown: `${role === Role.without ? 'без ' : ''}${typed[at]}`,
+      missingCost: !isKnown ? MISSING_GUESS : isHead ? MISSING_HEAD : MISSING_WORD,
     };
   });
 }
@@ -121,10 +139,11 @@ function matchesIn(list: number, size: number, terms: readonly Term[]): Match[] 
         const role = term.isHalfTyped && place.role === Role.lead ? Role.head : place.role;
         if (contradict(role, term.role) && !inAlias) refused.add(line);
         if (!answers(term, place)) return;
-        const cost =
-          likenessCost + (inAlias ? ALIAS_COST : 0) + (isLinked(role) === isLinked(term.role) ? 0 : LINK_COST);
+        const aliasCost = inAlias ? ALIAS_COST : 0;
+        const linkCost = isLinked(role) === isLinked(term.role) ? 0 : LINK_COST;
+        const cost = likenessCost + linkCost + (term.role === Role.head ? aliasCost : 0);
         const roleCost =
-          mayName && role === Role.head ? (inAlias ? ALIAS_COST : 0) : ONLY_MENTIONED + (ROLE_COSTS[role] as number);
+          aliasCost + (mayName && role === Role.head ? 0 : ONLY_MENTIONED + (ROLE_COSTS[role] as number));
         const known = roleCosts[line] as number;
         if (known < 0) lines.push(line);
         if (known < 0 || roleCost < known) roleCosts[line] = roleCost;
@@ -138,7 +157,7 @@ function matchesIn(list: number, size: number, terms: readonly Term[]): Match[] 
     for (let at = 0; at < wordCosts.length; at++) {
       const cost = wordCosts[at]?.[line] as number;
       match.score += cost;
-      if (cost >= MISSING_WORD) match.missing += cost;
+      if (cost >= MISSING_GUESS) match.missing += cost;
     }
     return match;
   });

@@ -20,8 +20,12 @@ function diaryWith(names) {
 }
 
 const recentOf = ({ diary }) => pickerScope(diary).recent;
-const searchOwn = ({ diary }, query, changes) => searchFoods({ ...pickerScope(diary), withReference: false, ...changes }, query);
-const found = (subject, query) => searchOwn(subject, query).first(Infinity).map((item) => item.snapshot.name);
+const searchOwn = ({ diary }, query, changes) =>
+  searchFoods({ ...pickerScope(diary), withReference: false, ...changes }, query);
+const found = (subject, query) =>
+  searchOwn(subject, query)
+    .first(Infinity)
+    .map((item) => item.snapshot.name);
 
 test('search takes words in any order, case, form and spelling', () => {
   const subject = diaryWith(FOOD_NAMES);
@@ -49,7 +53,9 @@ test('sorting by calories puts the highest first and the unknown last', () => {
   subject.food('Вода', { kcal: 0 });
   subject.food('Масло', { kcal: 900 });
   assert.deepEqual(
-    searchOwn(subject, '').firstByKcal(3).map((item) => item.snapshot.name),
+    searchOwn(subject, '')
+      .firstByKcal(3)
+      .map((item) => item.snapshot.name),
     ['Масло', 'Вода', 'Без калорий'],
   );
 });
@@ -133,7 +139,12 @@ test('a calories-only entry is found again by its name, however long ago it was'
   }
   const items = recentItems(subject.diary, entriesWithoutFood(subject.diary.entries), { keepGone: true });
   assert.deepEqual(
-    [items.length, searchOwn(subject, 'шаурму', { recent: items }).first(9).map(({ snapshot }) => snapshot.nutrients.kcal)],
+    [
+      items.length,
+      searchOwn(subject, 'шаурму', { recent: items })
+        .first(9)
+        .map(({ snapshot }) => snapshot.nutrients.kcal),
+    ],
     [1, [600]],
   );
 });

@@ -36,7 +36,7 @@ const SYNONYMS = [
   'баранина бараний',
   'индейка индюшка индюшиный',
   'вареный отварной',
-  'запеченный печеный',
+  'запеченный печеный духовка',
   'консервы консервированный',
   'подсолнечный растительный',
 ];
@@ -74,7 +74,7 @@ const HARD: Partial<Record<string, string>> = { ч: 'к', ц: 'к', ж: 'г', ш
 
 /** A stem as it is without a suffix after it: «молоч» is «молок», and «свекол» is «свекл». */
 const rootOf = (stem: string) =>
-  withoutFleetingVowel(stem.replace(/[чцжшь]$/, (last) => HARD[last] ?? '')).replace(/([кф])[ое]л$/, '$1л');
+  withoutFleetingVowel(stem.replace(/[чцжшь]$/, (last) => HARD[last] ?? '')).replace(/([кф])[ое]([лр])$/, '$1$2');
 
 /** What is left without each suffix that fits, the longest first. */
 const rootsOf = (stem: string, suffixes: readonly string[]) =>
@@ -83,8 +83,8 @@ const rootsOf = (stem: string, suffixes: readonly string[]) =>
     .map((suffix) => rootOf(stem.slice(0, -suffix.length)));
 
 /** These take the place of a word's last letters, as in «макарошки» and «картофан». */
-const SLANG_SUFFIXES = 'ан ас ос ох ух ошк ешк ушк осик усик'.split(' ');
-const DIMINUTIVE_SUFFIXES = [...'к ц ек ик иц очк ечк ичк юшк ышк ишк инк онк енк чик'.split(' '), ...SLANG_SUFFIXES];
+const SLANG_SUFFIXES = 'ан ас ик ос ох ух ошк ешк ушк асик осик усик'.split(' ');
+const DIMINUTIVE_SUFFIXES = [...'к ц ек иц очк ечк ичк юшк ышк ишк инк онк енк чик'.split(' '), ...SLANG_SUFFIXES];
 const NOUN_SUFFIXES = 'к иц ин ечк'.split(' ');
 const ADJECTIVE_SUFFIXES = 'н ов ев ин ян ен ск'.split(' ');
 
@@ -173,7 +173,7 @@ export function diminutiveMatcher(text: string): WordMatcher {
   const typed = analyze(text);
   const roots = rootsOf(typed.stem, DIMINUTIVE_SUFFIXES);
   if (!isRussian(text) || roots.length === 0) return NOTHING;
-  const clipped = rootsOf(typed.stem, SLANG_SUFFIXES).filter(({ length }) => length >= 4);
+  const clipped = rootsOf(typed.stem, SLANG_SUFFIXES).filter(({ length }) => length >= 3);
   return withSynonyms(text.charAt(0), (other) => {
     if (!isNear(typed, other)) return undefined;
     const word = analyze(other);
@@ -182,7 +182,9 @@ export function diminutiveMatcher(text: string): WordMatcher {
       return word.isAdjective && hasRoot(ADJECTIVE_SUFFIXES) ? 'kin' : undefined;
     const at = roots.indexOf(rootOf(word.stem));
     if (at === 0) return 'diminutive';
-    const isClipped = clipped.some((root) => word.stem.startsWith(root) && word.stem.length <= root.length + 3);
+    const isClipped = clipped.some(
+      (root) => word.stem.startsWith(root) && word.stem.length - root.length <= Math.min(3, root.length - 1),
+    );
     return at > 0 || isClipped || hasRoot(NOUN_SUFFIXES) ? 'farDiminutive' : undefined;
   });
 }
@@ -199,7 +201,8 @@ export function typoMatcher(text: string): WordMatcher {
     const extra = Math.abs(other.length - text.length);
     if (extra === 0 && isSwapOf(text, other)) return 'sound';
     if (opening.test(other)) {
-      if (extra <= 4 && sounds.test(analyze(other).stem) && analyze(other).isAdjective === typed.isAdjective) return 'sound';
+      if (extra <= 4 && sounds.test(analyze(other).stem) && analyze(other).isAdjective === typed.isAdjective)
+        return 'sound';
       if (text.length > 3 && start.test(other)) return 'typo';
     } else if (other[0] !== text[0]) return undefined;
     if (edits === 0 || extra > edits + 2) return undefined;

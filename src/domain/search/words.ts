@@ -66,6 +66,9 @@ export const Role = {
 /** A cut or a form of something is still that thing: «Куриная грудка» is chicken, and «Овсяная каша» is овсянка. */
 const CUT_OR_FORM = /^(?:грудк|филе$|мясо$|бедр|голен|вырезк|каш[аиу]$|круп[аыу]$|хлопь)/;
 
+/** «С ложкой сахара» is with sugar. */
+const MEASURE = /^(?:ложк|кус(?:оч)?к|дольк|ломтик)/;
+
 /** The role of each word of a phrase. */
 export function rolesOf(words: readonly string[]): number[] {
   const roles: number[] = [];
@@ -80,7 +83,7 @@ export function rolesOf(words: readonly string[]): number[] {
       isCut = false;
     } else if (linked !== undefined) {
       roles.push(linked);
-      if (!isAdjective(word) && !isNumber(word)) linked = undefined;
+      if (!isAdjective(word) && !isNumber(word) && !MEASURE.test(word)) linked = undefined;
     } else if (hasHead) {
       roles.push(isCut ? Role.head : Role.trait);
       isCut = false;

@@ -76,7 +76,7 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
             <Chip icon="soup-kitchen" text="Новое блюдо" onPress={() => navigation.navigate('Meal', {})} />
           </Wrap>
           <Segments label="Сортировка" options={ORDERS} value={order} onChange={setOrder} />
-{query === '' && <ReferenceNews className="mt-2" />}
+          {query === '' && <ReferenceNews className="mt-2" />}
         </View>
       )}
       {isLoaded ? <ItemList rowsUpTo={rowsUpTo} missing={results.missing} query={`${order} ${query}`} /> : <Loading />}

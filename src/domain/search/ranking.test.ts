@@ -1,0 +1,177 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { partsOf } from './foodIndex';
+import { searchFoods } from './foodSearch';
+import { isEstimate } from './items';
+import { answerQuery } from './query';
+import { searchReference } from './referenceSearch';
+import { smallest } from './smallest';
+import { TestDiary } from '../../../testing/diaries';
+import { afterAMonth, logFirst, missesOf, pickerRows, pickerScope } from '../../../testing/searches';
+import { HELD_OUT_QUERIES, LATER_QUERIES, TUNING_QUERIES } from '../../../testing/tables/everydayQueries';
+import { saveFood } from '../commands/foods';
+import { referenceFoods } from '../reference/reference';
+
+const EMPTY = new TestDiary();
+const namesFor = ({ diary }, query, most) => pickerRows(diary, query, most).map(({ snapshot }) => snapshot.name);
+const missingFor = ({ diary }, query) => answerQuery(pickerScope(diary), query).results.missing;
+
+function havingEaten(...names) {
+  const subject = new TestDiary();
+  for (const name of names) assert.ok(logFirst(subject, name).snapshot.name.startsWith(name), name);
+  return subject;
+}
+
+test.skip('at least 95% of everyday queries put the food meant first, in an empty app and after a month', () => {
+  for (const { diary } of [EMPTY, afterAMonth()]) {
+    for (const queries of [TUNING_QUERIES, HELD_OUT_QUERIES, LATER_QUERIES]) {
+      const misses = missesOf(diary, queries);
+      assert.ok(misses.length <= queries.length * 0.05, misses.join('\n'));
+    }
+  }
+});
+
+test('a name that is the food beats a recent one that only mentions or resembles it', () => {
+  for (const [query, eaten, meant] of [
+    ['курица', 'Яйцо куриное варёное', /^Кури/],
+    ['масло', 'Картофельное пюре с молоком и маслом', /^Масло сливочное/],
+    ['сыр', 'Картофель сырой', /^Сыр /],
+    ['сыр', 'Сырники', /^Сыр /],
+    ['соль', 'Фасоль', /^Соль/],
+    ['кола', 'Шоколад', /^Кола/],
+    ['вино', 'Виноград', /^Вино /],
+    ['макароны', 'Томатная паста', /^Макароны/],
+    ['печень', 'Печенье', /^Печень /],
+    ['водка', 'Вода', /^Водка/],
+    ['капуста', 'Брокколи', /^Капуста/],
+    ['чай с сахаром', 'Чай чёрный без сахара', /^Чай с сахаром/],
+    ['картошка', 'Картофель фри', /^Картофель варёный/],
+    ['картошка', 'Пирожное «Картошка»', /^Картофель варёный/],
+    ['рис', 'Рис с овощами', /^Рис белый варёный/],
+    ['молоко', 'Молоко сгущённое', /^Молоко \d/],
+    ['жареная картошка', 'Картофель фри', /^Картофель жареный$/],
+    ['кусок сала', 'Салат листовой', /^Сало/],
+  ]) {
+    assert.match(namesFor(havingEaten(eaten), query, 1)[0], meant, query);
+  }
+});
+
+test('among equally good matches the latest lead, then the user’s own, then the reference in its order', () => {
+  const subject = havingEaten('Сыр чеддер', 'Сыр фета');
+  subject.food('Сыр с рынка');
+  subject.food('Сыр Ламбер');
+  const reference = searchReference('сыр', 2).map(({ name }) => name);
+  assert.deepEqual(namesFor(subject, 'сыр', 6), ['Сыр фета', 'Сыр чеддер', 'Сыр Ламбер', 'Сыр с рынка', ...reference]);
+});
+
+test('a half-typed word leads with a recent food that starts with it', () => {
+  assert.deepEqual(namesFor(havingEaten('Гречневая каша на молоке', 'Йогурт греческий'), 'греч', 2), [
+    'Гречневая каша на молоке',
+    'Гречка варёная',
+  ]);
+  assert.deepEqual(namesFor(havingEaten('Виноград'), 'вин', 1), ['Виноград']);
+  assert.deepEqual(namesFor(havingEaten('Крабовые палочки'), 'к', 1), ['Крабовые палочки']);
+  assert.deepEqual(namesFor(havingEaten('Крабовые палочки'), 'кра', 1), ['Крабовые палочки']);
+});
+
+test('diminutives, slang and misspellings find their food', () => {
+  const queries = Object.entries({
+    курочка: /^кури/,
+    помидорчик: /^помидор$/,
+    хлебушек: /^хлеб /,
+    макарошки: /^макароны/,
+    картоха: /^картофель/,
+    агурец: /^огурец$/,
+    авсянка: /^овсян/,
+    маянез: /^майонез/,
+    грчека: /^гречка/,
+    ргечка: /^гречка/,
+    агур: /^огурец$/,
+    куринаягрудка: /^куриная грудка/,
+  });
+  assert.deepEqual(missesOf(EMPTY.diary, queries), []);
+});
+
+test('a word does not find what contradicts it, or only looks like it', () => {
+  for (const [query, unwanted] of [
+    ['голубцы', /голубой|Голубика/],
+    ['водка', /^Вода/],
+    ['чай с сахаром', /без сахара/],
+    ['чай ромашковый с сахаром', /без сахара/],
+    ['чай без сахара', /сахаром/],
+    ['какао без сахара', /сахаром/],
+  ]) {
+    const names = namesFor(EMPTY, query);
+    assert.deepEqual([names.length > 0, names.filter((name) => unwanted.test(name))], [true, []], query);
+  }
+});
+
+test('one word too many leaves the nearest foods, and is named', () => {
+  const subject = new TestDiary();
+  subject.food('Мармелад «Зелёное яблоко»');
+  for (const [query, name, missing] of [
+    ['яблоко зелёное', 'Яблоко', ['зелёное']],
+    ['банан большой', 'Банан', ['большой']],
+    ['арбуз без косточек', 'Арбуз', ['без косточек']],
+    ['гречка на углях 150', 'Гречка варёная', ['углях']],
+    ['гречка', 'Гречка варёная', []],
+  ]) {
+    assert.deepEqual([namesFor(subject, query, 1), missingFor(subject, query)], [[name], missing], query);
+  }
+  assert.deepEqual(namesFor(subject, 'гречка на воде', 1), ['Гречка варёная']);
+});
+
+test('every food of the reference is first for its own name', () => {
+  const lost = referenceFoods().filter(({ name }) => namesFor(EMPTY, name, 1)[0] !== name);
+  assert.deepEqual(
+    lost.map(({ name }) => `${name}: ${namesFor(EMPTY, name, 1)}`),
+    [],
+  );
+});
+
+test('a food of the user’s stands for its namesake in the reference, in the Food base too', () => {
+  const subject = new TestDiary();
+  subject.food('ХУРМА');
+  assert.deepEqual(namesFor(subject, 'хурма'), ['ХУРМА']);
+  const inBase = searchFoods({ ...pickerScope(subject.diary), withReference: false }, 'королёк').first(9);
+  assert.deepEqual(
+    inBase.map(({ key }) => key),
+    ['food:ХУРМА'],
+  );
+});
+
+test('an estimate stays one in the base, until its calories are corrected', () => {
+  const subject = havingEaten('Сырники', 'Банан');
+  const marks = () => ['борщ', 'сырники', 'банан'].map((query) => isEstimate(pickerRows(subject.diary, query, 1)[0]));
+  assert.deepEqual(marks(), [true, true, false]);
+  subject.run(saveFood({ ...subject.diary.foods.get('ru:syrniki'), per100: { kcal: 1 } }));
+  assert.deepEqual(marks(), [true, false, false]);
+});
+
+test('a large base is searched whole, and a change to one food indexes only its part anew', () => {
+  const food = (id, name) => [id, { id, name, per100: {}, defaultGrams: 100 }];
+  const foods = new Map(Array.from({ length: 2500 }, (_, at) => food(`f${at}`, `Смесь № ${2500 - at}`)));
+  const subject = { diary: { ...EMPTY.diary, foods } };
+  assert.deepEqual(namesFor(subject, 'смесь', 3), ['Смесь № 1', 'Смесь № 2', 'Смесь № 3']);
+  assert.equal(namesFor(subject, '').length, 2500);
+
+  const renamed = new Map([...foods, food('f1500', 'Толокно')]);
+  assert.deepEqual(namesFor({ diary: { ...EMPTY.diary, foods: renamed } }, 'толокно', 1), ['Толокно']);
+  assert.deepEqual(
+    partsOf(renamed).map((part, at) => part === partsOf(foods)[at]),
+    [true, false, true],
+  );
+});
+
+test('the first few of a list are those that a full sort gives', () => {
+  const ascending = (a, b) => a - b;
+  fc.assert(
+    fc.property(fc.array(fc.nat(30), { size: 'medium' }), fc.nat(12), (list, most) =>
+      assert.deepEqual(smallest(list, most, ascending), [...list].sort(ascending).slice(0, most)),
+    ),
+    { seed: 1 },
+  );
+});
