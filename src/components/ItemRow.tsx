@@ -9,7 +9,7 @@ import { KCAL, type Measure } from '../domain/model/measures';
 import type { Amount } from '../domain/model/records';
 import { kindOf } from '../domain/model/source';
 import { isEstimate, portionOf, type Item } from '../domain/search/items';
-import { figureOf, macroFigures, macrosText, quantityText, watchedTexts } from '../domain/text/portionText';
+import { figureOf, lackText, macroFigures, macrosText, quantityText, watchedText } from '../domain/text/portionText';
 import { useScreenSize } from '../hooks/useScreenSize';
 
 interface Props {
@@ -32,7 +32,7 @@ export const ItemRow = memo(function ItemRow({ item, amount, watched = NOTHING_W
   const onButton = amount && !weightUnknown ? basis : undefined;
   const kcal = `${isEstimate(item) ? '≈\u00a0' : ''}${figureOf([portion], KCAL)} ккал`;
   const macros = macroFigures([portion]);
-  const { known, unknown } = watchedTexts(portion, watched);
+  const [known, unknown] = [watchedText(portion, watched), lackText(portion, watched)];
   const kind = kindOf(item.source) === 'meal' ? 'Блюдо' : undefined;
   const spoken = [name, kind, macrosText(macros), known, unknown, kcal, basis, item.copy && 'из справочника'];
   return (

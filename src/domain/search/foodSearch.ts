@@ -115,7 +115,13 @@ const ALTERED =
 /** A food may match as a recent item, as a record and as the reference's. */
 const MOST_TWINS = 3;
 
-const countWords = (words: readonly string[]) => words.filter((word) => !isLink(word)).length;
+/** Enough of each word to tell, of a name that has all the typed ones, whether it has any other. */
+const openingsOf = (words: readonly string[]) =>
+  words
+    .filter((word) => !isLink(word))
+    .map((word) => word.slice(0, 2))
+    .sort()
+    .join();
 
 /** With nothing typed, every name is as good as any other. */
 function everyName(lists: readonly List[]): Scores {
@@ -134,7 +140,7 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
   const scores = typed.length === 0 ? everyName(lists) : scoreNames(indexes, query, isFinished);
   const listOf = (match: Match) => lists[match.list] as List;
   const wordsIn = (match: Match) => listOf(match).names.wordsAt(match.line);
-  const typedCount = countWords(typed);
+  const openings = openingsOf(typed);
   const opening = ` ${typed[0]?.slice(0, 2) ?? ''}`;
 
   function rowsOf(matches: readonly Match[]): Row[] {
@@ -150,7 +156,7 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
         rank,
         sortKey,
         opensAlike: sortKey.startsWith(opening),
-        isExact: mayBeExact && countWords(wordsIn(match)) === typedCount,
+        isExact: mayBeExact && openingsOf(wordsIn(match)) === openings,
       });
     });
     return rows;

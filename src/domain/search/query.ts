@@ -3,7 +3,6 @@ import type { Item } from './items';
 import { isAdjective, isNumber, withoutYo, wordsOf } from './words';
 import { cleanName } from '../model/names';
 import type { Amount } from '../model/records';
-import { opensInUnit } from '../nutrition/amounts';
 import { amountOf, LIKELY_GRAMS, parseQuantity, type Quantity } from '../text/quantity';
 
 /** What a query says of the amount. */
@@ -58,8 +57,10 @@ const parted = (query: string) =>
 
 const foldedWords = (text: string) => wordsOf(text).map(withoutYo);
 
-/** «Творог 5», «7 злаков» and «пицца четыре» are names. «2 йогурта» is two of them, though a yoghurt has 2% of fat. */
-function isPartOfName({ name, amountText, quantity, leads }: Split, results: Results): boolean {
+/** «Творог 5», «7 злаков» and «Омега3» are names. «2 йогурта» is two of them, though a yoghurt has 2% of fat. */
+function isPartOfName({ name, amountText, quantity, leads }: Split, query: string, results: Results): boolean {
+  const mixed = foldedWords(query).find((word) => /[а-я]{3}\d/.test(word) && word.endsWith(amountText));
+  if (mixed && results.hasName((held) => held.includes(mixed))) return true;
   const words = foldedWords(amountText);
   if (/\d/.test(amountText) && (quantity.unit || words.length > 1)) return false;
   const needed = leads ? [...words, ...foldedWords(name).slice(0, 1)] : words;
@@ -89,7 +90,7 @@ export function answerQuery(scope: Scope, text: string): Answer {
   const [after, before] = [splitAt(words, false), splitAt(words, true)];
   for (const split of before?.quantity.unit && !after?.quantity.unit ? [before] : [after, before]) {
     const results = split && searchFoods(scope, split.name, true);
-    if (results && !isPartOfName(split, results)) return answerOf(split.name, results, split);
+    if (results && !isPartOfName(split, query, results)) return answerOf(split.name, results, split);
   }
 
   const results = searchFoods(scope, query);
@@ -109,8 +110,9 @@ export function quantityFor({ unit }: Item, { quantity, before, isUnclear }: Typ
   if (!quantity || quantity.unit) return quantity;
   const { value } = quantity;
   if (isUnclear) return { value, unit: 'other' };
-  const isCounted = !!unit && opensInUnit(unit);
-  if (value < LIKELY_GRAMS) return isCounted || unit?.kind === 'glass' ? { value, unit: unit?.kind } : quantity;
+  const isCounted = unit?.kind === 'piece' || unit?.kind === 'slice';
+  const isServed = unit?.kind === 'glass' || unit?.kind === 'serving';
+  if (value < LIKELY_GRAMS) return isCounted || isServed ? { value, unit: unit?.kind } : quantity;
   return before !== undefined && (isCounted || COUNTED_FORM.test(before)) ? quantity : { value, unit: 'g' };
 }
 

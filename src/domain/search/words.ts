@@ -26,7 +26,8 @@ export const isNumber = (word: string): boolean => /^[\d,]+$/.test(word);
 
 const ADJECTIVE_ENDING = /(?:ый|ий|ой|ая|яя|ое|ее|ые|ие|ого|его|ых|их|ую|ым|ыми)$/;
 const POSSESSIVE = /^(говяж|баран|теляч|коз|овеч|кролич|индюшач|птич)ь/;
-const NOUN_LIKE_ADJECTIVE = /^(?:(?:морожен+|пирожен|пирожн|жарк|заливн)(?:ое|ого|ым)|пирожны[ех])$/;
+const NOUN_LIKE_ADJECTIVE =
+  /^(?:(?:морожен+|пирожен|пирожн|жарк|заливн)(?:ое|ого|ым)|пирожны[ех]|отбивн(?:ая|ую|ой|ые|ых))$/;
 const NOUN_ENDING = /(?:ами|ями|ах|ов|ев|ей|ом|ем|[аяоеыиуюьй])$/;
 
 const hasAdjectiveEnding = (word: string) => word.length > 4 && ADJECTIVE_ENDING.test(word);
