@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { searchFoods } from './foodSearch';
-import { entriesWithoutFood, habitDates, habitsFrom, recentEntries, sectionAtHour, usualToOffer } from './habits';
+import { entriesWithoutFood, habitDates, habitsFrom, sectionAtHour, usualToOffer } from './habits';
 import { recentItems } from './items';
 import { TestDiary, TODAY } from '../../../testing/diaries';
 import { holds, play, steps } from '../../../testing/randomCommands';
