@@ -17,7 +17,13 @@ import type {
 import { foodOf, mealOf, sourceKey, sourceOf, type FoodBase } from '../model/source';
 import { countUnitOf, servingOf, unitOf, usualFoodAmount } from '../nutrition/amounts';
 import { foodSnapshot, freshSnapshot, mealSnapshot, portionAgain } from '../nutrition/snapshots';
-import { copyOfReference, referenceOf, referenceValues, type ReferenceFood } from '../reference/reference';
+import {
+  copyOfReference,
+  referenceFoods,
+  referenceOf,
+  referenceValues,
+  type ReferenceFood,
+} from '../reference/reference';
 
 /** A food, a meal or an earlier calories-only entry, ready to be listed and logged. */
 export interface Item {
@@ -110,3 +116,11 @@ export function isEstimate({ source, snapshot }: Item): boolean {
     !!food?.estimated && referenceValues(food, DEFAULTS.nutrients).some(([id, value]) => id === KCAL && value === kcal)
   );
 }
+
+/** The reference's foods that start with these letters and are not yet in the base. */
+export const referenceItems = (diary: Diary, start: string, most: number) => ({
+  fresh: referenceFoods()
+    .filter(({ id, name }) => name.toLowerCase().startsWith(start) && !diary.foods.has(id))
+    .slice(0, most)
+    .map((food) => referenceItem(food, [...diary.nutrients.values()])),
+});
