@@ -18,7 +18,7 @@ test('a large count asks first, in the sheet and in the row', async ({ app, page
   await expect(app.id('entry')).toContainText('шт.');
   await page.keyboard.type('20');
   await app.tap(app.id('day-previous'));
-  await expect(app.button('20 шт. (1000 г)')).toBeVisible();
+  await expect(app.button('20 шт.')).toBeVisible();
   await app.tap('20 г');
   await app.saved(/Изменено: .*, 20 г/);
 
@@ -132,7 +132,27 @@ test('a second tap on the button never answers with the count', async ({ app, pa
   await app.id('confirm').hover();
   const spot = await app.centreOf(app.id('confirm'));
   await page.keyboard.press('Enter');
-  await expect(app.button('55 шт. (2750 г)')).toBeVisible();
+  await expect(app.button('55 шт.')).toBeVisible();
   await app.touch(spot);
   await app.saved(', 55 г');
+});
+
+test('a meal takes ingredients by their plus, and saving it is one undo', async ({ app }) => {
+  await app.open('/foods');
+  await app.tap(/^(Новое|Создать) блюдо$/);
+  await app.fill({ Название: 'Завтрак' });
+  await app.tap('Добавить продукт');
+  for (const query of ['2 банана', 'сахар 2 ч. л.', 'морковь 80']) {
+    await app.id('search').fill(query);
+    await app.tap(app.id('pick-plus').first());
+    await expect(app.id('search')).toHaveValue('');
+  }
+  await app.saved('В блюдо: Морковь');
+  await app.tap('Отменить');
+  await app.tap('Готово');
+  await expect(app.id('ingredient')).toHaveText([/Банан.*236 г/, /Сахар.*8,4 г/]);
+  await app.tap('Сохранить');
+  await expect(app.id('pick')).toHaveCount(3);
+  await app.tap('Отменить');
+  await expect(app.id('pick')).toHaveCount(0);
 });

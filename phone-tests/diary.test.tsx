@@ -12,10 +12,10 @@ import { colors } from '../src/theme';
 test('1–4: a food, its totals, red over the limit, another day type, and all of it after a restart', async () => {
   await launch();
   await shows('Нет записей');
-  await tap('Создать продукт');
+  await menu('Продукты и блюда');
+  await tap(/^(Новый|Создать) продукт$/);
   fill({ Название: 'Гречка', 'Калории, ккал': '343', 'Белки, г': '13', 'Жиры, г': '3.4', 'Углеводы, г': '72' });
   await tap('Сохранить');
-  await menu('Продукты и блюда');
   expect(byId('pick')).toHaveTextContent(/Гречка/);
   await tap('Назад');
 

@@ -63,9 +63,9 @@ test('the plate comes off the typed weight, and never off an offered one', () =>
 });
 
 test('ten or more of a unit that was not named asks first, with grams as the main answer', () => {
-  assert.deepEqual(answersOf(readField(sheet(CUCUMBER, '50'))), ['50 г', '50 шт. (5000 г)']);
-  assert.deepEqual(answersOf(readField(sheet(BREAD, '30'))), ['30 г', '30 ломт. (870 г)']);
-  assert.deepEqual(answersOf(readField(sheet(NUGGET, '10'))), ['10 г', '10 шт. (160 г)']);
+  assert.deepEqual(answersOf(readField(sheet(CUCUMBER, '50'))), ['50 г', '50 шт.']);
+  assert.deepEqual(answersOf(readField(sheet(BREAD, '30'))), ['30 г', '30 ломт.']);
+  assert.deepEqual(answersOf(readField(sheet(NUGGET, '10'))), ['10 г', '10 шт.']);
   assert.deepEqual(logged(NUGGET, '9,5'), { grams: 152, unit: NUGGET });
   for (const steps of [['12 шт'], ['12', tapUnit], [tapUnit, '12']])
     assert.deepEqual(logged(NUGGET, ...steps), { grams: 192, unit: NUGGET });
@@ -73,7 +73,7 @@ test('ten or more of a unit that was not named asks first, with grams as the mai
 
 test('a unit that an offer brought was not named', () => {
   const lastTime = (field) => withOffer(field, countedAmount(3, OIL));
-  assert.deepEqual(answersOf(readField(sheet(OIL, tapGrams, lastTime, '20'))), ['20 г', '20 ст. л. (270 г)']);
+  assert.deepEqual(answersOf(readField(sheet(OIL, tapGrams, lastTime, '20'))), ['20 г', '20 ст. л.']);
 });
 
 test('130 bananas are offered as 130 g, and shown as that meanwhile', () => {
@@ -83,7 +83,7 @@ test('130 bananas are offered as 130 g, and shown as that meanwhile', () => {
 });
 
 test('a row of 3 spoons, edited to 20, asks likewise', () => {
-  assert.deepEqual(answersOf(readAmount('20', OIL, { foodUnit: OIL })), ['20 г', '20 ст. л. (270 г)']);
+  assert.deepEqual(answersOf(readAmount('20', OIL, { foodUnit: OIL })), ['20 г', '20 ст. л.']);
 });
 
 test('a typed unit wins', () => {
@@ -111,7 +111,7 @@ test('the sheet opens with what the query said', () => {
   const opened = (text, unit) => openingField(unit, { grams: 100 }, parseQuantity(text));
   assert.deepEqual(readField(opened('12 шт', NUGGET)).value, { grams: 192, unit: NUGGET });
   assert.deepEqual(readField(opened('150 г', NUGGET)).value, { grams: 150 });
-  assert.deepEqual(answersOf(readField(opened('10', NUGGET))), ['10 г', '10 шт. (160 г)']);
+  assert.deepEqual(answersOf(readField(opened('10', NUGGET))), ['10 г', '10 шт.']);
   assert.deepEqual(readField(tapUnit(opened('2', SUGAR))).value, { grams: 8, unit: SUGAR });
   assert.equal(opened('стакан', EGG).text, '');
   assert.equal(readField(opened('6 кг', EGG)).error, 'Нужно число от 0,1 до 5000 г');

@@ -31,7 +31,7 @@ function gramsOrCount(value: number, unit: CountUnit): Asked<Amount> {
   if (!fits(count)) return { error: `${quantityText(count)} — слишком много. Это граммы?`, answers: [inGrams] };
   return {
     error: `Это граммы или ${uncapitalized(COUNT_UNITS[unit.kind].plural)}?`,
-    answers: [inGrams, { text: `${quantityText(count)} (${gramsText(count.grams)})`, value: count }],
+    answers: [inGrams, { text: quantityText(count), value: count }],
   };
 }
 

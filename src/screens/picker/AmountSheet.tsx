@@ -23,7 +23,6 @@ import { uncapitalized } from '../../domain/lib/strings';
 import { KCAL, WEIGHT } from '../../domain/model/measures';
 import type { Amount } from '../../domain/model/records';
 import { foodOf, mealOf } from '../../domain/model/source';
-import { countUnitOf, unitOf } from '../../domain/nutrition/amounts';
 import { allowanceFor, type Allowance } from '../../domain/nutrition/forecast';
 import { ingredientPortions } from '../../domain/nutrition/snapshots';
 import { estimateBehind } from '../../domain/reference/estimate';
@@ -57,7 +56,7 @@ export function AmountSheet({ stack, target, item: picked, quantity }: Props) {
   const { name } = item.snapshot;
   const food = foodOf(base, item.source) ?? picked.copy;
   const meal = mealOf(base, item.source);
-  const unit = (food ? countUnitOf(food) : unitOf(base, item.source)) ?? item.amount?.unit;
+  const unit = (inBase ?? picked).unit ?? item.amount?.unit;
   const estimate = food && estimateBehind(food, nutrients);
   const recipe = estimate?.recipe && { ...estimate.recipe, name };
 
