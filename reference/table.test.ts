@@ -149,7 +149,7 @@ test('leucine is the share of protein that a food’s kind has', () => {
     [4.5, 'Курага'],
     [12.3, 'Пшено сухое', 'Кукурузная крупа сухая', 'Попкорн солёный на масле'],
     [2.9, 'Желатин сухой'],
-    [7.5, 'Какао-порошок'],
+    [7.5, 'Порошок какао'],
   ])
     for (const name of names) assert.equal(percentOf(name), percent, name);
 });
