@@ -1,14 +1,13 @@
 import { compareFilled } from './mergeFills';
+import { isComplete, retake, snapshotsOf, valueIn } from '../commands/retake';
 import { timeOf } from '../lib/dates';
 import { NOISE } from '../lib/numbers';
-import { once, own, withValues } from '../lib/objects';
+import { own, withValues } from '../lib/objects';
 import { COST } from '../model/measures';
-import { type DiaryDay, type Entry, type Food, type Snapshot, type Stamped } from '../model/records';
+import { type DiaryDay, type Entry, type Food, type Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
 import { sourceKey, type FoodBase } from '../model/source';
 import { withDismissed } from '../nutrition/plan';
-import { freshSnapshot } from '../nutrition/snapshots';
-import { isPartial } from '../nutrition/totals';
 
 /** Since when each side has had each of its measures. */
 export type KnownSince = Record<'ours' | 'theirs', ReadonlyMap<string, number>>;
@@ -39,49 +38,34 @@ export const resolveFood =
     return { ...winner, per100: withValues(winner.per100, kept), ...(typed.length > 0 && { typed }) };
   };
 
-const valueIn = (snapshot: Snapshot | undefined, id: string) =>
-  id === COST ? snapshot?.price : own(snapshot?.nutrients, id);
+/** A value that went to another unit and back may differ in its last digits. */
 const isSame = (a: number, b: number | undefined) => b !== undefined && Math.abs(a - b) <= NOISE * Math.max(a, b);
 
-/** The entry with some of another's values, each as whole or as partial as it is there. */
-function withValuesOf(entry: Entry, other: Entry, ids: readonly string[]): Entry {
-  const partial = [
-    ...(entry.partial ?? []).filter((id) => !ids.includes(id)),
-    ...ids.filter((id) => isPartial(other, id)),
-  ];
-  return {
-    ...entry,
-    nutrients: withValues(
-      entry.nutrients,
-      Object.entries(other.nutrients).filter(([id]) => ids.includes(id)),
-    ),
-    price: ids.includes(COST) ? other.price : entry.price,
-    partial: partial.length > 0 ? partial : undefined,
-  };
-}
-
 /** Filling blanks sets no stamp, so the version that wins still takes what was filled into the other. */
-export const resolveEntry =
-  (known: KnownSince, base: FoodBase) =>
-  (ours: Entry, theirs: Entry): Entry => {
+export function resolveEntry(known: KnownSince, base: FoodBase) {
+  const snapshotOf = snapshotsOf(base);
+  return (ours: Entry, theirs: Entry): Entry => {
     const { winner, loser, isTie, isDeliberateBlank } = contest(ours, theirs, known, compareFilled(ours, theirs));
     if (sourceKey(winner) !== sourceKey(loser)) return winner;
-    const fresh = once(() => freshSnapshot(base, winner));
+
+    function isInBase(id: string, value: number): boolean {
+      const fresh = snapshotOf(winner);
+      return isSame(value, fresh && valueIn(fresh, id));
+    }
 
     function isBetterInLoser(id: string): boolean {
       const [held, offered] = [valueIn(winner, id), valueIn(loser, id)];
       if (offered === undefined) return false;
-      const isInBase = (value: number) => isSame(value, valueIn(fresh(), id));
-      if (held === undefined || (isPartial(winner, id) && !isPartial(loser, id)))
-        return !isDeliberateBlank(id) || isInBase(offered);
-      if (!isTie || isSame(held, offered) || isPartial(winner, id) !== isPartial(loser, id)) return false;
+      const gain = held === undefined ? 1 : Number(isComplete(loser, id)) - Number(isComplete(winner, id));
+      if (held === undefined || gain !== 0) return gain > 0 && (!isDeliberateBlank(id) || isInBase(id, offered));
+      if (!isTie || winner.weightUnknown || isSame(held, offered)) return false;
       // Each phone filled the blank in its own way, and both must make the same choice.
-      return isInBase(offered) || (!isInBase(held) && offered > held);
+      return isInBase(id, offered) || (!isInBase(id, held) && offered > held);
     }
 
-    const taken = [...Object.keys(loser.nutrients), COST].filter(isBetterInLoser);
-    return taken.length === 0 ? winner : withValuesOf(winner, loser, taken);
+    return retake(winner, loser, [...Object.keys(loser.nutrients), COST].filter(isBetterInLoser));
   };
+}
 
 const typeAge = (day: DiaryDay) => timeOf(day.typeChangedAt ?? (day.dayType && day.updatedAt));
 

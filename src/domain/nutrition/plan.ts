@@ -1,4 +1,3 @@
-import { amountAgain, unitOf } from './amounts';
 import { freshPortion, GONE_FOOD } from './snapshots';
 import { addDays, weekdayOf, WEEKDAYS, type IsoDate, type Weekday } from '../lib/dates';
 import { byOrder } from '../lib/objects';
@@ -22,7 +21,7 @@ type PlanTables = FoodBase & Pick<Diary, 'planEntries'>;
 /** Every line of a weekday's plan, even one whose food or meal is gone. */
 export function planLines(diary: PlanTables, weekday: Weekday): PlannedPortion[] {
   return planOf(diary, weekday).map((entry) => {
-    const fresh = freshPortion(diary, entry, amountAgain(entry, unitOf(diary, entry)));
+    const fresh = freshPortion(diary, entry, entry);
     const name = entry.deletedName ?? (kindOf(entry) === 'meal' ? 'Удалённое блюдо' : GONE_FOOD);
     return { ...entry, ...(fresh ?? { name, nutrients: {} }), gone: !fresh };
   });
