@@ -22,7 +22,7 @@ test('the preview says what Replace removes, and an import is undone after a res
 
   await app.chooseFile(Buffer.from(`\ufeff${TEXT.replace(/\n/g, '\r\n')}`));
   await expect(app.text('Будет удалено: продукты — 1.')).toBeVisible();
-  await expect(app.text('Вернётся и то, что вы удалили')).toBeVisible();
+  await expect(app.text('удалено здесь, но есть в файле, вернётся')).toBeVisible();
   await app.tap(app.id('import-replace'));
   await expect(app.id('import-done')).toBeVisible();
   expect(await app.exported()).toEqual(CONTENTS);
@@ -40,6 +40,20 @@ test('the preview says what Replace removes, and an import is undone after a res
   expect((await app.exported()).foods).toHaveLength(6);
   await app.importFile(SAMPLE, 'merge');
   await expect(app.id('import-done')).toContainText('ничего нового');
+});
+
+test('the preview says how many auto-filled days will yield', async ({ app }) => {
+  await app.startWith(SAMPLE);
+  await app.open('/day/2027-01-12');
+  await app.saved('День заполнен по плану');
+  await app.menu('Данные');
+  const byHand = { ...SAMPLE.entries[0], id: 'by-hand', date: '2027-01-12', name: 'Омлет' };
+  await app.chooseFile({ ...SAMPLE, entries: [byHand] });
+  await expect(app.text(/автозаполнение уступит.*1.день/)).toBeVisible();
+  await app.tap(app.id('import-merge'));
+  await expect(app.id('import-done')).toBeVisible();
+  await app.home();
+  await expect(app.id('entry')).toHaveText([/Омлет/]);
 });
 
 test('a wrong file is refused with its cause, and nothing changes', async ({ app }) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { inForceSince, saveReachesPast } from './limitHistory';
+import { cellsDatedAhead, inForceSince, saveReachesPast } from './limitHistory';
 import { lacksLimits, markOf } from './report';
 import { limitSet, TestDiary } from '../../../testing/diaries';
 import { diaryAfter, holds, play, steps } from '../../../testing/randomCommands';
@@ -72,6 +72,24 @@ test('a blank save does not use up "the first limits cover the past"', () => {
   ]);
   for (const date of ['2026-12-30', '2027-01-08']) assert.equal(subject.reading('kcal', date).limit.max, 900);
   assert.equal(subject.report('2026-12-28').dayType, 'training');
+});
+
+test('first limits that release 1.1.0 dated anew, after a save on a fast clock, still cover the past', () => {
+  const row = (id, savedAt, effectiveFrom, max) => ({
+    id,
+    savedAt,
+    effectiveFrom,
+    ...limitSet(kcal(max)),
+    changed: ['regular/kcal'],
+  });
+  const rows = [
+    row('first', '2027-01-03T10:00:00.000Z', '2027-01-03', 900),
+    row('ahead', '2028-01-03T10:00:00.000Z', '2028-01-03', 1800),
+    row('redated', '2028-01-03T10:00:00.001Z', '2027-01-03', 1800),
+  ];
+  const subject = new TestDiary(applyPatch(FRESH_DIARY, additions('limitHistory', rows)));
+  assert.equal(subject.reading('kcal', '2027-01-01').limit.max, 1800);
+  assert.equal(cellsDatedAhead(subject.diary, subject.today).size, 0);
 });
 
 test('a day’s type is the chosen one, else the mapping then in force; logging does not fix it', () => {

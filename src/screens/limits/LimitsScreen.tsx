@@ -62,7 +62,10 @@ export function LimitsScreen({ route }: ScreenProps<'Limits'>) {
     return false;
   });
 
-  const listed = measures.filter(({ id }) => isBasic(id) || DAY_TYPES.some((type) => hasFields(form.texts, type, id)));
+  const listed = measures.filter(
+    ({ id }) =>
+      isBasic(id) || id === route.params?.measureId || DAY_TYPES.some((type) => hasFields(form.texts, type, id)),
+  );
   const [addedId, setAddedId] = useState<string>();
   function addMeasure(id: string) {
     form.set([[limitKey(dayType, id, 'max'), '']]);

@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { PortionRow, type RowActions } from '../../components/diary/PortionRow';
+import { PortionList } from '../../components/diary/PortionList';
+import type { RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
 import { Note } from '../../components/Note';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Heading } from '../../components/Title';
 import { BreakdownSheet } from '../../components/totals/BreakdownSheet';
 import { TotalsPanel } from '../../components/totals/TotalsPanel';
+import { TapSubject } from '../../components/Touchable';
 import { removeFromPlan, setPlanAmount } from '../../domain/commands/plan';
 import { weekdayName, type Weekday } from '../../domain/lib/dates';
 import { inSection, withLostSections } from '../../domain/model/sections';
 import { planLines, type PlannedPortion } from '../../domain/nutrition/plan';
-import { watchedMeasures } from '../../domain/nutrition/report';
+import { incompleteMeasures, watchedMeasures } from '../../domain/nutrition/report';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { useDiary, useFoodBase, useSections } from '../../hooks/useDiary';
 import { usePlanReport } from '../../hooks/useReports';
@@ -24,6 +26,8 @@ const ACTIONS: RowActions<PlannedPortion> = {
   onAmount: ({ id }, amount) => perform(setPlanAmount(id, amount)),
   onDelete: ({ id }) => void perform(removeFromPlan(id)),
 };
+
+const remarkOf = ({ gone }: PlannedPortion) => (gone ? 'Удалено из базы, не учитывается' : undefined);
 
 /** One weekday of the plan, built like the Day view. */
 export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number }) {
@@ -38,36 +42,36 @@ export function PlanColumn({ weekday, among }: { weekday: Weekday; among: number
         report={report}
         measureId={measureId}
         renderGap={(portion, measure) => <GapRow stack={stack} portion={portion} measure={measure} />}
-        onEditLimits={(scope) => stack.navigate('Limits', { scope })}
+        onEditLimits={(scope, id) => stack.navigate('Limits', { scope, measureId: id })}
       />,
     );
 
   return (
-    <View className="flex-1 gap-2">
-      <Heading>{`${weekdayName(weekday)} — ${DAY_TYPE_NAMES[report.dayType]}`}</Heading>
-      {lines.length === 0 && <Note>Пока ничего не запланировано</Note>}
-      {sections.map((section) => {
-        const portions = inSection(report.portions, section.id);
-        const add = () => stack.navigate('Picker', { target: { kind: 'plan', weekday, sectionId: section.id } });
-        return (
-          <View key={section.id} className="gap-1">
-            <SectionHeader section={section} portions={portions} testIDPrefix="plan-add" onAdd={add} />
-            {inSection(lines, section.id).map((portion) => (
-              <PortionRow
-                key={portion.id}
+    <TapSubject value={weekday}>
+      <View className="flex-1 gap-2">
+        <Heading>{`${weekdayName(weekday)} — ${DAY_TYPE_NAMES[report.dayType]}`}</Heading>
+        {lines.length === 0 && <Note>Пока ничего не запланировано</Note>}
+        {sections.map((section) => {
+          const portions = inSection(report.portions, section.id);
+          const add = () => stack.navigate('Picker', { target: { kind: 'plan', weekday, sectionId: section.id } });
+          return (
+            <View key={section.id} className="gap-2">
+              <SectionHeader section={section} portions={portions} testIDPrefix="plan-add" onAdd={add} />
+              <PortionList
                 testID="plan-entry"
-                portion={portion}
+                portions={inSection(lines, section.id)}
                 actions={ACTIONS}
                 watched={watchedMeasures(report)}
-                remark={portion.gone ? 'Удалено из базы, не учитывается' : undefined}
+                incomplete={incompleteMeasures(report)}
+                remarkOf={remarkOf}
               />
-            ))}
-          </View>
-        );
-      })}
-      <Card className="p-3">
-        <TotalsPanel report={report} testIDPrefix="plan-total" among={among} onExplain={explain} />
-      </Card>
-    </View>
+            </View>
+          );
+        })}
+        <Card className="p-4">
+          <TotalsPanel report={report} testIDPrefix="plan-total" among={among} onExplain={explain} />
+        </Card>
+      </View>
+    </TapSubject>
   );
 }
