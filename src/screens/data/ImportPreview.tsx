@@ -7,6 +7,7 @@ import { Heading } from '../../components/Title';
 import { importCounts, lossSentences } from '../../domain/backup/preview';
 import { formatInstant } from '../../domain/lib/dates';
 import { formatFigure } from '../../domain/lib/numbers';
+import { counted, NOUNS } from '../../domain/text/labels';
 import { useDamaged, useDiaryOnce } from '../../hooks/useDiary';
 import type { PickedBackup } from '../../state/fileActions';
 import type { ImportMode } from '../../state/transfer';
@@ -26,13 +27,15 @@ export function ImportPreview({ backup, onApply }: { backup: PickedBackup; onApp
       </Card>
       <Card className="gap-3 p-4">
         <AppText tone="soft">
-          При объединении из двух версий одной записи остаётся та, которую изменили позже. Вернётся и то, что вы удалили
-          после создания файла. Исчезнут только нетронутые записи из плана, которые вы убрали здесь или там.
+          Из двух версий записи останется более новая. То, что удалено здесь, но есть в файле, вернётся.
         </AppText>
+        {backup.yieldingDays > 0 && (
+          <Note icon="auto-mode">{`Нетронутое автозаполнение уступит другой версии дня: ${counted(backup.yieldingDays, NOUNS.day)}.`}</Note>
+        )}
         <Button main testID="import-merge" label="Объединить" onPress={() => onApply('merge')} />
       </Card>
       <Card className="gap-3 p-4">
-        <AppText tone="soft">При замене дневник, лимиты и настройки станут точно такими, как в файле.</AppText>
+        <AppText tone="soft">Всё станет как в файле.</AppText>
         {losses.map((sentence) => (
           <Note key={sentence} icon="error-outline" tone="caution">
             {sentence}
@@ -43,10 +46,10 @@ export function ImportPreview({ backup, onApply }: { backup: PickedBackup; onApp
       </Card>
       {damaged && (
         <Note icon="error-outline" tone="caution">
-          Часть дневника не прочитана. Перед импортом она будет отложена, и её можно будет выгрузить отдельно.
+          Часть дневника не прочитана. Её можно будет выгрузить отдельно.
         </Note>
       )}
-      <Note>Импорт можно отменить, пока вы ничего не изменили в дневнике.</Note>
+      <Note>Импорт можно отменить, пока дневник не изменён.</Note>
     </>
   );
 }
