@@ -63,9 +63,7 @@ test('an athlete’s first three days', async ({ app, page }) => {
   await app.tap(app.id('day-type'));
   await app.tap(app.choice(/^Тренировка/));
   await app.tap(app.id('total-kcal'));
-  await expect(app.sheet()).toContainText(
-    'Лимит до 900 ккал: особый для дня недели «Пятница», действует при любом типе дня. Действует с 06.01.2027',
-  );
+  await expect(app.sheet()).toContainText('Лимит до 900 ккал: особый для дня недели «Пятница». Действует с 06.01.2027');
   await app.tap('Изменить лимиты');
   await expect(app.field('Пятница. Калории, максимум')).toBeInViewport();
   await app.home();
@@ -208,7 +206,7 @@ test('two types’ calories and Б/Ж/У, two training days and a sodium maximum
   await app.total('kcal', /из 2000/);
   await app.tap(app.id('day-next'));
   await app.total('carbs', /из 320/);
-  await expect(app.button(/^Натрий: 0 из 2300 мг/)).toBeVisible();
+  await expect(app.page.getByLabel(/^Натрий: 0 из 2300 мг/)).toBeVisible();
 });
 
 test('a nutrient added for its limit is offered to earlier entries, and what was typed stays', async ({ app }) => {
@@ -223,7 +221,7 @@ test('a nutrient added for its limit is offered to earlier entries, and what was
   await expect(app.sheet()).toBeHidden();
   await app.fill({ 'Натрий, максимум': '2300' });
   await app.tap('Сохранить');
-  await expect(app.button(/^Натрий: .*из 2300 мг.*превышено$/)).toBeVisible();
+  await expect(app.page.getByLabel(/^Натрий: .*из 2300 мг.*превышено$/)).toBeVisible();
   await app.total('kcal', /из 2000/);
 });
 
