@@ -117,17 +117,17 @@ test('the plus takes a typed amount into the plan, and into a meal', async ({ ap
 
 test('a copied food is still found by the reference’s synonym, at its last amount', async ({ app }) => {
   await app.tap(app.id('add-lunch'));
-  await app.pickReference('батон', '3');
+  await app.pickReference('королёк', '3');
   await app.confirm();
   await app.tap(app.id('add-dinner'));
-  await app.id('search').fill('батон');
-  await expect(app.id('pick')).toHaveText([/Хлеб белый/]);
-  await expect(app.button(/^Добавить: Хлеб белый, 3/)).toBeVisible();
+  await app.id('search').fill('королёк');
+  await expect(app.id('pick')).toHaveText([/Хурма/]);
+  await expect(app.button(/^Добавить: Хурма, 3/)).toBeVisible();
 });
 
-test('spoons open in grams, switching keeps the amount, and − and + step', async ({ app, page }) => {
+test('spoons open in grams, a typed number stays when the unit changes, and − and + step', async ({ app, page }) => {
   await app.tap(app.id('add-lunch'));
-  await app.pickReference('сахар', '21');
+  await app.pickReference('сахар', '5');
   await app.tap(app.choice('Ч. ложки'));
   await expect(app.id('amount')).toHaveValue('5');
   await app.button('Меньше').dblclick();

@@ -18,6 +18,7 @@ import { entriesOn, orderedSections } from '../src/domain/model/diary';
 import { dayReport } from '../src/domain/nutrition/report';
 import { searchReference } from '../src/domain/search/referenceSearch';
 import { dayText } from '../src/domain/text/dayText';
+import { parseQuantity } from '../src/domain/text/quantity';
 import { Session } from '../src/state/session';
 import { backupFile, importBackup } from '../src/state/transfer';
 import { contentsIn, limitSet, TestDiary, TODAY } from '../testing/diaries';
@@ -27,7 +28,7 @@ import { pickerRows } from '../testing/searches';
 import { BAD_FILES } from '../testing/tables/badFiles';
 import { DATES, INSTANTS, TYPED_DATES } from '../testing/tables/dates';
 import { TUNING_QUERIES } from '../testing/tables/everydayQueries';
-import { FIGURES, NOT_NUMBERS, TYPED_NUMBERS, TYPED_SUMS } from '../testing/tables/numbers';
+import { FIGURES, NOT_NUMBERS, NOT_QUANTITIES, QUANTITIES, TYPED_NUMBERS, TYPED_SUMS } from '../testing/tables/numbers';
 import { FOOD_NAMES, QUERIES } from '../testing/tables/search';
 
 const firsts = (table) => table.map(([input]) => input);
@@ -95,6 +96,7 @@ export async function run() {
     calendar: datesFrom('2027-12-25', 70).map((date) => [cellName(date), addDays(date, 366), weekOf(date)]),
     figures: firsts(FIGURES).map(formatFigure),
     numbers: [...firsts(TYPED_NUMBERS), ...firsts(TYPED_SUMS), ...NOT_NUMBERS].map((text) => FIELDS.grams(text)),
+    quantities: [...firsts(QUANTITIES), ...NOT_QUANTITIES].map(parseQuantity),
     search: searches(),
     reference: firsts(QUERIES).map((query) => searchReference(query).map(({ name }) => name)),
     'bad files': firsts(Object.values(BAD_FILES)).map(refusalOf),

@@ -8,7 +8,7 @@ import { TapSubject, Touchable } from './Touchable';
 import { KCAL, type Measure } from '../domain/model/measures';
 import type { Amount } from '../domain/model/records';
 import { kindOf } from '../domain/model/source';
-import { isEstimate, portionOf, type Item } from '../domain/search/items';
+import { portionOf, type Item } from '../domain/search/items';
 import { figureOf, lackText, macroFigures, macrosText, quantityText, watchedText } from '../domain/text/portionText';
 import { useScreenSize } from '../hooks/useScreenSize';
 
@@ -16,6 +16,7 @@ interface Props {
   item: Item;
   /** What the figures are for, and what the plus logs. Without it they are for 100 g, and the plus asks. */
   amount?: Amount;
+  isEstimate: boolean;
   /** Limited nutrients to show beside Б/Ж/У. */
   watched?: readonly Measure[];
   onPick(item: Item): void;
@@ -25,12 +26,19 @@ interface Props {
 const NOTHING_WATCHED: readonly Measure[] = [];
 
 /** A food or a meal in a list. */
-export const ItemRow = memo(function ItemRow({ item, amount, watched = NOTHING_WATCHED, onPick, onPlus }: Props) {
+export const ItemRow = memo(function ItemRow({
+  item,
+  amount,
+  isEstimate,
+  watched = NOTHING_WATCHED,
+  onPick,
+  onPlus,
+}: Props) {
   const { name, weightUnknown } = item.snapshot;
   const portion = portionOf(item, amount ?? { grams: 100 });
   const basis = weightUnknown ? 'без веса' : amount ? quantityText(amount) : 'на 100 г';
   const onButton = amount && !weightUnknown ? basis : undefined;
-  const kcal = `${isEstimate(item) ? '≈\u00a0' : ''}${figureOf([portion], KCAL)} ккал`;
+  const kcal = `${isEstimate ? '≈\u00a0' : ''}${figureOf([portion], KCAL)} ккал`;
   const macros = macroFigures([portion]);
   const [known, unknown] = [watchedText(portion, watched), lackText(portion, watched)];
   const kind = kindOf(item.source) === 'meal' ? 'Блюдо' : undefined;
@@ -44,12 +52,10 @@ export const ItemRow = memo(function ItemRow({ item, amount, watched = NOTHING_W
           onPress={() => onPick(item)}
           className="min-h-16 flex-1 justify-center gap-0.5 px-1 py-2"
         >
-          <View className="flex-row items-center gap-1.5">
-            <AppText kind="strong" className="shrink">
-              {name}
-            </AppText>
-            {item.copy && <Icon name="menu-book" size={14} tone="hint" />}
-          </View>
+          <AppText kind="strong">
+            {item.copy ? `${name}\u00a0\u00a0` : name}
+            {item.copy && <Icon name="menu-book" size={12} tone="hint" />}
+          </AppText>
           <MacroLine
             {...macros}
             known={known}

@@ -108,9 +108,10 @@ const compareRows = (a: Row, b: Row) =>
   (a.opensAlike === b.opensAlike ? 0 : a.opensAlike ? -1 : 1) ||
   compareText(a.sortKey, b.sortKey);
 
-/** What makes another food of a plain one: it is preserved, or served with something. Tea and coffee stay themselves. */
-const ALTERED =
-  /^(?!чай|кофе).* (?:со? (?!кож)|по |под |фри)|(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот|фарширов)/;
+/** Preserving makes another food of any plain one. */
+const PRESERVED = /(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот)/;
+/** An addition makes a dish of a staple. Tea and coffee stay themselves. */
+const MADE_A_DISH = /^(?!чай|кофе).* (?:со? (?!кож)|по |под |фри|фарширов)/;
 
 /** A food may match as a recent item, as a record and as the reference's. */
 const MOST_TWINS = 3;
@@ -164,19 +165,14 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
 
   /** Where the reference takes a bare name for a plain food, a plain one leads: «огурец» is not yesterday's pickle. */
   function withPlainFirst(rows: Row[]): Row[] {
-    const isAltered = (row?: Row) => !!row && ALTERED.test(wordsIn(row.match).join(' '));
-    if (scores.isHalfTyped || !isAltered(rows[0]) || ALTERED.test(typed.join(' '))) return rows;
     const known = scores.best.filter(({ list }) => list === lists.length - 1);
-    const [meant] = rowsOf(smallest(known, 1, (a, b) => a.line - b.line));
-    if (!meant || isAltered(meant)) return rows;
-    return [
-      ...smallest(
-        rowsOf(scores.best).filter((row) => !isAltered(row)),
-        1,
-        compareRows,
-      ),
-      ...rows,
-    ];
+    const [meant] = smallest(known, 1, (a, b) => a.line - b.line);
+    if (scores.isHalfTyped || !meant || !rows[0]) return rows;
+    const marks = referenceFoods()[meant.line]?.recipe ? [PRESERVED] : [PRESERVED, MADE_A_DISH];
+    const isPlain = (words: readonly string[]) => !marks.some((mark) => mark.test(words.join(' ')));
+    if (isPlain(wordsIn(rows[0].match)) || !isPlain(typed) || !isPlain(wordsIn(meant))) return rows;
+    const plain = rowsOf(scores.best.filter((match) => isPlain(wordsIn(match))));
+    return [...smallest(plain, 1, compareRows), ...rows];
   }
 
   function itemsOf(rows: readonly Row[], most: number): Item[] {

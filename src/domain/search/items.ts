@@ -1,8 +1,7 @@
 import { habitKey } from './habits';
-import { cached, own } from '../lib/objects';
-import { DEFAULTS } from '../model/defaults';
+import { cached } from '../lib/objects';
 import type { Diary } from '../model/diary';
-import { KCAL } from '../model/measures';
+import { orderedNutrients } from '../model/measures';
 import type {
   Amount,
   Complete,
@@ -17,13 +16,8 @@ import type {
 import { foodOf, mealOf, sourceKey, sourceOf, type FoodBase } from '../model/source';
 import { countUnitOf, servingOf, unitOf, usualFoodAmount } from '../nutrition/amounts';
 import { foodSnapshot, freshSnapshot, mealSnapshot, portionAgain } from '../nutrition/snapshots';
-import {
-  copyOfReference,
-  referenceFoods,
-  referenceOf,
-  referenceValues,
-  type ReferenceFood,
-} from '../reference/reference';
+import { estimateBehind } from '../reference/estimate';
+import { copyOfReference, referenceFoods, type ReferenceFood } from '../reference/reference';
 
 /** A food, a meal or an earlier calories-only entry, ready to be listed and logged. */
 export interface Item {
@@ -108,13 +102,10 @@ const referenceItemsFor = cached((nutrients: readonly Nutrient[]) =>
 export const referenceItem = (food: ReferenceFood, nutrients: readonly Nutrient[]): Item =>
   referenceItemsFor(nutrients)(food);
 
-/** Whether its calories are the reference's estimate. A copy stays one until the user corrects them. */
-export function isEstimate({ source, snapshot }: Item): boolean {
-  const food = referenceOf(source.foodId ?? '');
-  const kcal = own(snapshot.nutrients, KCAL);
-  return (
-    !!food?.estimated && referenceValues(food, DEFAULTS.nutrients).some(([id, value]) => id === KCAL && value === kcal)
-  );
+/** Whether its values are the reference's estimate. A copy stays one until the user corrects it. */
+export function isEstimate(diary: FoodBase & Pick<Diary, 'nutrients'>, { source, copy }: Item): boolean {
+  const food = copy ?? foodOf(diary, source);
+  return !!food && !!estimateBehind(food, orderedNutrients(diary.nutrients));
 }
 
 /** The reference's foods that start with these letters and are not yet in the base. */

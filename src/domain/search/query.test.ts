@@ -110,6 +110,7 @@ test('the plus asks where the food lacks the unit, or part of the amount was not
       ['творог 5% 2 брикета', 'Творог', ASKS],
       ['ланч 300', 'Ланч', ASKS],
       ['банан', 'Банан', '1 шт.'],
+      ['банан на пару', 'Банан', '1 шт.'],
       ['спелый банан', 'Банан', '1 шт.'],
     ],
     subject,

@@ -1,6 +1,6 @@
 import { searchFoods, type Results, type Scope } from './foodSearch';
 import type { Item } from './items';
-import { isAdjective, isNumber, withoutYo, wordsOf } from './words';
+import { isAdjective, isLink, isNumber, withoutYo, wordsOf } from './words';
 import { cleanName } from '../model/names';
 import type { Amount } from '../model/records';
 import { amountOf, LIKELY_GRAMS, parseQuantity, type Quantity } from '../text/quantity';
@@ -33,13 +33,15 @@ const LONGEST_AMOUNT_WORDS = 6;
 /** «Творог 5 200» is not 5200 g, and «сметана 15 ложка» is not 15 spoons. */
 const TWO_THINGS = /\d [1-9]\d*(?![\d/])|^(?!1 |0[.,])[\d.,]+ (?:стакан|ложка|порция|чашка|кружка|кусок|пачка)$/i;
 
-/** The longest amount at one end of the words, with a name left over. */
+/** The longest amount at one end of the words, with a name left over. «На пару» is none. */
 function splitAt(words: readonly string[], leads: boolean): Split | undefined {
   for (let count = Math.min(LONGEST_AMOUNT_WORDS, words.length - 1); count > 0; count--) {
     const cut = leads ? count : words.length - count;
     const [start, end] = [words.slice(0, cut).join(' '), words.slice(cut).join(' ')];
     const [amountText, name] = leads ? [start, end] : [end, start];
-    const quantity = TWO_THINGS.test(amountText) ? undefined : parseQuantity(amountText.replace(/,$/, ''));
+    const followsLink = !leads && !/\d/.test(amountText) && isLink(words[cut - 1] ?? '');
+    const quantity =
+      followsLink || TWO_THINGS.test(amountText) ? undefined : parseQuantity(amountText.replace(/,$/, ''));
     // The dash in «гречка - 150» is no minus.
     if (quantity && quantity.value > 0 && !/^[-–—+]/.test(amountText) && wordsOf(name).some((word) => !isNumber(word)))
       return { name: name.replace(/^[-–—,: ]+|[-–—,: ]+$/g, ''), amountText, quantity, leads };

@@ -67,6 +67,14 @@ test('among equally good matches the latest lead, then the user’s own, then th
   assert.deepEqual(namesFor(subject, 'сыр', 6), ['Сыр фета', 'Сыр чеддер', 'Сыр Ламбер', 'Сыр с рынка', ...reference]);
 });
 
+test('a dish or a drink that was eaten with something still leads for its bare name', () => {
+  const subject = havingEaten('Омлет с сыром', 'Чай с сахаром');
+  assert.deepEqual(
+    [namesFor(subject, 'омлет', 1), namesFor(subject, 'чай', 1)],
+    [['Омлет с сыром'], ['Чай с сахаром']],
+  );
+});
+
 test('a half-typed word leads with a recent food that starts with it', () => {
   assert.deepEqual(namesFor(havingEaten('Гречневая каша на молоке', 'Йогурт греческий'), 'греч', 2), [
     'Гречневая каша на молоке',
@@ -145,7 +153,8 @@ test('a food of the user’s stands for its namesake in the reference, in the Fo
 
 test('an estimate stays one in the base, until its calories are corrected', () => {
   const subject = havingEaten('Сырники', 'Банан');
-  const marks = () => ['борщ', 'сырники', 'банан'].map((query) => isEstimate(pickerRows(subject.diary, query, 1)[0]));
+  const marks = () =>
+    ['борщ', 'сырники', 'банан'].map((query) => isEstimate(subject.diary, pickerRows(subject.diary, query, 1)[0]));
   assert.deepEqual(marks(), [true, true, false]);
   subject.run(saveFood({ ...subject.diary.foods.get('ru:syrniki'), per100: { kcal: 1 } }));
   assert.deepEqual(marks(), [true, false, false]);

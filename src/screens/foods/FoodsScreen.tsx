@@ -11,11 +11,11 @@ import { Loading } from '../../components/Loading';
 import { Header, Screen } from '../../components/Screen';
 import { Wrap } from '../../components/Wrap';
 import { FOODS } from '../../domain/model/partitions';
-import { searchFoods } from '../../domain/search/foodSearch';
+import { searchFoods, type Scope } from '../../domain/search/foodSearch';
 import { recentEntries } from '../../domain/search/habits';
-import { recentItems, type Item } from '../../domain/search/items';
+import { isEstimate, recentItems, type Item } from '../../domain/search/items';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useDiary, useDiaryOnce, useFoodBase, useLoaded } from '../../hooks/useDiary';
+import { useDiaryOnce, useDiarySlices, useLoaded } from '../../hooks/useDiary';
 import { ReferenceNews } from '../food/ReferenceNews';
 import { openEditor, useStack, type ScreenProps } from '../routes';
 
@@ -25,25 +25,23 @@ const ORDERS = [
 ] as const;
 
 /** The base ranked as the picker ranks it. With nothing typed it goes by name alone. */
-function useResults(query: string) {
-  const base = useFoodBase();
-  const nutrients = useDiary((diary) => diary.nutrients);
+function useResults(base: Scope['diary'], query: string) {
   const today = useCurrentDate();
   const eaten = useDiaryOnce((diary) => recentEntries(diary, today));
   const isTyped = query.trim() !== '';
   const recent = useMemo(() => recentItems(base, isTyped ? eaten : [], { keepGone: false }), [base, eaten, isTyped]);
   return useMemo(
-    () => searchFoods({ diary: { ...base, nutrients }, recent, withMeals: true, withReference: false }, query),
-    [base, nutrients, recent, query],
+    () => searchFoods({ diary: base, recent, withMeals: true, withReference: false }, query),
+    [base, recent, query],
   );
 }
 
 export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
-  const base = useFoodBase();
+  const base = useDiarySlices(({ foods, templates, nutrients }) => ({ foods, templates, nutrients }));
   const isLoaded = useLoaded([FOODS]);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<(typeof ORDERS)[number]['value']>('name');
-  const results = useResults(query);
+  const results = useResults(base, query);
   const hasFoods = isLoaded && base.foods.size + base.templates.size > 0;
 
   const stack = useStack();
@@ -62,7 +60,9 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
   function rowsUpTo(most: number) {
     const items = order === 'name' ? results.first(most) : results.firstByKcal(most);
     return items.length > 0
-      ? items.map((item, position) => <ItemRow key={position} item={item} onPick={edit} />)
+      ? items.map((item, position) => (
+          <ItemRow key={position} item={item} isEstimate={isEstimate(base, item)} onPick={edit} />
+        ))
       : [nothing];
   }
 

@@ -15,7 +15,7 @@ export function PickerHeader({ destination }: { destination: Destination }) {
   return (
     <>
       <IconButton icon="arrow-back" label="Назад" leaves onPress={finish} />
-      <View className="min-w-[7rem] flex-1">
+      <View className="min-w-[7rem] flex-1 py-1">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <AppText role="heading" aria-level={1} kind="title" numberOfLines={2} className="shrink">
             {section ?? 'Продукт для блюда'}

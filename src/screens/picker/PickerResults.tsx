@@ -13,7 +13,7 @@ import { openSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Wrap';
 import type { Amount } from '../../domain/model/records';
 import { watchedMeasures } from '../../domain/nutrition/report';
-import { portionOf, type Item } from '../../domain/search/items';
+import { isEstimate, portionOf, type Item } from '../../domain/search/items';
 import { amountFor, quantityFor } from '../../domain/search/query';
 import { useShallowStable } from '../../hooks/useShallowStable';
 import { useStable } from '../../hooks/useStable';
@@ -33,7 +33,7 @@ const ROWS_BEFORE_OFFERS = 4;
 /** The matches, with the other ways to log something among the first of them. */
 export function PickerResults({ target, destination, query, onAdded }: Props) {
   const stack = useStack();
-  const { isReady, name, typed, results } = usePickerItems(destination, query);
+  const { isReady, diary, name, typed, results } = usePickerItems(destination, query);
   const { accepts, report, sectionId } = destination;
   const watched = useShallowStable(report && watchedMeasures(report));
   const pick = useStable((item: Item) => openAmountSheet(stack, target, item, quantityFor(item, typed)));
@@ -62,6 +62,7 @@ export function PickerResults({ target, destination, query, onAdded }: Props) {
         key={position}
         item={item}
         amount={amountFor(item, typed)}
+        isEstimate={isEstimate(diary, item)}
         watched={watched}
         onPick={pick}
         onPlus={plus}
@@ -79,7 +80,7 @@ function NothingFound({ query }: { query: string }) {
   return (
     <View className="gap-1 px-1 pb-2 pt-5">
       <AppText kind="strong">{query ? 'Ничего не найдено' : 'Начните вводить название'}</AppText>
-      {!query && <AppText tone="soft">Можно сразу с количеством: «гречка 150», «2 яйца», «стакан кефира».</AppText>}
+      {!query && <AppText tone="soft">{'Можно сразу с количеством:\n«гречка 150», «2 яйца», «стакан кефира»'}</AppText>}
     </View>
   );
 }

@@ -45,9 +45,10 @@ export function usePickerItems({ accepts, recentUpTo }: Destination, query: stri
       ? latest
       : latest.concat(older.filter((item) => !latest.some(({ key }) => key === item.key)));
   }, [base, latest, withoutFood, keepGone]);
+  const diary = useMemo(() => ({ ...base, nutrients }), [base, nutrients]);
   const answer = useMemo(
-    () => answerQuery({ diary: { ...base, nutrients }, recent, withMeals, withReference: true }, query),
-    [base, nutrients, recent, withMeals, query],
+    () => answerQuery({ diary, recent, withMeals, withReference: true }, query),
+    [diary, recent, withMeals, query],
   );
-  return { isReady, ...answer };
+  return { isReady, diary, ...answer };
 }
