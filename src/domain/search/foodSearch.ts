@@ -108,10 +108,10 @@ const compareRows = (a: Row, b: Row) =>
   (a.opensAlike === b.opensAlike ? 0 : a.opensAlike ? -1 : 1) ||
   compareText(a.sortKey, b.sortKey);
 
-/** Preserving makes another food of any plain one. */
-const PRESERVED = /(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот)/;
+/** Preserving makes another food of any plain one, and so does a covering: «под шубой». */
+const PRESERVED = /(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот|под )/;
 /** An addition makes a dish of a staple. Tea and coffee stay themselves. */
-const MADE_A_DISH = /^(?!чай|кофе).* (?:со? (?!кож)|по |под |фри|фарширов)/;
+const MADE_A_DISH = /^(?!чай|кофе).* (?:со? (?!кож)|по |фри|фарширов)/;
 
 /** A food may match as a recent item, as a record and as the reference's. */
 const MOST_TWINS = 3;
@@ -168,10 +168,13 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
     const known = scores.best.filter(({ list }) => list === lists.length - 1);
     const [meant] = smallest(known, 1, (a, b) => a.line - b.line);
     if (scores.isHalfTyped || !meant || !rows[0]) return rows;
-    const marks = referenceFoods()[meant.line]?.recipe ? [PRESERVED] : [PRESERVED, MADE_A_DISH];
-    const isPlain = (words: readonly string[]) => !marks.some((mark) => mark.test(words.join(' ')));
-    if (isPlain(wordsIn(rows[0].match)) || !isPlain(typed) || !isPlain(wordsIn(meant))) return rows;
-    const plain = rowsOf(scores.best.filter((match) => isPlain(wordsIn(match))));
+    const textOf = (match: Match) => wordsIn(match).join(' ');
+    const marks = [PRESERVED, ...(referenceFoods()[meant.line]?.recipe ? [] : [MADE_A_DISH])].filter(
+      (mark) => !mark.test(textOf(meant)) && !mark.test(typed.join(' ')),
+    );
+    const isPlain = (match: Match) => !marks.some((mark) => mark.test(textOf(match)));
+    if (isPlain(rows[0].match)) return rows;
+    const plain = rowsOf(scores.best.filter(isPlain));
     return [...smallest(plain, 1, compareRows), ...rows];
   }
 

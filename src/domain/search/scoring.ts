@@ -17,7 +17,7 @@ const MISSING_HEAD = 3 * MISSING_WORD;
 const ONLY_MENTIONED = 1.5 * MISSING_WORD;
 
 const WHOLE_FROM_LETTERS = 3;
-const MOST_WORDS = 12;
+const MOST_WORDS = 20;
 
 interface Hit {
   list: number;

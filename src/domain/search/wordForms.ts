@@ -70,11 +70,11 @@ function isSameKind(a: Word, b: Word): boolean {
 
 const isFormOf = (a: Word, b: Word) => a.stem === b.stem && isSameKind(a, b);
 
-const HARD: Partial<Record<string, string>> = { ч: 'к', ц: 'к', ж: 'г', ш: 'х', ь: '' };
+const HARD: Partial<Record<string, string>> = { ч: 'к', ц: 'к', ж: 'г', ш: 'х', ль: 'л' };
 
 /** A stem as it is without a suffix after it: «молоч» is «молок», and «свекол» is «свекл». */
 const rootOf = (stem: string) =>
-  withoutFleetingVowel(stem.replace(/[чцжшь]$/, (last) => HARD[last] ?? '')).replace(/([кф])[ое]([лр])$/, '$1$2');
+  withoutFleetingVowel(stem.replace(/(?:[чцжш]|ль)$/, (last) => HARD[last] ?? '')).replace(/([кф])[ое]([лр])$/, '$1$2');
 
 /** What is left without each suffix that fits, the longest first. */
 const rootsOf = (stem: string, suffixes: readonly string[]) =>
@@ -84,7 +84,10 @@ const rootsOf = (stem: string, suffixes: readonly string[]) =>
 
 /** These take the place of a word's last letters, as in «макарошки» and «картофан». */
 const SLANG_SUFFIXES = 'ан ас ик ос ох ух ошк ешк ушк асик осик усик'.split(' ');
-const DIMINUTIVE_SUFFIXES = [...'к ц ек иц очк ечк ичк юшк ышк ишк инк онк енк чик'.split(' '), ...SLANG_SUFFIXES];
+const DIMINUTIVE_SUFFIXES = [
+  ...'к ц ек иц очк ечк ичк юшк ышк ишк инк онк енк оньк еньк чик'.split(' '),
+  ...SLANG_SUFFIXES,
+];
 const NOUN_SUFFIXES = 'к иц ин ечк'.split(' ');
 const ADJECTIVE_SUFFIXES = 'н ов ев ин ян ен ск'.split(' ');
 

@@ -39,7 +39,8 @@ export const isAdjective = (word: string): boolean =>
 export const mayBeEither = (word: string): boolean => /(?:ой|ом|ей)$/.test(word);
 
 /** «Огурец» loses its vowel in «огурцы». */
-export const withoutFleetingVowel = (stem: string): string => stem.replace(/(..[^аеиоуыэюя])[еоь]([цк])$/, '$1$2');
+export const withoutFleetingVowel = (stem: string): string =>
+  stem.replace(/(?:(..[^аеиоуыэюя])[ео]|(л)ь)([цк])$/, '$1$2$3');
 
 /** What a word's forms share. A doubled letter counts once, as it is so often misspelt, and «й» is «и», as in «яиц». */
 export function stemOf(word: string): string {
