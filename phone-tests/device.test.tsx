@@ -50,6 +50,7 @@ test('on Android any other number is selected at once on focus, and never by a l
   TextInput.prototype.setSelection = jest.fn();
   await launch();
   await openFoodEditor();
+  fill({ 'Обычная порция, г': '150' });
   const field = screen.getByLabelText('Обычная порция, г');
   fireEvent(field, 'focus');
   expect([field.props.selectTextOnFocus, TextInput.prototype.setSelection.mock.calls]).toEqual(
