@@ -3,6 +3,7 @@ import {
   catalogOfKeys,
   decodeCatalog,
   encodeCatalog,
+  serviceTexts,
   SPARE_CATALOG_KEY,
   uniteCatalogs,
   VERSION_KEY,
@@ -26,6 +27,10 @@ export interface Opened {
 
 const SERVICE_KEYS = [VERSION_KEY, CATALOG_KEY, SPARE_CATALOG_KEY];
 const isNewer = (text: string | null | undefined) => (versionIn(text) ?? 0) > SCHEMA_VERSION;
+
+/** Nearly always the texts are all the same. */
+const catalogsIn = (texts: readonly (string | null | undefined)[]) =>
+  [...new Set(texts)].flatMap((text) => decodeCatalog(text ?? '') ?? []);
 
 async function survey(store: ReadOnlyStore) {
   const [keys, ...values] = await Promise.all([tryKeys(store), ...SERVICE_KEYS.map((key) => tryGet(store, key))]);
@@ -63,14 +68,11 @@ export async function openStore(
   if (inspected.kind === 'unfinished') found = await survey(journal.view(journalState));
   const { keys, texts } = found;
 
-  const decoded = (text: string | null | undefined) => decodeCatalog(text ?? '') ?? [];
-  const ownCatalogs = [texts.get(CATALOG_KEY), texts.get(SPARE_CATALOG_KEY)].flatMap(decoded);
-  if (ownCatalogs.length === 0 && isNewer(copy.catalogText) && !evenIfNewer) return 'newer';
+  const ownTexts = [texts.get(CATALOG_KEY), texts.get(SPARE_CATALOG_KEY)];
+  if (!evenIfNewer && isNewer(copy.catalogText) && catalogsIn(ownTexts).length === 0) return 'newer';
   const catalog = uniteCatalogs([
-    ...ownCatalogs,
-    catalogOfKeys(keys ?? []),
-    ...[copy.catalogText].flatMap(decoded),
-    catalogOfKeys([...copy.keys]),
+    ...catalogsIn([...ownTexts, copy.catalogText]),
+    catalogOfKeys([...new Set([...(keys ?? []), ...copy.keys])]),
   ]);
 
   const damages: Damage[] = [];
@@ -81,6 +83,7 @@ export async function openStore(
   const looksNew = catalog.pageCounts.size === 0 && [...texts.values()].every((text) => text === null);
   // After a wipe only the second copy knows that there was a diary.
   if (looksNew && copy.isInDoubt) damages.push(damageOf(UNREAD_COPY, undefined));
-  if (!looksNew) damages.push(...SERVICE_KEYS.flatMap((key) => serviceDamage(key, texts.get(key), catalog) ?? []));
+  const differing = looksNew ? [] : serviceTexts(catalog).filter(([key, text]) => texts.get(key) !== text);
+  damages.push(...differing.flatMap(([key]) => serviceDamage(key, texts.get(key), catalog) ?? []));
   return { catalog, texts, journalState, damages };
 }
