@@ -33,6 +33,7 @@ test('bad input gets a message beside its field, and what was typed stays', asyn
   ]);
   await expect(app.field('Белки, г')).toHaveValue('1e3');
 
+  await app.tap('Другие нутриенты');
   await app.fill({
     ...BUCKWHEAT,
     Название: ' свекла',
@@ -134,7 +135,10 @@ test('a changed food marks its entry, and "Update from base" shows before and af
 });
 
 test('values and a price are typed as the label prints them, with hints that do not block', async ({ app }) => {
-  await app.tap('Создать продукт');
+  await app.menu('Продукты');
+  await app.tap(/^(Новый|Создать) продукт$/);
+  await expect(app.field('Калий, мг')).toBeHidden();
+  await app.tap('Цена');
   await app.fill({
     Название: 'Батончик',
     'Значения на, г': '30',
@@ -146,9 +150,19 @@ test('values and a price are typed as the label prints them, with hints that do 
   await expect(app.text('45 г не поместятся в 30 г')).toBeVisible();
   await app.fill({ 'Жиры, г': '4,5', 'Цена за 30 г, ₽': '60' });
   await app.tap('Вписать 112,5 ккал по Б/Ж/У');
+  await expect(app.id('per100')).toHaveText([/На 100 г: 375.ккал, Б.10, Ж.15, У.50/, /На 100 г: 200.₽/]);
+  await app.tap('Домашняя мера');
   await app.tap(app.choice('Штуки'));
+  await app.tap('Домашняя мера');
+  await expect(app.field('Вес 1 шт., г')).toBeHidden();
+  await app.tap('Сохранить');
+  await expect(app.field('Вес 1 шт., г')).toBeFocused();
   await app.fill({ 'Вес 1 шт., г': '30' });
   await app.tap('Сохранить');
+  await app.tap(/^Батончик/);
+  await expect(app.field('Калории, ккал')).toHaveValue('112,5');
+  await expect(app.field('Цена за 30 г, ₽')).toHaveValue('60');
+  await app.home();
   await app.log('батончики', '2');
   await expect(app.entry('Батончик')).toContainText(/2 шт\..*60 г.*225/s);
   await app.total('cost', 'Стоимость: 120 ₽');
@@ -187,4 +201,55 @@ test('a meal’s wrong weight stops Save, a removal can be undone, and Back asks
   await app.tap('Выйти без сохранения');
   await app.tap(/^Гречка с курицей/);
   await expect(app.id('ingredient')).toHaveText([/Гречка.*200 г/, /Куриная/]);
+});
+
+test('mistyped values are corrected in past entries only on a tap, two saves at once, with one undo', async ({
+  app,
+}) => {
+  await app.createFood('Гречка', { ...BUCKWHEAT, 'Калории, ккал': '3430', 'Белки, г': '31' });
+  await app.log('греч', '100');
+  await app.tap(app.id('day-previous'));
+  await app.log('греч', '200');
+  await app.editFood('Гречка', { 'Калории, ккал': '300' });
+  await expect(app.id('offer')).toBeVisible();
+  await app.tap('Отменить');
+  await expect(app.id('offer')).toBeHidden();
+  for (const values of [{ 'Калории, ккал': '343' }, { 'Белки, г': '13' }]) {
+    await app.home();
+    await app.editFood('Гречка', values);
+  }
+  await expect(app.id('offer')).toContainText(/в 2 записях с.05\.01\.2027/);
+  await app.home();
+  await app.total('kcal', 'Калории: 6860 ккал');
+  await app.tap(app.id('offer-accept'));
+  await app.saved('Исправлено в 2 записях');
+  await app.total('kcal', 'Калории: 686 ккал');
+  await app.total('protein', 'Белки: 26 г');
+  await expect(app.id('offer')).toBeHidden();
+  await app.tap('Отменить');
+  await app.total('kcal', 'Калории: 6860 ккал');
+});
+
+test('a meal’s gap names the ingredient, and a declined fill is there again from the total', async ({ app }) => {
+  await app.startWith(JSON.parse(fixture('sample-backup.json')));
+  await app.log('гречка с курицей', '200 г');
+  await app.tap(app.id('total-fiber'));
+  await app.tap(/Нет данных у ингредиента: Куриная грудка/);
+  await app.fill({ 'Клетчатка, г': '0' });
+  await app.tap('Сохранить');
+  await app.tap('Не нужно');
+  await app.tap(app.id('total-fiber'));
+  await app.tap(/Заполнить пропуски$/);
+  await app.tap(/^Заполнить в/);
+  await app.total('fiber', 'Клетчатка: 5 г');
+});
+
+test('after an upgrade, the reference’s new values are offered once for all copied foods', async ({ app }) => {
+  await app.startWith(JSON.parse(fixture('v3-export.json')));
+  await app.menu('Нутриенты');
+  await app.tap(/^Заполнить пропуски/);
+  await expect(app.sheet()).toContainText('лейцин');
+  await app.tap(/^Заполнить в/);
+  await app.saved('Пропуски заполнены');
+  await expect(app.button(/^Заполнить пропуски/)).toBeHidden();
 });

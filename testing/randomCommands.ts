@@ -16,8 +16,9 @@ import { Refusal } from '../src/domain/lib/refusal';
 import { recordsOf } from '../src/domain/model/diary';
 import { DAY_TYPES, UNITS } from '../src/domain/model/records';
 import { addDays, WEEKDAYS } from '../src/domain/lib/dates';
-import { freshPortion } from '../src/domain/nutrition/snapshots';
-import { portionOf, referenceItems } from '../src/domain/search/items';
+import { usualFoodAmount } from '../src/domain/nutrition/amounts';
+import { foodSnapshot, freshPortion } from '../src/domain/nutrition/snapshots';
+import { copyOfReference, referenceOf } from '../src/domain/reference/reference';
 import { cleanName } from '../src/domain/model/names';
 
 const NAMES = [
@@ -58,7 +59,7 @@ function dice(random, diary) {
       freshPortion(diary, one([{ foodId: any('foods')?.id }, { templateId: any('templates')?.id }]), {
         grams: grams(),
       }),
-    reference: () => referenceItems(diary, one(['банан', 'молоко']), 1).fresh[0],
+    reference: () => copyOfReference(referenceOf(one(['usda:09040', 'ru:borshch'])), recordsOf(diary, 'nutrients')),
     custom: () => one(recordsOf(diary, 'nutrients').filter((nutrient) => !nutrient.builtin)),
   };
 }
@@ -90,8 +91,11 @@ const MAKERS = {
     logPortions(d.place(), [{ name: d.name(), grams: 100, weightUnknown: true, nutrients: { kcal: d.one(VALUES) } }]),
   setAmount: (d) => given(d.any('entries'), (entry) => setEntryAmount(entry, { grams: d.grams() })),
   pickReference: (d) =>
-    given(d.reference(), (item) =>
-      withReferenceFood(item.copy, logPortions(d.place(), [portionOf(item, item.amount)])),
+    given(d.reference(), (copy) =>
+      withReferenceFood(
+        copy,
+        logPortions(d.place(), [{ ...foodSnapshot(copy), ...usualFoodAmount(copy), foodId: copy.id }]),
+      ),
     ),
   fillGaps: (d) =>
     given(d.any('foods'), ({ id }) =>

@@ -30,10 +30,7 @@ export type DayType = (typeof DAY_TYPES)[number];
  * A record with every field spelt out, though an optional one may be `undefined`. Whatever builds a record
  * field by field returns this, so that a new field is a type error there until it is carried over.
  */
-export type Complete<T> = { [K in Exclude<keyof T, 'updatedAt' | keyof FoodOrigin>]: T[K] } & Pick<
-  T,
-  keyof T & keyof FoodOrigin
->;
+export type Complete<T> = { [K in Exclude<keyof T, 'updatedAt'>]: T[K] };
 
 /**
  * `updatedAt` is when the user last changed a record, and decides a merge. What the app makes by itself has none,
