@@ -14,6 +14,7 @@ import { NAME, readName } from '../../domain/forms/fields';
 import { UNIT_NAMES } from '../../domain/model/measures';
 import { UNITS, type Nutrient, type Unit } from '../../domain/model/records';
 import { REFERENCE_NUTRIENTS, type ReferenceNutrient } from '../../domain/model/referenceNutrients';
+import { untrackedNutrients } from '../../domain/model/untrackedNutrients';
 import { useNutrients } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
@@ -41,7 +42,7 @@ export function NutrientSheet({ nutrient }: { nutrient?: Nutrient }) {
   });
 
   const linked = REFERENCE_NUTRIENTS.find(({ key }) => key === nutrient?.referenceKey);
-  const offered = REFERENCE_NUTRIENTS.filter(({ key }) => !nutrients.some(({ referenceKey }) => referenceKey === key));
+  const offered = untrackedNutrients(nutrients);
   function choose(known: ReferenceNutrient) {
     form.set([[NAME, known.name]]);
     setUnit(known.unit);
