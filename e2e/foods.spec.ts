@@ -103,7 +103,7 @@ test('a meal is built, logged by servings or grams, and guards its foods', async
   await expect(app.id('amount')).toHaveValue('225');
   await page.keyboard.type('60');
   await app.confirm();
-  await expect(app.id('entry')).toHaveText([/Плов.*225 г.*356,2/, /Плов.*60 г.*95/]);
+  await expect(app.id('entry')).toHaveText([/Плов.*225 г.*356,2/s, /Плов.*60 г.*95/]);
 });
 
 test('a changed food marks its entry, and "Update from base" shows before and after', async ({ app }) => {

@@ -1,7 +1,6 @@
 import { FIELDS, valueKey, type Texts } from './fields';
 import { PRICE, PRICE_PER, takenValue, VALUES_PER, weightIn } from './foodForm';
 import { formatFigure, NOISE, roundTo } from '../lib/numbers';
-import { uncapitalized } from '../lib/strings';
 import { COST, KCAL, MACROS, shortNameOf, UNIT_NAMES, type Measure } from '../model/measures';
 import type { Nutrient } from '../model/records';
 import { perGram } from '../model/referenceNutrients';
@@ -40,7 +39,7 @@ export function per100Text(texts: Texts, measures: readonly Measure[]): string |
     const figure = formatFigure(takenValue(texts, id) ?? (typed * 100) / grams);
     const macro = MACROS.find((known) => known.id === id);
     if (macro) return `${macro.letter}\u00a0${figure}`;
-    const name = id === KCAL || id === COST ? '' : `${uncapitalized(shortNameOf(measure))} `;
+    const name = id === KCAL || id === COST ? '' : `${shortNameOf(measure)}\u00a0`;
     return `${name}${figure}\u00a0${unit}`;
   });
   return parts.length > 0 ? `На 100 г: ${parts.join(', ')}` : undefined;

@@ -36,6 +36,8 @@ import { showToast } from '../../state/toasts';
 
 const FIELD_WIDTH = 136;
 
+const FROM_REFERENCE = { mark: 'menu-book', accessibilityHint: 'Из справочника' } as const;
+
 const UNIT_OPTIONS = [
   ...HOUSEHOLD_UNITS.map((value) => ({ value, text: COUNT_UNITS[value].plural })),
   { value: '', text: 'Нет' },
@@ -158,7 +160,7 @@ export function FoodFields({ form, isNew, gap, onDone }: Props) {
             numeric
             autoFocus={nutrient.id === gap}
             label={titleOf(nutrient)}
-            mark={takenValue(form.texts, nutrient.id) === undefined ? undefined : 'menu-book'}
+            {...(takenValue(form.texts, nutrient.id) !== undefined && FROM_REFERENCE)}
             share={FIELD_WIDTH}
             {...propsOf(valueKey(nutrient.id))}
           />
@@ -169,13 +171,14 @@ export function FoodFields({ form, isNew, gap, onDone }: Props) {
   );
 
   return (
-    <>
+    <View className="gap-3 pt-2">
       <FieldGrid>
         <Field label="Название" autoFocus={isNew} share={220} {...field(NAME)} />
         <Field numeric label="Значения на, г" placeholder="100" share={96} {...looseField(form, VALUES_PER)} />
       </FieldGrid>
       {values(first, field)}
       <Hints form={form} />
+      <ReferenceChip form={form} />
       <FieldGrid>
         <Field
           numeric
@@ -185,7 +188,6 @@ export function FoodFields({ form, isNew, gap, onDone }: Props) {
           {...field(SERVING)}
         />
       </FieldGrid>
-      <ReferenceChip form={form} />
       <View>
         {others.length > 0 && (
           <Fold title="Другие нутриенты" {...foldOf(form, keysOf(others))}>
@@ -214,6 +216,6 @@ export function FoodFields({ form, isNew, gap, onDone }: Props) {
         </Fold>
         <UnitFold form={form} />
       </View>
-    </>
+    </View>
   );
 }

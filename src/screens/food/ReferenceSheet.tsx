@@ -26,7 +26,7 @@ export function ReferenceSheet({ name, onChoose }: { name: string; onChoose(food
   const [query, setQuery] = useState(() => startingQuery(name));
   const found = searchReference(query).slice(0, SHOWN);
   return (
-    <Sheet title="Заполнить из справочника" detail="Только пустые поля">
+    <Sheet title="Заполнить из справочника" detail="Только пустые поля. Значения на 100 г">
       <SearchField value={query} onChangeText={setQuery} />
       <Card>
         {found.map((food) => (
@@ -34,7 +34,7 @@ export function ReferenceSheet({ name, onChoose }: { name: string; onChoose(food
             key={food.id}
             testID="pick-reference"
             title={food.name}
-            detail={`${food.estimated ? '≈ ' : ''}${basicsText([{ ...foodSnapshot(copyOfReference(food, DEFAULTS.nutrients)), grams: 100 }])} на 100 г`}
+            detail={`${food.estimated ? '≈ ' : ''}${basicsText([{ ...foodSnapshot(copyOfReference(food, DEFAULTS.nutrients)), grams: 100 }])}`}
             onPress={() => {
               closeSheet();
               onChoose(food);
