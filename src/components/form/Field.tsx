@@ -72,7 +72,7 @@ export function FieldGrid({ children }: { children: ReactNode }) {
   return <View className="flex-row flex-wrap gap-3">{children}</View>;
 }
 
-type SearchProps = Pick<InputProps, 'autoFocus'> & {
+type SearchProps = Pick<InputProps, 'autoFocus' | 'placeholder'> & {
   value: string;
   onChangeText(text: string): void;
 };

@@ -77,6 +77,16 @@ test('a known 0 is not a gap, and a partial value is never lowered to another pa
   assert.deepEqual(subject.edit.patch, []);
 });
 
+test('a fill leaves out a value that could not be stored', () => {
+  const subject = new TestDiary();
+  subject.food('Отвар', { kcal: 1 });
+  subject.run(saveMeal({ id: 'Суп', name: 'Суп', items: [{ foodId: 'Отвар', grams: 1000 }], cookedGrams: 10 }));
+  subject.log(SOUP, 100);
+  subject.food('Отвар', { kcal: 1, fiber: 1, potassium: 20_000 });
+  subject.run(fillGaps({}));
+  assert.deepEqual([...figures(subject, 'fiber'), ...figures(subject, 'potassium')], ['100', '–']);
+});
+
 test('a renamed nutrient with no link takes one, with its values, and keeps those that were typed', () => {
   const subject = new TestDiary();
   subject.run(addNutrient('Магни', 'mg', 'mg'));
@@ -102,7 +112,8 @@ test('after an upgrade, one fill gives old copies and their entries leucine and 
     nutrients: [{ id: 'salt', name: 'соль', unit: 'mg' }],
     foods: [{ id: BUCKWHEAT, name: 'Ядрица', per100: { kcal: 300 } }],
   });
-  subject.log(BUCKWHEAT, 100, '2020-01-01');
+  const entry = subject.log(BUCKWHEAT, 100, '2020-01-01');
+  assert.equal(canFill(subject.diary, recordsOf(subject.diary, 'nutrients'), entry, 'leucine'), true);
   const before = plain(subject.diary);
   subject.run(fillGaps({}));
   for (const values of [subject.diary.foods.get(BUCKWHEAT).per100, recordsOf(subject.diary, 'entries')[0].nutrients])

@@ -8,8 +8,9 @@ test('deleting a custom nutrient removes its values everywhere but from the hist
   const subject = new TestDiary(sampleDiary());
   const limits = { 'n-magnesium': { max: 400 } };
   subject.limits({ regular: limits }, { 1: { override: limits } });
+  subject.food('Какао', { 'n-magnesium': 425 }, { referenceId: 'usda:20008', typed: ['n-magnesium'] });
   subject.log({ templateId: 't-buckwheat-chicken' }, 100);
-  assert.deepEqual(nutrientUse(subject.diary, 'n-magnesium'), { foods: 1, entries: 3 });
+  assert.deepEqual(nutrientUse(subject.diary, 'n-magnesium'), { foods: 2, entries: 3 });
   subject.run(deleteNutrient('n-magnesium'));
   const { limitHistory, ...rest } = plain(subject.diary);
   assert.doesNotMatch(JSON.stringify(rest), /magnesium/);

@@ -14,17 +14,10 @@ import { basicsText } from '../../domain/text/portionText';
 
 const SHOWN = 8;
 
-/** A packet's name often has words that the reference lacks, so they are dropped from its end until something is found. */
-function startingQuery(name: string): string {
-  const words = name.trim().split(/\s+/);
-  while (words.length > 1 && searchReference(words.join(' ')).length === 0) words.pop();
-  return words.join(' ');
-}
-
 /** Chooses the reference food that fills a form's blank fields. */
 export function ReferenceSheet({ name, onChoose }: { name: string; onChoose(food: ReferenceFood): void }) {
-  const [query, setQuery] = useState(() => startingQuery(name));
-  const found = searchReference(query).slice(0, SHOWN);
+  const [query, setQuery] = useState(name);
+  const found = searchReference(query, SHOWN);
   return (
     <Sheet title="Заполнить из справочника" detail="Только пустые поля. Значения на 100 г">
       <SearchField value={query} onChangeText={setQuery} />
