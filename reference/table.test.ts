@@ -210,6 +210,8 @@ test('the usual amount is the listed one, or else one unit or 100 g, and never a
   );
 });
 
-test('every dish has a household unit', () => {
+test('every dish has a household unit, but a staple that people weigh has none', () => {
+  const staples = ['usda:20010', 'usda:20445', 'usda:20421', 'usda:11367', 'usda:11934'].map(referenceOf);
+  assert.deepEqual(namesOf(staples.filter(({ unit }) => unit)), []);
   assert.deepEqual(namesOf(DISHES.filter(({ unit }) => !unit)), []);
 });
