@@ -108,10 +108,12 @@ const compareRows = (a: Row, b: Row) =>
   (a.opensAlike === b.opensAlike ? 0 : a.opensAlike ? -1 : 1) ||
   compareText(a.sortKey, b.sortKey);
 
-/** Preserving makes another food of any plain one, and so does a covering: «под шубой». */
-const PRESERVED = /(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот|под )/;
+/** Preserving makes another food of any plain one. */
+const PRESERVED = /(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот)/;
+/** So does a recipe’s name: «под шубой», «по-флотски». */
+const NAMED_DISH = / (?:под |по |фри|фарширов)/;
 /** An addition makes a dish of a staple. Tea and coffee stay themselves. */
-const MADE_A_DISH = /^(?!чай|кофе).* (?:со? (?!кож)|по |фри|фарширов)/;
+const WITH_ADDITION = /^(?!чай|кофе).* со? (?!кож)/;
 
 /** A food may match as a recent item, as a record and as the reference's. */
 const MOST_TWINS = 3;
@@ -120,7 +122,7 @@ const MOST_TWINS = 3;
 const openingsOf = (words: readonly string[]) =>
   words
     .filter((word) => !isLink(word))
-    .map((word) => word.slice(0, 2))
+    .map((word) => word.slice(0, 3))
     .sort()
     .join();
 
@@ -169,7 +171,7 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
     const [meant] = smallest(known, 1, (a, b) => a.line - b.line);
     if (scores.isHalfTyped || !meant || !rows[0]) return rows;
     const textOf = (match: Match) => wordsIn(match).join(' ');
-    const marks = [PRESERVED, ...(referenceFoods()[meant.line]?.recipe ? [] : [MADE_A_DISH])].filter(
+    const marks = [PRESERVED, NAMED_DISH, ...(referenceFoods()[meant.line]?.recipe ? [] : [WITH_ADDITION])].filter(
       (mark) => !mark.test(textOf(meant)) && !mark.test(typed.join(' ')),
     );
     const isPlain = (match: Match) => !marks.some((mark) => mark.test(textOf(match)));

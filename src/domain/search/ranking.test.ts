@@ -25,7 +25,7 @@ function havingEaten(...names) {
   return subject;
 }
 
-test.skip('at least 95% of everyday queries put the food meant first, in an empty app and after a month', () => {
+test('at least 95% of everyday queries put the food meant first, in an empty app and after a month', () => {
   for (const { diary } of [EMPTY, afterAMonth()]) {
     for (const queries of [TUNING_QUERIES, HELD_OUT_QUERIES, LATER_QUERIES]) {
       const misses = missesOf(diary, queries);
@@ -56,6 +56,7 @@ test('a name that is the food beats a recent one that only mentions or resembles
     ['рис', 'Рис с овощами', /^Рис белый варёный/],
     ['молоко', 'Молоко сгущённое', /^Молоко \d/],
     ['жареная картошка', 'Картофель фри', /^Картофель жареный$/],
+    ['растительное масло', 'Масло сливочное', /^Масло подсолнечное/],
     ['кусок сала', 'Салат листовой', /^Сало/],
   ]) {
     assert.match(namesFor(havingEaten(eaten), query, 1)[0], meant, query);
@@ -71,16 +72,16 @@ test('among equally good matches the latest lead, then the user’s own, then th
 });
 
 test('a dish or a drink that was eaten with something still leads for its bare name', () => {
-  const subject = havingEaten('Омлет с сыром', 'Чай с сахаром');
+  const subject = havingEaten('Блины с творогом', 'Чай с сахаром');
   assert.deepEqual(
-    [namesFor(subject, 'омлет', 1), namesFor(subject, 'чай', 1)],
-    [['Омлет с сыром'], ['Чай с сахаром']],
+    [namesFor(subject, 'блины', 1), namesFor(subject, 'чай', 1)],
+    [['Блины с творогом'], ['Чай с сахаром']],
   );
 });
 
 test('a half-typed word leads with a recent food that starts with it', () => {
-  assert.deepEqual(namesFor(havingEaten('Гречневая каша на молоке', 'Йогурт греческий'), 'греч', 2), [
-    'Гречневая каша на молоке',
+  assert.deepEqual(namesFor(havingEaten('Гречка с молоком', 'Йогурт греческий'), 'греч', 2), [
+    'Гречка с молоком',
     'Гречка варёная',
   ]);
   assert.deepEqual(namesFor(havingEaten('Виноград'), 'вин', 1), ['Виноград']);
@@ -100,6 +101,9 @@ test('diminutives, slang and misspellings find their food', () => {
     маянез: /^майонез/,
     грчека: /^гречка/,
     ргечка: /^гречка/,
+    малоко: /^молоко/,
+    дынька: /^дыня/,
+    кефр: /^кефир/,
     агур: /^огурец$/,
     куринаягрудка: /^куриная грудка/,
   });

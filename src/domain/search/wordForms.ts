@@ -85,10 +85,10 @@ const rootsOf = (stem: string, suffixes: readonly string[]) =>
 /** These take the place of a word's last letters, as in «макарошки» and «картофан». */
 const SLANG_SUFFIXES = 'ан ас ик ос ох ух ошк ешк ушк асик осик усик'.split(' ');
 const DIMINUTIVE_SUFFIXES = [
-  ...'к ц ек иц очк ечк ичк юшк ышк ишк инк онк енк оньк еньк чик'.split(' '),
+  ...'к ц ек иц очк ечк ичк юшк ышк ишк инк онк енк оньк еньк ьк чик'.split(' '),
   ...SLANG_SUFFIXES,
 ];
-const NOUN_SUFFIXES = 'к иц ин ечк'.split(' ');
+const NOUN_SUFFIXES = 'к иц ечк'.split(' ');
 const ADJECTIVE_SUFFIXES = 'н ов ев ин ян ен ск'.split(' ');
 
 const isKin = (a: Word, b: Word): boolean =>
@@ -185,9 +185,7 @@ export function diminutiveMatcher(text: string): WordMatcher {
       return word.isAdjective && hasRoot(ADJECTIVE_SUFFIXES) ? 'kin' : undefined;
     const at = roots.indexOf(rootOf(word.stem));
     if (at === 0) return 'diminutive';
-    const isClipped = clipped.some(
-      (root) => word.stem.startsWith(root) && word.stem.length - root.length <= Math.min(3, root.length - 1),
-    );
+    const isClipped = clipped.some((root) => word.stem.startsWith(root) && word.stem.length <= root.length + 3);
     return at > 0 || isClipped || hasRoot(NOUN_SUFFIXES) ? 'farDiminutive' : undefined;
   });
 }
@@ -199,7 +197,6 @@ export function typoMatcher(text: string): WordMatcher {
   const stems = [typed.stem, ...rootsOf(typed.stem, DIMINUTIVE_SUFFIXES).filter(({ length }) => length >= 5)];
   const sounds = new RegExp(`^(?:${stems.map(soundOf).join('|')})$`);
   const [opening, start] = [text.slice(0, 2), text].map((part) => new RegExp(`^${soundOf(part)}`)) as [RegExp, RegExp];
-  const edits = allowedEdits(text);
   return withSynonyms(lettersLike(text.charAt(0), text[1]) + text.charAt(1), (other) => {
     const extra = Math.abs(other.length - text.length);
     if (extra === 0 && isSwapOf(text, other)) return 'sound';
@@ -208,6 +205,7 @@ export function typoMatcher(text: string): WordMatcher {
         return 'sound';
       if (text.length > 3 && start.test(other)) return 'typo';
     } else if (other[0] !== text[0]) return undefined;
+    const edits = allowedEdits(other.length === text.length + 1 ? other : text);
     if (edits === 0 || extra > edits + 2) return undefined;
     const apart = distance(other, text);
     if (apart <= edits) return 'typo';
