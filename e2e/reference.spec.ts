@@ -1,5 +1,6 @@
 import { expect, test } from './app';
 import { DEFAULTS } from '../src/domain/model/defaults';
+import { searchReference } from '../src/domain/search/referenceSearch';
 
 test.beforeEach(async ({ app, context, page }) => {
   await app.open();
@@ -113,6 +114,19 @@ test('the plus takes a typed amount into the plan, and into a meal', async ({ ap
   }
   await app.tap('Готово');
   await expect(app.id('ingredient')).toHaveText([/Яйцо.*(150 г|3 шт)/s, /Молоко 2,5%.*200 г/s]);
+});
+
+test('a long list grows as it is scrolled, and a new query starts from its top', async ({ app, page }) => {
+  await app.tap(app.id('add-lunch'));
+  await app.id('search').fill('рыба');
+  const found = searchReference('рыба');
+  await app.id('pick-reference').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.id('pick-reference').filter({ hasText: found.at(-1).name })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50], timeout: 20_000 });
+  await app.id('search').fill('суп');
+  await expect(app.id('pick-reference').first()).toBeInViewport();
 });
 
 test('a copied food is still found by the reference’s synonym, at its last amount', async ({ app }) => {

@@ -17,7 +17,7 @@ import { foodOf, mealOf, sourceKey, sourceOf, type FoodBase } from '../model/sou
 import { countUnitOf, servingOf, unitOf, usualFoodAmount } from '../nutrition/amounts';
 import { foodSnapshot, freshSnapshot, mealSnapshot, portionAgain } from '../nutrition/snapshots';
 import { estimateBehind } from '../reference/estimate';
-import { copyOfReference, referenceFoods, type ReferenceFood } from '../reference/reference';
+import { copyOfReference, type ReferenceFood } from '../reference/reference';
 
 /** A food, a meal or an earlier calories-only entry, ready to be listed and logged. */
 export interface Item {
@@ -107,11 +107,3 @@ export function isEstimate(diary: FoodBase & Pick<Diary, 'nutrients'>, { source,
   const food = copy ?? foodOf(diary, source);
   return !!food && !!estimateBehind(food, orderedNutrients(diary.nutrients));
 }
-
-/** The reference's foods that start with these letters and are not yet in the base. */
-export const referenceItems = (diary: Diary, start: string, most: number) => ({
-  fresh: referenceFoods()
-    .filter(({ id, name }) => name.toLowerCase().startsWith(start) && !diary.foods.has(id))
-    .slice(0, most)
-    .map((food) => referenceItem(food, [...diary.nutrients.values()])),
-});

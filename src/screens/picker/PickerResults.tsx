@@ -80,7 +80,7 @@ function NothingFound({ query }: { query: string }) {
   return (
     <View className="gap-1 px-1 pb-2 pt-5">
       <AppText kind="strong">{query ? 'Ничего не найдено' : 'Начните вводить название'}</AppText>
-      {!query && <AppText tone="soft">{'Можно сразу с количеством:\n«гречка 150», «2 яйца», «стакан кефира»'}</AppText>}
+      {!query && <AppText tone="soft">{'Можно сразу с количеством:\n«2 яйца», «стакан кефира», «борщ 300»'}</AppText>}
     </View>
   );
 }
