@@ -138,8 +138,10 @@ test('a second tap on the button never answers with the count', async ({ app, pa
 });
 
 test('a meal takes ingredients by their plus, and saving it is one undo', async ({ app }) => {
-  await app.open('/foods');
-  await app.tap(/^(Новое|Создать) блюдо$/);
+  await app.pickReference('банан');
+  await app.confirm();
+  await app.menu('Продукты');
+  await app.tap('Новое блюдо');
   await app.fill({ Название: 'Завтрак' });
   await app.tap('Добавить продукт');
   for (const query of ['2 банана', 'сахар 2 ч. л.', 'морковь 80']) {
@@ -154,5 +156,5 @@ test('a meal takes ingredients by their plus, and saving it is one undo', async 
   await app.tap('Сохранить');
   await expect(app.id('pick')).toHaveCount(3);
   await app.tap('Отменить');
-  await expect(app.id('pick')).toHaveCount(0);
+  await expect(app.id('pick')).toHaveText([/Банан/]);
 });

@@ -135,7 +135,7 @@ test.describe('with a history', () => {
     }).toPass();
     await expect(async () => {
       await page.mouse.wheel(0, 600);
-      await expect(app.button('Создать продукт')).toBeInViewport({ timeout: 300 });
+      await expect(app.id('pick').nth(59)).toBeInViewport({ timeout: 300 });
     }).toPass();
     await page.keyboard.insertText('с');
     await expect(app.id('pick').first()).toBeInViewport();

@@ -13,6 +13,10 @@ test('a meal’s reference foods are copied when it is saved, and one undo takes
   const before = plain(subject.diary);
   subject.run(saveMealWithFoods({ ...BORSHCH, items: [...BORSHCH.items, BORSHCH.items[0]] }));
   assert.deepEqual(new Set(subject.diary.foods.keys()), new Set(BORSHCH.items.map(({ foodId }) => foodId)));
+  assert.ok(
+    [...subject.diary.foods.values()].every(({ updatedAt }) => !updatedAt),
+    'a copy must lose a merge to an edited one',
+  );
   subject.undo();
   assert.deepEqual(plain(subject.diary), before);
 });

@@ -41,3 +41,12 @@ test('by ingredients, a pinch counts as the 0,1 g that is logged', () => {
   const { whole, split } = soupUnder({ potassium: { max: 20 } }, { items });
   assert.deepEqual([whole, split], [50, 0]);
 });
+
+test('the allowance runs from a tenth of a gram to the largest entry', () => {
+  const allowance = (max) => {
+    const subject = new TestDiary();
+    subject.limits({ regular: { kcal: { max } } });
+    return allowanceFor(subject.report(), { nutrients: { kcal: 100 } })?.grams;
+  };
+  assert.deepEqual([0.05, 0.1, 9.95, 10.9, 5000, 5001].map(allowance), [0, 0.1, 9.9, 10, 5000, undefined]);
+});
