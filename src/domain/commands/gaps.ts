@@ -107,7 +107,8 @@ export const fillGaps = (gaps: Gaps): Command => ({
     const fill = planFill(edit.diary, gaps);
     edit.include(fill.foods);
     edit.include(fill.entries);
-    const done = fill.gained.length > 0 ? `Пропуски заполнены ${reachText(fill)}` : 'Заполнять нечего';
-    return [done, leftText(fill)].filter(Boolean).join('. ');
+    if (fill.gained.length === 0) return 'Заполнять нечего';
+    const rest = fill.left.length > 0 ? `, остались в ${counted(fill.left.length, NOUNS.inEntry)}` : '';
+    return `Пропуски заполнены ${reachText(fill)}${rest}`;
   },
 });

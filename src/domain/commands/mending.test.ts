@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { correctedEntries, correctEntries } from './corrections';
 import { saveMeal } from './foods';
-import { canFill, fillGaps, planFill } from './gaps';
+import { canFill, fillGaps, leftText, planFill } from './gaps';
 import { addNutrient, renameNutrient } from './nutrients';
 import { isComplete, valueIn } from './retake';
 import { contentsIn, diaryFrom, plain, TestDiary } from '../../../testing/diaries';
@@ -51,8 +51,9 @@ test('a meal’s entries take a new nutrient, in part and then whole, unless the
   subject.food('Бульон', { kcal: 15, mg: 0 }, { pricePer100: 99 });
   assert.equal(
     subject.run(fillGaps({ foodId: 'Бульон', measureIds: ['mg'] })),
-    'Пропуски заполнены в 1 записи. Не хватает данных для 1 записи: Суп',
+    'Пропуски заполнены в 1 записи, остались в 1 записи',
   );
+  assert.equal(leftText(planFill(subject.diary, { measureIds: ['mg'] })), 'Не хватает данных для 1 записи: Суп');
   assert.deepEqual(
     ['mg', 'kcal', 'cost'].map((id) => figures(subject, id)),
     [
