@@ -49,7 +49,7 @@ test('the preview says how many auto-filled days will yield', async ({ app }) =>
   await app.menu('Данные');
   const byHand = { ...SAMPLE.entries[0], id: 'by-hand', date: '2027-01-12', name: 'Омлет' };
   await app.chooseFile({ ...SAMPLE, entries: [byHand] });
-  await expect(app.text(/автозаполнение уступит.*1.день/)).toBeVisible();
+  await expect(app.text(/автозаполнение за 1.день уступит/)).toBeVisible();
   await app.tap(app.id('import-merge'));
   await expect(app.id('import-done')).toBeVisible();
   await app.home();

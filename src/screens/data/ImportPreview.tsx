@@ -30,12 +30,12 @@ export function ImportPreview({ backup, onApply }: { backup: PickedBackup; onApp
           Из двух версий записи останется более новая. То, что удалено здесь, но есть в файле, вернётся.
         </AppText>
         {backup.yieldingDays > 0 && (
-          <Note icon="auto-mode">{`Нетронутое автозаполнение уступит другой версии дня: ${counted(backup.yieldingDays, NOUNS.day)}.`}</Note>
+          <Note icon="auto-mode">{`Нетронутое автозаполнение за ${counted(backup.yieldingDays, NOUNS.day)} уступит вашим правкам или прежнему плану.`}</Note>
         )}
         <Button main testID="import-merge" label="Объединить" onPress={() => onApply('merge')} />
       </Card>
       <Card className="gap-3 p-4">
-        <AppText tone="soft">Всё станет как в файле.</AppText>
+        <AppText tone="soft">При замене всё станет как в файле.</AppText>
         {losses.map((sentence) => (
           <Note key={sentence} icon="error-outline" tone="caution">
             {sentence}

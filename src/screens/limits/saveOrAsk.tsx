@@ -8,6 +8,7 @@ import type { Command } from '../../domain/commands/command';
 import { affectedDaysText } from '../../domain/commands/limitsReach';
 import { formatDate, type IsoDate } from '../../domain/lib/dates';
 import { messageOf } from '../../domain/lib/refusal';
+import { useDamaged } from '../../hooks/useDiary';
 import { findAffectedDays, wouldBackdate } from '../../state/limitActions';
 import { perform } from '../../state/perform';
 
@@ -18,9 +19,10 @@ function BackdateSheet({ command, from, onYes }: { command: Command; from: IsoDa
       .then(affectedDaysText, (error: unknown) => messageOf(error, 'Не удалось сосчитать дни.'))
       .then(setReach);
   }, [command]);
-  const title = `Применить лимиты с ${formatDate(from)}?`;
+  const unread = useDamaged('everything') ? ' Непрочитанная часть дневника не учтена.' : '';
+  const title = `Применить лимиты с\u00a0${formatDate(from)}?`;
   return reach ? (
-    <ConfirmSheet title={title} text={reach} yes="Применить" onYes={onYes} />
+    <ConfirmSheet title={title} text={reach + unread} yes="Применить" onYes={onYes} />
   ) : (
     <Sheet title={title}>
       <Loading />
