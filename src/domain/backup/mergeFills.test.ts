@@ -130,3 +130,11 @@ test('applying the plan by hand is an edit, which outranks a deletion and is not
     bothEat([a, b], [OATS], 0);
   }
 });
+
+test('on a day that both users touched, an untouched entry stays removed', () => {
+  const [a, b] = planning();
+  for (const phone of [a, b]) phone.run(autoFill(TUESDAY));
+  deleteFirst(a);
+  b.log('f-buckwheat', 90, TUESDAY);
+  bothEat([a, b], ['Гречка 90', BEET], 0);
+});

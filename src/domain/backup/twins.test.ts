@@ -185,3 +185,28 @@ test('a meal entry that one phone completed stays complete, also if the other we
   b.run(setEntryAmount(entry, { grams: 100 }));
   bothHave(250);
 });
+
+test('a renamed nutrient pairs by what it takes from the reference, and not with another of its new name', () => {
+  for (const [name, count] of [
+    ['Натрий', 1],
+    ['Соль', 2],
+  ]) {
+    const [a, b] = phones(FRESH_DIARY);
+    a.run(addNutrient('Натрий', 'mg', 'a'));
+    a.run(renameNutrient('a', 'Соль'));
+    b.run(addNutrient(name, 'g'));
+    eitherWay([a, b], (phone) => assert.equal(custom(phone).length, count));
+  }
+});
+
+test('a blank that each phone filled in its own way takes the newer food’s value', () => {
+  const start = new TestDiary();
+  start.food('Тыква', {});
+  start.log('Тыква', 100);
+  const pair = phones(start.diary);
+  pair.forEach((phone, index) => {
+    phone.food('Тыква', { potassium: [3400, 340][index] });
+    phone.run(fillGaps({ measureIds: ['potassium'] }));
+  });
+  eitherWay(pair, (phone) => assert.equal(phone.reading('potassium').total, 340));
+});

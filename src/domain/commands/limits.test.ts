@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { setDayType } from './days';
 import { correctLimitsDate, saveLimits } from './limits';
 import { affectedDaysText, daysAffectedBy } from './limitsReach';
+import { addNutrient, deleteNutrient } from './nutrients';
 import { contextOn, limitSet, TestDiary } from '../../../testing/diaries';
 import { holds } from '../../../testing/randomCommands';
 import { setCell } from '../../../testing/twoPhones';
@@ -165,4 +166,13 @@ test('a past day’s type is compared with the schedule that it had then', () =>
   subject.run(setDayType(jan(7), 'training'));
   assert.deepEqual([subject.report(jan(7)).dayType, subject.report(jan(7)).typeChosen], ['training', true]);
   assert.equal(subject.run(setDayType(jan(7), 'regular')), 'Тип дня: Обычный, по расписанию');
+});
+
+test('a deleted nutrient’s limit is not dated ahead, since it is no longer current', () => {
+  const subject = lived();
+  subject.run(addNutrient('Магний', 'mg', 'magnesium'));
+  setCell(subject, 'regular/magnesium', { max: 400 });
+  subject.run(deleteNutrient('magnesium'));
+  subject.today = jan(11);
+  assert.deepEqual(datedAhead(subject), []);
 });
