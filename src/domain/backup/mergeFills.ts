@@ -46,6 +46,7 @@ function* readDays(side: Side, other: Side) {
 
 /** A day that is only untouched auto-fill yields whole: to the other side's own doing, or to an older fill. */
 export function* yieldingEntries(local: Side, incoming: Side): Work<Set<Entry>> {
+  if (![local, incoming].some(({ entries }) => entries.some(isUntouchedFill))) return new Set();
   const [ours, theirs] = [yield* readDays(local, incoming), yield* readDays(incoming, local)];
   function yields(date: IsoDate, fill: readonly Entry[], to: typeof ours) {
     const rival = to.fills.get(date);

@@ -2,7 +2,7 @@ import { compareFilled } from './mergeFills';
 import { isComplete, retake, snapshotsOf, valueIn } from '../commands/retake';
 import { timeOf } from '../lib/dates';
 import { NOISE } from '../lib/numbers';
-import { own, withValues } from '../lib/objects';
+import { own, sameData, withValues } from '../lib/objects';
 import { COST } from '../model/measures';
 import { type DiaryDay, type Entry, type Food, type Stamped } from '../model/records';
 import { validateRecord } from '../model/schemas';
@@ -41,12 +41,15 @@ export const resolveFood =
 /** A value that went to another unit and back may differ in its last digits. */
 const isSame = (a: number, b: number | undefined) => b !== undefined && Math.abs(a - b) <= NOISE * Math.max(a, b);
 
+const haveSameValues = (a: Entry, b: Entry) =>
+  a.price === b.price && sameData(a.partial, b.partial) && sameData(a.nutrients, b.nutrients);
+
 /** Filling blanks sets no stamp, so the version that wins still takes what was filled into the other. */
 export function resolveEntry(known: KnownSince, base: FoodBase) {
   const snapshotOf = snapshotsOf(base);
   return (ours: Entry, theirs: Entry): Entry => {
     const { winner, loser, isTie, isDeliberateBlank } = contest(ours, theirs, known, compareFilled(ours, theirs));
-    if (sourceKey(winner) !== sourceKey(loser)) return winner;
+    if (haveSameValues(winner, loser) || sourceKey(winner) !== sourceKey(loser)) return winner;
 
     function isInBase(id: string, value: number): boolean {
       const fresh = snapshotOf(winner);

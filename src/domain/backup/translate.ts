@@ -27,7 +27,8 @@ export function nutrientTranslator(nutrients: readonly Nutrient[], twins: Twins<
   for (const { id, unit } of nutrients) {
     const twin = twins.get(id);
     const [ours, theirs] = [perGram(twin?.unit), perGram(unit)];
-    if (twin) targets.set(id, { ...twin, factor: ours && theirs ? ours / theirs : 1 });
+    if (twin && (twin.id !== id || twin.unit !== unit))
+      targets.set(id, { ...twin, factor: ours && theirs ? ours / theirs : 1 });
   }
   const rename = (id: string) => targets.get(id)?.id ?? id;
 
@@ -43,7 +44,7 @@ export function nutrientTranslator(nutrients: readonly Nutrient[], twins: Twins<
   }
 
   const record = <C extends Holder>(collection: C, held: Records[C]) =>
-    withNutrientIds(collection, held, rename, convert);
+    targets.size === 0 ? held : withNutrientIds(collection, held, rename, convert);
   const label = <N extends NutrientLabel>(known: N): N => {
     const { id, unit } = targets.get(known.id) ?? known;
     return { ...known, id, unit };
