@@ -39,8 +39,8 @@ const REFERENCE = 2e6;
 /** Names that are indexed together, and what each of them stands for. */
 interface List {
   names: NameIndex;
-  /** Its place among equally good matches, or `undefined` if it is not offered. */
-  rankAt(line: number): number | undefined;
+  /** Its place among equally good matches. */
+  rankAt(line: number): number;
   itemAt(line: number): Item;
   /** Where they are at hand without making the item. */
   valuesAt?(line: number): Food['per100'];
@@ -65,7 +65,7 @@ function ownLists({ diary, recent, withMeals }: Scope): List[] {
 }
 
 /** A food that the user has, by record or by name, stands for the reference's, so that «батон» still finds its copy. */
-function referenceList({ diary, recent, withReference }: Scope): List {
+function referenceList({ diary, recent }: Scope): List {
   const names = referenceNames();
   const parts = partsOf(diary.foods).map((foods) => ({ foods, names: namesOf(foods) }));
   const foodAt = (line: number) => referenceFoods()[line] as ReferenceFood;
@@ -79,7 +79,7 @@ function referenceList({ diary, recent, withReference }: Scope): List {
     rankAt(line) {
       const holder = holderAt(line);
       const rank = recentRanks(recent).get(sourceKey({ foodId: (holder ?? foodAt(line)).id }));
-      return rank ?? (holder ? OWN : withReference ? REFERENCE + line : undefined);
+      return rank ?? (holder ? OWN : REFERENCE + line);
     },
     itemAt(line) {
       const holder = holderAt(line);
@@ -140,8 +140,9 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
   const typed = wordsOf(query).map(withoutYo);
   const lists = typed.length === 0 ? ownLists(scope) : [...ownLists(scope), referenceList(scope)];
   const indexes = lists.map(({ names }) => names);
-  const scores = typed.length === 0 ? everyName(lists) : scoreNames(indexes, query, isFinished);
   const listOf = (match: Match) => lists[match.list] as List;
+  const isOffered = scope.withReference ? undefined : (match: Match) => listOf(match).rankAt(match.line) < REFERENCE;
+  const scores = typed.length === 0 ? everyName(lists) : scoreNames(indexes, query, { isFinished, isOffered });
   const wordsIn = (match: Match) => listOf(match).names.wordsAt(match.line);
   const openings = openingsOf(typed);
   const opening = ` ${typed[0]?.slice(0, 2) ?? ''}`;
@@ -151,7 +152,6 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
     matches.forEach((match) => {
       const { names, rankAt } = listOf(match);
       const rank = rankAt(match.line);
-      if (rank === undefined) return;
       const sortKey = names.sortKeys()[match.line] as string;
       const mayBeExact = !scores.isHalfTyped && match.missing === 0 && sortKey.length < query.length * 2 + 10;
       rows.push({

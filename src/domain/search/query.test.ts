@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { amountFor, answerQuery } from './query';
 import { TestDiary, TODAY } from '../../../testing/diaries';
-import { pickerScope } from '../../../testing/searches';
+import { logFirst, pickerScope } from '../../../testing/searches';
 import { logPortions } from '../commands/entries';
 import { within } from '../lib/numbers';
 import { BOUNDS } from '../model/bounds';
@@ -112,6 +112,18 @@ test('the plus asks where the food lacks the unit, or part of the amount was not
       ['банан', 'Банан', '1 шт.'],
       ['банан на пару', 'Банан', '1 шт.'],
       ['спелый банан', 'Банан', '1 шт.'],
+    ],
+    subject,
+  );
+});
+
+test('a food that was last weighed can still be counted', () => {
+  const subject = new TestDiary();
+  subject.log(logFirst(subject, 'банан').copy.id, 90);
+  check(
+    [
+      ['банан', 'Банан', '90 г'],
+      ['2 банана', 'Банан', '2 шт.'],
     ],
     subject,
   );

@@ -158,6 +158,34 @@ test('a food of the user’s stands for its namesake in the reference, in the Fo
   );
 });
 
+test('a renamed copy still stands for its record', () => {
+  const subject = new TestDiary();
+  subject.run(saveFood({ ...logFirst(subject, 'хурма').copy, name: 'Шарон' }));
+  assert.deepEqual(
+    searchFoods({ ...pickerScope(subject.diary), recent: [] }, 'хурма')
+      .first(9)
+      .map(({ snapshot }) => snapshot.name),
+    ['Шарон'],
+  );
+});
+
+test('the Food base shows its nearest foods even where the reference has a better one', () => {
+  const results = searchFoods({ ...pickerScope(havingEaten('Сыр фета').diary), withReference: false }, 'сыр чеддер');
+  assert.deepEqual(
+    [results.first(9).map(({ snapshot }) => snapshot.name), results.missing],
+    [['Сыр фета'], ['чеддер']],
+  );
+});
+
+test('a meal is no ingredient', () => {
+  const templates = new Map([['meal', { id: 'meal', name: 'Зюзя', items: [], cookedGrams: 100 }]]);
+  const scope = pickerScope({ ...EMPTY.diary, templates });
+  assert.deepEqual(
+    [true, false].map((withMeals) => searchFoods({ ...scope, withMeals }, 'зюзя').first(9).length),
+    [1, 0],
+  );
+});
+
 test('an estimate stays one in the base, until its calories are corrected', () => {
   const subject = havingEaten('Сырники', 'Банан');
   const marks = () =>

@@ -173,10 +173,18 @@ export interface Scores {
   missingIn(match: Match): string[];
 }
 
-/** Scores the names of all the lists alike. `isFinished` says that no word is still being typed. */
-export function scoreNames(lists: readonly NameIndex[], query: string, isFinished = false): Scores {
+interface Options {
+  /** No word is still being typed. */
+  isFinished: boolean;
+  /** Leaves out the names that only help to tell what a word means. */
+  isOffered?(match: Match): boolean;
+}
+
+/** Scores the names of all the lists alike. */
+export function scoreNames(lists: readonly NameIndex[], query: string, { isFinished, isOffered }: Options): Scores {
   const terms = termsOf(lists, query, isFinished);
-  const all = ([] as Match[]).concat(...lists.map((names, list) => matchesIn(list, names.size, terms)));
+  const found = ([] as Match[]).concat(...lists.map((names, list) => matchesIn(list, names.size, terms)));
+  const all = isOffered ? found.filter(isOffered) : found;
   const lowest = all.reduce((low, { score }) => (score < low ? score : low), Infinity);
   const best = all.filter(({ score }) => score === lowest);
   const mostMissing = best[0]?.missing ?? 0;

@@ -10,6 +10,7 @@ import { ItemRow } from '../../components/ItemRow';
 import { Loading } from '../../components/Loading';
 import { Header, Screen } from '../../components/Screen';
 import { Wrap } from '../../components/Wrap';
+import { foldName } from '../../domain/model/names';
 import { FOODS } from '../../domain/model/partitions';
 import { searchFoods, type Scope } from '../../domain/search/foodSearch';
 import { recentEntries } from '../../domain/search/habits';
@@ -46,8 +47,10 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
 
   const stack = useStack();
   const edit = useCallback(({ source }: Item) => openEditor(stack, source), [stack]);
-  const create = () =>
-    navigation.navigate('Food', { name: results.missing.length === 0 && results.first(1).length > 0 ? '' : query });
+  function create() {
+    const isListed = results.first(1).some(({ snapshot }) => foldName(snapshot.name).includes(foldName(query)));
+    navigation.navigate('Food', { name: isListed ? '' : query });
+  }
   const nothing = (
     <EmptyState
       icon={hasFoods ? 'search-off' : 'restaurant'}
