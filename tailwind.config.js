@@ -1,5 +1,5 @@
 const colors = require('./src/theme/colors.json');
-const lineHeights = require('./src/theme/lineHeights.json');
+const { fonts, lineHeights } = require('./src/theme/type.json');
 
 // Only type is in rem. Larger text then grows in a browser as it does on a phone, and spacing stays.
 const rem = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
@@ -7,6 +7,12 @@ const steps = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24];
 
 module.exports = {
   content: ['./App.tsx', './src/**/*.tsx'],
+  // A browser's text puts these together from its kind and tone.
+  safelist: [
+    ...Object.keys(fonts).map((font) => `font-${font}`),
+    ...Object.keys({ ...lineHeights, ...colors }).map((name) => `text-${name}`),
+    ...[2, 3, 4].map((lines) => `line-clamp-${lines}`),
+  ],
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },
@@ -14,12 +20,7 @@ module.exports = {
     borderRadius: { field: '12px', entry: '16px', card: '24px', full: '9999px' },
     fontSize: Object.fromEntries(Object.entries(lineHeights).map(([size, line]) => [size, rem(size, line)])),
     extend: {
-      fontFamily: {
-        regular: 'Onest_400Regular',
-        mid: 'Onest_500Medium',
-        strong: 'Onest_600SemiBold',
-        heavy: 'Onest_700Bold',
-      },
+      fontFamily: fonts,
       maxWidth: { form: '720px', reading: '840px' },
     },
   },

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from './AppText';
+import { Box, Circle, Svg } from './elements';
 import type { Progress } from '../hooks/useProgress';
 import { colors, type Color } from '../theme';
 
@@ -18,10 +17,16 @@ const Arc = memo(function Arc({ share, tone, size, stroke }: ArcProps) {
   const circle = { cx: size / 2, cy: size / 2, r: (size - stroke) / 2, strokeWidth: stroke, fill: 'none' };
   const length = 2 * Math.PI * circle.r;
   return (
-    <Svg aria-hidden width={size} height={size} style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
+    <Svg aria-hidden width={size} height={size} style={{ position: 'absolute' }}>
       <Circle {...circle} stroke={colors.raised} />
       {share > 0 && (
-        <Circle {...circle} stroke={colors[tone]} strokeLinecap="round" strokeDasharray={[share * length, length]} />
+        <Circle
+          {...circle}
+          stroke={colors[tone]}
+          strokeLinecap="round"
+          strokeDasharray={`${share * length},${length}`}
+          transform={`rotate(-90 ${size / 2} ${size / 2})`}
+        />
       )}
     </Svg>
   );
@@ -29,32 +34,26 @@ const Arc = memo(function Arc({ share, tone, size, stroke }: ArcProps) {
 
 export function Ring({ children, ...arc }: ArcProps & { children: ReactNode }) {
   return (
-    <View className="items-center justify-center" style={{ width: arc.size, height: arc.size }}>
+    <Box className="items-center justify-center" style={{ width: arc.size, height: arc.size }}>
       <Arc {...arc} />
       {children}
-    </View>
+    </Box>
   );
 }
 
-const BAR = StyleSheet.create({
-  track: { height: 4, borderRadius: 2, width: '100%', overflow: 'hidden', backgroundColor: colors.raised },
-  spaced: { marginVertical: 5 },
-  fill: { height: 4, borderRadius: 2 },
-});
-
 export const Bar = memo(function Bar({ share, tone, spaced }: MeterProps & { spaced?: boolean }) {
   return (
-    <View cssInterop={false} style={[BAR.track, spaced && BAR.spaced]}>
-      <View cssInterop={false} style={[BAR.fill, { width: `${share * 100}%`, backgroundColor: colors[tone] }]} />
-    </View>
+    <Box className={`h-1 w-full rounded-full bg-raised ${spaced ? 'my-[5px]' : ''}`}>
+      <Box className="h-1 rounded-full" style={{ width: `${share * 100}%`, backgroundColor: colors[tone] }} />
+    </Box>
   );
 });
 
 export function ProgressBar({ title, percent }: Progress) {
   return (
-    <View role="progressbar" aria-label={title} aria-valuenow={percent} className="gap-2 p-1">
+    <Box role="progressbar" aria-label={title} aria-valuenow={percent} className="gap-2 p-1">
       <AppText kind="strong">{`${title}: ${percent}%`}</AppText>
       <Bar share={percent / 100} tone="action" />
-    </View>
+    </Box>
   );
 }

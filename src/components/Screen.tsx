@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Buttons';
 import { Dock, type DockProps } from './Dock';
+import { Box } from './elements';
 import { closeSheet } from './sheet/SheetHost';
 import { Title, type TitleProps } from './Title';
 
@@ -20,19 +21,30 @@ export function Page({ children }: { children: ReactNode }) {
 
 const closeSheetOnLeaving = () => closeSheet;
 
+/** Beneath a see-through screen a browser keeps this one's layout, as a phone does, but neither shows nor updates it. */
+function Coverable({ children }: { children: ReactNode }) {
+  return (
+    <Box className={`flex-1 web:[contain:strict] ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>
+      {children}
+    </Box>
+  );
+}
+
 const FocusedDock = (props: DockProps) => <Dock isFocused={useIsFocused()} {...props} />;
 
 /** A screen of the stack, between its header and its dock. */
 export function Screen({ header, children, ...dock }: DockProps & { header: ReactNode; children: ReactNode }) {
   useFocusEffect(closeSheetOnLeaving);
   return (
-    <Page>
-      <View className="min-h-14 w-full max-w-reading flex-row flex-wrap content-center items-center self-center px-1">
-        {header}
-      </View>
-      <View className="flex-1">{children}</View>
-      <FocusedDock {...dock} />
-    </Page>
+    <Coverable>
+      <Page>
+        <View className="min-h-14 w-full max-w-reading flex-row flex-wrap content-center items-center self-center px-1">
+          {header}
+        </View>
+        <View className="flex-1">{children}</View>
+        <FocusedDock {...dock} />
+      </Page>
+    </Coverable>
   );
 }
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { Platform, View, type GestureResponderEvent } from 'react-native';
+import { Platform, View } from 'react-native';
 import { create } from 'zustand';
 
+import type { Tap } from './elements';
 import { colors } from '../theme';
 
 const GUARD_MS = 300;
@@ -25,8 +26,7 @@ let isDragging = false;
 export function noteDragStart(): void {
   if (Platform.OS !== 'web') return;
   isDragging = true;
-  const end = () => setTimeout(() => (isDragging = false));
-  for (const type of ['pointerup', 'pointercancel']) addEventListener(type, end, { once: true, capture: true });
+  addEventListener('pointerdown', () => (isDragging = false), { once: true, capture: true });
 }
 
 const covers = (spot: Spot, x: number, y: number) =>
@@ -36,10 +36,10 @@ const covers = (spot: Spot, x: number, y: number) =>
  * The one rule against double taps: for a moment after a tap, a second touch on that spot does nothing. Returns
  * whether this tap counts, and if so guards its spot. A key or a screen reader has no spot, and always counts.
  */
-export function admitTap(event: GestureResponderEvent | undefined, repeater?: object): boolean {
-  if (isDragging) return false;
+export function admitTap(event: Tap | undefined, repeater?: object): boolean {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   if (!x || !y) return true;
+  if (isDragging) return false;
   const { spots } = useSpots.getState();
   if (spots.some((spot) => covers(spot, x, y) && (!repeater || spot.repeater !== repeater))) return false;
   useSpots.setState({ spots: [...spots, { id: ++lastId, x, y, repeater }] });

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { AppText } from './AppText';
+import { Box } from './elements';
 
 export interface TitleProps {
   title: string;
@@ -10,7 +9,7 @@ export interface TitleProps {
 /** A screen's or a sheet's name, over an optional line of detail. */
 export function Title({ title, detail, lines }: TitleProps & { lines?: number }) {
   return (
-    <View className="min-w-[7rem] flex-1 py-1.5">
+    <Box className="min-w-[7rem] flex-1 py-1.5">
       <AppText role="heading" aria-level={1} kind="title" numberOfLines={lines}>
         {title}
       </AppText>
@@ -19,7 +18,7 @@ export function Title({ title, detail, lines }: TitleProps & { lines?: number })
           {detail}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,27 +1,24 @@
-import { createContext, memo, useContext, useRef, type ReactNode } from 'react';
-import { Keyboard, Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { createContext, memo, useContext, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
+import { PressBox, type PressBoxProps, type Tap } from './elements';
 import { settleOpenEdit } from './form/openEdit';
 import { isSheetOpen } from './sheet/SheetHost';
 import { admitTap } from './TapGuard';
-import { noteInput } from '../domain/lib/scheduler';
+import { noteInput, pause } from '../domain/lib/scheduler';
 import { speakable } from '../domain/text/portionText';
 import { useStable } from '../hooks/useStable';
-import { colors } from '../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'onPressIn' | 'children' | 'aria-label'> {
+export interface TouchableProps extends Omit<PressBoxProps, 'onPress' | 'onPressIn' | 'aria-label'> {
   /** What a screen reader says. Nothing can be tapped without it. */
   label: string;
   onPress(): unknown;
-  /** Leaves the focused field focused. Any other tap ends its editing, which is what saves an inline amount. */
-  keepsKeyboard?: boolean;
   /** Acts even while an inline amount is wrong, as a way out must. */
   leaves?: boolean;
   /** Made for tapping again and again, like a stepper. */
   repeats?: boolean;
   /** One of a group that leads to the same place, and is large enough only together. */
   small?: boolean;
-  children?: ReactNode;
 }
 
 /**
@@ -30,24 +27,14 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'onPres
  */
 export const TapSubject = createContext<unknown>(undefined);
 
-// A browser would otherwise report a touch 50 ms late.
-const AT_ONCE = Platform.OS === 'web' ? { delayPressIn: 0 } : {};
-const KEEP_FOCUS = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
-const RIPPLE = { color: `${colors.action}1f`, foreground: true };
-const PRESSED = Platform.OS === 'android' ? 'overflow-hidden' : 'active:opacity-60';
+type TargetProps = PressBoxProps & Pick<TouchableProps, 'label' | 'small'>;
 
-type TargetProps = Omit<TouchableProps, 'onPress' | 'leaves' | 'repeats'> &
-  Pick<PressableProps, 'onPress' | 'onPressIn'>;
-
-const Target = memo(function Target({ label, keepsKeyboard, small, className = '', ...rest }: TargetProps) {
+const Target = memo(function Target({ label, small, className = '', ...rest }: TargetProps) {
   return (
-    <Pressable
+    <PressBox
       role="button"
       aria-label={speakable(label)}
-      android_ripple={RIPPLE}
-      className={`${small ? '' : 'min-h-12'} ${PRESSED} ${rest.disabled ? 'opacity-40' : ''} ${className}`}
-      {...AT_ONCE}
-      {...(keepsKeyboard && KEEP_FOCUS)}
+      className={`${small ? '' : 'min-h-12'} ${rest.disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     />
   );
@@ -59,7 +46,7 @@ export function Touchable({ leaves, repeats, ...props }: TouchableProps) {
   const touched = useRef<unknown>(undefined);
   const touch = useStable(() => void (touched.current = subject));
   const actOn = useStable((meant: unknown) => meant === subject && props.onPress());
-  const press = useStable((event?: GestureResponderEvent) => {
+  const press = useStable((event?: Tap) => {
     // A screen reader presses with no touch, so the last touch is not its own.
     const meant = (event?.nativeEvent?.pageX ? touched.current : undefined) ?? subject;
     touched.current = undefined;
@@ -70,7 +57,7 @@ export function Touchable({ leaves, repeats, ...props }: TouchableProps) {
     if (edit === 'invalid' && !leaves) return;
     Keyboard.dismiss();
     // The action waits until the screen has the saved amount.
-    if (edit === 'saved') setTimeout(() => actOn(meant));
+    if (edit === 'saved') void pause().then(() => actOn(meant));
     else actOn(meant);
   });
   return <Target {...props} onPressIn={touch} onPress={press} />;

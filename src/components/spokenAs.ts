@@ -1,9 +1,10 @@
-import { Platform, type ViewProps } from 'react-native';
+import { Platform } from 'react-native';
 
+import type { BoxProps } from './elements';
 import { speakable } from '../domain/text/portionText';
 
 /** Makes a view one stop for a screen reader, with this text. A browser allows a label only with a role. */
-export const spokenAs = (text: string): ViewProps => ({
+export const spokenAs = (text: string): BoxProps => ({
   accessible: true,
   role: Platform.OS === 'web' ? 'group' : undefined,
   'aria-label': speakable(text),

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../elements';
 import { MacroLine } from './Macros';
 import { macrosText, type MacroFigures } from '../../domain/text/portionText';
 import { useScreenSize } from '../../hooks/useScreenSize';
@@ -60,7 +60,7 @@ export const RowFace = memo(function RowFace(props: Props) {
     </AppText>
   );
   return (
-    <View
+    <Box
       testID={testID}
       className="min-h-16 flex-row flex-wrap content-center items-center justify-end rounded-entry bg-card pr-2"
     >
@@ -72,10 +72,10 @@ export const RowFace = memo(function RowFace(props: Props) {
         className={`justify-center gap-0.5 pl-4 pr-2 ${isStacked ? 'w-full' : 'min-w-24 flex-1'} ${underlay}`}
       >
         {lack ? (
-          <View testID="left-out-mark" className="flex-row items-center gap-1">
+          <Box testID="left-out-mark" className="flex-row items-center gap-1">
             {title}
             <Icon name="help-outline" size={14} tone="caution" />
-          </View>
+          </Box>
         ) : (
           title
         )}
@@ -117,10 +117,10 @@ export const RowFace = memo(function RowFace(props: Props) {
         </>
       )}
       {isSpread && (
-        <View aria-hidden className={`pointer-events-none w-full pb-2 pl-4 ${editor ? '' : '-mt-5'}`}>
+        <Box aria-hidden className={`pointer-events-none w-full pb-2 pl-4 ${editor ? '' : '-mt-5'}`}>
           {figures}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });

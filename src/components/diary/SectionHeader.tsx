@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../elements';
 import { MacroLine } from './Macros';
 import { KCAL } from '../../domain/model/measures';
 import type { Portion, Section } from '../../domain/model/records';
 import { basicsText, figureOf, macroFigures } from '../../domain/text/portionText';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../AppText';
 import { IconButton } from '../Buttons';
@@ -25,21 +26,22 @@ interface Props {
 const HEIGHT = 54;
 
 export function SectionHeader({ section, portions, testIDPrefix, onAdd, onMore, children }: Props) {
+  const isSmall = useScreenSize() === 'small';
   const filled = portions.length > 0;
   return (
-    <View className="-mb-1 -mr-1 flex-row items-center" style={{ minHeight: HEIGHT * useTextScale() }}>
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 px-1">
+    <Box className="-mb-1 -mr-1 flex-row items-center" style={{ minHeight: HEIGHT * useTextScale() }}>
+      <Box className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 px-1">
         <AppText role="heading" aria-level={2} kind="title" className="max-w-full">
           {section.name}
         </AppText>
         {filled ? (
-          <View {...spokenAs(basicsText(portions))} className="w-full">
-            <MacroLine lead={`${figureOf(portions, KCAL)}\u00a0ккал`} {...macroFigures(portions)} />
-          </View>
+          <Box {...spokenAs(basicsText(portions))} className="w-full">
+            <MacroLine small={isSmall} lead={`${figureOf(portions, KCAL)}\u00a0ккал`} {...macroFigures(portions)} />
+          </Box>
         ) : (
           children
         )}
-      </View>
+      </Box>
       {filled && onMore && (
         <IconButton icon="more-horiz" label={`Действия с разделом: ${section.name}`} onPress={onMore} />
       )}
@@ -50,6 +52,6 @@ export function SectionHeader({ section, portions, testIDPrefix, onAdd, onMore, 
         label={`Добавить в раздел: ${section.name}`}
         onPress={onAdd}
       />
-    </View>
+    </Box>
   );
 }

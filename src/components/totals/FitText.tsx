@@ -1,15 +1,13 @@
 import type { Color } from '../../theme';
-import { TEXT_KINDS, type TextKind } from '../../theme/type';
+import { TEXT_KINDS, type TextKind } from '../../theme/textKinds';
 import { AppText } from '../AppText';
 
-/** In ems: a tabular digit or an average letter, and a space or a sign. */
-const WIDE = 0.63;
-const THIN = 0.3;
+/** The font's widths in ems, rounded up. */
+const emsOf = (letter: string) =>
+  /[\s,]/.test(letter) ? 0.3 : letter === '1' ? 0.4 : '/гт7'.includes(letter) ? 0.5 : 0.64;
 
-function widthOf(text: string, kind: TextKind): number {
-  const wide = text.replace(/[\s,./]/g, '').length;
-  return (wide * WIDE + (text.length - wide) * THIN) * TEXT_KINDS[kind].size;
-}
+const widthOf = (text: string, kind: TextKind) =>
+  [...text].reduce((ems, letter) => ems + emsOf(letter), 0) * TEXT_KINDS[kind].size;
 
 interface Props {
   /** The width that it may take, at the normal text size. */
@@ -25,7 +23,7 @@ interface Props {
 export function FitText({ room, kind, tone, children, tail = '' }: Props) {
   const scale = Math.min(1, room / (widthOf(children, kind) + widthOf(tail, 'note')));
   return (
-    <AppText kind={kind} tone={tone} scale={scale}>
+    <AppText kind={kind} tone={tone} scale={scale} className="web:whitespace-nowrap">
       {children}
       {!!tail && (
         <AppText kind="note" tone="hint" scale={scale}>

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { Box } from '../elements';
 import { VerdictIcon } from './ReadingParts';
 import { meterTone, ownTone, shareOf, toneOf } from './verdictLook';
 import { shortNameOf } from '../../domain/model/measures';
@@ -22,25 +21,25 @@ export function PinnedTotals({ report }: { report: Report }) {
     .slice(0, MOST_BARS[size]);
   if (limited.length === 0) return null;
   return (
-    <View aria-hidden testID="pinned-totals" className="absolute inset-x-0 top-0 border-b border-hair bg-canvas">
-      <View className="w-full max-w-reading flex-row flex-wrap gap-y-1 self-center px-3 pb-2">
+    <Box aria-hidden testID="pinned-totals" className="absolute inset-x-0 top-0 border-b border-hair bg-canvas">
+      <Box className="w-full max-w-reading flex-row flex-wrap gap-y-1 self-center px-3 pb-2">
         {limited
           .filter((reading) => kept.includes(reading))
           .map((reading) => (
-            <View key={reading.measure.id} className={`grow justify-end gap-0.5 px-1 ${CELLS[size]}`}>
-              <View className="flex-row items-center">
+            <Box key={reading.measure.id} className={`grow justify-end gap-0.5 px-1 ${CELLS[size]}`}>
+              <Box className="flex-row items-center">
                 <AppText kind="tiny" tone={ownTone(reading.measure)} numberOfLines={1} className="shrink">
                   {shortNameOf(reading.measure)}
                 </AppText>
                 <VerdictIcon verdict={reading.verdict} size={12} />
-              </View>
+              </Box>
               <AppText kind="tiny" tone={toneOf(reading)}>
                 {`${readingFigure(reading)} /\u00a0${targetText(reading.limit)}`}
               </AppText>
               <Bar share={shareOf(reading)} tone={meterTone(reading)} />
-            </View>
+            </Box>
           ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
+import { Box } from '../elements';
 import { FitText } from './FitText';
 import { VerdictIcon } from './ReadingParts';
 import { meterTone, ownTone, shareOf, toneOf } from './verdictLook';
-import { shortNameOf } from '../../domain/model/measures';
+import { isMacro, shortNameOf } from '../../domain/model/measures';
 import type { Limit } from '../../domain/model/records';
 import type { Reading } from '../../domain/nutrition/report';
 import { boundsText, briefRemainder, readingFigure, remainderText } from '../../domain/text/readingText';
@@ -14,9 +15,12 @@ import { Bar, Ring } from '../Meters';
 import { Touchable } from '../Touchable';
 
 /** At the normal text size. A column's includes the room below it, which a long remainder may take. */
-const HEIGHTS = { ring: 112, headline: 48, column: 80, plainColumn: 52, quiet: 20 };
+const HEIGHTS = { ring: 112, headline: 48, column: 80, narrowColumn: 94, plainColumn: 52, quiet: 20 };
 const RING_STROKE = 7;
 const RING_PADDING = 14;
+const BESIDE_RING = 84;
+/** In a narrower column a remainder can take one more line. */
+const ROOMY_COLUMN = 86;
 
 export interface CellProps {
   reading: Reading;
@@ -55,10 +59,10 @@ function Cell(props: CellProps & { height: number; className?: string; children:
 export function RingCell({ limit, ...cell }: CellProps & { limit: Limit }) {
   const { reading, room } = cell;
   const { figure, words } = briefRemainder(reading);
-  const side = (room - HEIGHTS.ring) / 2 - 4;
+  const side = Math.min((room - HEIGHTS.ring) / 2 - 8, BESIDE_RING);
   return (
     <Cell {...cell} height={HEIGHTS.ring} className="mb-4 flex-row items-center justify-center gap-1">
-      <View className="max-w-[9rem] flex-1 items-center">
+      <Box className="max-w-[9rem] flex-1 items-center">
         {figure !== undefined && (
           <FitText room={side} kind="figure" tone={toneOf(reading)}>
             {figure}
@@ -67,16 +71,16 @@ export function RingCell({ limit, ...cell }: CellProps & { limit: Limit }) {
         <AppText kind="note" tone={toneOf(reading, 'hint')} className="text-center">
           {words}
         </AppText>
-      </View>
+      </Box>
       <Ring
         size={HEIGHTS.ring * useTextScale()}
         stroke={RING_STROKE}
         share={shareOf(reading)}
         tone={meterTone(reading)}
       >
-        <View className="absolute top-4">
+        <Box className="absolute top-4">
           <VerdictIcon verdict={reading.verdict} size={16} />
-        </View>
+        </Box>
         <FitText room={HEIGHTS.ring - 2 * RING_PADDING} kind="headline" tone={toneOf(reading)}>
           {readingFigure(reading)}
         </FitText>
@@ -84,14 +88,14 @@ export function RingCell({ limit, ...cell }: CellProps & { limit: Limit }) {
           {reading.measure.unit}
         </AppText>
       </Ring>
-      <View className="max-w-[9rem] flex-1 items-center">
+      <Box className="max-w-[9rem] flex-1 items-center">
         <FitText room={side} kind="figure">
           {boundsText(limit)}
         </FitText>
         <AppText kind="note" tone="hint">
           лимит
         </AppText>
-      </View>
+      </Box>
     </Cell>
   );
 }
@@ -112,15 +116,18 @@ export function HeadlineCell(cell: CellProps) {
 export function ColumnCell(cell: CellProps) {
   const { reading, room } = cell;
   const { measure, limit, verdict } = reading;
-  const against = `${limit ? `\u00a0/\u00a0${boundsText(limit)}` : ''}\u00a0${measure.unit}`;
+  // A range leaves a macro's column no room for its unit.
+  const isRange = limit?.min !== undefined && limit.max !== undefined;
+  const unit = isRange && isMacro(measure.id) ? '' : `\u00a0${measure.unit}`;
+  const against = (limit ? `\u00a0/\u00a0${boundsText(limit)}` : '') + unit;
   return (
-    <Cell {...cell} height={limit ? HEIGHTS.column : HEIGHTS.plainColumn}>
-      <View className="flex-row items-center gap-1">
+    <Cell {...cell} height={HEIGHTS[!limit ? 'plainColumn' : room < ROOMY_COLUMN ? 'narrowColumn' : 'column']}>
+      <Box className="flex-row items-center gap-1">
         <AppText kind="note" tone={ownTone(measure)} numberOfLines={1} className="shrink">
           {shortNameOf(measure)}
         </AppText>
         <VerdictIcon verdict={verdict} size={14} />
-      </View>
+      </Box>
       <FitText room={room} kind="strong" tone={toneOf(reading)} tail={against}>
         {readingFigure(reading)}
       </FitText>

@@ -1,9 +1,10 @@
-import type { ComponentType, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
+import { Box } from '../elements';
 import { arrange } from './arrange';
 import { ColumnCell, HeadlineCell, QuietCell, RingCell, type CellProps } from './TotalCells';
-import { KCAL } from '../../domain/model/measures';
+import { KCAL, shortNameOf } from '../../domain/model/measures';
 import { leadingReading, type Reading, type Report } from '../../domain/nutrition/report';
 import { leftOutText, spokenReading } from '../../domain/text/readingText';
 import { useCardWidth, useScreenSize } from '../../hooks/useScreenSize';
@@ -12,6 +13,9 @@ import { Touchable } from '../Touchable';
 /** Calories take less than half of a line that they share with an offer. */
 const BESIDE_OFFER = 2.4;
 const GUTTERS = { narrow: 0, small: 8, regular: 16, wide: 32 };
+
+/** About what a name takes with a short figure after it. */
+const quietWidth = ({ measure }: Reading) => shortNameOf(measure).length * 7 + 44;
 
 interface Props {
   report: Report;
@@ -30,9 +34,10 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, offer, onExplain 
   const width = useCardWidth(among);
   const { calories, macros, limited, quiet } = arrange(report);
   const gutter = GUTTERS[size];
+  const roomAmong = (columns: number) => (size === 'narrow' ? width : (width + gutter) / columns - gutter);
   const cell = (reading: Reading, columns: number): CellProps => {
     const { measure, limit, lacking } = reading;
-    const room = size === 'narrow' ? width : (width + gutter) / columns - gutter;
+    const room = roomAmong(columns);
     return {
       reading,
       room,
@@ -42,17 +47,17 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, offer, onExplain 
       onExplain,
     };
   };
-  const grid = (Kind: ComponentType<CellProps>, readings: Reading[], columns: number, className = '') =>
+  const grid = (readings: Reading[], columns: number) =>
     readings.length > 0 && (
-      <View className={`flex-row flex-wrap justify-between ${className}`}>
+      <Box className="flex-row flex-wrap justify-between">
         {readings.map((reading) => (
-          <Kind key={reading.measure.id} {...cell(reading, Math.min(columns, readings.length))} />
+          <ColumnCell key={reading.measure.id} {...cell(reading, Math.min(columns, readings.length))} />
         ))}
-      </View>
+      </Box>
     );
 
   return (
-    <View className={`min-h-12 ${calories && size !== 'narrow' ? '' : 'pt-3'}`}>
+    <Box className={`min-h-12 ${calories && size !== 'narrow' ? '' : 'pt-3'}`}>
       {Platform.OS === 'web' && (
         // The one stop for a keyboard.
         <Touchable
@@ -68,14 +73,20 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, offer, onExplain 
           <RingCell {...cell(calories, 1)} limit={calories.limit} />
         ))}
       {!calories?.limit && (calories || offer) && (
-        <View className="mb-2 flex-row flex-wrap items-center justify-between">
+        <Box className="mb-2 flex-row flex-wrap items-center justify-between">
           {calories && <HeadlineCell {...cell(calories, offer ? BESIDE_OFFER : 1)} />}
           {offer}
-        </View>
+        </Box>
       )}
-      {grid(ColumnCell, macros, 3)}
-      {grid(ColumnCell, limited, 2)}
-      {grid(QuietCell, quiet, 2, 'border-t border-hair pt-3')}
-    </View>
+      {grid(macros, 3)}
+      {grid(limited, 2)}
+      {quiet.length > 0 && (
+        <Box className="flex-row flex-wrap justify-between border-t border-hair pt-3">
+          {quiet.map((reading) => (
+            <QuietCell key={reading.measure.id} {...cell(reading, quietWidth(reading) > roomAmong(2) ? 1 : 2)} />
+          ))}
+        </Box>
+      )}
+    </Box>
   );
 }

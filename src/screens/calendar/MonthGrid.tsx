@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import { AppText } from '../../components/AppText';
 import { DayDot, DOT_KINDS } from '../../components/diary/DayDot';
+import { Box } from '../../components/elements';
 import { TapSubject, Touchable } from '../../components/Touchable';
 import { cellName, monthGrid, WEEKDAYS, weekdayShortName, type IsoDate, type IsoMonth } from '../../domain/lib/dates';
 import { markOf } from '../../domain/nutrition/report';
@@ -46,36 +45,36 @@ export function MonthGrid({ month, onOpen }: { month: IsoMonth } & Pick<CellProp
   const logged = useDiary((diary) => grid.flat().some((date) => date !== null && diary.entries.has(date)));
   return (
     <TapSubject value={month}>
-      <View aria-hidden className="flex-row py-2">
+      <Box aria-hidden className="flex-row py-2">
         {WEEKDAYS.map((weekday) => (
           <AppText key={weekday} kind="label" tone="soft" className="flex-1 text-center">
             {weekdayShortName(weekday)}
           </AppText>
         ))}
-      </View>
+      </Box>
       {grid.map((week, row) => (
-        <View key={row} className="flex-row">
+        <Box key={row} className="flex-row">
           {week.map((date, column) =>
-            date ? <Cell key={column} date={date} onOpen={onOpen} /> : <View key={column} className="flex-1" />,
+            date ? <Cell key={column} date={date} onOpen={onOpen} /> : <Box key={column} className="flex-1" />,
           )}
-        </View>
+        </Box>
       ))}
-      <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 p-3">
+      <Box className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 p-3">
         {logged ? (
           LEGEND.map(([kind, text]) => (
-            <View key={kind} className="max-w-full flex-row items-center gap-2">
+            <Box key={kind} className="max-w-full flex-row items-center gap-2">
               <DayDot kind={kind} />
               <AppText kind="note" tone="soft" className="shrink">
                 {text}
               </AppText>
-            </View>
+            </Box>
           ))
         ) : (
           <AppText kind="note" tone="soft">
             В этом месяце нет записей
           </AppText>
         )}
-      </View>
+      </Box>
     </TapSubject>
   );
 }

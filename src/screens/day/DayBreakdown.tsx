@@ -18,7 +18,7 @@ function DayBreakdown({ stack, date, measureId }: { stack: Stack; date: IsoDate;
       measureId={measureId}
       sinceOf={({ measure, limit }) => limit && inForceSince(history, report, measure.id, limit)}
       renderGap={(entry, measure) => <GapRow stack={stack} portion={entry} entry={entry} measure={measure} />}
-      onEditLimits={(scope) => stack.navigate('Limits', { scope })}
+      onEditLimits={(scope, id) => stack.navigate('Limits', { scope, measureId: id })}
     />
   );
 }

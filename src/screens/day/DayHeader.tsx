@@ -1,8 +1,7 @@
-import { View } from 'react-native';
-
 import { MenuSheet } from './MenuSheet';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Buttons';
+import { Box } from '../../components/elements';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Touchable } from '../../components/Touchable';
 import {
@@ -46,7 +45,7 @@ export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalenda
           {formatDate(date)}
         </AppText>
       </Touchable>
-      <View className="ml-auto flex-row">
+      <Box className="ml-auto flex-row">
         {date !== today && !fromCalendar && (
           <IconButton icon="today" label="Перейти к сегодняшнему дню" onPress={() => onGo(today)} />
         )}
@@ -72,7 +71,7 @@ export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalenda
           label="Меню"
           onPress={() => openSheet(<MenuSheet stack={stack} onCalendar={openCalendar} />)}
         />
-      </View>
+      </Box>
     </>
   );
 }

@@ -22,10 +22,11 @@ import { useAutoFill } from '../../hooks/useAutoFill';
 import { useLoaded, useSections } from '../../hooks/useDiary';
 import { useDayReport } from '../../hooks/useReports';
 import { useStable } from '../../hooks/useStable';
+import { LimitsAheadNote } from '../limits/LimitsAheadNote';
 import type { ScreenProps } from '../routes';
 
 /** How much of the totals is still in sight when the pinned bars take over. */
-const PINNED_OVERLAP = 96;
+const PINNED_OVERLAP = 160;
 
 function DayView(props: ScreenProps<'Day'>) {
   const { route, navigation } = props;
@@ -67,6 +68,7 @@ function DayView(props: ScreenProps<'Day'>) {
           }}
         >
           <DamageCard />
+          <LimitsAheadNote />
           <WeekNavigator date={date} onGo={goTo} />
           {report && (
             <TapSubject value={date}>

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { EntrySheet } from './EntrySheet';
@@ -11,6 +10,7 @@ import { UsualTiles } from './UsualTiles';
 import { PortionList } from '../../components/diary/PortionList';
 import type { RowActions } from '../../components/diary/PortionRow';
 import { SectionHeader } from '../../components/diary/SectionHeader';
+import { Box } from '../../components/elements';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { deleteEntry, setEntryAmount, setEntryValues } from '../../domain/commands/entries';
 import type { IsoDate } from '../../domain/lib/dates';
@@ -60,7 +60,7 @@ const DaySection = memo(function DaySection({
   const remarkOf = (entry: Entry) => (isOutdated(base, measures, entry) ? 'В базе есть изменения' : undefined);
   const rows = { testID: 'entry', actions, watched, incomplete, remarkOf };
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <SectionHeader
         section={section}
         portions={entries}
@@ -75,7 +75,7 @@ const DaySection = memo(function DaySection({
         <UsualTiles date={date} section={section} offers={offers} entries={entries} onTile={hold} />
       )}
       {below && <PortionList portions={below} {...rows} />}
-    </View>
+    </Box>
   );
 }, isUnchanged);
 

@@ -1,30 +1,27 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
 
 import { openBreakdown } from './DayBreakdown';
 import { DayTypeSheet } from './DayTypeSheet';
 import { WeekSheet } from './WeekSheet';
 import { Chip, IconButton } from '../../components/Buttons';
 import { Card } from '../../components/Card';
-import { Note } from '../../components/Note';
+import { Box } from '../../components/elements';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { TotalsPanel } from '../../components/totals/TotalsPanel';
 import { Wrap } from '../../components/Wrap';
-import { setDayType } from '../../domain/commands/days';
-import { takeRegularLimits } from '../../domain/commands/limits';
 import { applyPlan } from '../../domain/commands/plan';
 import { planOf } from '../../domain/nutrition/plan';
-import { lacksLimits, readingOf, redReadings, typeHasLimits, type DayReport } from '../../domain/nutrition/report';
+import { lacksLimits, readingOf, redReadings, type DayReport } from '../../domain/nutrition/report';
 import { dayText } from '../../domain/text/dayText';
 import { DAY_TYPE_NAMES } from '../../domain/text/labels';
 import { speakable } from '../../domain/text/portionText';
 import { verdictText } from '../../domain/text/readingText';
-import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiary, useSections } from '../../hooks/useDiary';
 import { useStable } from '../../hooks/useStable';
 import { speak } from '../../services/speech';
 import { copyToClipboard } from '../../state/clipboardActions';
 import { perform } from '../../state/perform';
+import { NoLimitsNote } from '../limits/NoLimitsNote';
 import { useStack } from '../routes';
 
 /** Tells a screen reader when a change turns a value red. */
@@ -37,28 +34,6 @@ function useRedAnnouncements(report: DayReport): void {
     const turned = redReadings(report).filter((now) => readingOf(was, now.measure.id)?.verdict !== now.verdict);
     if (turned.length > 0) speak(speakable(turned.map(verdictText).join('. ')));
   }, [report]);
-}
-
-/** Says that a type lifts every limit, and offers the regular day's. A save would not reach a past day, so that changes type. */
-function NoLimitsNote({ report }: { report: DayReport }) {
-  const stack = useStack();
-  const today = useCurrentDate();
-  const { date, dayType, isPast } = report;
-  const offer = !typeHasLimits(report, 'regular')
-    ? { text: 'Задать лимиты', onPress: () => stack.navigate('Limits', { scope: dayType }) }
-    : {
-        text: 'Взять лимиты обычного дня',
-        onPress: () => void perform(isPast ? setDayType(date, 'regular') : takeRegularLimits(dayType, today)),
-      };
-  return (
-    <View testID="no-limits">
-      <Note
-        icon="error-outline"
-        tone="caution"
-      >{`У типа «${DAY_TYPE_NAMES[dayType]}» нет лимитов, хотя у других есть.`}</Note>
-      <Chip icon="tune" className="self-start" {...offer} />
-    </View>
-  );
 }
 
 /** The day's type, what can be done with the day as a whole, and its totals. */
@@ -85,7 +60,7 @@ export function DayTotals({ report }: { report: DayReport }) {
           label={`Тип дня: ${type}`}
           onPress={() => openSheet(<DayTypeSheet report={report} />)}
         />
-        <View className="-mr-3 ml-auto flex-row">
+        <Box className="-mr-3 ml-auto flex-row">
           {planned && (
             <IconButton icon="playlist-add" label="Применить план" onPress={() => void perform(applyPlan(date))} />
           )}
@@ -101,7 +76,7 @@ export function DayTotals({ report }: { report: DayReport }) {
             label="Скопировать день"
             onPress={() => void copyToClipboard(dayText(report, sections), 'День скопирован')}
           />
-        </View>
+        </Box>
       </Wrap>
       {lacksLimits(report) && <NoLimitsNote report={report} />}
       <TotalsPanel report={report} testIDPrefix="total" offer={offer} onExplain={explain} />

@@ -1,18 +1,15 @@
-import { PlaceSheet } from './PlaceSheet';
+import { CopySheet } from './CopySheet';
 import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Rows';
 import { Sheet } from '../../components/sheet/Sheet';
 import { openSheet } from '../../components/sheet/SheetHost';
-import { logPortions } from '../../domain/commands/entries';
 import { recipeFrom } from '../../domain/forms/mealForm';
-import { addDays, type IsoDate } from '../../domain/lib/dates';
+import { type IsoDate } from '../../domain/lib/dates';
 import { FOODS } from '../../domain/model/partitions';
 import { type Entry, type Section } from '../../domain/model/records';
 import { basicsText } from '../../domain/text/portionText';
-import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFoodBase, useLoaded } from '../../hooks/useDiary';
-import { perform } from '../../state/perform';
 import type { Stack } from '../routes';
 
 interface Props {
@@ -24,18 +21,10 @@ interface Props {
 
 /** What can be done with a section's entries together. */
 export function SectionSheet({ stack, date, section, entries }: Props) {
-  const today = useCurrentDate();
   const loaded = useLoaded([FOODS]);
   const { draft, left } = recipeFrom(useFoodBase(), entries);
   const copy = () =>
-    openSheet(
-      <PlaceSheet
-        title="Скопировать"
-        detail={section.name}
-        from={{ date: date === today ? addDays(today, 1) : today, sectionId: section.id }}
-        onConfirm={(place) => perform(logPortions(place, entries))}
-      />,
-    );
+    openSheet(<CopySheet name={section.name} from={{ date, sectionId: section.id }} portions={entries} />);
   return (
     <Sheet title={section.name} detail={basicsText(entries)}>
       <Card>

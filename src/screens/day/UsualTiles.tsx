@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { AppText } from '../../components/AppText';
+import { Box } from '../../components/elements';
 import { Touchable } from '../../components/Touchable';
 import { logPortions } from '../../domain/commands/entries';
 import { type IsoDate } from '../../domain/lib/dates';
@@ -62,7 +61,7 @@ export function UsualTiles({ date, section, offers, entries, onTile }: Props) {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {offers.map((offer) => {
         const portion = portionAgain(base, offer);
         const taken = isTaken(offer);
@@ -79,6 +78,6 @@ export function UsualTiles({ date, section, offers, entries, onTile }: Props) {
           />
         );
       })}
-    </View>
+    </Box>
   );
 }
