@@ -20,7 +20,9 @@ test('every class in the source exists in the theme, since an unknown one is sil
   const files = readdirSync(SOURCE, { recursive: true }).filter((path) => path.endsWith('.tsx'));
   const used = new Set(files.flatMap((path) => classesIn(readFileSync(join(SOURCE, path), 'utf8'))).filter(Boolean));
   const plugin = tailwind({ ...config, content: [{ raw: [...used].join(' ') }] });
-  const { css } = await postcss(plugin).process('@tailwind utilities', { from: undefined });
+  const { css } = await postcss(plugin).process(readFileSync(join(__dirname, 'global.css'), 'utf8'), {
+    from: undefined,
+  });
   const made = new Set(css.replaceAll('\\', '').match(/(?<=^\.)\S+?(?=(:active|:focus)?,? ?\{?$)/gm));
   assert.ok(used.size > 100);
   assert.deepEqual(
