@@ -210,3 +210,12 @@ test('a blank that each phone filled in its own way takes the newer food’s val
   });
   eitherWay(pair, (phone) => assert.equal(phone.reading('potassium').total, 340));
 });
+
+test('a file that counts a nutrient of the same id in another unit is converted too', () => {
+  const [a, b] = phones(FRESH_DIARY);
+  a.run(addNutrient('Натрий', 'mg', 'sodium'));
+  b.run(addNutrient('Натрий', 'g', 'sodium'));
+  b.food('Сельдь', { sodium: 1.4 });
+  mergeInto(a, b);
+  assert.deepEqual([custom(a)[0].unit, a.diary.foods.get('Сельдь').per100.sodium], ['mg', 1400]);
+});
