@@ -9,7 +9,6 @@ export const DAY_TYPE_NAMES: Record<DayType, string> = {
   activeRest: 'Активный отдых',
 };
 
-export const REFERENCE_CREDIT = 'Средние значения по данным Минсельхоза США (USDA)';
 export const UNNAMED = 'Без названия';
 export const NO_DATA = 'нет данных';
 
