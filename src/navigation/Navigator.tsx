@@ -20,6 +20,9 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.canvas } };
 
+// Under a card, a browser would drop the Day view's layout and redo it after every entry.
+const PICKER = { animation: 'none', presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' } as const;
+
 /** `getComponent` keeps a screen's code from running until it is opened. */
 export function Navigator() {
   return (
@@ -30,7 +33,7 @@ export function Navigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Day" component={DayScreen} />
-        <Stack.Screen name="Picker" getComponent={() => PickerScreen} options={{ animation: 'none' }} />
+        <Stack.Screen name="Picker" getComponent={() => PickerScreen} options={PICKER} />
         <Stack.Screen name="Food" getComponent={() => FoodScreen} />
         <Stack.Screen name="Foods" getComponent={() => FoodsScreen} />
         <Stack.Screen name="Meal" getComponent={() => MealScreen} />

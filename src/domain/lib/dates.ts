@@ -76,7 +76,7 @@ export const localNoonOf = (date: IsoDate): Date => moment(date, ISO).hour(12).t
 export const msUntilMidnight = (now: Date): number => moment(now).endOf('day').diff(now) + 1;
 
 export const monthOf = (date: IsoDate): IsoMonth => date.slice(0, 7);
-export const weekdayOf = (date: IsoDate): Weekday => calendar(date).isoWeekday() as Weekday;
+export const weekdayOf = (date: IsoDate): Weekday => (new Date(date).getUTCDay() || 7) as Weekday;
 export const addDays = (date: IsoDate, days: number): IsoDate => calendar(date).add(days, 'days').format(ISO);
 export const daysBetween = (from: IsoDate, to: IsoDate): number => calendar(to).diff(calendar(from), 'days');
 export const addMonths = (month: IsoMonth, months: number): IsoMonth =>
@@ -99,8 +99,8 @@ export function monthGrid(month: IsoMonth): (IsoDate | null)[][] {
   );
 }
 
-export const formatDate = (date: IsoDate): string => calendar(date).format(SHOWN);
 export const formatDayAndMonth = (date: IsoDate): string => `${date.slice(8)}.${date.slice(5, 7)}`;
+export const formatDate = (date: IsoDate): string => `${formatDayAndMonth(date)}.${date.slice(0, 4)}`;
 export const formatInstant = (instant: Timestamp): string => moment(instant).format(`${SHOWN} HH:mm:ss`);
 export const monthName = (month: IsoMonth): string => capitalized(calendar(month).format('MMMM'));
 export const formatMonth = (month: IsoMonth): string => `${monthName(month)} ${month.slice(0, 4)}`;
