@@ -96,7 +96,7 @@ test('with a potassium maximum, missing data never passes for a low total', asyn
   await expect(app.button(/^Банан, /)).toContainText('Калий 350');
   await app.pick('банан', '260');
   await expect(app.button('Ещё можно не больше 285 г: калий')).toBeVisible();
-  await expect(app.sheet()).toContainText('не у всех записей дня есть данные (калий)');
+  await expect(app.id('outlook')).toContainText('без учёта: Хлеб');
   await app.confirm();
   await app.total('potassium', 'Калий: не менее 910 из 1000 мг, осталось не больше 90, без учёта: Хлеб');
   await expect(app.entry('Хлеб').getByTestId('left-out-mark')).toBeVisible();
