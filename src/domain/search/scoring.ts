@@ -95,8 +95,8 @@ function termsOf(lists: readonly NameIndex[], query: string, isFinished: boolean
   const words = typed.map(withoutYo);
   const roles = rolesOf(words);
   return words.flatMap((word, at) => {
-    // A preposition only gives the next word its role. At the end it may be the start of a word.
-    if (isLink(word) && at < words.length - 1) return [];
+    // A preposition only gives the next word its role. At the end, two letters of it may start a word.
+    if (isLink(word) && (at < words.length - 1 || (at > 0 && word.length === 1))) return [];
     const role = isLink(word) ? Role.trait : (roles[at] as number);
     const found = (words.length === 1 && lookUpOpening(lists, word)) || lookUp(lists, word, isFinished);
     const isKnown = found.hits.some(({ likeness }) => likeness !== 'typo' && likeness !== 'inside');
