@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, Span } from './AppText';
 import { MacroLine } from './diary/Macros';
 import { Icon } from './Icon';
 import { TapSubject, Touchable } from './Touchable';
@@ -53,7 +53,8 @@ export const ItemRow = memo(function ItemRow({
           className="min-h-16 flex-1 justify-center gap-0.5 px-1 py-2"
         >
           <AppText kind="strong">
-            {item.copy ? `${name}\u00a0\u00a0` : name}
+            <Span>{name}</Span>
+            {item.copy && '\u00a0\u00a0'}
             {item.copy && <Icon name="menu-book" size={12} tone="hint" />}
           </AppText>
           <MacroLine

@@ -1,25 +1,11 @@
-import { namesOf, partsOf, referenceNames } from './foodIndex';
-import { foodItem, mealItem, referenceItem, type Item } from './items';
-import { NameIndex } from './nameIndex';
+import type { Item } from './items';
+import { ownLists, recentRanks, REFERENCE, referenceList, type List, type Scope } from './scope';
 import { scoreNames, type Match, type Scores } from './scoring';
 import { smallest } from './smallest';
 import { isLink, withoutYo, wordsOf } from './words';
-import { cached, compareText, own } from '../lib/objects';
-import type { Diary } from '../model/diary';
-import { KCAL, orderedNutrients } from '../model/measures';
-import type { Food } from '../model/records';
-import { sourceKey, type FoodBase } from '../model/source';
-import { referenceFoods, type ReferenceFood } from '../reference/reference';
-
-/** What a search looks through. */
-export interface Scope {
-  diary: FoodBase & Pick<Diary, 'nutrients'>;
-  /** Latest first. */
-  recent: readonly Item[];
-  withMeals: boolean;
-  /** Without the reference's own rows, its other names for a food still find that food's copy. */
-  withReference: boolean;
-}
+import { compareText, once, own } from '../lib/objects';
+import { KCAL } from '../model/measures';
+import { referenceFoods } from '../reference/reference';
 
 export interface Results {
   /** The first so many, the best first. */
@@ -30,62 +16,6 @@ export interface Results {
   missing: readonly string[];
   /** Whether one of the best matches has such words in its name. */
   hasName(test: (words: readonly string[]) => boolean): boolean;
-}
-
-/** Among equally good matches, recent items lead, then the user's own by name, then the reference in its order. */
-const OWN = 1e6;
-const REFERENCE = 2e6;
-
-/** Names that are indexed together, and what each of them stands for. */
-interface List {
-  names: NameIndex;
-  /** Its place among equally good matches. */
-  rankAt(line: number): number;
-  itemAt(line: number): Item;
-  /** Where they are at hand without making the item. */
-  valuesAt?(line: number): Food['per100'];
-}
-
-const recentNames = cached((recent: readonly Item[]) => new NameIndex(recent.map(({ snapshot }) => snapshot.name)));
-const recentRanks = cached((recent: readonly Item[]) => new Map(recent.map(({ key }, rank) => [key, rank])));
-const mealsOf = cached((meals: Diary['templates']) => [...meals.values()]);
-
-function ownLists({ diary, recent, withMeals }: Scope): List[] {
-  const meals = withMeals ? mealsOf(diary.templates) : [];
-  return [
-    { names: recentNames(recent), rankAt: (line) => line, itemAt: (line) => recent[line] as Item },
-    { names: namesOf(meals), rankAt: () => OWN, itemAt: (line) => mealItem(meals[line]!, diary.foods) },
-    ...partsOf(diary.foods).map((foods): List => ({
-      names: namesOf(foods),
-      rankAt: () => OWN,
-      itemAt: (line) => foodItem(foods[line] as Food),
-      valuesAt: (line) => (foods[line] as Food).per100,
-    })),
-  ];
-}
-
-/** A food that the user has, by record or by name, stands for the reference's, so that «батон» still finds its copy. */
-function referenceList({ diary, recent }: Scope): List {
-  const names = referenceNames();
-  const parts = partsOf(diary.foods).map((foods) => ({ foods, names: namesOf(foods) }));
-  const foodAt = (line: number) => referenceFoods()[line] as ReferenceFood;
-  function holderAt(line: number): Food | undefined {
-    const key = names.sortKeys()[line] as string;
-    const part = parts.find((other) => other.names.lineOf(key) !== undefined);
-    return diary.foods.get(foodAt(line).id) ?? part?.foods[part.names.lineOf(key) as number];
-  }
-  return {
-    names,
-    rankAt(line) {
-      const holder = holderAt(line);
-      const rank = recentRanks(recent).get(sourceKey({ foodId: (holder ?? foodAt(line)).id }));
-      return rank ?? (holder ? OWN : REFERENCE + line);
-    },
-    itemAt(line) {
-      const holder = holderAt(line);
-      return holder ? foodItem(holder) : referenceItem(foodAt(line), orderedNutrients(diary.nutrients));
-    },
-  };
 }
 
 /** A match with what orders it among its equals. */
@@ -135,8 +65,7 @@ function everyName(lists: readonly List[]): Scores {
   return { matches, best: [], isHalfTyped: true, missingIn: () => [] };
 }
 
-/** Ranks the user's foods and the reference's as one list. An empty query lists all of the user's. */
-export function searchFoods(scope: Scope, query: string, isFinished = false): Results {
+function rankAll(scope: Scope, query: string, isFinished: boolean): Results {
   const typed = wordsOf(query).map(withoutYo);
   const lists = typed.length === 0 ? ownLists(scope) : [...ownLists(scope), referenceList(scope)];
   const indexes = lists.map(({ names }) => names);
@@ -148,21 +77,19 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
   const opening = ` ${typed[0]?.slice(0, 2) ?? ''}`;
 
   function rowsOf(matches: readonly Match[]): Row[] {
-    const rows: Row[] = [];
-    matches.forEach((match) => {
+    return matches.map((match) => {
       const { names, rankAt } = listOf(match);
       const rank = rankAt(match.line);
       const sortKey = names.sortKeys()[match.line] as string;
       const mayBeExact = !scores.isHalfTyped && match.missing === 0 && sortKey.length < query.length * 2 + 10;
-      rows.push({
+      return {
         match,
         rank,
         sortKey,
         opensAlike: sortKey.startsWith(opening),
         isExact: mayBeExact && openingsOf(wordsIn(match)) === openings,
-      });
+      };
     });
-    return rows;
   }
 
   /** Where the reference takes a bare name for a plain food, a plain one leads: «огурец» is not yesterday's pickle. */
@@ -194,7 +121,6 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
   const [best] = scores.best;
   return {
     first(most) {
-      if (typed.length === 0 && most <= scope.recent.length) return scope.recent.slice(0, most);
       const needed = most * MOST_TWINS;
       const bestRows = rowsOf(scores.best);
       const rows = bestRows.length >= needed ? bestRows : rowsOf(scores.matches());
@@ -213,5 +139,18 @@ export function searchFoods(scope: Scope, query: string, isFinished = false): Re
     },
     missing: best?.missing ? scores.missingIn(smallest(rowsOf(scores.best), 1, compareRows)[0]?.match ?? best) : [],
     hasName: (test) => scores.best.some((match) => test(wordsIn(match))),
+  };
+}
+
+/** Ranks the user's foods and the reference's as one list. An empty query lists all of the user's. */
+export function searchFoods(scope: Scope, query: string, isFinished = false): Results {
+  const all = once(() => rankAll(scope, query, isFinished));
+  if (query !== '') return all();
+  // While recent items fill the screen, the base is not touched.
+  return {
+    first: (most) => (most <= scope.recent.length ? scope.recent.slice(0, most) : all().first(most)),
+    firstByKcal: (most) => all().firstByKcal(most),
+    missing: [],
+    hasName: () => false,
   };
 }

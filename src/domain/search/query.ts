@@ -1,5 +1,6 @@
-import { searchFoods, type Results, type Scope } from './foodSearch';
+import { searchFoods, type Results } from './foodSearch';
 import type { Item } from './items';
+import type { Scope } from './scope';
 import { isAdjective, isLink, isNumber, withoutYo, wordsOf } from './words';
 import { cleanName } from '../model/names';
 import type { Amount } from '../model/records';
@@ -73,14 +74,9 @@ function isPartOfName({ name, amountText, quantity, leads }: Split, query: strin
 
 function answerOf(name: string, results: Results, split?: Pick<Split, 'quantity' | 'leads'>): Answer {
   const [first = ''] = wordsOf(name);
+  const percentages = wordsOf((name.match(/[\d.,]+(?= ?(?:%|процент))/g) ?? []).join(' '));
   const mayBeAmount = (word: string) =>
-    /^\d/.test(word)
-      ? !split &&
-        !name
-          .replace(/ (?=%)/, '')
-          .replace('.', ',')
-          .includes(`${word}%`)
-      : word === first && !isAdjective(word);
+    /^\d/.test(word) ? !split && !percentages.includes(word) : word === first && !isAdjective(word);
   const isUnclear = !split?.quantity.unit && (!split || split.leads) && results.missing.some(mayBeAmount);
   return { name, results, typed: { quantity: split?.quantity, before: split?.leads ? first : undefined, isUnclear } };
 }

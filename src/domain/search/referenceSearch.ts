@@ -1,4 +1,5 @@
-import { searchFoods, type Scope } from './foodSearch';
+import { searchFoods } from './foodSearch';
+import type { Scope } from './scope';
 import { BLANK_DIARY } from '../model/diary';
 import { referenceOf, type ReferenceFood } from '../reference/reference';
 

@@ -15,6 +15,7 @@ import type { Amount } from '../../domain/model/records';
 import { watchedMeasures } from '../../domain/nutrition/report';
 import { isEstimate, portionOf, type Item } from '../../domain/search/items';
 import { amountFor, quantityFor } from '../../domain/search/query';
+import { parseQuantity } from '../../domain/text/quantity';
 import { useShallowStable } from '../../hooks/useShallowStable';
 import { useStable } from '../../hooks/useStable';
 import { useStack, type Target } from '../routes';
@@ -77,9 +78,10 @@ export function PickerResults({ target, destination, query, onAdded }: Props) {
 }
 
 function NothingFound({ query }: { query: string }) {
+  const hasName = query !== '' && !parseQuantity(query);
   return (
     <View className="gap-1 px-1 pb-2 pt-5">
-      <AppText kind="strong">{query ? 'Ничего не найдено' : 'Начните вводить название'}</AppText>
+      <AppText kind="strong">{hasName ? 'Ничего не найдено' : 'Начните вводить название'}</AppText>
       {!query && <AppText tone="soft">{'Можно сразу с количеством:\n«2 яйца», «стакан кефира», «борщ 300»'}</AppText>}
     </View>
   );

@@ -36,7 +36,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
   return (
     <Screen header={<PickerHeader destination={destination} />}>
       <View className="w-full max-w-reading self-center px-4 pt-1">
-        <SearchField autoFocus placeholder="Например, гречка 150" value={query} onChangeText={setQuery} />
+        <SearchField autoFocus placeholder="Например, рис 150" value={query} onChangeText={setQuery} />
         {date && openedOn !== today && date !== today && (
           <View testID="other-day" className="pt-2">
             <Note
