@@ -53,7 +53,7 @@ export const ItemRow = memo(function ItemRow({
           className="min-h-16 flex-1 justify-center gap-0.5 px-1 py-2"
         >
           <AppText kind="strong">
-            <Span>{name}</Span>
+            <Span tone="ink">{name}</Span>
             {item.copy && '\u00a0\u00a0'}
             {item.copy && <Icon name="menu-book" size={12} tone="hint" />}
           </AppText>

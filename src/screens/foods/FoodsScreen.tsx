@@ -52,6 +52,7 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
     const isListed = results.first(1).some(({ snapshot }) => foldName(snapshot.name).includes(foldName(query)));
     navigation.navigate('Food', { name: isListed ? '' : query });
   }
+  const newMeal = <Chip icon="soup-kitchen" text="Новое блюдо" onPress={() => navigation.navigate('Meal', {})} />;
   const nothing = (
     <EmptyState
       icon={hasFoods ? 'search-off' : 'restaurant'}
@@ -59,6 +60,7 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
       text="Продукт из справочника появится здесь, когда вы его запишете."
     >
       <Button main icon="add" label="Создать продукт" onPress={create} />
+      {!hasFoods && newMeal}
     </EmptyState>
   );
   function rowsUpTo(most: number) {
@@ -77,7 +79,7 @@ export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
           <SearchField value={query} onChangeText={setQuery} />
           <Wrap className="py-1">
             <Chip icon="add" text="Новый продукт" onPress={create} />
-            <Chip icon="soup-kitchen" text="Новое блюдо" onPress={() => navigation.navigate('Meal', {})} />
+            {newMeal}
           </Wrap>
           <Segments label="Сортировка" options={ORDERS} value={order} onChange={setOrder} />
           {query === '' && <ReferenceNews className="mt-2" />}
