@@ -13,6 +13,8 @@ module.exports = {
     ...Object.keys({ ...lineHeights, ...colors }).map((name) => `text-${name}`),
     ...[2, 3, 4].map((lines) => `line-clamp-${lines}`),
   ],
+  // Otherwise every element in a browser is given some fifty variables.
+  experimental: { optimizeUniversalDefaults: true },
   presets: [require('nativewind/preset')],
   theme: {
     colors: { ...colors, transparent: 'transparent' },

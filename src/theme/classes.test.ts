@@ -23,7 +23,7 @@ test('every class in the source exists in the theme, since an unknown one is sil
   const { css } = await postcss(plugin).process(readFileSync(join(__dirname, 'global.css'), 'utf8'), {
     from: undefined,
   });
-  const made = new Set(css.replaceAll('\\', '').match(/(?<=^\.)\S+?(?=(:active|:focus)?,? ?\{?$)/gm));
+  const made = new Set(css.replaceAll('\\', '').match(/(?<=^ *\.)\S+?(?=(:active|:focus)?,? ?\{?$)/gm));
   assert.ok(used.size > 100);
   assert.deepEqual(
     [...used].filter((name) => !made.has(name)),

@@ -42,20 +42,26 @@ export const RowFace = memo(function RowFace(props: Props) {
   const { testID, name, known, lack, remark, kcal, grams, count, editor, onOpen, onEdit, onDelete } = props;
   const { protein, fat, carbs } = props;
   const size = useScreenSize();
-  const isStacked = size === 'narrow';
-  const isSpread = !isStacked && (known !== undefined || size === 'small' || !onOpen);
+  const isStacked = size === 'narrow' || (size === 'small' && !onOpen);
+  const isSpread = !isStacked && !editor && (known !== undefined || size === 'small' || !onOpen);
   // Spread figures lie over the lower part of the controls, which so keep their full height.
-  const underlay = isSpread && !editor ? 'pb-6 pt-2' : 'py-2';
-  const captionBreak = isSpread ? '\u00a0' : '\n';
+  const underlay = isSpread ? 'pb-6 pt-2' : 'py-2';
+  const captionBreak = isSpread || isStacked ? '\u00a0' : '\n';
   const amount = count ?? grams ?? `${kcal} ккал`;
   const figures = (
     <>
-      <MacroLine small={size === 'small'} protein={protein} fat={fat} carbs={carbs} known={known} />
+      <MacroLine
+        small={size === 'small'}
+        protein={protein}
+        fat={fat}
+        carbs={carbs}
+        known={editor && !isStacked ? undefined : known}
+      />
       {remark !== undefined && <Caption>{remark}</Caption>}
     </>
   );
   const title = (
-    <AppText kind="strong" numberOfLines={isStacked ? 2 : 1} className={lack && 'shrink'}>
+    <AppText kind="strong" numberOfLines={isStacked || !onOpen ? 2 : 1} className={lack && 'shrink'}>
       {name}
     </AppText>
   );
@@ -69,7 +75,7 @@ export const RowFace = memo(function RowFace(props: Props) {
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={onDelete}
         onPress={onOpen ?? onEdit}
-        className={`justify-center gap-0.5 pl-4 pr-2 ${isStacked ? 'w-full' : 'min-w-24 flex-1'} ${underlay}`}
+        className={`justify-center gap-0.5 pl-4 pr-2 ${isStacked ? '-mb-2 w-full' : 'min-w-24 flex-1'} ${underlay}`}
       >
         {lack ? (
           <Box testID="left-out-mark" className="flex-row items-center gap-1">
@@ -86,7 +92,7 @@ export const RowFace = memo(function RowFace(props: Props) {
           <Touchable
             label={`Изменить ${grams ? 'вес' : 'калории'}: ${name}, ${amount}${count ? `, ${grams}` : ''}`}
             onPress={onEdit}
-            className={`min-w-14 justify-center ${grams ? '' : 'mr-2'} ${underlay}`}
+            className={`min-w-14 justify-center ${isStacked ? 'ml-4 mr-auto' : grams ? '' : 'mr-2'} ${underlay}`}
           >
             <AppText
               kind="label"
@@ -117,7 +123,7 @@ export const RowFace = memo(function RowFace(props: Props) {
         </>
       )}
       {isSpread && (
-        <Box aria-hidden className={`pointer-events-none w-full pb-2 pl-4 ${editor ? '' : '-mt-5'}`}>
+        <Box aria-hidden className="pointer-events-none -mt-5 w-full pb-2 pl-4">
           {figures}
         </Box>
       )}

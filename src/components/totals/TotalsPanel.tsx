@@ -34,6 +34,7 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, offer, onExplain 
   const width = useCardWidth(among);
   const { calories, macros, limited, quiet } = arrange(report);
   const gutter = GUTTERS[size];
+  const across = size === 'wide' ? 3 : 2;
   const roomAmong = (columns: number) => (size === 'narrow' ? width : (width + gutter) / columns - gutter);
   const cell = (reading: Reading, columns: number): CellProps => {
     const { measure, limit, lacking } = reading;
@@ -79,11 +80,14 @@ export function TotalsPanel({ report, testIDPrefix, among = 1, offer, onExplain 
         </Box>
       )}
       {grid(macros, 3)}
-      {grid(limited, 2)}
+      {grid(limited, across)}
       {quiet.length > 0 && (
         <Box className="flex-row flex-wrap justify-between border-t border-hair pt-3">
           {quiet.map((reading) => (
-            <QuietCell key={reading.measure.id} {...cell(reading, quietWidth(reading) > roomAmong(2) ? 1 : 2)} />
+            <QuietCell
+              key={reading.measure.id}
+              {...cell(reading, quietWidth(reading) > roomAmong(across) ? 1 : across)}
+            />
           ))}
         </Box>
       )}

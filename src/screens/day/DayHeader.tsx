@@ -36,7 +36,7 @@ export function DayHeader({ date, onGo, fromCalendar }: DayProps & { fromCalenda
       <Touchable
         label={`${name}, ${formatDate(date)}. Открыть календарь`}
         onPress={openCalendar}
-        className={`min-w-[7.5rem] flex-1 justify-center ${fromCalendar ? '' : 'pl-4'}`}
+        className={`min-w-[7rem] flex-1 justify-center ${fromCalendar ? '' : 'pl-4'}`}
       >
         <AppText kind="note" tone="hint" numberOfLines={1}>
           {name}

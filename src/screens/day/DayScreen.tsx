@@ -53,7 +53,7 @@ function DayView(props: ScreenProps<'Day'>) {
           testID="add"
           label="Добавить"
           onPress={() => add()}
-          className="h-14 w-14 items-center justify-center overflow-hidden rounded-full bg-action"
+          className="my-0.5 h-[52px] w-[52px] items-center justify-center overflow-hidden rounded-full bg-action"
         >
           <Icon name="add" size={26} tone="onAction" />
         </Touchable>

@@ -31,7 +31,7 @@ function Tile({ label, name, amount, taken, onPress }: TileProps) {
       disabled={taken}
       onPress={onPress}
       className="shrink grow justify-center rounded-entry border border-dashed border-line px-2"
-      style={{ flexBasis: width, maxWidth: width * 2 }}
+      style={{ flexBasis: width, maxWidth: width * 2.1 }}
     >
       <AppText kind="label" tone="soft" numberOfLines={2} className="text-center">
         {name}
