@@ -10,7 +10,7 @@ import { spokenAs } from '../spokenAs';
 interface LineProps extends MacroFigures {
   small?: boolean;
   lead?: string;
-  /** The limited nutrients, as `watchedTexts` gives them. */
+  /** The limited nutrients, as `watchedText` and `lackText` give them. */
   known?: string;
   unknown?: string;
 }

@@ -25,7 +25,7 @@ export interface RowProps<P> {
   watched?: readonly Measure[];
   /** The row is marked if it lacks any of these. */
   incomplete?: readonly Measure[];
-  onSwiped?(id: string, height: number): void;
+  onSwiped(id: string, height: number): void;
 }
 
 const NONE: readonly Measure[] = [];
@@ -38,7 +38,7 @@ function Row<P extends Portion & { id: string }>(props: RowProps<P>) {
   const edit = useStable(() => setEditedId(id));
   const remove = useStable(() => actions.onDelete(portion));
   function swipeAway(height: number) {
-    onSwiped?.(id, height);
+    onSwiped(id, height);
     actions.onDelete(portion);
   }
   const editor = editedId === id && (

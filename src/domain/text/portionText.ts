@@ -59,16 +59,6 @@ export function lackText(portion: Portion, measures: readonly Measure[]): string
   return `${lacking.map(shortNameOf).join(', ')}: ${isBlank ? NO_DATA : 'неполные данные'}`;
 }
 
-/** What a row says of the limited nutrients: «Калий 210», and apart from it «Натрий: нет данных». */
-export function watchedTexts(portion: Portion, watched: readonly Measure[]): { known: string; unknown: string } {
-  const lacking = watched.filter(({ id }) => amountIn(portion, id) === undefined);
-  const known = watched.filter((measure) => !lacking.includes(measure));
-  return {
-    known: known.map((measure) => `${shortNameOf(measure)}\u00a0${figureOf([portion], measure.id)}`).join('\u00a0 '),
-    unknown: lacking.length > 0 ? `${lacking.map(shortNameOf).join(', ')}: ${NO_DATA}` : '',
-  };
-}
-
 export const gramsText = (grams: number): string => `${formatFigure(grams)} г`;
 
 /** «2 шт.» where it was counted, or else «150 г». */

@@ -9,7 +9,7 @@ import { leftOutText, verdictText } from '../../domain/text/readingText';
 import { useStack } from '../routes';
 
 /** What the card cannot say without changing its height: a hidden measure that is red, or else the foods left out. */
-function warningOf(report: DayReport) {
+function dockWarning(report: DayReport) {
   const hidden = redReadings(report).find(({ measure }) => !measure.visible);
   if (hidden) {
     return { measureId: hidden.measure.id, tone: 'red', text: `Скрытый показатель. ${verdictText(hidden)}` } as const;
@@ -33,7 +33,7 @@ export function DayStatus({ report }: { report: DayReport }) {
       </>
     );
   }
-  const warning = warningOf(report);
+  const warning = dockWarning(report);
   if (!warning) {
     return (
       <AppText kind="note" tone="hint">
