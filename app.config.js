@@ -14,13 +14,13 @@ module.exports = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: id,
-    buildNumber: '2',
+    buildNumber: '3',
     supportsTablet: true,
     infoPlist: { CFBundleDevelopmentRegion: 'ru', RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: id,
-    versionCode: 2,
+    versionCode: 3,
     allowBackup: false,
     // Under edge-to-edge this moves nothing, and each screen shrinks its own body. 'pan' would push the header off.
     softwareKeyboardLayoutMode: 'resize',

@@ -85,7 +85,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(?!\\.|moment|yup$|papaparse$|@orama/stemmers/russian$|fastest-levenshtein$)',
+              regex: '^(?!\\.|moment|yup$|papaparse$|fastest-levenshtein$)',
               message: 'This layer runs anywhere: no React, no device.',
             },
           ],
