@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { EntrySheet } from './EntrySheet';
@@ -21,9 +22,13 @@ import { incompleteMeasures, watchedMeasures, type DayReport } from '../../domai
 import { isOutdated } from '../../domain/nutrition/snapshots';
 import type { SectionHabits } from '../../domain/search/habits';
 import { useFoodBase, useMeasures, useSections } from '../../hooks/useDiary';
+import { useIsPainted } from '../../hooks/useIsPainted';
 import { useShallowStable } from '../../hooks/useShallowStable';
 import { perform } from '../../state/perform';
 import { useStack } from '../routes';
+
+/** `aroundRows` is all that stands above the first row, with the dock. */
+const LEAST_HEIGHTS = { aroundRows: 520, header: 60, row: 72 };
 
 interface SectionProps {
   date: IsoDate;
@@ -32,6 +37,8 @@ interface SectionProps {
   habits?: SectionHabits;
   watched: readonly Measure[];
   incomplete: readonly Measure[];
+  /** It is out of sight in the screen's first frame, which so draws only its header. */
+  waits: boolean;
   onAdd(sectionId: string): void;
 }
 
@@ -45,6 +52,7 @@ const DaySection = memo(function DaySection({
   habits,
   watched,
   incomplete,
+  waits,
   onAdd,
 }: SectionProps) {
   const stack = useStack();
@@ -70,8 +78,8 @@ const DaySection = memo(function DaySection({
       >
         {habits && <RepeatMealChip date={date} section={section} meal={habits.lastMeal} />}
       </SectionHeader>
-      <PortionList portions={above} {...rows} />
-      {offers.length > 0 && (
+      {!waits && <PortionList portions={above} {...rows} />}
+      {!waits && offers.length > 0 && (
         <UsualTiles date={date} section={section} offers={offers} entries={entries} onTile={hold} />
       )}
       {below && <PortionList portions={below} {...rows} />}
@@ -85,12 +93,18 @@ export function DaySections({ report, onAdd }: { report: DayReport } & Pick<Sect
   const habits = useHabits(date);
   const watched = useShallowStable(watchedMeasures(report));
   const incomplete = useShallowStable(incompleteMeasures(report));
-  return sections.map((section) => (
+  const isPainted = useIsPainted(true);
+  const room = useWindowDimensions().height - LEAST_HEIGHTS.aroundRows;
+  const grouped = sections.map((section) => inSection(portions, section.id));
+  const topOf = (index: number) =>
+    index * LEAST_HEIGHTS.header + grouped.slice(0, index).flat().length * LEAST_HEIGHTS.row;
+  return sections.map((section, index) => (
     <DaySection
       key={section.id}
       date={date}
       section={section}
-      entries={inSection(portions, section.id)}
+      entries={grouped[index] ?? []}
+      waits={!isPainted && topOf(index) > Math.max(0, room)}
       habits={habits.get(section.id)}
       watched={watched}
       incomplete={incomplete}
