@@ -15,11 +15,8 @@ const POLICY = [
   "base-uri 'none'",
 ].join('; ');
 
-// Expo calls this experimental, so only the build that the browser tests run gets it.
-const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
-
 function buildWeb() {
-  run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], TREE_SHAKING);
+  run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);
   const web = join(root, 'dist/web');
   const fonts = readdirSync(web, { recursive: true })
     .filter((path) => path.endsWith('.ttf'))
