@@ -90,6 +90,7 @@ export function decodePageOf(group: PageGroup, text: string | null | undefined):
   const page = decodePage(text ?? '');
   if (page?.collection !== collectionOf(group)) return undefined;
   const month = monthOfGroup(group);
+  if (page.isProven || !month) return page;
   const records = page.records.filter((record) => monthOfRecord(page.collection, record) === month);
   return { ...page, records, isSound: page.isSound && records.length === page.records.length };
 }

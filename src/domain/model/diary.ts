@@ -61,10 +61,10 @@ export const inverse = (patch: Patch): Patch =>
   patch.map(({ collection, before, after }) => ({ collection, before: after, after: before })).reverse();
 
 function changed<T>(table: Map<string, T>, changes: Patch): Map<string, T> {
-  for (const change of changes) {
-    if (change.after) table.set(keyOfChange(change), change.after as T);
-    else table.delete(keyOfChange(change));
-  }
+  changes.forEach(({ collection, before, after }) => {
+    if (after) table.set(keyOf(collection, after), after as T);
+    else if (before) table.delete(keyOf(collection, before));
+  });
   return table;
 }
 
