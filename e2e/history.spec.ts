@@ -91,11 +91,3 @@ test('long work shows its progress, and offers no cancel that it cannot honour',
   await page.clock.resume();
   await app.saved('Удалено: Магний');
 });
-
-test('the day that the calendar builds ahead is gone once the calendar is', async ({ app, page }) => {
-  await app.open();
-  await app.menu('Календарь');
-  await expect(page.getByTestId('day-next')).toHaveCount(2);
-  await app.home();
-  await expect(page.getByTestId('day-next')).toHaveCount(1);
-});

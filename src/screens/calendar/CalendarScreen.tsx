@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { MonthGrid } from './MonthGrid';
@@ -16,8 +14,6 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDamaged, useLoaded, usePrefetch } from '../../hooks/useDiary';
 import type { ScreenProps } from '../routes';
 
-const PRELOAD_AFTER_MS = 100;
-
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const today = useCurrentDate();
   const month = route.params?.month ?? monthOf(today);
@@ -25,14 +21,6 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const loaded = useLoaded([month]);
   usePrefetch([addMonths(month, -1), addMonths(month, 1)]);
   const damaged = useDamaged([month]);
-
-  // A day's screen is built ahead while the user looks at the month, so that a tap only fills it in.
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => navigation.preload('Day', { fromCalendar: true }), PRELOAD_AFTER_MS);
-      return () => clearTimeout(timer);
-    }, [navigation]),
-  );
 
   const step = (months: number) => {
     const next = addMonths(month, months);

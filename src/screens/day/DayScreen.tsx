@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { DamageCard } from './DamageCard';
@@ -91,18 +91,8 @@ function DayView(props: ScreenProps<'Day'>) {
   );
 }
 
-/**
- * A day opened from the calendar stands on top of the stack, and the one beneath it then draws nothing. Nor does
- * the one that the calendar built ahead, once the calendar is gone.
- */
+/** A day opened from the calendar stands on top of the stack, and the one beneath it then draws nothing. */
 export function DayScreen(props: ScreenProps<'Day'>) {
-  const { key, params } = props.route;
-  const isNeeded = useNavigationState(({ routes }) =>
-    params?.fromCalendar
-      ? routes.some(({ name }) => name === 'Calendar')
-      : routes.findLast(({ name }) => name === 'Day')?.key === key,
-  );
-  // Taking a day down can wait until the next screen is shown.
-  const wasNeeded = useDeferredValue(isNeeded);
-  return isNeeded || wasNeeded ? <DayView {...props} /> : null;
+  const topKey = useNavigationState(({ routes }) => routes.findLast(({ name }) => name === 'Day')?.key);
+  return topKey === props.route.key ? <DayView {...props} /> : null;
 }
