@@ -94,3 +94,13 @@ test('when the day changes under the finger, a swipe keeps to its entry and a ta
   await shows(app, 1, 2, 3);
   await expect(app.sheet()).toBeHidden();
 });
+
+test('swiping a usual food away leaves the next section where it was', async ({ app }) => {
+  await app.startWith(history({ last: TODAY }));
+  await app.entry('Свёкла').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  const next = await app.entry('Яблоко').boundingBox();
+  await app.stopClock();
+  await swipe(app, await app.centreOf(app.entry('Свёкла')));
+  await expect(app.entry('Свёкла')).toBeHidden();
+  expect(await app.entry('Яблоко').boundingBox()).toEqual(next);
+});

@@ -48,15 +48,10 @@ export const RowFace = memo(function RowFace(props: Props) {
   const underlay = isSpread ? 'pb-6 pt-2' : 'py-2';
   const captionBreak = isSpread || isStacked ? '\u00a0' : '\n';
   const amount = count ?? grams ?? `${kcal} ккал`;
+  const minerals = editor && !isStacked ? undefined : known;
   const figures = (
     <>
-      <MacroLine
-        small={size === 'small'}
-        protein={protein}
-        fat={fat}
-        carbs={carbs}
-        known={editor && !isStacked ? undefined : known}
-      />
+      <MacroLine small={size === 'small'} protein={protein} fat={fat} carbs={carbs} known={minerals} />
       {remark !== undefined && <Caption>{remark}</Caption>}
     </>
   );
@@ -71,7 +66,7 @@ export const RowFace = memo(function RowFace(props: Props) {
       className="min-h-16 flex-row flex-wrap content-center items-center justify-end rounded-entry bg-card pr-2"
     >
       <Touchable
-        label={[name, macrosText(props), known, remark, lack, `${kcal} ккал`].filter(Boolean).join(', ')}
+        label={[name, macrosText(props), minerals, remark, lack, `${kcal} ккал`].filter(Boolean).join(', ')}
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={onDelete}
         onPress={onOpen ?? onEdit}

@@ -63,7 +63,11 @@ const DaySection = memo(function DaySection({
     onOpen: (entry) => openSheet(<EntrySheet stack={stack} entry={entry} />),
     onAmount: (entry, amount) => perform(setEntryAmount(entry, amount)),
     onValues: (entry, values) => perform(setEntryValues(entry, values)),
-    onDelete: (entry) => void perform(deleteEntry(entry)),
+    onDelete(entry) {
+      // Offering the deleted food at once would push the next section down.
+      hold();
+      void perform(deleteEntry(entry));
+    },
   };
   const remarkOf = (entry: Entry) => (isOutdated(base, measures, entry) ? 'В базе есть изменения' : undefined);
   const rows = { testID: 'entry', actions, watched, incomplete, remarkOf };

@@ -118,7 +118,7 @@ export function SectionsSheet() {
                     onPress={() => setStep({ kind: 'name', section })}
                     className="min-h-14 min-w-[7rem] flex-1 flex-row items-center gap-2 py-1 pl-4"
                   >
-                    <AppText kind="strong" className="shrink">
+                    <AppText kind="strong" className="min-w-0 shrink">
                       {name}
                     </AppText>
                     <Icon name="edit" size={16} tone="hint" />

@@ -4,6 +4,7 @@ import type { IsoDate } from '../../domain/lib/dates';
 import type { Entry } from '../../domain/model/records';
 import { usualToOffer } from '../../domain/search/habits';
 import { useFoodBase } from '../../hooks/useDiary';
+import { useStable } from '../../hooks/useStable';
 import { useStack } from '../routes';
 
 /**
@@ -23,6 +24,6 @@ export function useOffers(date: IsoDate, usual: readonly Entry[] | undefined, en
     offers,
     above: held ? entries.filter(isAbove) : entries,
     below: held && entries.filter((entry) => !isAbove(entry)),
-    hold: () => setHeld(held ?? { date, offers, above: entries }),
+    hold: useStable(() => setHeld(held ?? { date, offers, above: entries })),
   };
 }
