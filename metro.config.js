@@ -9,8 +9,6 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 Object.assign(config.transformer.minifierConfig.compress, { passes: 2, ecma: 2020 });
-// Escaped, a Russian letter takes six bytes instead of two.
-config.transformer.minifierConfig.output.ascii_only = false;
 
 // Reanimated checks its companion's version only in development, but would bundle semver for that in a release too.
 const UNUSED = /\/validate-worklets-version$/;
