@@ -42,7 +42,8 @@ export const ItemRow = memo(function ItemRow({
   const macros = macroFigures([portion]);
   const [known, unknown] = [watchedText(portion, watched), lackText(portion, watched)];
   const kind = kindOf(item.source) === 'meal' ? 'Блюдо' : undefined;
-  const spoken = [name, kind, macrosText(macros), known, unknown, kcal, basis, item.copy && 'из справочника'];
+  const lead = [kind, onButton ? kcal : `${kcal} ${basis}`].filter(Boolean).join(' · ');
+  const spoken = [name, lead, macrosText(macros), known, unknown, onButton, item.copy && 'из справочника'];
   return (
     <TapSubject value={item.key}>
       <View className="flex-row items-center gap-2 border-b border-hair">
@@ -57,12 +58,7 @@ export const ItemRow = memo(function ItemRow({
             {item.copy && '\u00a0\u00a0'}
             {item.copy && <Icon name="menu-book" size={12} tone="hint" />}
           </AppText>
-          <MacroLine
-            {...macros}
-            known={known}
-            unknown={unknown}
-            lead={[kind, onButton ? kcal : `${kcal} ${basis}`].filter(Boolean).join(' · ')}
-          />
+          <MacroLine {...macros} known={known} unknown={unknown} lead={lead} />
         </Touchable>
         {onPlus && (
           <Touchable

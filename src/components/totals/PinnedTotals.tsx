@@ -1,5 +1,5 @@
 import { Box } from '../elements';
-import { VerdictIcon } from './ReadingParts';
+import { VerdictIcon } from './VerdictIcon';
 import { meterTone, ownTone, shareOf, toneOf } from './verdictLook';
 import { shortNameOf } from '../../domain/model/measures';
 import type { Report } from '../../domain/nutrition/report';

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { Box } from '../elements';
 import { FitText } from './FitText';
-import { VerdictIcon } from './ReadingParts';
+import { VerdictIcon } from './VerdictIcon';
 import { meterTone, ownTone, shareOf, toneOf } from './verdictLook';
 import { isMacro, shortNameOf } from '../../domain/model/measures';
 import type { Limit } from '../../domain/model/records';

@@ -9,7 +9,7 @@ import { Loading } from '../../components/Loading';
 import { Note } from '../../components/Note';
 import { Sheet } from '../../components/sheet/Sheet';
 import { spokenAs } from '../../components/spokenAs';
-import { VerdictIcon } from '../../components/totals/ReadingParts';
+import { VerdictIcon } from '../../components/totals/VerdictIcon';
 import { meterTone, ownTone, toneOf } from '../../components/totals/verdictLook';
 import { Wrap } from '../../components/Wrap';
 import { monthOf, weekdayName, weekdayShortName, weekOf, type IsoDate } from '../../domain/lib/dates';

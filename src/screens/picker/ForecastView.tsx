@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Span } from '../../components/AppText';
 import { Bar } from '../../components/Meters';
 import { spokenAs } from '../../components/spokenAs';
-import { VerdictIcon } from '../../components/totals/ReadingParts';
+import { VerdictIcon } from '../../components/totals/VerdictIcon';
 import { meterTone, ownTone, shareOf, toneOf } from '../../components/totals/verdictLook';
 import { shortNameOf } from '../../domain/model/measures';
 import type { Portion } from '../../domain/model/records';
