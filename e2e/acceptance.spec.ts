@@ -16,7 +16,7 @@ test('1–4: a food, its totals, red over the limit, another day type, and all o
   await expect(app.text('Нет записей')).toBeVisible();
   await app.createFood('Гречка');
   await app.menu('Продукты');
-  await expect(app.id('pick')).toHaveAccessibleName('Гречка, Б 13 / Ж 3,4 / У 72, 343 ккал, на 100 г');
+  await expect(app.id('pick')).toHaveAccessibleName('Гречка, 343 ккал на 100 г, Б 13 / Ж 3,4 / У 72');
   await app.home();
   await app.setLimits({ Обычный: { 'Калории, максимум': '500' }, Тренировка: { 'Калории, максимум': '2500' } });
 

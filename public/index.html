@@ -25,6 +25,7 @@
       [role='tab'],
       [role='switch'] {
         user-select: none;
+        touch-action: manipulation;
       }
     </style>
   </head>

@@ -62,7 +62,7 @@ export function PressBox(props: InBrowser<PressBoxProps>) {
       data-testid={testID}
       tabIndex={Tag === 'div' ? -1 : undefined}
       aria-disabled={props.disabled || undefined}
-      className={`box cursor-pointer touch-manipulation active:opacity-60 ${className}`}
+      className={`box active:opacity-60 ${className}`}
       onPointerDown={onPressIn}
       onMouseDown={keepsKeyboard ? keepFocus : undefined}
       onClick={onPress}
