@@ -18,3 +18,22 @@ test('a text is intact as it was written, and not with any one character changed
     );
   });
 });
+
+test('every bit of every character counts', () => {
+  for (const json of ['{"name":"Щи"}', '{"name":"Уха"}']) {
+    const text = withChecksum(json);
+    for (let at = 0; at < text.length; at++) {
+      for (let bit = 0; bit < 16; bit++) {
+        const changed = text.slice(0, at) + String.fromCharCode(text.charCodeAt(at) ^ (1 << bit)) + text.slice(at + 1);
+        assert.equal(isIntact(changed), false, changed);
+      }
+    }
+  }
+});
+
+test('the checksums that release 1.1.0 stored still hold', () => {
+  assert.deepEqual(['{"name":"Щи","checksum":-258682282}', '{"name":"Уха","checksum":-20731759}'].map(isIntact), [
+    true,
+    true,
+  ]);
+});
