@@ -161,3 +161,24 @@ test('a meal takes ingredients by their plus, and saving it is one undo', async 
   await app.tap('Отменить');
   await expect(app.id('pick')).toHaveText([/Банан/]);
 });
+
+test('the typed amount and the chosen section outlast the Meal editor, where eggs stay counted', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tap(app.id('add-lunch'));
+  await app.pickReference('борщ 450');
+  await app.tap(app.choice('Ужин'));
+  for (const name of ['Состав', 'Сделать своим блюдом', 'Добавить продукт']) await app.tap(name);
+  await app.id('search').fill('3 яйца');
+  await app.tap(app.id('pick-plus').first());
+  await app.tap('Готово');
+  await app.tap(/^Изменить вес: Яйцо/);
+  await app.id('inline-amount').fill('4');
+  await page.keyboard.press('Enter');
+  await expect(app.id('ingredient').last()).toContainText(/4 шт.*200 г/);
+  await app.tap('Сохранить');
+  await app.confirm();
+  await app.saved('Ужин: Борщ с говядиной, 450 г');
+});

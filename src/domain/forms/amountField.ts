@@ -54,7 +54,7 @@ export function openingField(foodUnit?: CountUnit, usual?: Amount, said?: Quanti
   const amount = convertQuantity(said, foodUnit);
   if (!amount) return { ...blank, prompt: UNKNOWN_UNIT };
   const field = showing(blank, amount);
-  return amountOf(said, foodUnit) ? field : withText(field, field.text);
+  return amountOf(said, foodUnit) && !said.isBare ? field : withText(field, field.text);
 }
 
 export const readField = (field: AmountField): Asked<Amount> =>

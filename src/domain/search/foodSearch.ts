@@ -1,5 +1,5 @@
 import type { Item } from './items';
-import { ownLists, recentRanks, REFERENCE, referenceList, type List, type Scope } from './scope';
+import { OWN, ownLists, recentRanks, REFERENCE, referenceList, type List, type Scope } from './scope';
 import { scoreNames, type Match, type Scores } from './scoring';
 import { smallest } from './smallest';
 import { isLink, withoutYo, wordsOf } from './words';
@@ -39,7 +39,9 @@ const compareRows = (a: Row, b: Row) =>
   compareText(a.sortKey, b.sortKey);
 
 /** Preserving makes another food of any plain one. */
-const PRESERVED = /(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот)/;
+const PRESERVED = /(?:^| )(?:солен|малосол|марин|кваш|сушен|вялен|консерв|сгущ|сухое|молот|порош)/;
+/** Some people always weigh grain dry, so this yields only to a cooked food that was eaten lately too. */
+const UNCOOKED = / (?:сух|сыр)(?:ой|ая|ое|[иы]е)(?: |$)/;
 /** So does a recipe’s name: «под шубой», «по-флотски». */
 const NAMED_DISH = / (?:под |по |фри|фарширов)/;
 /** An addition makes a dish of a staple. Tea and coffee stay themselves. */
@@ -98,9 +100,15 @@ function rankAll(scope: Scope, query: string, isFinished: boolean): Results {
     const [meant] = smallest(known, 1, (a, b) => a.line - b.line);
     if (scores.isHalfTyped || !meant || !rows[0]) return rows;
     const textOf = (match: Match) => wordsIn(match).join(' ');
-    const marks = [PRESERVED, NAMED_DISH, ...(referenceFoods()[meant.line]?.recipe ? [] : [WITH_ADDITION])].filter(
-      (mark) => !mark.test(textOf(meant)) && !mark.test(typed.join(' ')),
+    const eatsCooked = scores.best.some(
+      (match) => listOf(match).rankAt(match.line) < OWN && !UNCOOKED.test(textOf(match)),
     );
+    const marks = [
+      PRESERVED,
+      NAMED_DISH,
+      ...(eatsCooked ? [UNCOOKED] : []),
+      ...(referenceFoods()[meant.line]?.recipe ? [] : [WITH_ADDITION]),
+    ].filter((mark) => !mark.test(textOf(meant)) && !mark.test(typed.join(' ')));
     const isPlain = (match: Match) => !marks.some((mark) => mark.test(textOf(match)));
     if (isPlain(rows[0].match)) return rows;
     const plain = rowsOf(scores.best.filter(isPlain));

@@ -3,10 +3,11 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { amountFor, answerQuery } from './query';
+import { amountFor, answerQuery, quantityFor } from './query';
 import { TestDiary, TODAY } from '../../../testing/diaries';
 import { logFirst, pickerScope } from '../../../testing/searches';
 import { logPortions } from '../commands/entries';
+import { openingField, readField, withUnit } from '../forms/amountField';
 import { within } from '../lib/numbers';
 import { BOUNDS } from '../model/bounds';
 import { quantityText } from '../text/portionText';
@@ -60,6 +61,7 @@ test('a number that a name holds belongs to the name', () => {
     [
       ['творог 5', 'Творог 5%', '150 г'],
       ['творог 18', 'Творог 18%', '150 г'],
+      ['масло 72', 'Масло сливочное 72,5%', '10 г'],
       ['творог 5 200', 'Творог 5%', '200 г'],
       ['молоко 2,5 200', 'Молоко 2,5%', '200 г'],
       ['200 г молока 3.2', 'Молоко 3,2%', '200 г'],
@@ -108,6 +110,12 @@ test('the plus asks where the food lacks the unit, or part of the amount was not
       ['рис 100-180', 'Рис', ASKS],
       ['рис 9000', 'Рис', ASKS],
       ['творог 5% 2 брикета', 'Творог', ASKS],
+      ['2 яйца по 60 г', 'Яйцо', ASKS],
+      ['2 котлеты по 80', 'Котлета домашняя', ASKS],
+      ['хлеб два куска белый', 'Хлеб', ASKS],
+      ['гречка двести пятьдесят грамм', 'Гречка', ASKS],
+      ['полбатона', 'Батон', ASKS],
+      ['ряженка 3,2', 'Ряженка', ASKS],
       ['ланч 300', 'Ланч', ASKS],
       ['банан', 'Банан', '1 шт.'],
       ['банан на пару', 'Банан', '1 шт.'],
@@ -151,4 +159,26 @@ test('any text gives distinct rows, and amounts that an entry can have', () => {
     }),
     { seed: 1, numRuns: 400 },
   );
+});
+
+test('a bare number from the query stays in the sheet when the unit changes', () => {
+  const { results, typed } = answerQuery(pickerScope(new TestDiary().diary), 'сыр 8');
+  const [item] = results.first(1);
+  const field = openingField(item.unit, item.amount, quantityFor(item, typed));
+  assert.deepEqual(
+    [field, withUnit(field, undefined)].map((shown) => quantityText(readField(shown).value)),
+    ['8 ломт.', '8 г'],
+  );
+});
+
+test('dry grain leads only for someone who has not lately eaten it cooked', () => {
+  const [cooks, weighsDry] = [new TestDiary(), new TestDiary()];
+  logFirst(cooks, 'рис', '2027-01-04');
+  for (const subject of [cooks, weighsDry]) logFirst(subject, 'рис сухой', '2027-01-05');
+  check([['рис 150', 'Рис белый варёный', '150 г']], cooks);
+  check([['рис 80', 'Рис белый сухой', '80 г']], weighsDry);
+});
+
+test('«не» typed apart belongs to the next word', () => {
+  check([['не сладкий чай 200', 'Чай чёрный без сахара', '200 г']]);
 });

@@ -60,16 +60,17 @@ const parted = (query: string) =>
 
 const foldedWords = (text: string) => wordsOf(text).map(withoutYo);
 
-/** «Творог 5», «7 злаков» and «Омега3» are names. «2 йогурта» is two of them, though a yoghurt has 2% of fat. */
+/** «Творог 5», «масло 82», «7 злаков» and «Омега3» are names. «2 йогурта» is two of them, though a yoghurt has 2% of fat. */
 function isPartOfName({ name, amountText, quantity, leads }: Split, query: string, results: Results): boolean {
   const mixed = foldedWords(query).find((word) => /[а-я]{3}\d/.test(word) && word.endsWith(amountText));
   if (mixed && results.hasName((held) => held.includes(mixed))) return true;
   const words = foldedWords(amountText);
   if (/\d/.test(amountText) && (quantity.unit || words.length > 1)) return false;
   const needed = leads ? [...words, ...foldedWords(name).slice(0, 1)] : words;
-  return results.hasName((held) =>
-    needed.every((word) => held.some((other) => (leads || isNumber(word) ? other === word : other.startsWith(word)))),
-  );
+  const isHeldAs = (word: string, other: string) =>
+    other === word ||
+    (!leads && (isNumber(word) ? word.length > 1 && other.startsWith(`${word},`) : other.startsWith(word)));
+  return results.hasName((held) => needed.every((word) => held.some((other) => isHeldAs(word, other))));
 }
 
 function answerOf(name: string, results: Results, split?: Pick<Split, 'quantity' | 'leads'>): Answer {
@@ -77,7 +78,13 @@ function answerOf(name: string, results: Results, split?: Pick<Split, 'quantity'
   const percentages = wordsOf((name.match(/[\d.,]+(?= ?(?:%|процент))/g) ?? []).join(' '));
   const mayBeAmount = (word: string) =>
     /^\d/.test(word) ? !split && !percentages.includes(word) : word === first && !isAdjective(word);
-  const isUnclear = !split?.quantity.unit && (!split || split.leads) && results.missing.some(mayBeAmount);
+  // «2 яйца по 60 г» and «хлеб два куска белый» leave some of the amount in the name. «На пару» is none.
+  const isStrayAmount = (word: string) =>
+    isNumber(word) ? word === first && !percentages.includes(word) : word !== 'пару' && !!parseQuantity(word);
+  const isUnclear =
+    results.missing.some(isStrayAmount) ||
+    (!!split && / по$/i.test(name)) ||
+    (!split?.quantity.unit && (!split || split.leads) && results.missing.some(mayBeAmount));
   return { name, results, typed: { quantity: split?.quantity, before: split?.leads ? first : undefined, isUnclear } };
 }
 
@@ -105,13 +112,19 @@ const COUNTED_FORM = /(?:ов|ев|ей|[^аеиоуыэюя][ое]к)$/;
 
 /** The typed quantity with the unit that a bare number has for this food. It stays bare where that is ambiguous. */
 export function quantityFor({ unit }: Item, { quantity, before, isUnclear }: TypedAmount): Quantity | undefined {
-  if (!quantity || quantity.unit) return quantity;
+  if (!quantity) return undefined;
   const { value } = quantity;
-  if (isUnclear) return { value, unit: 'other' };
+  // «Полбатона» is half a loaf, not half a slice.
+  const isOfWhole = !quantity.unit && value < 1 && before !== undefined && unit?.kind === 'slice';
+  if (isUnclear || isOfWhole) return { value, unit: 'other' };
+  if (quantity.unit) return quantity;
   const isCounted = unit?.kind === 'piece' || unit?.kind === 'slice';
-  const isServed = unit?.kind === 'glass' || unit?.kind === 'serving';
-  if (value < LIKELY_GRAMS) return isCounted || isServed ? { value, unit: unit?.kind } : quantity;
-  return before !== undefined && (isCounted || COUNTED_FORM.test(before)) ? quantity : { value, unit: 'g' };
+  // «Ряженка 3,2» is its fat.
+  const isServed = (unit?.kind === 'glass' && Number.isInteger(value * 4)) || unit?.kind === 'serving';
+  if (value < LIKELY_GRAMS) return isCounted || isServed ? { value, unit: unit?.kind, isBare: true } : quantity;
+  return before !== undefined && (isCounted || COUNTED_FORM.test(before))
+    ? quantity
+    : { value, unit: 'g', isBare: true };
 }
 
 /** What a row's plus logs: the typed amount, or else the usual one. `undefined` where the user must be asked. */

@@ -89,14 +89,14 @@ function unjoined(lists: readonly NameIndex[], word: string): string[] {
 }
 
 function termsOf(lists: readonly NameIndex[], query: string, isFinished: boolean): Term[] {
-  const typed = wordsOf(query)
+  const typed = wordsOf(query.replace(/(^| )не /i, '$1не'))
     .slice(0, MOST_WORDS)
     .flatMap((word) => unjoined(lists, word));
   const words = typed.map(withoutYo);
   const roles = rolesOf(words);
   return words.flatMap((word, at) => {
     // A preposition only gives the next word its role. At the end, two letters of it may start a word.
-    if (isLink(word) && (at < words.length - 1 || (at > 0 && word.length === 1))) return [];
+    if (isLink(word) && (at < words.length - 1 || (at > 0 && (isFinished || word.length === 1)))) return [];
     const role = isLink(word) ? Role.trait : (roles[at] as number);
     const found = (words.length === 1 && lookUpOpening(lists, word)) || lookUp(lists, word, isFinished);
     const isKnown = found.hits.some(({ likeness }) => likeness !== 'typo' && likeness !== 'inside');

@@ -10,6 +10,8 @@ export interface Quantity {
   value: number;
   /** Absent for a bare number. */
   unit?: QuantityUnit;
+  /** The unit was not said, only inferred. */
+  isBare?: boolean;
 }
 
 const whole = (pattern: string) => new RegExp(`^(?:${pattern})\\.?$`);

@@ -56,8 +56,8 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
   const hint = cookedWeightHint(soFar);
 
   const actions: RowActions<Portion & { id: string }> = {
-    onAmount: async (row, { grams }) => {
-      ingredients.setGrams(row.id, grams);
+    onAmount: async (row, amount) => {
+      ingredients.setAmount(row.id, amount);
       return true;
     },
     unitOf: (row) => unitOf({ ...base, foods }, row),
@@ -78,7 +78,7 @@ function MealForm({ route, navigation }: ScreenProps<'Meal'>) {
         <View className="gap-2">
           <PortionList
             testID="ingredient"
-            portions={ingredients.rows.map((row) => ({ ...ingredientPortion(row, foods), id: row.id }))}
+            portions={ingredients.rows.map((row) => ({ ...ingredientPortion(row, foods), id: row.id, unit: row.unit }))}
             actions={actions}
           />
         </View>

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { receiveIngredients } from './openDraft';
-import type { Complete, Ingredient, Portion } from '../../domain/model/records';
+import type { Amount, Complete, Ingredient, Portion } from '../../domain/model/records';
 import { resolveIngredients } from '../../domain/reference/ingredients';
 import { portionsText } from '../../domain/text/portionText';
 import { useDiarySlices } from '../../hooks/useDiary';
@@ -9,13 +9,13 @@ import { useStable } from '../../hooks/useStable';
 import { newId } from '../../services/ids';
 import { hideToast, showUndoable, toastStore, type Toast } from '../../state/toasts';
 
-type Rows = readonly (Ingredient & { id: string })[];
+type Rows = readonly (Ingredient & Amount & { id: string })[];
 
 /** A meal's ingredients while it is being edited. They follow `stored` until changed, and the picker adds to them. */
 export function useIngredients(stored: readonly Ingredient[]) {
   const base = useDiarySlices(({ foods, templates, nutrients }) => ({ foods, templates, nutrients }));
   const [edited, setEdited] = useState<Rows>();
-  const all = edited ?? stored.map((item, index) => ({ ...item, id: `${index} ${item.foodId}` }));
+  const all: Rows = edited ?? stored.map((item, index) => ({ ...item, id: `${index} ${item.foodId}` }));
   const { items: rows, foods } = resolveIngredients(base, all);
   const change = (next: (now: Rows) => Rows) => setEdited((now = all) => next(now));
 
@@ -28,7 +28,7 @@ export function useIngredients(stored: readonly Ingredient[]) {
   }
 
   const add = useStable((portions: readonly Portion[]) => {
-    const added = portions.flatMap(({ foodId, grams }) => (foodId ? [{ id: newId(), foodId, grams }] : []));
+    const added = portions.flatMap(({ foodId, grams, unit }) => (foodId ? [{ id: newId(), foodId, grams, unit }] : []));
     change((now) => [...now, ...added]);
     offerUndo(`В блюдо: ${portionsText(portions)}`, (now) =>
       now.filter((row) => !added.some(({ id }) => id === row.id)),
@@ -40,8 +40,8 @@ export function useIngredients(stored: readonly Ingredient[]) {
     rows,
     foods,
     items: rows.map(({ foodId, grams }): Complete<Ingredient> => ({ foodId, grams })),
-    setGrams: (id: string, grams: number) =>
-      change((now) => now.map((row) => (row.id === id ? { ...row, grams } : row))),
+    setAmount: (id: string, { grams, unit }: Amount) =>
+      change((now) => now.map((row) => (row.id === id ? { ...row, grams, unit } : row))),
     remove(id: string, name: string) {
       const at = all.findIndex((row) => row.id === id);
       const removed = all[at];

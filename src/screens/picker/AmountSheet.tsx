@@ -135,7 +135,11 @@ export function AmountSheet({ stack, target, item: picked, quantity }: Props) {
       {recipe && showsRecipe && (
         <RecipeCard
           recipe={recipe}
-          onAdopt={accepts.meals ? () => stack.navigate('Meal', { draft: recipe, forPicker: target }) : undefined}
+          onAdopt={
+            target.kind === 'meal'
+              ? undefined
+              : () => stack.navigate('Meal', { draft: recipe, forPicker: { ...target, sectionId } })
+          }
         />
       )}
       {allowance?.grams === 0 && <Note>{`Лимит исчерпан: ${uncapitalized(allowance.binding.name)}`}</Note>}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { CaloriesSheet } from './CaloriesSheet';
@@ -11,9 +12,9 @@ import { ItemRow } from '../../components/ItemRow';
 import { Loading } from '../../components/Loading';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { Wrap } from '../../components/Wrap';
-import type { Amount } from '../../domain/model/records';
+import type { Amount, Source } from '../../domain/model/records';
 import { watchedMeasures } from '../../domain/nutrition/report';
-import { isEstimate, portionOf, type Item } from '../../domain/search/items';
+import { isEstimate, itemOf, portionOf, type Item } from '../../domain/search/items';
 import { amountFor, quantityFor } from '../../domain/search/query';
 import { parseQuantity } from '../../domain/text/quantity';
 import { useShallowStable } from '../../hooks/useShallowStable';
@@ -24,6 +25,8 @@ interface Props {
   target: Target;
   destination: Destination;
   query: string;
+  /** What an editor has just saved for this picker. */
+  created?: Source;
   /** A plus has logged its row. */
   onAdded(): void;
 }
@@ -32,12 +35,17 @@ interface Props {
 const ROWS_BEFORE_OFFERS = 4;
 
 /** The matches, with the other ways to log something among the first of them. */
-export function PickerResults({ target, destination, query, onAdded }: Props) {
+export function PickerResults({ target, destination, query, created, onAdded }: Props) {
   const stack = useStack();
   const { isReady, diary, name, typed, results } = usePickerItems(destination, query);
   const { accepts, report, sectionId } = destination;
   const watched = useShallowStable(report && watchedMeasures(report));
   const pick = useStable((item: Item) => openAmountSheet(stack, target, item, quantityFor(item, typed)));
+  const pickCreated = useStable((source?: Source) => {
+    const item = source && itemOf(diary, source);
+    if (item) pick(item);
+  });
+  useEffect(() => pickCreated(created), [pickCreated, created]);
   const plus = useStable((item: Item, amount: Amount) => {
     destination.add([portionOf(item, amount)], sectionId, item.copy);
     onAdded();

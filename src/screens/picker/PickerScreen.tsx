@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { openAmountSheet } from './openAmountSheet';
 import { PickerHeader } from './PickerHeader';
 import { PickerResults } from './PickerResults';
 import { useDestination } from './useDestination';
@@ -10,11 +9,7 @@ import { SearchField } from '../../components/form/Field';
 import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { formatDate } from '../../domain/lib/dates';
-import type { Source } from '../../domain/model/records';
-import { itemOf } from '../../domain/search/items';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useFoodBase } from '../../hooks/useDiary';
-import { useStable } from '../../hooks/useStable';
 import { useStack, type ScreenProps } from '../routes';
 
 export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
@@ -25,13 +20,6 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
   const [query, setQuery] = useState('');
   const destination = useDestination(stack, target);
   const { date, sectionId } = destination;
-
-  const base = useFoodBase();
-  const askAmount = useStable((source?: Source) => {
-    const item = source && itemOf(base, source);
-    if (item) openAmountSheet(stack, target, item);
-  });
-  useEffect(() => askAmount(created), [askAmount, created]);
 
   return (
     <Screen header={<PickerHeader destination={destination} />}>
@@ -52,7 +40,13 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
           </View>
         )}
       </View>
-      <PickerResults target={target} destination={destination} query={query} onAdded={() => setQuery('')} />
+      <PickerResults
+        target={target}
+        destination={destination}
+        query={query}
+        created={created}
+        onAdded={() => setQuery('')}
+      />
     </Screen>
   );
 }
