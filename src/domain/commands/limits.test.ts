@@ -53,13 +53,24 @@ test('the last-made save outranks one with a later date, and is in force since i
   );
 });
 
-test('saving with only the date changed gives that date to the limits as they stand', () => {
+test('saving with only the date changed gives that date to the latest changes alone', () => {
   const subject = lived();
   subject.run(saveLimits(limitSet(kcal(1500)), jan(8)));
   assert.deepEqual(maxOn(subject, [7, 8]), [2000, 1500]);
   subject.limits(kcal(2000));
   subject.run(saveLimits(limitSet(kcal(2000)), jan(5)));
   assert.deepEqual(maxOn(subject, [8, 10]), [2000, 2000]);
+
+  const late = lived();
+  setCell(late, 'regular/potassium', { max: 2500 });
+  setCell(late, 'regular/potassium', { max: 2500 }, jan(8));
+  assert.deepEqual([maxOn(late, [8], 'potassium'), maxOn(late, [8])], [[2500], [2000]]);
+});
+
+test('backdated first limits can be corrected on the day they were saved', () => {
+  const subject = new TestDiary();
+  for (const max of [200, 2000]) setCell(subject, 'regular/kcal', { max }, jan(4));
+  assert.deepEqual(maxOn(subject, [3, 4]), [2000, 2000]);
 });
 
 test('a save dated on or before the first day of limits does not reach before its date', () => {

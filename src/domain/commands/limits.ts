@@ -31,6 +31,13 @@ function limitsSince({ limitHistory }: Diary, from: IsoDate): LimitSet[] {
   return [from, ...dates.filter((date) => date > from)].map((date) => savedLimitsOn(limitHistory, date) ?? DEFAULTS);
 }
 
+/** What the latest saves changed, of all that share one date. A version 1 save changed everything. */
+function isLatestChange({ limitHistory }: Diary): (key: string) => boolean {
+  const saves = historyInOrder(limitHistory).filter((row) => row.changed?.length !== 0);
+  const latest = saves.filter((row) => row.effectiveFrom === saves.at(-1)?.effectiveFrom);
+  return (key) => latest.some((row) => row.changed?.includes(key) ?? true);
+}
+
 /** The row that records a set of limits as the latest. */
 export function historyRow(
   diary: Diary,
@@ -53,7 +60,7 @@ function checkDate(from: IsoDate, { today }: CommandContext): void {
   if (from > today) refuse(`Нужна дата не позже ${formatDate(today)}`);
 }
 
-/** The date is that of what was edited. With nothing edited, it is the date of the limits as they stand. */
+/** The date is that of what was edited. With nothing edited, it is that of the latest changes. */
 export const saveLimits = (set: LimitSet, effectiveFrom?: IsoDate): Command => ({
   needs: [],
   run(edit) {
@@ -61,7 +68,8 @@ export const saveLimits = (set: LimitSet, effectiveFrom?: IsoDate): Command => (
     const from = effectiveFrom ?? context.today;
     checkDate(from, context);
     const edited = editedCells(diary, set);
-    const changed = edited.length > 0 ? edited : changesFrom(diary, limitsSince(diary, from), set);
+    const changed =
+      edited.length > 0 ? edited : changesFrom(diary, limitsSince(diary, from), set).filter(isLatestChange(diary));
     for (const row of set.dayTypeLimits) edit.put('dayTypeLimits', row);
     for (const rule of set.weekdayRules) edit.put('weekdayRules', rule);
     edit.put('limitHistory', historyRow(diary, set, context, { from, changed }));

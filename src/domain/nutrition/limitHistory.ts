@@ -1,6 +1,6 @@
 import { cellsOf, copyCells, differingCells, existsAmong, hasAnyLimit, setFromCells } from './limitCells';
 import { currentLimits, resolveLimit, type AppliedLimit, type LimitTables } from './limits';
-import { timeOf, type IsoDate, type Weekday } from '../lib/dates';
+import { localDateOf, timeOf, type IsoDate, type Weekday } from '../lib/dates';
 import { cached, compareText, sameData } from '../lib/objects';
 import type { Diary } from '../model/diary';
 import { orderedNutrients } from '../model/measures';
@@ -58,7 +58,9 @@ export const limitSetOn = (tables: LimitTables, date: IsoDate, today: IsoDate): 
 
 /** Whether a save with this date would be one of the first limits, and so cover the days before it too. */
 export const saveReachesPast = (history: History, from: IsoDate, today: IsoDate): boolean =>
-  sinceFirstLimit(history).every((row) => row.effectiveFrom === from && from === today);
+  sinceFirstLimit(history).every(
+    (row) => row.effectiveFrom === from && (from === today || localDateOf(row.savedAt) === today),
+  );
 
 /** The cells whose latest change is dated after today, each with that date. */
 export function cellsDatedAhead({ limitHistory, nutrients }: HistoryTables, today: IsoDate): Map<string, IsoDate> {
