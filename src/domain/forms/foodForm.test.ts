@@ -145,8 +145,8 @@ test('a portion of three pieces is three pieces after their weight changes, and 
   const reweighed = (serving) =>
     new Editor().type({ serving, unitKind: 'piece', unitGrams: '60' }).save().type({ unitGrams: '70' }).save();
   assert.deepEqual(
-    [reweighed('180').usual(), reweighed('180').food.defaultGrams, reweighed('100').usual()],
-    ['3 шт.', 210, '100 г'],
+    [reweighed('180').usual(), reweighed('180').food.defaultGrams, reweighed('100').usual(), reweighed('30').usual()],
+    ['3 шт.', 210, '100 г', '30 г'],
   );
 });
 

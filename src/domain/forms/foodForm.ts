@@ -14,7 +14,7 @@ import {
   type Nutrient,
 } from '../model/records';
 import { isNameTaken, type FoodBase } from '../model/source';
-import { amountAgain, usualFoodAmount } from '../nutrition/amounts';
+import { amountAgain, countOf, usualFoodAmount } from '../nutrition/amounts';
 import { isReferenceId, referenceValues, type ReferenceFood } from '../reference/reference';
 
 export const PRICE = 'price';
@@ -65,7 +65,7 @@ function takenValues(food: Food, nutrients: readonly Nutrient[]): [string, numbe
 
 /**
  * A food's fields as they were typed. Two kinds follow what is `typed` now: the reference's values follow the weight
- * that they are for, and a portion of so many pieces follows the piece.
+ * that they are for, and a portion of whole pieces follows the piece.
  */
 export function foodTexts(food: Food | undefined, nutrients: readonly Nutrient[], typed: Texts = new Map()): Texts {
   const { basisGrams = 100, packGrams = 100 } = food ?? {};
@@ -88,7 +88,9 @@ export function foodTexts(food: Food | undefined, nutrients: readonly Nutrient[]
   }
   if (food && !food.autoPortion) {
     const usual = usualFoodAmount(food);
-    texts.set(SERVING, toShortFieldText((typed.has(UNIT_GRAMS) ? amountAgain(usual, unitIn(present)) : usual).grams));
+    const follows =
+      typed.has(UNIT_GRAMS) && usual.unit && Number.isInteger(dropNoise(countOf(usual.grams, usual.unit)));
+    texts.set(SERVING, toShortFieldText((follows ? amountAgain(usual, unitIn(present)) : usual).grams));
   }
   return texts;
 }

@@ -32,7 +32,6 @@ import { gramsText } from '../../domain/text/portionText';
 import { useDiarySlices, useMeasures, useNutrients } from '../../hooks/useDiary';
 import type { Form } from '../../hooks/useForm';
 import { useScreenSize } from '../../hooks/useScreenSize';
-import { showToast } from '../../state/toasts';
 
 const FIELD_WIDTH = 136;
 
@@ -85,8 +84,8 @@ function ReferenceChip({ form }: { form: Form }) {
   const nutrients = useNutrients();
   function fillFrom(food: ReferenceFood) {
     const { changes, count } = blanksFromReference(form.texts, food, nutrients);
-    if (count > 0) form.setWithUndo(changes, `Заполнено полей: ${count}. Источник: ${food.name}`);
-    else showToast({ text: 'Всё, что знает справочник, уже заполнено' });
+    const result = count > 0 ? `Заполнено полей: ${count}` : 'Всё, что знает справочник, уже заполнено';
+    form.setWithUndo(changes, `${result}. Источник: ${food.name}`);
   }
   return (
     <Chip
