@@ -228,6 +228,8 @@ test('mistyped values are corrected in past entries only on a tap, two saves at 
   await expect(app.id('offer')).toBeHidden();
   await app.tap('Отменить');
   await app.total('kcal', 'Калории: 6860 ккал');
+  await app.tap(app.id('offer-accept'));
+  await app.total('kcal', 'Калории: 686 ккал');
 });
 
 test('a meal’s gap names the ingredient, and a declined fill is there again from the total', async ({ app }) => {

@@ -102,7 +102,7 @@ const MAKERS = {
       fillGaps(d.one([{}, { foodId: id, measureIds: ['cost', d.any('nutrients').id] }])),
     ),
   correctEntries: (d) =>
-    given(d.any('entries'), ({ foodId, name, nutrients }) => correctEntries({ id: foodId, name, per100: nutrients })),
+    given(d.any('entries'), ({ foodId, name, nutrients }) => correctEntries([{ id: foodId, name, per100: nutrients }])),
   renameNutrient: (d) => given(d.custom(), ({ id }) => renameNutrient(id, d.name())),
   deleteEntry: (d) => given(d.any('entries'), deleteEntry),
   moveEntry: (d) => given(d.any('entries'), (entry) => moveEntry(entry, d.place())),

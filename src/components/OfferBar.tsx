@@ -5,17 +5,16 @@ import { AppText } from './AppText';
 import { Button, IconButton } from './Buttons';
 import { correctEntries } from '../domain/commands/corrections';
 import { formatDate } from '../domain/lib/dates';
-import { shortened } from '../domain/lib/strings';
 import type { Food } from '../domain/model/records';
-import { counted, NOUNS } from '../domain/text/labels';
+import { counted, namesText, NOUNS } from '../domain/text/labels';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOnce } from '../hooks/useOnce';
 import { correctionStore, withdrawCorrection } from '../state/offers';
-import { perform } from '../state/perform';
+import { performLong } from '../state/perform';
 
-function Offer({ old, text }: { old: Food; text: string }) {
+function Offer({ olds, text }: { olds: readonly Food[]; text: string }) {
   useAnnouncement(text);
-  const accept = useOnce(() => perform(correctEntries(old)));
+  const accept = useOnce(() => performLong(correctEntries(olds)));
   return (
     <View testID="offer" className="border-b border-hair">
       <View className="w-full max-w-reading flex-row flex-wrap items-center justify-end gap-x-2 self-center py-1 pl-4">
@@ -33,8 +32,8 @@ function Offer({ old, text }: { old: Food; text: string }) {
 
 /** The offer to correct past entries. It stands above the dock's message, until it is answered or something else changes. */
 export function OfferBar() {
-  const { old, reach } = useStore(correctionStore);
-  if (!old || !reach) return null;
+  const { olds, reach } = useStore(correctionStore);
+  if (!olds || !reach?.since) return null;
   const where = `в ${counted(reach.count, NOUNS.inEntry)} с\u00a0${formatDate(reach.since)}`;
-  return <Offer old={old} text={`${shortened(old.name)}: прежние значения ${where}`} />;
+  return <Offer olds={olds} text={`${namesText(olds, 2)}: прежние значения ${where}`} />;
 }

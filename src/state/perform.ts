@@ -46,8 +46,8 @@ export function performOrOfferRetry(command: Command): void {
 }
 
 /** For a command that may rewrite years of entries. Its progress is painted before the work begins. */
-export async function performLong(command: Command, onProgress: OnProgress): Promise<boolean> {
-  onProgress(0);
+export async function performLong(command: Command, onProgress?: OnProgress): Promise<boolean> {
+  onProgress?.(0);
   await pause(PAINT_MS);
   return announceOutcome(await session.run(command, onProgress));
 }

@@ -3,12 +3,21 @@ import { test } from 'node:test';
 
 import { countYieldingDays } from './mergeFills';
 import { eaten, eitherWay, mergeInto, phones, TUESDAY } from '../../../testing/twoPhones';
+import { correctEntries } from '../commands/corrections';
 import { setDayType } from '../commands/days';
 import { deleteEntry, moveEntry } from '../commands/entries';
 import { deleteFood } from '../commands/foods';
-import { addToPlan, applyPlan, applyPlanToRange, autoFill, removeFromPlan, setPlanAmount } from '../commands/plan';
+import {
+  addToPlan,
+  applyPlan,
+  applyPlanToRange,
+  autoFill,
+  removeFromPlan,
+  setAutoFill,
+  setPlanAmount,
+} from '../commands/plan';
 import { runToEnd } from '../lib/scheduler';
-import { contentsOf, entriesOn } from '../model/diary';
+import { additions, applyPatch, contentsOf, entriesOn } from '../model/diary';
 
 const [OATS, BEET] = ['Овсяные хлопья 200', 'Свёкла 50'];
 const FRIDAY = '2027-01-15';
@@ -137,4 +146,34 @@ test('on a day that both users touched, an untouched entry stays removed', () =>
   deleteFirst(a);
   b.log('f-buckwheat', 90, TUESDAY);
   bothEat([a, b], ['Гречка 90', BEET], 0);
+});
+
+test('applying the plan to a day that auto-fill had filled is an edit too', () => {
+  const [a, b] = phones();
+  for (const phone of [a, b]) phone.run(autoFill(TUESDAY));
+  deleteFirst(a);
+  b.run(applyPlan(TUESDAY));
+  bothEat([a, b], [OATS], 0);
+});
+
+test('corrected auto-fill still yields, and the correction reaches the same fill on the other phone', () => {
+  const [a, b] = phones();
+  b.run(autoFill(TUESDAY));
+  const [twin] = phones(b.diary);
+  a.log('f-buckwheat', 90, TUESDAY);
+  const old = b.diary.foods.get('f-oats');
+  b.food(old.name, { ...old.per100, kcal: 300 }, { id: old.id });
+  b.run(correctEntries([old]));
+  bothEat([a, b], ['Гречка 90'], 1);
+  eitherWay([twin, b], (phone) => assert.equal(phone.reading('kcal', TUESDAY).total, 600));
+});
+
+test('a plan that format 3 applied by hand, with auto-fill off, does not yield', () => {
+  const [a, b] = phones();
+  b.run(autoFill(TUESDAY));
+  const unmarked = entriesOn(b.diary, TUESDAY).map(({ filledAt, ...entry }) => entry);
+  b.diary = applyPatch(b.diary, additions('entries', unmarked));
+  b.run(setAutoFill(false));
+  a.log('f-buckwheat', 90, TUESDAY);
+  bothEat([a, b], ['Гречка 90', OATS], 0);
 });

@@ -2,11 +2,9 @@ import { timeOf, type IsoDate } from '../lib/dates';
 import { groupBy } from '../lib/objects';
 import { forEach, type Work } from '../lib/scheduler';
 import type { Contents, DiaryDay, Entry } from '../model/records';
-import { isPlanned } from '../nutrition/plan';
+import { isUntouchedFill } from '../nutrition/plan';
 
-type Side = Pick<Contents, 'days' | 'entries'>;
-
-const isUntouchedFill = (entry: Entry) => !entry.updatedAt && isPlanned(entry);
+type Side = Pick<Contents, 'days' | 'entries' | 'settings'>;
 
 const planLead = (a: Entry, b: Entry) => timeOf(a.plannedAt) - timeOf(b.plannedAt);
 
@@ -31,7 +29,8 @@ function* readDays(side: Side, other: Side) {
   const touched = new Set(side.days.filter((day) => day.emptied || day.dismissed?.length).map(({ date }) => date));
   const filled: Entry[] = [];
   yield* forEach(side.entries, (entry) => {
-    if (isUntouchedFill(entry)) return filled.push(entry);
+    // Before format 4, only the switch tells auto-fill from a plan applied by hand.
+    if (isUntouchedFill(entry) && (entry.filledAt || side.settings[0]?.autoFill)) return filled.push(entry);
     const copy = elsewhere.get(entry.id);
     const hasMovedAway = copy && copy.date !== entry.date && timeOf(copy.updatedAt) > timeOf(entry.updatedAt);
     if (!hasMovedAway) touched.add(entry.date);

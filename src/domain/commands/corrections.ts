@@ -1,9 +1,10 @@
 import type { Command } from './command';
 import { holdsFood } from './foods';
 import { isSameRecipe, retake, sameValue, snapshotsOf } from './retake';
-import { recordsOf, type Diary } from '../model/diary';
+import { additions, applyPatch, recordsOf, type Diary } from '../model/diary';
 import type { Entry, Food } from '../model/records';
 import { kindOf } from '../model/source';
+import { isUntouchedFill } from '../nutrition/plan';
 import { foodSnapshot } from '../nutrition/snapshots';
 import { counted, NOUNS } from '../text/labels';
 
@@ -12,31 +13,32 @@ export const changedNutrients = (before: Food, after: Food): string[] =>
   Object.keys(before.per100).filter((id) => !sameValue(foodSnapshot(before), foodSnapshot(after), id));
 
 /**
- * The entries that hold a food's old values, by themselves or in a meal, with just those values as they are now.
+ * The entries that hold these foods' old values, by themselves or in a meal, with just those values as they are now.
  * The earliest comes first.
  */
-export function correctedEntries(diary: Diary, old: Food): Entry[] {
-  const changed = changedNutrients(old, diary.foods.get(old.id) ?? old);
+export function correctedEntries(diary: Diary, olds: readonly Food[]): Entry[] {
+  const changed = [...new Set(olds.flatMap((old) => changedNutrients(old, diary.foods.get(old.id) ?? old)))];
   if (changed.length === 0) return [];
-  const oldSnapshotOf = snapshotsOf({ ...diary, foods: new Map(diary.foods).set(old.id, old) });
+  const oldSnapshotOf = snapshotsOf(applyPatch(diary, additions('foods', olds)));
   const snapshotOf = snapshotsOf(diary);
+  const holders = olds.map(({ id }) => holdsFood(diary, id));
   return recordsOf(diary, 'entries')
-    .filter(holdsFood(diary, old.id))
+    .filter((entry) => holders.some((holds) => holds(entry)))
     .flatMap((entry) => {
       const [was, now] = [oldSnapshotOf(entry), snapshotOf(entry)];
-      if (!was || !now || (kindOf(entry) === 'meal' && !isSameRecipe(entry, was))) return [];
+      if (!was || !now || (kindOf(entry) === 'meal' && !isSameRecipe(entry, was, now))) return [];
       const outdated = changed.filter((id) => sameValue(entry, was, id) && !sameValue(was, now, id));
       const corrected = retake(entry, now, outdated);
       return corrected === entry ? [] : corrected;
     });
 }
 
-/** Unlike a fill, this stamps the entries: it must beat their old values in a merge. */
-export const correctEntries = (old: Food): Command => ({
+/** Unlike a fill, this stamps the entries, to beat their old values in a merge. Auto-fill stays untouched auto-fill. */
+export const correctEntries = (olds: readonly Food[]): Command => ({
   needs: 'everything',
   run(edit) {
-    const corrected = correctedEntries(edit.diary, old);
-    for (const entry of corrected) edit.put('entries', entry);
+    const corrected = correctedEntries(edit.diary, olds);
+    for (const entry of corrected) edit.put('entries', entry, { keepStamp: isUntouchedFill(entry) });
     return corrected.length > 0 ? `Исправлено в ${counted(corrected.length, NOUNS.inEntry)}` : 'Исправлять нечего';
   },
 });

@@ -186,8 +186,8 @@ test('a correction changes just the changed values, in the entries that hold the
   const { subject, old } = mistyped();
   subject.food('Гречка', { ...old.per100, kcal: 343, fiber: 10 }, { pricePer100: 20 });
   const before = plain(subject.diary);
-  assert.equal(correctedEntries(subject.diary, old)[0].date, '2026-03-01');
-  assert.equal(subject.run(correctEntries(old)), 'Исправлено в 3 записях');
+  assert.equal(correctedEntries(subject.diary, [old])[0].date, '2026-03-01');
+  assert.equal(subject.run(correctEntries([old])), 'Исправлено в 3 записях');
   assert.ok(subject.edit.patch.every((change) => change.after.updatedAt > change.before.updatedAt));
   assert.deepEqual(
     ['kcal', 'protein', 'fiber', 'cost'].map((id) => figures(subject, id).join(' ')),
@@ -200,19 +200,40 @@ test('a correction changes just the changed values, in the entries that hold the
 test('a correction passes over a meal of another recipe, even where the old value is the same', () => {
   const { subject, old } = mistyped();
   subject.food('Гречка', { ...old.per100, fat: 3 });
-  subject.run(correctEntries(old));
+  subject.run(correctEntries([old]));
   assert.deepEqual(figures(subject, 'fat'), ['3', '3', '3', '0', '0,3']);
 });
 
 test('a value that is erased becomes unknown in the entries too', () => {
   const { subject, old } = mistyped();
   subject.food('Гречка', { kcal: 3430, protein: 13 });
-  subject.run(correctEntries(old));
+  subject.run(correctEntries([old]));
   assert.deepEqual(figures(subject, 'fat'), ['–', '–', '–', '0', '≥0']);
 });
 
 test('a new price, name or value has nothing to correct', () => {
   const { subject, old } = mistyped();
   subject.food('Гречка', { ...old.per100, fiber: 10 }, { name: 'Ядрица', pricePer100: 20 });
-  assert.deepEqual(correctedEntries(subject.diary, old), []);
+  assert.deepEqual(correctedEntries(subject.diary, [old]), []);
+});
+
+test('a meal is corrected for two mistyped foods at once, also after a blank in it was filled', () => {
+  const subject = new TestDiary();
+  subject.food('Крупа', { kcal: 3430 });
+  subject.food('Лук', { kcal: 400, fiber: 2 });
+  const olds = [...subject.diary.foods.values()];
+  subject.run(saveMeal({ id: 'soup', name: 'Суп', items: olds.map(({ id }) => ({ foodId: id, grams: 100 })) }));
+  subject.log({ templateId: 'soup' }, 200);
+  subject.food('Крупа', { kcal: 343, fiber: 1 });
+  subject.food('Лук', { kcal: 40, fiber: 2 });
+  subject.run(correctEntries(olds));
+  assert.equal(subject.reading('kcal').total, 383);
+
+  subject.food('Крупа', { kcal: 343, potassium: 5000 });
+  const old = subject.diary.foods.get('Крупа');
+  subject.log({ templateId: 'soup' }, 200, '2027-01-05');
+  subject.food('Крупа', { kcal: 343, potassium: 500, fiber: 1 });
+  subject.run(fillGaps({ measureIds: ['fiber'] }));
+  subject.run(correctEntries([old]));
+  assert.equal(subject.reading('potassium', '2027-01-05').total, 500);
 });

@@ -137,6 +137,9 @@ export const applyPlan = (date: IsoDate): Command => ({
   run(edit) {
     const { added, gone, isEmpty } = fill(edit, date);
     if (isEmpty) refuse('На этот день недели ничего не запланировано');
+    // What auto-fill had put there is now the user's own doing too.
+    for (const entry of entriesOn(edit.diary, date))
+      if (!entry.updatedAt) edit.put('entries', { ...entry, filledAt: undefined });
     if (added.length === 0) return gone.length > 0 ? `Добавить нечего${goneText(gone)}` : 'Всё из плана уже записано';
     edit.put('days', filledDay(edit, date));
     return `Из плана: ${counted(added.length, NOUNS.entry)}${goneText(gone)}`;

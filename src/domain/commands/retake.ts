@@ -19,8 +19,10 @@ export function sameValue(a: Snapshot, b: Snapshot, id: string): boolean {
 }
 
 /** An entry keeps no recipe, so this is how a meal is known to be the one that was eaten. Its price may have moved. */
-export const isSameRecipe = (entry: Snapshot, meal: Snapshot): boolean =>
-  Object.keys(entry.nutrients).every((id) => !isComplete(entry, id) || sameValue(entry, meal, id));
+export const isSameRecipe = (entry: Snapshot, ...versions: Snapshot[]): boolean =>
+  Object.keys(entry.nutrients).every(
+    (id) => !isComplete(entry, id) || versions.some((meal) => sameValue(entry, meal, id)),
+  );
 
 /** `freshSnapshot`, worked out once for each food or meal. */
 export function snapshotsOf(base: FoodBase): (source: Source) => Snapshot | undefined {

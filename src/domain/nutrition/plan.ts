@@ -63,6 +63,7 @@ export function plannedEntryId(date: IsoDate, planEntryId: string, isTaken: (id:
 
 /** The plan put this entry on the date where it still is. */
 export const isPlanned = ({ id, date }: Entry): boolean => id.startsWith(plannedIdPrefix(date));
+export const isUntouchedFill = (entry: Entry): boolean => !entry.updatedAt && isPlanned(entry);
 
 export const withDismissed = (day: DiaryDay, ids: readonly string[]): DiaryDay =>
   ids.length === 0

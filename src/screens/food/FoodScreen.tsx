@@ -10,7 +10,6 @@ import { Note } from '../../components/Note';
 import { Header, Screen } from '../../components/Screen';
 import { openSheet } from '../../components/sheet/SheetHost';
 import { WhenLoaded } from '../../components/WhenLoaded';
-import { changedNutrients } from '../../domain/commands/corrections';
 import { deleteFood, mealsUsing, saveFood } from '../../domain/commands/foods';
 import { gainedMeasures } from '../../domain/commands/gaps';
 import { NAME } from '../../domain/forms/fields';
@@ -22,7 +21,7 @@ import { useDiary, useFoodBase, useNutrients } from '../../hooks/useDiary';
 import { useForm } from '../../hooks/useForm';
 import { useOnce } from '../../hooks/useOnce';
 import { newId } from '../../services/ids';
-import { asLogged, offerCorrection } from '../../state/offers';
+import { foodsToCorrect, offerCorrection } from '../../state/offers';
 import { useStack, type ScreenProps } from '../routes';
 
 function FoodForm({ route, navigation }: ScreenProps<'Food'>) {
@@ -42,11 +41,11 @@ function FoodForm({ route, navigation }: ScreenProps<'Food'>) {
 
   const save = useOnce(async () => {
     const food = form.check().value;
-    const old = stored && asLogged(stored);
+    const olds = stored && food && foodsToCorrect(stored, food);
     const toAmount = forPicker && (() => navigation.popTo('Picker', { target: forPicker, created: { foodId: id } }));
     if (!food || !(await finishWith(saveFood(food), toAmount))) return false;
-    if (!old) return true;
-    if (changedNutrients(old, food).length > 0) void offerCorrection(old);
+    if (!olds) return true;
+    if (olds.length > 0) void offerCorrection(olds);
     const measureIds = gainedMeasures(stored, food);
     if (measureIds.length > 0) void offerToFill({ foodId: id, measureIds });
     return true;
