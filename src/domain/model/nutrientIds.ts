@@ -8,13 +8,11 @@ type Rename = (id: string) => string | undefined;
 type Convert<T = number> = (id: string, value: T) => T;
 
 function rekeyed<T>(map: ById<T>, rename: Rename, convert: Convert<T>): ById<T> {
-  const held = Object.entries(map);
-  if (held.every(([id, value]) => rename(id) === id && convert(id, value) === value)) return map;
+  const ids = Object.keys(map);
+  const valueOf = (id: string) => convert(id, map[id] as T);
+  if (ids.every((id) => rename(id) === id && valueOf(id) === map[id])) return map;
   return Object.fromEntries(
-    held.flatMap(([id, value]) => {
-      const renamed = rename(id);
-      return renamed === undefined ? [] : [[renamed, convert(id, value)]];
-    }),
+    ids.filter((id) => rename(id) !== undefined).map((id) => [rename(id) as string, valueOf(id)]),
   );
 }
 
