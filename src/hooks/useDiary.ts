@@ -21,6 +21,9 @@ export const useDiarySlices = <T>(select: (diary: Diary) => T): T =>
 export const useMeasures = () => useDiary((diary) => measuresOf(diary.nutrients));
 export const useSections = () => useDiary((diary) => orderedSections(diary.sections));
 export const useFoodBase = (): FoodBase => useDiarySlices(({ foods, templates }) => ({ foods, templates }));
+/** What it takes to treat a reference food as one of the base. */
+export const useBaseWithNutrients = () =>
+  useDiarySlices(({ foods, templates, nutrients }) => ({ foods, templates, nutrients }));
 
 /** Whether these partitions are in memory. Those that are not are read at once or, in the background, at a pause. */
 export function useLoaded(needs: Needs, { inBackground = false } = {}): boolean {

@@ -1,17 +1,17 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** False until a frame has been shown with this value. */
-export function useIsPainted(value: unknown): boolean {
-  const [painted, setPainted] = useState<unknown>();
+/** False until the component's first frame has been shown. */
+export function useIsPainted(): boolean {
+  const [painted, setPainted] = useState(false);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setPainted(value)));
+      timer = setTimeout(() => startTransition(() => setPainted(true)));
     });
     return () => {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [value]);
-  return painted === value;
+  }, []);
+  return painted;
 }

@@ -97,7 +97,7 @@ export function DaySections({ report, onAdd }: { report: DayReport } & Pick<Sect
   const habits = useHabits(date);
   const watched = useShallowStable(watchedMeasures(report));
   const incomplete = useShallowStable(incompleteMeasures(report));
-  const isPainted = useIsPainted(true);
+  const isPainted = useIsPainted();
   const room = useWindowDimensions().height - LEAST_HEIGHTS.aroundRows;
   const grouped = sections.map((section) => inSection(portions, section.id));
   const topOf = (index: number) =>

@@ -17,7 +17,7 @@ import { recentEntries } from '../../domain/search/habits';
 import { isEstimate, recentItems, type Item } from '../../domain/search/items';
 import type { Scope } from '../../domain/search/scope';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useDiaryOnce, useDiarySlices, useLoaded } from '../../hooks/useDiary';
+import { useDiaryOnce, useBaseWithNutrients, useLoaded } from '../../hooks/useDiary';
 import { ReferenceNews } from '../food/ReferenceNews';
 import { openEditor, useStack, type ScreenProps } from '../routes';
 
@@ -39,7 +39,7 @@ function useResults(base: Scope['diary'], query: string) {
 }
 
 export function FoodsScreen({ navigation }: ScreenProps<'Foods'>) {
-  const base = useDiarySlices(({ foods, templates, nutrients }) => ({ foods, templates, nutrients }));
+  const base = useBaseWithNutrients();
   const isLoaded = useLoaded([FOODS]);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<(typeof ORDERS)[number]['value']>('name');

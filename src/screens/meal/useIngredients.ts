@@ -4,7 +4,7 @@ import { receiveIngredients } from './openDraft';
 import type { Amount, Complete, Ingredient, Portion } from '../../domain/model/records';
 import { resolveIngredients } from '../../domain/reference/ingredients';
 import { portionsText } from '../../domain/text/portionText';
-import { useDiarySlices } from '../../hooks/useDiary';
+import { useBaseWithNutrients } from '../../hooks/useDiary';
 import { useStable } from '../../hooks/useStable';
 import { newId } from '../../services/ids';
 import { hideToast, showUndoable, toastStore, type Toast } from '../../state/toasts';
@@ -13,7 +13,7 @@ type Rows = readonly (Ingredient & Amount & { id: string })[];
 
 /** A meal's ingredients while it is being edited. They follow `stored` until changed, and the picker adds to them. */
 export function useIngredients(stored: readonly Ingredient[]) {
-  const base = useDiarySlices(({ foods, templates, nutrients }) => ({ foods, templates, nutrients }));
+  const base = useBaseWithNutrients();
   const [edited, setEdited] = useState<Rows>();
   const all: Rows = edited ?? stored.map((item, index) => ({ ...item, id: `${index} ${item.foodId}` }));
   const { items: rows, foods } = resolveIngredients(base, all);

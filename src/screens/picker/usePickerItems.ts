@@ -6,7 +6,14 @@ import { kindOf } from '../../domain/model/source';
 import { entriesWithoutFood, recentEntries } from '../../domain/search/habits';
 import { recentItems } from '../../domain/search/items';
 import { answerQuery } from '../../domain/search/query';
-import { useDiary, useDiaryOnce, useFoodBase, useLoaded, usePrefetch } from '../../hooks/useDiary';
+import {
+  useBaseWithNutrients,
+  useDiary,
+  useDiaryOnce,
+  useFoodBase,
+  useLoaded,
+  usePrefetch,
+} from '../../hooks/useDiary';
 
 /** Whoever finds a food sooner than this needs nothing from the older months. */
 const STILL_LOOKING_MS = 700;
@@ -30,7 +37,6 @@ function useEntriesWithoutFood(isWanted: boolean, query: string) {
 export function usePickerItems({ accepts, recentUpTo }: Destination, query: string) {
   const base = useFoodBase();
   const isReady = useLoaded([FOODS]);
-  const nutrients = useDiary((diary) => diary.nutrients);
   const eaten = useDiaryOnce((diary) => recentEntries(diary, recentUpTo));
   const { meals: withMeals, entriesWithoutFood: keepGone } = accepts;
   const withoutFood = useEntriesWithoutFood(keepGone && isReady, query);
@@ -45,7 +51,7 @@ export function usePickerItems({ accepts, recentUpTo }: Destination, query: stri
       ? latest
       : latest.concat(older.filter((item) => !latest.some(({ key }) => key === item.key)));
   }, [base, latest, withoutFood, keepGone]);
-  const diary = useMemo(() => ({ ...base, nutrients }), [base, nutrients]);
+  const diary = useBaseWithNutrients();
   const answer = useMemo(
     () => answerQuery({ diary, recent, withMeals, withReference: true }, query),
     [diary, recent, withMeals, query],
